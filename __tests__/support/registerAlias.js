@@ -1,0 +1,3 @@
+import { register } from 'node:module';
+
+register('./resolveAlias.js', import.meta.url);

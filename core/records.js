@@ -1,0 +1,32 @@
+/**
+ * Everything that a student stores is a record of one of these types. Server
+ * and device trade them as changes, `{type, id, seq, record}`, in which a
+ * `record` of null is a deletion.
+ */
+export const RECORD_TYPES = [
+  'listEntry', // id: the college's
+  'weight', // id: the category's
+  'visit',
+  'entry',
+  'rating', // id: visitPartId(visit, category)
+  'reflection', // id: visitPartId(visit, question)
+  'contact',
+  'recommendation',
+];
+
+/** Records that belong to a visit, and go when it does. */
+export const VISIT_PART_TYPES = ['entry', 'rating', 'reflection'];
+
+/** A linked parent never receives these. */
+export const PRIVATE_TYPES = ['reflection', 'contact'];
+
+export const visitPartId = (visitId, part) => `${visitId}:${part}`;
+
+/** Records by type, then by id: the shape that every rule and screen reads. */
+export function indexRecords(changes = []) {
+  const records = Object.fromEntries(RECORD_TYPES.map((type) => [type, {}]));
+  for (const { type, id, record } of changes) {
+    if (record) records[type][id] = record;
+  }
+  return records;
+}

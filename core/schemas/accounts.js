@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { email, oneOf, text } from './fields.js';
+
+export const ROLES = ['student', 'parent'];
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+
+export const role = oneOf('The role', ROLES);
+export const displayName = text('Your name', { min: 1, max: 60 });
+
+const password = z
+  .string({ error: 'Enter your password.' })
+  .max(
+    MAX_PASSWORD_LENGTH,
+    `A password can be up to ${MAX_PASSWORD_LENGTH} characters.`
+  );
+
+const newPassword = password.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters for your password.`
+);
+
+export const registration = z.object({
+  email,
+  password: newPassword,
+  role,
+  displayName,
+});
+
+export const credentials = z.object({
+  email,
+  password: password.min(1, 'Enter your password.'),
+});
+
+export const recovery = z.object({
+  email,
+  recoveryCode: text('The recovery code', { min: 1, max: 100 }),
+  password: newPassword,
+});
+
+export const accountEdit = z.object({ displayName });

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { CATEGORY_IDS, MAX_STARS, MAX_WEIGHT } from '../categories.js';
+import { INTERESTS } from '../interest.js';
+import { MAX_NOTE_LENGTH } from '../visits/entries.js';
+import { REFLECTION_QUESTIONS } from '../visits/questions.js';
+import { edit, oneOf, text, wholeNumber } from './fields.js';
+
+const category = oneOf('A category', CATEGORY_IDS);
+const idsOf = (items) => items.map(({ id }) => id);
+
+export const listEdit = edit({ status: oneOf('A status', idsOf(INTERESTS)) });
+
+export const ratingsEdit = edit({
+  ratings: z.partialRecord(
+    category,
+    wholeNumber('A rating', 1, MAX_STARS).nullable()
+  ),
+});
+
+export const answer = text('An answer', { max: MAX_NOTE_LENGTH });
+
+export const reflectionsEdit = edit({
+  answers: z.partialRecord(
+    oneOf('A question', idsOf(REFLECTION_QUESTIONS)),
+    answer.nullable()
+  ),
+});
+
+export const weightsEdit = edit({
+  weights: z
+    .array(
+      z.object({
+        category,
+        enabled: z.boolean({ error: '“enabled” must be true or false.' }),
+        weight: wholeNumber('A weight', 0, MAX_WEIGHT),
+      })
+    )
+    .max(CATEGORY_IDS.length, 'Give each category at most once.'),
+});

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { CATEGORY_IDS } from '../categories.js';
+import {
+  ENTRY_KINDS,
+  entryTextProblem,
+  MAX_NOTE_LENGTH,
+  NOTE_TAGS,
+} from '../visits/entries.js';
+import { VISIT_STATES } from '../visits/states.js';
+import {
+  calendarDate,
+  collegeId,
+  edit,
+  instant,
+  mediaKey,
+  oneOf,
+  text,
+  uuid,
+} from './fields.js';
+
+const visitDetails = {
+  plannedDate: calendarDate.nullish(),
+  notes: text('Notes', { max: MAX_NOTE_LENGTH }).nullish(),
+  startedAt: instant.nullish(),
+  endedAt: instant.nullish(),
+};
+
+export const visitCreation = edit({
+  id: uuid,
+  collegeId,
+  state: oneOf('A new visit’s state', ['planned', 'live', 'completed']),
+  ...visitDetails,
+});
+
+export const visitEdit = edit({
+  state: oneOf('A visit’s state', VISIT_STATES).optional(),
+  wasPlanned: z.boolean().optional(),
+  ...visitDetails,
+});
+
+const entryContent = {
+  text: text('A note', { max: MAX_NOTE_LENGTH }).nullish(),
+  tag: oneOf('A tag', NOTE_TAGS).nullish(),
+  category: oneOf('A category', CATEGORY_IDS).nullish(),
+};
+
+export const entryCreation = z
+  .object({
+    id: uuid,
+    kind: oneOf('An entry’s kind', ENTRY_KINDS),
+    ...entryContent,
+    mediaKey: mediaKey.nullish(),
+    createdAt: instant.optional(),
+  })
+  .superRefine((entry, context) => {
+    const problem = entryTextProblem(entry.kind, entry.text);
+    if (problem) context.addIssue({ message: problem, path: ['text'] });
+    if ((entry.kind === 'photo') !== Boolean(entry.mediaKey)) {
+      context.addIssue({
+        message: 'A photo needs a mediaKey, and only a photo has one.',
+        path: ['mediaKey'],
+      });
+    }
+  });
+
+export const entryEdit = edit(entryContent);

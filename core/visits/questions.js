@@ -1,0 +1,14 @@
+/** Asked after a visit. Answers are stored under these ids, so ids never change. */
+export const REFLECTION_QUESTIONS = [
+  {
+    id: 'typical_tuesday',
+    text: 'What would a typical Tuesday feel like here?',
+  },
+  {
+    id: 'belonging',
+    text: 'Could you see yourself among the students you met?',
+  },
+  { id: 'best_moment', text: 'Which moment will you remember in a month?' },
+  { id: 'worry', text: 'What worried you, even a little?' },
+  { id: 'still_to_learn', text: 'What do you still need to find out?' },
+];

@@ -1,0 +1,75 @@
+import { ascending } from '../order.js';
+
+export const VISIT_STATES = ['planned', 'live', 'completed', 'cancelled'];
+
+const NEXT_STATES = {
+  planned: ['live', 'cancelled'],
+  live: ['completed'],
+  completed: [],
+  cancelled: [],
+};
+
+const OVERLONG_AFTER_MS = 12 * 60 * 60 * 1000;
+
+/**
+ * Judges a request to move a visit to `state`: 'move', 'done' where it has been
+ * there already, or 'refuse'. `wasPlanned` says that the device still saw a
+ * plan when it started: a visit that took place outranks its cancellation.
+ */
+export function judgeMove(visit, state, { wasPlanned = false } = {}) {
+  if (visit.state === state) return 'done';
+  if (visit.state === 'completed' && state === 'live' && wasPlanned) {
+    return 'done';
+  }
+  if (visit.state === 'cancelled' && state === 'live' && wasPlanned) {
+    return 'move';
+  }
+  return NEXT_STATES[visit.state].includes(state) ? 'move' : 'refuse';
+}
+
+export const hasBegun = ({ state }) =>
+  state === 'live' || state === 'completed';
+
+/** A plan that stands: the student's own, or a proposal that they accepted. */
+export const isPlanned = ({ state, proposalState }) =>
+  state === 'planned' && ['none', 'accepted'].includes(proposalState);
+
+export const byStart = (a, b) =>
+  ascending(a.startedAt, b.startedAt) || ascending(a.id, b.id);
+
+/** Two offline devices can each start a visit, and then the later one runs. */
+export function findLiveVisit(visits) {
+  return visits
+    .filter(({ state }) => state === 'live')
+    .sort(byStart)
+    .at(-1);
+}
+
+export function findPlannedVisit(visits, collegeId) {
+  return visits
+    .filter((visit) => visit.collegeId === collegeId && isPlanned(visit))
+    .sort((a, b) => ascending(a.plannedDate ?? '~', b.plannedDate ?? '~'))[0];
+}
+
+export const isOverlong = (visit, nowMs) =>
+  visit.state === 'live' &&
+  nowMs - Date.parse(visit.startedAt) > OVERLONG_AFTER_MS;
+
+/** A whole visit record, from the fields given when it is created. */
+export function newVisit(fields, { studentId, at }) {
+  const startedAt = hasBegun(fields) ? (fields.startedAt ?? at) : null;
+  return {
+    id: fields.id,
+    studentId,
+    collegeId: fields.collegeId,
+    state: fields.state,
+    plannedDate: fields.plannedDate ?? null,
+    notes: fields.notes ?? null,
+    startedAt,
+    endedAt:
+      fields.state === 'completed' ? (fields.endedAt ?? startedAt) : null,
+    proposedBy: null,
+    proposalState: 'none',
+    createdAt: at,
+  };
+}
