@@ -2,28 +2,135 @@ const DEFAULT_WEIGHT = 5;
 export const MAX_WEIGHT = 10;
 export const MAX_STARS = 5;
 
-/** What a campus is rated on, in the order shown. Icons are Material Icons. */
+/**
+ * What a campus is rated on, in the order shown. Icons are Material Icons.
+ * `anchors` say what 1, 3 and 5 stars mean, so that a 4 in March equals a 4 in June.
+ */
 export const CATEGORIES = [
-  { id: 'academics', label: 'Academics', icon: 'school' },
-  { id: 'campus_beauty', label: 'Campus Beauty', icon: 'park' },
-  { id: 'student_life', label: 'Student Life', icon: 'groups' },
-  { id: 'housing', label: 'Housing', icon: 'bed' },
-  { id: 'dining', label: 'Dining', icon: 'restaurant' },
-  { id: 'facilities', label: 'Facilities', icon: 'domain' },
-  { id: 'location', label: 'Location', icon: 'place' },
+  {
+    id: 'academics',
+    label: 'Academics',
+    icon: 'school',
+    covers: 'Classes, professors and the majors you want',
+    anchors: {
+      1: 'Not what I want to study',
+      3: 'Solid classes in my field',
+      5: 'Can’t wait to learn here',
+    },
+  },
+  {
+    id: 'campus_beauty',
+    label: 'Campus Beauty',
+    icon: 'park',
+    covers: 'Buildings, green space and the feel of the place',
+    anchors: {
+      1: 'Drab or run-down',
+      3: 'Pleasant in places',
+      5: 'I didn’t want to leave',
+    },
+  },
+  {
+    id: 'student_life',
+    label: 'Student Life',
+    icon: 'groups',
+    covers: 'The people, clubs, traditions and weekends',
+    anchors: {
+      1: 'I’d feel out of place',
+      3: 'I’d find my group',
+      5: 'These are my people',
+    },
+  },
+  {
+    id: 'housing',
+    label: 'Housing',
+    icon: 'bed',
+    covers: 'Rooms, bathrooms and where you live after year one',
+    anchors: {
+      1: 'I’d dread living here',
+      3: 'Fine for a year',
+      5: 'Feels like home',
+    },
+  },
+  {
+    id: 'dining',
+    label: 'Dining',
+    icon: 'restaurant',
+    covers: 'The food, the hours and options for your diet',
+    anchors: {
+      1: 'I’d skip meals',
+      3: 'Decent, some choice',
+      5: 'I’d look forward to it',
+    },
+  },
+  {
+    id: 'facilities',
+    label: 'Facilities',
+    icon: 'domain',
+    covers: 'Libraries, labs, studios and the gym',
+    anchors: {
+      1: 'Dated or crowded',
+      3: 'Has what I need',
+      5: 'Better than I hoped',
+    },
+  },
+  {
+    id: 'location',
+    label: 'Location',
+    icon: 'place',
+    covers: 'The town, the weather and the trip home',
+    anchors: {
+      1: 'Wrong place for me',
+      3: 'I could get used to it',
+      5: 'Right where I want to be',
+    },
+  },
   {
     id: 'athletics',
     label: 'Athletics',
     icon: 'sports-soccer',
     optional: true,
+    covers: 'Teams to play on or cheer for, and club sports',
+    anchors: {
+      1: 'Nothing for me',
+      3: 'Enough to join in',
+      5: 'Just the program I want',
+    },
   },
-  { id: 'safety', label: 'Safety', icon: 'shield', optional: true },
-  { id: 'value', label: 'Value', icon: 'savings', optional: true },
+  {
+    id: 'safety',
+    label: 'Safety',
+    icon: 'shield',
+    optional: true,
+    covers: 'How safe you feel by day and after dark',
+    anchors: {
+      1: 'I felt uneasy',
+      3: 'Fine with some care',
+      5: 'At ease, even at night',
+    },
+  },
+  {
+    id: 'value',
+    label: 'Value',
+    icon: 'savings',
+    optional: true,
+    covers: 'What you get for the price your family would pay',
+    anchors: {
+      1: 'Not worth the price',
+      3: 'Fair for the price',
+      5: 'Worth every dollar',
+    },
+  },
   {
     id: 'religion',
     label: 'Religion',
     icon: 'self-improvement',
     optional: true,
+    covers: 'Room for your beliefs, religious or not',
+    anchors: {
+      1: 'At odds with my beliefs',
+      3: 'Room for my beliefs',
+      5: 'Just the right community',
+    },
   },
 ];
 

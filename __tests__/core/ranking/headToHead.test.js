@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { headToHead } from '../../../core/ranking/headToHead.js';
+import { changeText } from '../../../core/ranking/wording.js';
+import {
+  anyVisits,
+  anyWeights,
+  holds,
+  rankingOf,
+  ratedOnce,
+} from '../../support/rankingProperties.js';
+import { weightsOf } from '../../support/rankingRecords.js';
+
+const duelOf = (colleges, weights) =>
+  headToHead(...rankingOf(colleges, weights).rows.reverse(), weights);
+
+function forAnyPair(check) {
+  holds(anyVisits, anyVisits, anyWeights, (first, second, weights) => {
+    const colleges = { Aspen: { visits: first }, Birch: { visits: second } };
+    fc.pre(rankingOf(colleges, weights).rows.every(({ score }) => score));
+    check(duelOf(colleges, weights), colleges, weights);
+  });
+}
+
+test('names the categories that decide it, and the smallest swap', () => {
+  const { leader, edges, swap } = duelOf(
+    {
+      Aspen: ratedOnce({ academics: 5, dining: 2, housing: 3 }),
+      Birch: ratedOnce({ academics: 3, dining: 5, housing: 3 }),
+    },
+    weightsOf({ academics: 10, dining: 5, housing: 5 })
+  );
+  assert.equal(leader.college.name, 'Aspen');
+  assert.deepEqual(
+    edges.map(({ category, points }) => [category, points]),
+    [
+      ['academics', 20],
+      ['housing', 0],
+      ['dining', -15],
+    ]
+  );
+  assert.equal(changeText(swap), 'Raise Dining from 5 to 7');
+});
+
+test('no swap is offered against a college that is better at everything', () => {
+  const { swap } = duelOf(
+    {
+      Aspen: ratedOnce({ academics: 5 }),
+      Birch: ratedOnce({ academics: 4, dining: 4 }),
+    },
+    weightsOf({ academics: 1, dining: 5 })
+  );
+  assert.equal(swap, null);
+});
+
+test('a poor rating that the other college lacks counts against, not for', () => {
+  const { edges } = duelOf(
+    {
+      Aspen: ratedOnce({ academics: 5, housing: 5, dining: 2 }),
+      Birch: ratedOnce({ academics: 3, housing: 3 }),
+    },
+    weightsOf({ academics: 5, housing: 5, dining: 5 })
+  );
+  assert.ok(edges.find(({ category }) => category === 'dining').points < 0);
+});
+
+test('the edges add up to the gap, and follow the stars', () => {
+  forAnyPair(({ leader, rival, edges }) => {
+    assert.equal(
+      edges.reduce((sum, { points }) => sum + points, 0),
+      leader.score - rival.score
+    );
+    for (const { points, stars } of edges) {
+      if (stars.includes(null) || points === 0) continue;
+      assert.equal(Math.sign(points), Math.sign(stars[0] - stars[1]));
+    }
+  });
+});
+
+test('the swap is real and the smallest, by brute force', () => {
+  let swapsSeen = 0;
+  forAnyPair(({ rival, swap }, colleges, weights) => {
+    const swaps = [];
+    for (const entry of weights.filter(({ enabled }) => enabled)) {
+      for (let to = 0; to <= 10; to += 1) {
+        const { rows } = rankingOf(
+          colleges,
+          weights.map((other) =>
+            other === entry ? { ...entry, weight: to } : other
+          )
+        );
+        if (rows[0].college.name === rival.college.name && rows[1].score) {
+          swaps.push({ ...entry, to, size: Math.abs(to - entry.weight) });
+        }
+      }
+    }
+    if (swaps.length === 0) return assert.equal(swap, null);
+    swapsSeen += 1;
+    const found = swaps.find(
+      ({ category, to }) => category === swap.category && to === swap.to
+    );
+    assert.equal(found.weight, swap.from);
+    assert.equal(found.size, Math.min(...swaps.map(({ size }) => size)));
+  });
+  assert.ok(swapsSeen > 100);
+});

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  findMismatches,
+  judgeFirstPlace,
+} from '../../../core/ranking/insights.js';
+import {
+  firmnessText,
+  leadText,
+  ordinal,
+} from '../../../core/ranking/wording.js';
+import { rankingOf, ratedOnce } from '../../support/rankingProperties.js';
+import { weightsOf } from '../../support/rankingRecords.js';
+
+const WEIGHTS = weightsOf({ academics: 10, dining: 5 });
+
+function judge(...ratings) {
+  const colleges = ratings.map((stars, index) => [
+    ['Aspen', 'Birch', 'Cedar'][index],
+    ratedOnce(stars),
+  ]);
+  const { rows } = rankingOf(Object.fromEntries(colleges), WEIGHTS);
+  return judgeFirstPlace(rows, WEIGHTS);
+}
+
+test('one score is no contest', () => {
+  assert.equal(judge({ academics: 4 }, {}), null);
+});
+
+test('a clear lead is safe, and says where it comes from', () => {
+  const first = judge({ academics: 5, dining: 4 }, { academics: 3, dining: 5 });
+  assert.equal(first.verdict, 'safe');
+  assert.equal(
+    leadText(first),
+    'Aspen leads Birch by 20 points, on Academics (+27).'
+  );
+});
+
+test('a lead is close when a small change lifts any rival, not only the second', () => {
+  const first = judge(
+    { academics: 5, dining: 2 },
+    { academics: 5, dining: 1 },
+    { academics: 3, dining: 5 }
+  );
+  assert.equal(first.runnerUp.college.name, 'Birch');
+  assert.equal(first.verdict, 'close');
+  assert.equal(
+    firmnessText(first),
+    'Raise Dining from 5 to 7 and Cedar moves ahead.'
+  );
+});
+
+test('a lead that rests on one five-star rating is not called safe', () => {
+  const first = judge({ dining: 5 }, { academics: 4, dining: 4 });
+  assert.equal(first.verdict, 'unsettled');
+  assert.match(firmnessText(first), /^Aspen .* from 47 to 100\.$/);
+});
+
+test('equal scores are tied', () => {
+  const first = judge({ academics: 4, dining: 3 }, { academics: 3, dining: 5 });
+  assert.equal(first.verdict, 'tied');
+  assert.match(leadText(first), /both score 73\..*Academics.*Dining/);
+});
+
+test('points out a Like on top and a Love in the lower half', () => {
+  const { rows } = rankingOf(
+    {
+      Aspen: ratedOnce({ academics: 5 }, 'like'),
+      Birch: ratedOnce({ academics: 4 }, 'love'),
+      Cedar: ratedOnce({ academics: 3 }, 'like'),
+      Elm: ratedOnce({ academics: 2 }, 'love'),
+      Fir: ratedOnce({}, 'love'),
+    },
+    WEIGHTS
+  );
+  assert.deepEqual(
+    findMismatches(rows).map(({ kind, row }) => [kind, row.college.name]),
+    [
+      ['likeRanksFirst', 'Aspen'],
+      ['loveRanksLow', 'Elm'],
+    ]
+  );
+});
+
+test('ordinals', () => {
+  assert.equal(
+    [1, 2, 3, 4, 11, 12, 13, 21, 102, 111].map(ordinal).join(' '),
+    '1st 2nd 3rd 4th 11th 12th 13th 21st 102nd 111th'
+  );
+});

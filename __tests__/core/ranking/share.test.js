@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { parse } from 'csv-parse/sync';
+import { rankingAsCsv, rankingAsText } from '../../../core/ranking/share.js';
+import { rankingOf, ratedOnce } from '../../support/rankingProperties.js';
+import { weightsOf } from '../../support/rankingRecords.js';
+
+const WEIGHTS = weightsOf({ academics: 10, dining: 5 });
+
+const RANKING = rankingOf(
+  {
+    'Mayagüez, "West"': ratedOnce({ academics: 4, dining: 2 }, 'love'),
+    Birch: ratedOnce({ dining: 3 }),
+    Cedar: { visits: [] },
+  },
+  WEIGHTS
+);
+
+test('text gives places, coverage and the weights behind them', () => {
+  assert.equal(
+    rankingAsText(RANKING),
+    [
+      'College ranking by Fit Score (out of 100)',
+      '1. Mayagüez, "West": 67',
+      '2. Birch: 60 (1 of 2 rated)',
+      '',
+      'Not rated yet: Cedar',
+      '',
+      'Weights: Academics 10, Dining 5',
+    ].join('\n')
+  );
+});
+
+test('CSV reads back whole, with blanks for what is missing', () => {
+  const prices = { Birch: -1200, Cedar: 0 };
+  const csv = rankingAsCsv(RANKING, (collegeId) => prices[collegeId]);
+  assert.ok(csv.startsWith('\uFEFF'));
+  assert.deepEqual(parse(csv, { bom: true, from_line: 2 }), [
+    ['1', 'Mayagüez, "West"', '67', '67', '67', 'Love', '', '4', '2'],
+    ['2', 'Birch', '60', '33', '87', 'Like', '-1200', '', '3'],
+    ['', 'Cedar', '', '', '', 'Like', '0', '', ''],
+  ]);
+});
+
+test('a name never becomes a spreadsheet formula', () => {
+  for (const name of ['=1+1', '+1', '-1', '@A1', '\t=1', ' =1', '=1\n+2']) {
+    const ranking = rankingOf({ [name]: ratedOnce({ dining: 3 }) }, WEIGHTS);
+    const [, [, cell]] = parse(
+      rankingAsCsv(ranking, () => null),
+      { bom: true }
+    );
+    assert.equal(cell, `'${name}`);
+  }
+});

@@ -1,0 +1,96 @@
+import { MAX_STARS, MAX_WEIGHT } from '../categories.js';
+import { apportion } from './apportion.js';
+import { countedWeights, fitScore, totalWeight } from './fitScore.js';
+import { byRank, isScored } from './rank.js';
+import { averageStars } from './tally.js';
+import { changeWeight } from './weights.js';
+
+/**
+ * A row's stars in a category, in units of which five stars are `row.possible`.
+ * Leaving a category out of a score is the same as giving it the college's own
+ * average, so that is what an unrated one is worth here.
+ */
+function worthIn(row, category) {
+  const stars = row.college.stars[category];
+  return stars ? stars.scaled * BigInt(row.ratedWeight) : row.earned;
+}
+
+/**
+ * How many points each category puts `a` ahead of `b` (negative: behind),
+ * largest lead first. They add up to the gap between the two scores.
+ */
+export function categoryEdges(a, b, counted) {
+  const rated = counted.filter(
+    ({ category }) => a.college.stars[category] || b.college.stars[category]
+  );
+  const leads = rated.map(
+    ({ category, weight }) =>
+      100n *
+      BigInt(weight) *
+      (worthIn(a, category) * b.possible - worthIn(b, category) * a.possible)
+  );
+  const points = apportion(
+    leads,
+    BigInt(totalWeight(rated)) * a.possible * b.possible,
+    a.score - b.score
+  );
+  return rated
+    .map(({ category, weight }, index) => ({
+      category,
+      weight,
+      points: points[index],
+      stars: [a, b].map(({ college }) => averageStars(college, category)),
+    }))
+    .sort((x, y) => y.points - x.points || y.weight - x.weight);
+}
+
+/** The stars that a row's score amounts to. For display only. */
+export const overallStars = ({ earned, possible }) =>
+  (MAX_STARS * Number((earned * 10000n) / possible)) / 10000;
+
+function changesOfSize(weights, size) {
+  return weights
+    .filter(({ enabled }) => enabled)
+    .flatMap(({ category, weight }) =>
+      [weight + size, weight - size]
+        .filter((to) => to >= 0 && to <= MAX_WEIGHT)
+        .map((to) => ({ category, from: weight, to }))
+    );
+}
+
+/**
+ * The smallest change to one weight that lists one of `rivals` above `leader`
+ * with both still scored, or null. Of changes of one size, the most decisive.
+ */
+export function smallestSwap(leader, rivals, weights, maxSize = MAX_WEIGHT) {
+  const margin = (swap) => swap.rival.score - swap.leader.score;
+  for (let size = 1; size <= maxSize; size += 1) {
+    let best = null;
+    for (const change of changesOfSize(weights, size)) {
+      const counted = countedWeights(
+        changeWeight(weights, change.category, { weight: change.to })
+      );
+      const overtaken = fitScore(leader.college, counted);
+      if (!isScored(overtaken)) continue;
+      for (const { college } of rivals) {
+        const rival = fitScore(college, counted);
+        if (byRank(rival, overtaken) > 0) continue;
+        const swap = { ...change, leader: overtaken, rival };
+        if (!best || margin(swap) > margin(best)) best = swap;
+      }
+    }
+    if (best) return best;
+  }
+  return null;
+}
+
+/** Two scored rows set against each other, the better ranked first. */
+export function headToHead(a, b, weights) {
+  const [leader, rival] = [a, b].sort(byRank);
+  return {
+    leader,
+    rival,
+    edges: categoryEdges(leader, rival, countedWeights(weights)),
+    swap: smallestSwap(leader, [rival], weights),
+  };
+}

@@ -1,0 +1,76 @@
+import { hasBegun } from '../visits/states.js';
+
+const greatestDivisor = (a, b) => (b === 0n ? a : greatestDivisor(b, a % b));
+
+/**
+ * Puts a college's average stars over one denominator, `scale`, so that scores
+ * need only whole numbers. They are BigInts because the common multiple of
+ * eleven visit counts can pass 2^53.
+ */
+function putOnOneScale(college) {
+  const categories = Object.values(college.stars);
+  let scale = 1n;
+  for (const { count } of categories) {
+    const visits = BigInt(count);
+    if (scale % visits !== 0n) scale *= visits / greatestDivisor(scale, visits);
+  }
+  for (const stars of categories) {
+    stars.scaled = (BigInt(stars.total) * scale) / BigInt(stars.count);
+  }
+  college.scale = scale;
+}
+
+/**
+ * Every saved or visited college, with the stars of its completed visits summed
+ * by category. Weights play no part, so one tally serves a whole slider drag.
+ */
+export function tallyColleges({ listEntry, visit, rating }, nameOf) {
+  const colleges = new Map();
+  const collegeFor = (collegeId) => {
+    if (!colleges.has(collegeId)) {
+      const name = nameOf(collegeId);
+      colleges.set(collegeId, {
+        collegeId,
+        name,
+        sortName: name.toLowerCase(),
+        status: listEntry[collegeId]?.status ?? null,
+        completedVisits: [],
+        stars: {},
+        scale: 1n,
+      });
+    }
+    return colleges.get(collegeId);
+  };
+
+  Object.keys(listEntry).forEach(collegeFor);
+
+  const starsByVisit = new Map();
+  for (const record of Object.values(visit)) {
+    if (!hasBegun(record)) continue;
+    const college = collegeFor(record.collegeId);
+    if (record.state !== 'completed') continue;
+    college.completedVisits.push(record);
+    starsByVisit.set(record.id, college.stars);
+  }
+
+  for (const { visitId, category, stars } of Object.values(rating)) {
+    const byCategory = starsByVisit.get(visitId);
+    if (!byCategory) continue;
+    const sum = byCategory[category];
+    if (sum) {
+      sum.total += stars;
+      sum.count += 1;
+    } else {
+      byCategory[category] = { total: stars, count: 1, scaled: 0n };
+    }
+  }
+
+  colleges.forEach(putOnOneScale);
+  return [...colleges.values()];
+}
+
+/** A college's average stars in one category, or null. For display only. */
+export function averageStars(college, category) {
+  const stars = college.stars[category];
+  return stars ? stars.total / stars.count : null;
+}
