@@ -1,0 +1,43 @@
+// Each parser takes a cell that is not missing, and throws what is wrong with it.
+
+const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+
+export function parseNumber(cell) {
+  if (PLAIN_NUMBER.test(cell)) return Number(cell);
+  throw new Error('is not a plain number such as 1234.5');
+}
+
+export function parseRate(cell) {
+  const rate = parseNumber(cell);
+  if (rate < 0 || rate > 1) throw new Error('is not a fraction from 0 to 1');
+  return Math.round(rate * 1e4) / 1e4;
+}
+
+/** Text as written, since two spaces can be a separator. */
+export function parseRawText(cell) {
+  if (cell.includes('\uFFFD')) throw new Error('is not UTF-8 text');
+  return cell.normalize();
+}
+
+export const parseText = (cell) => parseRawText(cell).replace(/\s+/g, ' ');
+
+/** Colleges type these by hand: no scheme, spaces, or two in one cell. */
+export function parseWebAddress(cell) {
+  const [first] = cell.split(/\s+(?:and|or)\s+/i);
+  const url = URL.parse(
+    /^https?:\/\//i.test(first) ? first : `https://${first}`
+  );
+  return url?.hostname.includes('.') && !url.username ? url.href : null;
+}
+
+/** A spreadsheet drops a ZIP code's leading zeros. */
+export function parseZip(cell) {
+  const [digits] = cell.split('-');
+  if (!/^\d{3,9}$/.test(digits)) return null;
+  return digits.padStart(digits.length > 5 ? 9 : 5, '0').slice(0, 5);
+}
+
+/** Digits past the tenth are an extension. */
+export function parsePhone(cell) {
+  return /^1?([2-9]\d{9})\d*$/.exec(cell)?.[1] ?? null;
+}

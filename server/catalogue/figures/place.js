@@ -1,0 +1,57 @@
+import { parsePhone, parseZip } from '../cells.js';
+import { branches, directory, offerings, scorecard } from '../sources.js';
+import { LOCALES, RELIGIONS, SETTINGS } from './codes.js';
+import { coded, derived, firstOf, group, labelsWhere } from './readers.js';
+
+const SERVICE_SCHOOLS_REGION = 0;
+const MAIN_CAMPUS_ID_LENGTH = 6;
+
+const point = (lat, lon) =>
+  derived([lat, lon], (...degrees) =>
+    degrees.every(Boolean) &&
+    Math.abs(degrees[0]) <= 90 &&
+    Math.abs(degrees[1]) <= 180
+      ? degrees
+      : null
+  );
+
+// (0, 0) is how some files say "unknown".
+const coordinates = firstOf(
+  point(scorecard.number('LATITUDE'), scorecard.number('LONGITUDE')),
+  point(branches.number('PCLATITUDE'), branches.number('PCLONGITUD'))
+);
+const locale = firstOf(scorecard.number('LOCALE'), branches.number('PCLOCALE'));
+const region = scorecard.number('REGION');
+
+export const lat = derived([coordinates], (degrees) => degrees[0]);
+export const lon = derived([coordinates], (degrees) => degrees[1]);
+export const setting = derived(
+  [locale],
+  (code) => SETTINGS[Math.floor(code / 10)]
+);
+
+export const campus = group({
+  locale: coded(locale, LOCALES),
+  address: scorecard.text('ADDR'),
+  zip: scorecard.column('ZIP', parseZip),
+  phone: directory.column('GENTELE', parsePhone),
+  religion: coded(scorecard.number('RELAFFIL'), RELIGIONS),
+  services: labelsWhere(offerings, {
+    'Academic and career counseling': 'STUSRV2',
+    'Help finding work while enrolled': 'STUSRV3',
+    'Job placement for graduates': 'STUSRV4',
+    'Day care on campus': 'STUSRV8',
+  }),
+  designations: labelsWhere(scorecard, {
+    'Historically Black': 'HBCU',
+    'Hispanic-serving': 'HSI',
+    'Tribal college': 'TRIBAL',
+    "Women's college": 'WOMENONLY',
+    "Men's college": 'MENONLY',
+  }),
+  serviceAcademy: (rows) => region(rows) === SERVICE_SCHOOLS_REGION,
+  mainCampusId: ({ id }) =>
+    id.length > MAIN_CAMPUS_ID_LENGTH
+      ? id.slice(0, MAIN_CAMPUS_ID_LENGTH)
+      : null,
+});

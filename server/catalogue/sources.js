@@ -1,0 +1,81 @@
+import { parseNumber, parseRate, parseText } from './cells.js';
+
+const SCORECARD_GAPS = ['', 'NA', 'PS', 'NULL', 'PrivacySuppressed'];
+const IPEDS_GAPS = ['', '.', '-1', '-2', '-3'];
+
+/**
+ * A kind of file, known by its `signature` columns. Asking it for a column, as in
+ * `scorecard.rate('ADM_RATE')`, marks that column to be kept, and gives a reader:
+ * a function from one college's rows (`{scorecard, directory, ...}`) to the value.
+ */
+function defineSource(id, title, signature, gaps = IPEDS_GAPS) {
+  const columns = new Map();
+  const column = (name, parse) => {
+    columns.set(name, parse);
+    return (rows) => rows[id]?.[name] ?? null;
+  };
+  return {
+    id,
+    title,
+    signature,
+    gaps: new Set(gaps),
+    columns,
+    column,
+    number: (name) => column(name, parseNumber),
+    rate: (name) => column(name, parseRate),
+    text: (name) => column(name, parseText),
+  };
+}
+
+export const scorecard = defineSource(
+  'scorecard',
+  'College Scorecard',
+  ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'CURROPER', 'UGDS'],
+  SCORECARD_GAPS
+);
+export const directory = defineSource('directory', 'IPEDS Directory', [
+  'CYACTIVE',
+  'GENTELE',
+]);
+export const offerings = defineSource(
+  'offerings',
+  'IPEDS Institutional Characteristics',
+  ['CALSYS', 'ASSOC1']
+);
+// In the same file as `offerings` up to 2023, and as `prices` from 2024.
+export const housing = defineSource('housing', 'IPEDS Housing and Fees', [
+  'ROOMCAP',
+  'APPLFEEU',
+]);
+export const prices = defineSource('prices', 'IPEDS Student Charges', [
+  'CHG1AY3',
+  'CHG2AY3',
+  'CHG3AY3',
+]);
+export const admissions = defineSource('admissions', 'IPEDS Admissions', [
+  'APPLCN',
+  'ADMSSN',
+  'ADMCON1',
+]);
+export const branches = defineSource('branches', 'IPEDS Branch Campuses', [
+  'CAMPUSID',
+  'PCLATITUDE',
+  'PCLONGITUD',
+]);
+export const athletics = defineSource(
+  'athletics',
+  'Equity in Athletics (EADA)',
+  ['CLASSIFICATIONCODE', 'UNDUP_CT_PARTIC_MEN'],
+  ['']
+);
+
+export const SOURCES = [
+  scorecard,
+  directory,
+  offerings,
+  housing,
+  prices,
+  admissions,
+  branches,
+  athletics,
+];
