@@ -1,0 +1,114 @@
+import { ascending } from '../order.js';
+import { STATE_NAMES } from '../states.js';
+import { NICKNAMES } from './nicknames.js';
+import { foldText } from './normalize.js';
+import { packSearchKey } from './searchKey.js';
+import { nameWords } from './words.js';
+
+const BROWSE_LEVELS = ['four_year', 'two_year', 'graduate', 'certificate'];
+const LONGEST_ALIAS = 6;
+
+const phrase = (text) => nameWords(text).join(' ');
+const initials = (words) => words.map((word) => word[0]).join('');
+const withoutMainCampus = (name) => name.replace(/\W+main campus$/i, '');
+
+const NICKNAMES_BY_NAME = new Map(
+  Object.entries(NICKNAMES).map(([name, nicknames]) => [
+    foldText(name),
+    nicknames.map(phrase),
+  ])
+);
+
+/** Where a count lies between 100 and 100,000, from 0 to 1. */
+const magnitude = (count) =>
+  Math.min(1, Math.max(0, (Math.log10(count || 1) - 2) / 3));
+
+/** How likely a family is to have heard of a college, from 0 to 1. */
+function fameOf({ applicants, size, gradRate, acceptanceRate, level }) {
+  const reach = magnitude(applicants);
+  const standing = ((gradRate ?? 0) + 1 - (acceptanceRate ?? 1)) / 2;
+  return (
+    0.4 * reach +
+    0.25 * magnitude(size) +
+    0.25 * standing * Math.sqrt(reach) +
+    (level === 'four_year' ? 0.1 : 0)
+  );
+}
+
+/** "uconn" from "https://www.uconn.edu/". */
+function siteName(website) {
+  return website?.toLowerCase().match(/([a-z0-9]+)\.edu\b/)?.[1];
+}
+
+/** "UNC Asheville" and "UNC": a system's initials, with and without the campus. */
+function campusForms(name, city) {
+  const [system, ...rest] = name.split(/\s*-\s*| at /);
+  const words = nameWords(name);
+  const cityAt = words.length - nameWords(city).length;
+  const endsInCity = words.slice(cityAt).join(' ') === phrase(city);
+  const [head, campus] =
+    rest.length > 0
+      ? [nameWords(system), phrase(rest.join(' '))]
+      : [words.slice(0, cityAt), phrase(city)];
+  if (head.length < 2 || (rest.length === 0 && !endsInCity)) return [];
+  return [`${initials(head)} ${campus}`, initials(head), head.join(' ')];
+}
+
+function aliasesOf(college, name) {
+  const words = nameWords(name);
+  const aliases = [
+    ...(college.aliases ?? [])
+      .map(nameWords)
+      .filter((alias) => alias.length <= LONGEST_ALIAS)
+      .map((alias) => alias.join(' ')),
+    siteName(college.website),
+    words.length > 1 && initials(words),
+    ...campusForms(name, college.city ?? ''),
+    words.includes('saint') && 'st',
+    words.includes('mount') && 'mt',
+    words.includes('fort') && 'ft',
+    words.includes('community') && 'cc',
+  ];
+  return [...new Set(aliases)].filter(
+    (alias) => alias && alias !== words.join(' ')
+  );
+}
+
+function searchKeyOf(college, fame) {
+  const name = withoutMainCampus(college.name);
+  return packSearchKey({
+    fame,
+    name: phrase(name),
+    nicknames: NICKNAMES_BY_NAME.get(foldText(college.name)) ?? [],
+    aliases: aliasesOf(college, name),
+    place: [
+      phrase(college.city ?? ''),
+      phrase(STATE_NAMES[college.state] ?? ''),
+      foldText(college.state ?? ''),
+    ].join(' '),
+  });
+}
+
+function browseGroup({ level }) {
+  const group = BROWSE_LEVELS.indexOf(level);
+  return group < 0 ? BROWSE_LEVELS.length : group;
+}
+
+/**
+ * Puts whole colleges in browsing order, well-known four-year ones first, and
+ * gives each the `search` field that createFinder needs. Runs once, at import.
+ */
+export function prepareSearch(colleges) {
+  return colleges
+    .map((college) => ({ college, fame: fameOf(college) }))
+    .sort(
+      (a, b) =>
+        browseGroup(a.college) - browseGroup(b.college) ||
+        b.fame - a.fame ||
+        ascending(a.college.id, b.college.id)
+    )
+    .map(({ college, fame }) => ({
+      ...college,
+      search: searchKeyOf(college, fame),
+    }));
+}

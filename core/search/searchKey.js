@@ -1,0 +1,25 @@
+// A college's `search` field: all that a query is matched against, in one
+// string. Every word has a space on each side, so `includes` finds its start.
+
+const packPhrases = (phrases) => ` ${phrases.join(' , ')} `;
+const unpackPhrases = (part) => part.trim().split(' , ').filter(Boolean);
+
+export const packSearchKey = ({ fame, name, nicknames, aliases, place }) =>
+  [
+    Math.round(fame * 100),
+    ` ${name} `,
+    packPhrases(nicknames),
+    packPhrases(aliases),
+    ` ${place} `,
+  ].join('|');
+
+export function unpackSearchKey(key) {
+  const [fame, name, nicknames, aliases, place] = key.split('|');
+  return {
+    fame: Number(fame) / 100,
+    name: name.trim(),
+    nicknames: unpackPhrases(nicknames),
+    aliases: unpackPhrases(aliases),
+    place: place.trim(),
+  };
+}

@@ -1,0 +1,75 @@
+/** True if one added, lost, changed or swapped letter turns `a` into `b`. */
+export function isOneEditApart(a, b) {
+  if (a === b || Math.abs(a.length - b.length) > 1) return false;
+  let at = 0;
+  while (a[at] === b[at]) at += 1;
+  if (a.length > b.length) return a.slice(at + 1) === b.slice(at);
+  if (a.length < b.length) return a.slice(at) === b.slice(at + 1);
+  return (
+    a.slice(at + 1) === b.slice(at + 1) ||
+    (a[at] === b[at + 1] &&
+      a[at + 1] === b[at] &&
+      a.slice(at + 2) === b.slice(at + 2))
+  );
+}
+
+/** Every word of the search keys, and the rows that hold it. */
+export function createWordIndex(keys) {
+  const rowsByWord = new Map();
+  keys.forEach((key, row) => {
+    const words = key.split(' ');
+    // The first part is the fame, not a word.
+    for (let at = 1; at < words.length; at += 1) {
+      const rows = rowsByWord.get(words[at]);
+      if (rows) rows.push(row);
+      else rowsByWord.set(words[at], [row]);
+    }
+  });
+  // One string, because the engine scans it far faster than a loop could.
+  const vocabulary = ` ${[...rowsByWord.keys()].join(' ')} `;
+
+  function wordsHolding(fragment) {
+    const words = [];
+    let at = vocabulary.indexOf(fragment);
+    while (at >= 0) {
+      const end = vocabulary.indexOf(' ', at + 1);
+      words.push(vocabulary.slice(vocabulary.lastIndexOf(' ', at) + 1, end));
+      at = vocabulary.indexOf(fragment, end);
+    }
+    return words;
+  }
+
+  return {
+    hasWord: (word) => rowsByWord.has(word),
+    hasPrefix: (prefix) =>
+      rowsByWord.has(prefix) || vocabulary.includes(` ${prefix}`),
+    frequency: (word) => rowsByWord.get(word)?.length ?? 0,
+
+    /** The rows with a word that starts with `prefix`, in order. */
+    rowsWithPrefix(prefix) {
+      const rows = wordsHolding(` ${prefix}`).flatMap((word) =>
+        rowsByWord.get(word)
+      );
+      return [...new Set(Uint32Array.from(rows).sort())];
+    },
+
+    /** Words one typo away from `typed`, or, if it is unfinished, whose start is. */
+    wordsNear(typed, { unfinished }) {
+      // One typo leaves whole what lies on one side of the middle letter.
+      const middle = Math.floor(typed.length / 2);
+      const candidates = new Set([
+        ...wordsHolding(` ${typed.slice(0, middle)}`),
+        ...wordsHolding(typed.slice(middle + 1) + (unfinished ? '' : ' ')),
+      ]);
+      return [...candidates].filter(
+        (word) =>
+          isOneEditApart(typed, word) ||
+          (unfinished &&
+            word.length > typed.length &&
+            [-1, 0, 1].some((extra) =>
+              isOneEditApart(typed, word.slice(0, typed.length + extra))
+            ))
+      );
+    },
+  };
+}
