@@ -1,3 +1,4 @@
+import { FIELDS_OF_STUDY } from '../catalogue/fields.js';
 import { US_STATES } from '../states.js';
 
 const options = (labels) =>
@@ -91,7 +92,7 @@ export const FILTERS = [
     'Setting',
     options({ city: 'City', suburb: 'Suburb', town: 'Town', rural: 'Rural' })
   ),
-  choice('field', 'Field of study', [], ({ fields }) =>
+  choice('field', 'Field of study', FIELDS_OF_STUDY, ({ fields }) =>
     fields?.length ? fields : null
   ),
   range('netPrice', 'Net price', DOLLARS, priceOf),

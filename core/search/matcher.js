@@ -1,5 +1,6 @@
 import { looserReadings } from './readings.js';
 import { createScorer, describeCollege } from './score.js';
+import { wholeNameMark } from './searchKey.js';
 import { createWordIndex } from './wordIndex.js';
 import { queryWords } from './words.js';
 
@@ -7,7 +8,10 @@ import { queryWords } from './words.js';
 const SCORED_MATCHES = 120;
 // A match this good is taken as meant, and no typo is looked for.
 const CONVINCING_SCORE = 3;
-const SHORTEST_INDEXED_PREFIX = 2;
+// Shorter or commoner words are in so many rows that scanning beats the index.
+const SHORTEST_LOOKUP = 3;
+const startsCommonWord = (typed) =>
+  ['university', 'college'].some((word) => word.startsWith(typed));
 
 const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
 
@@ -19,51 +23,57 @@ export function createMatcher(colleges) {
   const described = new Array(keys.length);
 
   function rowsMatching(words) {
-    const [rarest] = words
-      .filter((word) => word.length >= SHORTEST_INDEXED_PREFIX)
-      .sort((a, b) => rarity(b) - rarity(a));
-    let rows =
-      rarest && !isCommon(rarest) ? index.rowsWithPrefix(rarest) : allRows;
+    const telling = words
+      .filter(
+        (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
+      )
+      .sort((a, b) => b.length - a.length)[0];
+    let rows = telling ? index.rowsWithPrefix(telling) : allRows;
     for (const word of words) {
+      if (word === telling) continue;
       const start = ` ${word}`;
       rows = rows.filter((row) => keys[row].includes(start));
     }
     return rows;
   }
 
-  const isCommon = (word) => word.length < 3 || index.frequency(word) > 1000;
-  const rarity = (word) =>
-    Math.min(word.length, 5) * 100 - index.frequency(word);
-
   function read(words, cost = 0) {
     const rows = rowsMatching(words);
-    const scoreOf = createScorer(words);
-    const scored = rows.slice(0, SCORED_MATCHES).map((row) => {
+    const leading = rows.slice(0, SCORED_MATCHES);
+    const rest = rows.slice(SCORED_MATCHES);
+    if (words.length > 1) {
+      // "Texas College" is small, and hundreds of others match both its words.
+      const mark = wholeNameMark(words.join(' '));
+      const at = rest.findIndex((row) => keys[row].includes(mark));
+      if (at >= 0) leading.push(...rest.splice(at, 1));
+    }
+    const scoreOf = createScorer(words, { guessed: cost > 0 });
+    const scored = leading.map((row) => {
       described[row] ??= describeCollege(keys[row]);
-      return { row, score: scoreOf(described[row]) - cost };
+      const { score, named } = scoreOf(described[row]);
+      return { row, named, score: score - cost };
     });
-    return { scored: scored.sort(bestFirst), rest: rows.slice(SCORED_MATCHES) };
+    return { scored: scored.sort(bestFirst), rest };
   }
 
   function rankedRows(words) {
     const { scored, rest } = read(words);
-    const best = scored[0]?.score ?? -Infinity;
-    if (best >= CONVINCING_SCORE || rest.length > 0) {
+    const [first] = scored;
+    if (first?.named || first?.score >= CONVINCING_SCORE || rest.length > 0) {
       return scored.map(({ row }) => row).concat(rest);
     }
-    const guesses = looserReadings(words, index)
-      .map((reading) => read(reading.words, reading.cost))
-      .filter((guess) => guess.scored[0]?.score > best);
-    const ranked = scored
-      .concat(
-        guesses
-          .flatMap((guess) => guess.scored)
-          .filter(({ score }) => score > best)
-      )
+    // A guess is listed only where it beats everything that matches as typed.
+    const guesses = looserReadings(words, index, { foundNothing: !first }).map(
+      (reading) => read(reading.words, reading.cost)
+    );
+    const better = guesses
+      .flatMap((guess) => guess.scored)
+      .filter(({ score }) => !first || score > first.score);
+    const ranked = better
       .sort(bestFirst)
+      .concat(scored)
       .map(({ row }) => row);
-    const unranked =
-      scored.length > 0 ? [] : guesses.flatMap((guess) => guess.rest);
+    const unranked = first ? [] : guesses.flatMap((guess) => guess.rest);
     return [...new Set(ranked.concat(unranked))];
   }
 

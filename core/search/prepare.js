@@ -3,7 +3,7 @@ import { STATE_NAMES } from '../states.js';
 import { NICKNAMES } from './nicknames.js';
 import { foldText } from './normalize.js';
 import { packSearchKey } from './searchKey.js';
-import { nameWords } from './words.js';
+import { nameWords, queryWords } from './words.js';
 
 const BROWSE_LEVELS = ['four_year', 'two_year', 'graduate', 'certificate'];
 const LONGEST_ALIAS = 6;
@@ -11,11 +11,15 @@ const LONGEST_ALIAS = 6;
 const phrase = (text) => nameWords(text).join(' ');
 const initials = (words) => words.map((word) => word[0]).join('');
 const withoutMainCampus = (name) => name.replace(/\W+main campus$/i, '');
+// A query's last word is read differently: "Wash U" is not yet "wash university".
+const asTyped = (text) => [
+  ...new Set([phrase(text), queryWords(text).join(' ')]),
+];
 
 const NICKNAMES_BY_NAME = new Map(
   Object.entries(NICKNAMES).map(([name, nicknames]) => [
     foldText(name),
-    nicknames.map(phrase),
+    nicknames.split(', ').flatMap(asTyped),
   ])
 );
 
@@ -54,6 +58,21 @@ function campusForms(name, city) {
   return [`${initials(head)} ${campus}`, initials(head), head.join(' ')];
 }
 
+/** "Cal State Chico", "Chico State", "Florida A&M", "Illinois Tech". */
+const SHORT_FORMS = [
+  [/^california state university (.+)/, 'cal state $1'],
+  [/^california state university (.+)/, '$1 state'],
+  [/^pennsylvania state university (?:penn state )?(.+)/, 'penn state $1'],
+  [/^(.+) agricultural mechanical university$/, '$1 am'],
+  [/^(.+) (?:institute technology|technological university)$/, '$1 tech'],
+  [/^(.+) community college$/, '$1 cc'],
+];
+
+const shortForms = (name) =>
+  SHORT_FORMS.filter(([pattern]) => pattern.test(name)).map(([pattern, form]) =>
+    name.replace(pattern, form)
+  );
+
 function aliasesOf(college, name) {
   const words = nameWords(name);
   const aliases = [
@@ -67,7 +86,7 @@ function aliasesOf(college, name) {
     words.includes('saint') && 'st',
     words.includes('mount') && 'mt',
     words.includes('fort') && 'ft',
-    words.includes('community') && 'cc',
+    ...shortForms(words.join(' ')),
   ];
   return [...new Set(aliases)].filter(
     (alias) => alias && alias !== words.join(' ')
@@ -85,7 +104,10 @@ function searchKeyOf(college, fame) {
       phrase(college.city ?? ''),
       phrase(STATE_NAMES[college.state] ?? ''),
       foldText(college.state ?? ''),
-    ].join(' '),
+      college.hbcu ? 'hbcu' : '',
+    ]
+      .join(' ')
+      .trim(),
   });
 }
 

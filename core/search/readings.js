@@ -70,10 +70,10 @@ function joinings(words, index) {
 }
 
 /** "dartmouth university" as "dartmouth"; "college fo wooster" without "fo". */
-function omissions(words) {
+function omissions(words, longestStray) {
   return words
     .flatMap((word, at) =>
-      GENERIC_WORDS.has(word) || word.length <= STRAY_WORD_LENGTH
+      GENERIC_WORDS.has(word) || word.length <= longestStray
         ? [replacing(words, at, 1)]
         : []
     )
@@ -85,11 +85,11 @@ function omissions(words) {
 }
 
 /** Other ways to read a query that found little, each with a cost in score. */
-export function looserReadings(words, index) {
+export function looserReadings(words, index, { foundNothing }) {
   const costing = (cost) => (reading) => ({ words: reading, cost });
   return [
     ...joinings(words, index).map(costing(0.1)),
     ...respellings(words, index).slice(0, MAX_READINGS).map(costing(0.8)),
-    ...omissions(words).map(costing(1)),
+    ...omissions(words, foundNothing ? STRAY_WORD_LENGTH : 0).map(costing(0.9)),
   ];
 }

@@ -5,9 +5,11 @@ const POINTS = {
   fame: 2,
   nickname: 3,
   exactName: 1.5,
+  systemName: 1.3,
   reorderedName: 0.8,
   shortName: 0.7,
   alias: 0.7,
+  beforePlace: 1.4,
   nameStart: 0.3,
   wordMatch: 1,
   nameCovered: 0.5,
@@ -39,13 +41,38 @@ export function describeCollege(key) {
   };
 }
 
-function wholeQueryPoints(college, query) {
-  if (college.nicknames.includes(query.phrase)) return POINTS.nickname;
+function wholeQueryPoints(college, query, nicknamePoints) {
+  if (college.nicknames.includes(query.phrase)) return nicknamePoints;
   if (college.phrase === query.phrase) return POINTS.exactName;
+  const isAlias = college.aliases.includes(query.phrase);
+  if (
+    isAlias &&
+    college.phrase.startsWith(`${query.phrase} `) &&
+    query.words.length > 1
+  )
+    return POINTS.systemName;
   if (college.reordered === query.reordered) return POINTS.reorderedName;
   if (college.short === query.short) return POINTS.shortName;
-  if (college.aliases.includes(query.phrase)) return POINTS.alias;
-  return 0;
+  return isAlias ? POINTS.alias : 0;
+}
+
+/** For "trinity hartford ct": the college's own name, then where it is. */
+function namedWithPlace(college, cuts) {
+  for (const { head, last } of cuts) {
+    if (!college.inPlace.includes(last)) return false;
+    if (head.short !== '' && head.short === college.short) return true;
+  }
+  return false;
+}
+
+function cutsOf(words) {
+  return words
+    .slice(1)
+    .map((word, at) => ({
+      head: formsOf(words.slice(0, at + 1)),
+      last: ` ${word} `,
+    }))
+    .reverse();
 }
 
 /** How well a typed word fits, from 0 to 1: best as a whole word of the name. */
@@ -56,9 +83,14 @@ function wordFit(college, { start, whole }) {
   return college.inName.includes(start) ? 0.7 : 0.2;
 }
 
-/** Scores colleges that are already known to match every word. */
-export function createScorer(words) {
+/**
+ * Scores colleges that are known to match every word. `named` says that the
+ * query is one of the college's names, and `guessed` that we respelled it.
+ */
+export function createScorer(words, { guessed }) {
+  const nicknamePoints = guessed ? POINTS.exactName : POINTS.nickname;
   const query = formsOf(words);
+  const cuts = cutsOf(words);
   const terms = [...new Set(words)].map((word) => ({
     start: ` ${word}`,
     whole: ` ${word} `,
@@ -70,12 +102,16 @@ export function createScorer(words) {
       fit += wordFit(college, term);
       if (college.inName.includes(term.start)) inName += 1;
     }
-    return (
+    const naming = Math.max(
+      wholeQueryPoints(college, query, nicknamePoints),
+      namedWithPlace(college, cuts) ? POINTS.beforePlace : 0
+    );
+    const score =
       POINTS.fame * college.fame +
-      wholeQueryPoints(college, query) +
+      naming +
       (college.phrase.startsWith(query.phrase) ? POINTS.nameStart : 0) +
       (POINTS.wordMatch * fit) / terms.length +
-      POINTS.nameCovered * Math.min(1, inName / college.words.length)
-    );
+      POINTS.nameCovered * Math.min(1, inName / college.words.length);
+    return { score, named: naming > 0 };
   };
 }

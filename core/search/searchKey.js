@@ -13,6 +13,9 @@ export const packSearchKey = ({ fame, name, nicknames, aliases, place }) =>
     ` ${place} `,
   ].join('|');
 
+/** Text that a key holds only if this is the college's whole name or alias. */
+export const wholeNameMark = (phrase) => `| ${phrase} |`;
+
 export function unpackSearchKey(key) {
   const [fame, name, nicknames, aliases, place] = key.split('|');
   return {

@@ -43,7 +43,6 @@ export function createWordIndex(keys) {
     hasWord: (word) => rowsByWord.has(word),
     hasPrefix: (prefix) =>
       rowsByWord.has(prefix) || vocabulary.includes(` ${prefix}`),
-    frequency: (word) => rowsByWord.get(word)?.length ?? 0,
 
     /** The rows with a word that starts with `prefix`, in order. */
     rowsWithPrefix(prefix) {

@@ -24,11 +24,11 @@ export const GENERIC_WORDS = new Set([
   'main',
 ]);
 
-/** "A & M", "A and M" and "A M" all become "am". */
+/** "A & M", "A and M" and "A M" all become "am". "S&T" must not become "st". */
 const pairInitials = (words) =>
   words
     .join(' ')
-    .replace(/(^| )([a-z]) ([a-z])(?= |$)/g, '$1$2$3')
+    .replace(/(^| )(?!s t\b)([a-z]) ([a-z])(?= |$)/g, '$1$2$3')
     .split(' ');
 
 const spellOut = (word) => SPELLED_OUT.get(word) ?? word;
@@ -41,7 +41,9 @@ export function nameWords(name) {
 
 /** As nameWords, but the last word may be unfinished ("Ohio St"). */
 export function queryWords(query) {
-  const typed = foldWords(query.slice(0, MAX_QUERY_LENGTH));
+  const typed = foldWords(
+    query.slice(0, MAX_QUERY_LENGTH).replace(/\bmain campus\b|\.edu\b/gi, ' ')
+  );
   const words = typed.filter((word) => !QUERY_FILLERS.has(word));
   if (typed.at(-1) === 'in') words.push('in'); // Indiana, or Institute
   if (words.length === 0) return typed.slice(-1);
