@@ -7,6 +7,12 @@ export function parseNumber(cell) {
   throw new Error('is not a plain number such as 1234.5');
 }
 
+/** Dollars, counts and codes. Three decimals would be thousands, misread. */
+export function parseWholeNumber(cell) {
+  if (/\.\d{3}$/.test(cell)) throw new Error('is not a whole number');
+  return Math.round(parseNumber(cell));
+}
+
 export function parseRate(cell) {
   const rate = parseNumber(cell);
   if (rate < 0 || rate > 1) throw new Error('is not a fraction from 0 to 1');
@@ -15,7 +21,8 @@ export function parseRate(cell) {
 
 /** Text as written, since two spaces can be a separator. */
 export function parseRawText(cell) {
-  if (cell.includes('\uFFFD')) throw new Error('is not UTF-8 text');
+  if (cell.includes('\uFFFD'))
+    throw new Error('is not UTF-8 text. Save the file as CSV UTF-8');
   return cell.normalize();
 }
 

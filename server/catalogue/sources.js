@@ -1,4 +1,9 @@
-import { parseNumber, parseRate, parseText } from './cells.js';
+import {
+  parseNumber,
+  parseRate,
+  parseText,
+  parseWholeNumber,
+} from './cells.js';
 
 const SCORECARD_GAPS = ['', 'NA', 'PS', 'NULL', 'PrivacySuppressed'];
 const IPEDS_GAPS = ['', '.', '-1', '-2', '-3'];
@@ -8,7 +13,12 @@ const IPEDS_GAPS = ['', '.', '-1', '-2', '-3'];
  * `scorecard.rate('ADM_RATE')`, marks that column to be kept, and gives a reader:
  * a function from one college's rows (`{scorecard, directory, ...}`) to the value.
  */
-function defineSource(id, title, signature, gaps = IPEDS_GAPS) {
+function defineSource(
+  id,
+  title,
+  signature,
+  { gaps = IPEDS_GAPS, neverMissing = [] } = {}
+) {
   const columns = new Map();
   const column = (name, parse) => {
     columns.set(name, parse);
@@ -19,9 +29,11 @@ function defineSource(id, title, signature, gaps = IPEDS_GAPS) {
     title,
     signature,
     gaps: new Set(gaps),
+    neverMissing,
     columns,
     column,
-    number: (name) => column(name, parseNumber),
+    number: (name) => column(name, parseWholeNumber),
+    degrees: (name) => column(name, parseNumber),
     rate: (name) => column(name, parseRate),
     text: (name) => column(name, parseText),
   };
@@ -30,8 +42,8 @@ function defineSource(id, title, signature, gaps = IPEDS_GAPS) {
 export const scorecard = defineSource(
   'scorecard',
   'College Scorecard',
-  ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'CURROPER', 'UGDS'],
-  SCORECARD_GAPS
+  ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'UGDS'],
+  { gaps: SCORECARD_GAPS, neverMissing: ['INSTNM', 'CITY', 'STABBR'] }
 );
 export const directory = defineSource('directory', 'IPEDS Directory', [
   'CYACTIVE',
@@ -66,7 +78,7 @@ export const athletics = defineSource(
   'athletics',
   'Equity in Athletics (EADA)',
   ['CLASSIFICATIONCODE', 'UNDUP_CT_PARTIC_MEN'],
-  ['']
+  { gaps: [''] }
 );
 
 export const SOURCES = [

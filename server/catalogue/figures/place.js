@@ -17,8 +17,8 @@ const point = (lat, lon) =>
 
 // (0, 0) is how some files say "unknown".
 const coordinates = firstOf(
-  point(scorecard.number('LATITUDE'), scorecard.number('LONGITUDE')),
-  point(branches.number('PCLATITUDE'), branches.number('PCLONGITUD'))
+  point(scorecard.degrees('LATITUDE'), scorecard.degrees('LONGITUDE')),
+  point(branches.degrees('PCLATITUDE'), branches.degrees('PCLONGITUD'))
 );
 const locale = firstOf(scorecard.number('LOCALE'), branches.number('PCLOCALE'));
 const region = scorecard.number('REGION');

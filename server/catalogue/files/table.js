@@ -1,34 +1,65 @@
 import { branches, SOURCES } from '../sources.js';
 
 const UNITID = /^\d{6}(\d\d)?$/;
+const MOST_ROWS_ABOVE_HEADER = 10;
 
 const cleanCell = (cell) => String(cell ?? '').trim();
+const quoted = (cell) => `"${cell.slice(0, 60)}"`;
 
-function columnsOf(source, header) {
-  return [...source.columns]
-    .map(([name, parse]) => ({ name, parse, index: header.indexOf(name) }))
-    .filter(({ index }) => index >= 0);
+/** The columns that a header would need to be of this kind. */
+export const lackingColumns = (source, header) =>
+  source.signature.filter((name) => !header.includes(name));
+
+function emptyTable(source, header) {
+  const columns = [...source.columns].map(([name, parse]) => ({
+    name,
+    parse,
+    index: header.indexOf(name),
+  }));
+  const repeated = columns.find(
+    ({ name, index }) => index !== header.lastIndexOf(name)
+  );
+  if (repeated) throw new Error(`the column ${repeated.name} appears twice`);
+  return {
+    source,
+    columns: columns.filter(({ index }) => index >= 0),
+    absent: columns.filter(({ index }) => index < 0).map(({ name }) => name),
+    rows: new Map(),
+  };
 }
 
 function parseRow({ source, columns }, cells) {
   return Object.fromEntries(
     columns.map(({ name, parse, index }) => {
       const cell = cleanCell(cells[index]);
+      if (source.gaps.has(cell)) {
+        if (source.neverMissing.includes(name))
+          throw new Error(`${name} is missing`);
+        return [name, null];
+      }
       try {
-        return [name, source.gaps.has(cell) ? null : parse(cell)];
+        return [name, parse(cell)];
       } catch (error) {
-        throw new Error(`${name} "${cell.slice(0, 60)}" ${error.message}`);
+        throw new Error(`${name} ${quoted(cell)} ${error.message}`);
       }
     })
   );
 }
 
 function addRow(table, header, cells) {
+  if (cells.length !== header.length) {
+    const cause =
+      cells.length < header.length
+        ? 'the file is cut short'
+        : 'a separator is out of place';
+    throw new Error(
+      `it has ${cells.length} of ${header.length} columns, so ${cause}`
+    );
+  }
   const cellOf = (name) => cleanCell(cells[header.indexOf(name)]);
   const unitId = cellOf('UNITID');
-  if (!UNITID.test(unitId)) {
-    throw new Error(`UNITID "${unitId.slice(0, 60)}" is not a college's id`);
-  }
+  if (!UNITID.test(unitId))
+    throw new Error(`UNITID ${quoted(unitId)} is not a college's id`);
   // Scorecard's id for a branch is its parent's, then the campus's number.
   const id =
     table.source === branches
@@ -39,57 +70,40 @@ function addRow(table, header, cells) {
 }
 
 /**
- * Takes one file's rows, header first, and keeps the columns that we use. Its
- * `tables` has one for each kind of file that the header is: IPEDS puts several
- * in one. `add` returns false once there is no reason to read on.
+ * Takes one file's rows and keeps the columns that we use, in a table for each
+ * kind of file that the header is: IPEDS puts several kinds in one.
  */
-export function createTableReader() {
-  let rowNumber = 0;
-  const reader = {
-    header: null,
-    hasRows: false,
-    tables: [],
-    add(cells) {
-      rowNumber += 1;
-      if (cells.every((cell) => cleanCell(cell) === '')) return true;
-      if (!reader.header) {
-        readHeader(cells);
-        return true;
-      }
-      reader.hasRows = true;
-      if (reader.tables.length === 0) return false;
-      try {
-        checkWidth(cells.length, reader.header.length);
-        for (const table of reader.tables) addRow(table, reader.header, cells);
-      } catch (error) {
-        throw new Error(`row ${rowNumber}: ${error.message}`);
-      }
-      return true;
-    },
-  };
+export class TableReader {
+  header = null;
+  tables = [];
+  rowsRead = 0;
 
-  function readHeader(cells) {
-    const header = cells.map((cell) => cleanCell(cell).toUpperCase());
-    reader.header = header;
-    reader.tables = SOURCES.filter(
-      (source) => lackingColumns(source, header).length === 0
-    ).map((source) => ({
-      source,
-      columns: columnsOf(source, header),
-      rows: new Map(),
-    }));
+  /** Returns false once there is no reason to read on. */
+  add(cells) {
+    if (cells.every((cell) => cleanCell(cell) === '')) return true;
+    this.rowsRead += 1;
+    if (!this.header) return this.#lookForHeader(cells);
+    try {
+      for (const table of this.tables) addRow(table, this.header, cells);
+    } catch (error) {
+      throw new Error(`row ${this.rowsRead}: ${error.message}`);
+    }
+    return true;
   }
 
-  return reader;
-}
+  #lookForHeader(cells) {
+    const names = cells.map((cell) => cleanCell(cell).toUpperCase());
+    if (names[0].startsWith('<'))
+      throw new Error('it is a web page, not a data file');
+    if (names.join().includes('\0'))
+      throw new Error('it is not UTF-8 text. Save it as CSV UTF-8');
+    if (!names.includes('UNITID'))
+      return this.rowsRead <= MOST_ROWS_ABOVE_HEADER;
 
-function checkWidth(found, expected) {
-  if (found === expected) return;
-  const cause =
-    found < expected ? 'the file is cut short' : 'a separator is out of place';
-  throw new Error(`it has ${found} of ${expected} columns, so ${cause}`);
+    this.header = names;
+    this.tables = SOURCES.filter(
+      (source) => lackingColumns(source, names).length === 0
+    ).map((source) => emptyTable(source, names));
+    return this.tables.length > 0;
+  }
 }
-
-/** The columns that a header would need to be of this kind. */
-export const lackingColumns = (source, header) =>
-  ['UNITID', ...source.signature].filter((name) => !header.includes(name));

@@ -1,0 +1,67 @@
+import { joinTables } from './assemble.js';
+import { CatalogueError } from './CatalogueError.js';
+import {
+  admissions,
+  athletics,
+  directory,
+  housing,
+  offerings,
+  prices,
+  scorecard,
+} from './sources.js';
+
+// A file cut between two rows parses cleanly, and only the others can tell. The
+// files run in UNITID order, and a year or two apart they differ by a few percent.
+const LEAST_SHARE = 0.85;
+const FEWEST_TO_JUDGE = 20;
+
+const operating = scorecard.number('CURROPER');
+const isOpenMainCampus = (rows) =>
+  rows.id.length === 6 && operating(rows) !== 0;
+const reports = (read) => (rows) =>
+  isOpenMainCampus(rows) && read(rows) !== null;
+const inNcaa = offerings.number('ASSOC1');
+
+/** Which of Scorecard's colleges each other file should have. */
+const SHOULD_HAVE = [
+  [directory, isOpenMainCampus],
+  [offerings, isOpenMainCampus],
+  [housing, isOpenMainCampus],
+  [prices, reports(scorecard.number('TUITIONFEE_IN'))],
+  [admissions, reports(scorecard.rate('ADM_RATE'))],
+  [athletics, (rows) => inNcaa(rows) === 1],
+];
+
+/** Throws unless `has` holds for nearly all of `ids`. */
+export function expectMostOf(ids, has, { file, listedBy }) {
+  const found = ids.filter(has).length;
+  if (ids.length < FEWEST_TO_JUDGE || found >= ids.length * LEAST_SHARE) return;
+  throw new CatalogueError(
+    `${file}: it has only ${found} of the ${ids.length} colleges that ${listedBy} lists, so it is cut short or out of date.`
+  );
+}
+
+export function checkCompleteness(tables) {
+  const expectIn = (table, ids, listedBy) =>
+    expectMostOf(ids, (id) => table.rows.has(id), {
+      file: table.name,
+      listedBy,
+    });
+
+  if (tables.directory) {
+    expectIn(
+      tables.scorecard,
+      [...tables.directory.rows.keys()],
+      tables.directory.name
+    );
+  }
+  const joined = joinTables(tables);
+  for (const [source, shouldHave] of SHOULD_HAVE) {
+    if (!tables[source.id]) continue;
+    expectIn(
+      tables[source.id],
+      joined.filter(shouldHave).map(({ id }) => id),
+      tables.scorecard.name
+    );
+  }
+}

@@ -1,0 +1,114 @@
+import { CatalogueError } from '../CatalogueError.js';
+import { scorecard, SOURCES } from '../sources.js';
+import { yearInName } from '../years.js';
+import { contentsOf, findFiles } from './find.js';
+import { isTooLarge, readRows } from './rows.js';
+import { lackingColumns, TableReader } from './table.js';
+
+// Other files are passed over, but one with such a name was meant for us.
+const PUBLISHED_NAME =
+  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_ay)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.csv(\.gz)?$/i;
+
+const SYSTEM_CAUSES = {
+  ENOENT: 'there is no such file or folder',
+  EACCES: 'there is no permission to read it',
+  Z_BUF_ERROR: 'it is cut short',
+  Z_DATA_ERROR: 'it is damaged, or is not compressed as its name says',
+};
+
+async function naming(name, work) {
+  try {
+    return await work();
+  } catch (cause) {
+    if (cause instanceof CatalogueError) throw cause;
+    throw new CatalogueError(
+      `${name}: ${SYSTEM_CAUSES[cause.code] ?? cause.message}.`,
+      { cause }
+    );
+  }
+}
+
+function whyUnknown(header) {
+  if (!header) return 'it has no UNITID column';
+  const nearest = SOURCES.map((source) => ({
+    source,
+    lacking: lackingColumns(source, header),
+  })).find(
+    ({ source, lacking }) => lacking.length <= source.signature.length / 2
+  );
+  return nearest
+    ? `it lacks ${nearest.lacking.join(' and ')}, which the ${nearest.source.title} file has`
+    : 'it has none of the columns that the catalogue uses';
+}
+
+async function readContent(content, notes) {
+  const { name, modified } = content;
+  if (isTooLarge(content)) {
+    notes.push(`Skipped ${name}: a workbook this large must be saved as CSV.`);
+    return [];
+  }
+  const reader = new TableReader();
+  await readRows(content, (cells) => reader.add(cells));
+  const { header, tables, rowsRead } = reader;
+
+  if (rowsRead === 0) throw new Error('it is empty');
+  if (tables[0]?.rows.size === 0)
+    throw new Error('it has no rows, so it is cut short');
+  if (tables.length === 0) {
+    if (PUBLISHED_NAME.test(name)) throw new Error(whyUnknown(header));
+    notes.push(`Skipped ${name}: ${whyUnknown(header)}.`);
+  }
+  const year = name.split(/[\\/]/).map(yearInName).findLast(Boolean) ?? null;
+  return tables.map((table) => ({ ...table, name, year, modified }));
+}
+
+// UNITIDs are given out in order, so a later file reaches a higher one.
+const latestId = ({ rows }) =>
+  Math.max(...[...rows.keys()].map((id) => Number(id.slice(0, 6))));
+const isRevised = ({ name }) => /_rv\.\w+$/i.test(name);
+
+function isNewer(a, b) {
+  const order =
+    (a.year && b.year && a.year - b.year) ||
+    isRevised(a) - isRevised(b) ||
+    latestId(a) - latestId(b) ||
+    a.modified - b.modified;
+  return order > 0;
+}
+
+function keepNewer(tables, table, notes) {
+  const { id, title } = table.source;
+  const rival = tables[id];
+  if (!rival || isNewer(table, rival)) tables[id] = table;
+  if (rival) {
+    const older = tables[id] === table ? rival : table;
+    notes.push(
+      `Took ${tables[id].name} over ${older.name}, as the newer ${title} file.`
+    );
+  }
+}
+
+/** The newest table of each kind at `location`, and notes for the operator. */
+export async function readTables(location) {
+  const tables = {};
+  const notes = [];
+  for (const file of await naming(location, () => findFiles(location))) {
+    await naming(file.name, async () => {
+      for await (const content of contentsOf(file)) {
+        const found = await naming(content.name, () =>
+          readContent(content, notes)
+        );
+        for (const table of found) keepNewer(tables, table, notes);
+      }
+    });
+  }
+  if (!tables.scorecard) {
+    throw new CatalogueError(
+      [
+        `${location}: found no ${scorecard.title} institution file.`,
+        ...notes,
+      ].join('\n')
+    );
+  }
+  return { tables, notes };
+}

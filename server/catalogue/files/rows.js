@@ -1,0 +1,46 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import Papa from 'papaparse';
+import { readSheet } from 'read-excel-file/node';
+
+// A workbook is read whole. EADA's institution file is under 2 MB, and the
+// per-sport file that comes with it, which we don't use, is five times that.
+const LARGEST_WORKBOOK_BYTES = 5e6;
+
+const isWorkbook = ({ name }) => /\.xlsx$/i.test(name);
+
+export const isTooLarge = (content) =>
+  isWorkbook(content) && content.size > LARGEST_WORKBOOK_BYTES;
+
+/** Calls `onRow` with each row's cells, until it returns false. */
+export async function readRows(content, onRow) {
+  if (!isWorkbook(content)) return readCsv(content, onRow);
+  const rows = await readSheet(await buffer(content.open())).catch((cause) => {
+    throw new Error('it is cut short, or is not an Excel workbook', { cause });
+  });
+  rows.every(onRow);
+}
+
+async function* textOf(bytes) {
+  const decoder = new TextDecoder();
+  for await (const chunk of bytes)
+    yield decoder.decode(chunk, { stream: true });
+}
+
+function readCsv(content, onRow) {
+  const text = Readable.from(textOf(content.open()));
+  return new Promise((resolve, reject) => {
+    Papa.parse(text, {
+      delimitersToGuess: [',', ';', '\t', '|'],
+      skipEmptyLines: true,
+      step({ data, errors }, parser) {
+        if (errors.some(({ code }) => code === 'MissingQuotes')) {
+          throw new Error('it ends inside quotes, so it is cut short');
+        }
+        if (!onRow(data)) parser.abort();
+      },
+      complete: resolve,
+      error: reject,
+    });
+  }).finally(() => text.on('error', () => {}).destroy());
+}
