@@ -83,6 +83,8 @@ function aliasesOf(college, name) {
     siteName(college.website),
     words.length > 1 && initials(words),
     ...campusForms(name, college.city ?? ''),
+    // Left out of the name, yet matched while they are being typed.
+    name !== college.name && 'main campus',
     words.includes('saint') && 'st',
     words.includes('mount') && 'mt',
     words.includes('fort') && 'ft',

@@ -20,9 +20,11 @@ export function createWordIndex(keys) {
     const words = key.split(' ');
     // The first part is the fame, not a word.
     for (let at = 1; at < words.length; at += 1) {
-      const rows = rowsByWord.get(words[at]);
+      const word = words[at];
+      if (word.length < 2) continue;
+      const rows = rowsByWord.get(word);
       if (rows) rows.push(row);
-      else rowsByWord.set(words[at], [row]);
+      else rowsByWord.set(word, [row]);
     }
   });
   // One string, because the engine scans it far faster than a loop could.

@@ -49,7 +49,9 @@ export function queryWords(query) {
   if (words.length === 0) return typed.slice(-1);
   return pairInitials(words)
     .map((word, at, all) =>
-      at === all.length - 1 && word.length <= 2 ? word : spellOut(word)
+      at === all.length - 1 && (at === 0 || word.length <= 2)
+        ? word
+        : spellOut(word)
     )
     .slice(0, MAX_QUERY_WORDS);
 }

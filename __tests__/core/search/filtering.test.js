@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  collegesQuery,
+  toFindRequest,
+} from '../../../core/schemas/colleges.js';
+import { finderOf, namesFound } from '../../support/searchColleges.js';
+
+const finder = finderOf([
+  {
+    name: 'Alder',
+    state: 'CA',
+    size: 30000,
+    type: 'public',
+    setting: 'city',
+    hsi: true,
+    testPolicy: 'blind',
+    acceptanceRate: 0.1,
+    tuitionIn: 12000,
+    tuitionOut: 44000,
+    netPrice: 15000,
+    gradRate: 0.9,
+    fields: ['14', '52'],
+  },
+  {
+    name: 'Birch',
+    state: 'GA',
+    size: 2000,
+    type: 'private_nonprofit',
+    setting: 'town',
+    hbcu: true,
+    womens: true,
+    testPolicy: 'optional',
+    acceptanceRate: 0.4,
+    satMid: 1200,
+    actMid: 25,
+    tuitionIn: 30000,
+    tuitionOut: 30000,
+    netPrice: -1200,
+    gradRate: 0.5,
+    fields: ['52'],
+  },
+  {
+    name: 'Cedar',
+    level: 'two_year',
+    size: 500,
+    openAdmission: true,
+    gradRate: 0,
+    netPrice: 0,
+  },
+  { name: 'Dogwood', level: 'certificate', hbcu: null },
+]);
+
+const get = (query) =>
+  namesFound(finder, toFindRequest(collegesQuery.parse(query))).join(' ');
+
+const CASES = [
+  [{ state: 'ca, GA' }, 'Alder Birch'],
+  [{ state: ['GA', 'OH'], level: 'two_year' }, 'Cedar'],
+  [{ size: 'medium' }, 'Birch'],
+  [{ size: 'small,large' }, 'Alder Cedar'],
+  [
+    { type: 'public', setting: 'city', testPolicy: 'blind', hsi: 'true' },
+    'Alder',
+  ],
+  [{ hbcu: 'true', womens: '1', includeUnreported: 'true' }, 'Birch'],
+  [{ hbcu: 'false' }, 'Alder Cedar Dogwood'],
+  [{ field: '14' }, 'Alder'],
+  [{ tuitionMax: '30000' }, 'Alder Birch'],
+  [{ tuitionMax: '30000', tuitionRate: 'out_of_state' }, 'Birch'],
+  [{ satMin: '1200', satMax: '1200', actMin: '25' }, 'Birch'],
+  [{ acceptanceRateMin: '0.3' }, 'Birch Cedar'],
+  [{ netPriceMax: '0' }, 'Birch Cedar'],
+  [{ gradRateMin: '0', gradRateMax: '0.5' }, 'Birch Cedar'],
+  [{ gradRateMax: '0.5', includeUnreported: 'true' }, 'Birch Cedar Dogwood'],
+  [{ q: 'alder', state: 'GA' }, ''],
+  [{ satMin: '', state: '' }, 'Alder Birch Cedar Dogwood'],
+  [{ sort: 'netPrice' }, 'Birch Cedar Alder Dogwood'],
+  [{ sort: 'gradRate' }, 'Alder Birch Cedar Dogwood'],
+  [{ sort: 'leastSelective' }, 'Cedar Birch Alder Dogwood'],
+  [{ sort: 'name', page: '2', pageSize: '3' }, 'Dogwood'],
+];
+
+for (const [query, expected] of CASES) {
+  test(`${new URLSearchParams(query)} lists ${expected || 'nothing'}`, () => {
+    assert.equal(get(query), expected);
+  });
+}
+
+test('a family’s own price replaces the average in the filter and the sort', () => {
+  const priceFor = ({ name }) =>
+    ({ Alder: 100, Birch: 9000, Cedar: 200 })[name];
+  const request = { priceFor, sort: 'netPrice', filters: { netPriceMax: 500 } };
+  assert.deepEqual(namesFound(finder, request), ['Alder', 'Cedar']);
+});
+
+test('including the unreported adds exactly as many as were offered', () => {
+  const filters = fc.record(
+    {
+      state: fc.subarray(['CA', 'GA', 'OH']),
+      size: fc.subarray(['small', 'medium', 'large']),
+      satMin: fc.integer({ min: 400, max: 1600 }),
+      gradRateMax: fc.constantFrom(0, 0.5, 1),
+    },
+    { requiredKeys: [] }
+  );
+  fc.assert(
+    fc.property(filters, (chosen) => {
+      const { total, unreported } = finder.find({ filters: chosen });
+      const wider = finder.find({
+        filters: { ...chosen, includeUnreported: true },
+      });
+      assert.equal(wider.total, total + unreported);
+    }),
+    { seed: 20 }
+  );
+  assert.equal(finder.find({ filters: { satMin: 1000 } }).unreported, 3);
+});
+
+test('a bad parameter is refused by name', () => {
+  const BAD = {
+    state: 'XX',
+    satMin: 'high',
+    gradRateMin: '80',
+    hbcu: 'maybe',
+    sort: 'fame',
+    page: '0',
+    pageSize: '5000',
+  };
+  for (const [name, value] of Object.entries(BAD)) {
+    const { error } = collegesQuery.safeParse({ [name]: value });
+    assert.match(error.issues[0].message, new RegExp(`^${name} must`));
+  }
+});
