@@ -30,3 +30,19 @@ export function indexRecords(changes = []) {
   }
   return records;
 }
+
+/** Stars by category as changes. Null stars clear a rating. */
+export const ratingChanges = (visitId, ratings) =>
+  Object.entries(ratings).map(([category, stars]) => ({
+    type: 'rating',
+    id: visitPartId(visitId, category),
+    record: stars ? { visitId, category, stars } : null,
+  }));
+
+/** Answers by question as changes. An empty answer clears it. */
+export const answerChanges = (visitId, answers) =>
+  Object.entries(answers).map(([questionId, answer]) => ({
+    type: 'reflection',
+    id: visitPartId(visitId, questionId),
+    record: answer ? { visitId, questionId, answer } : null,
+  }));

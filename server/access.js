@@ -1,0 +1,62 @@
+// Every decision on who may see or change a student's records is made here.
+import { PRIVATE_TYPES } from '../core/records.js';
+import { forbidden, notFound } from './errors.js';
+import { findRow } from './records/read.js';
+
+export function requireRole(user, role) {
+  if (user.role !== role) throw forbidden(`Only a ${role} can do this.`);
+}
+
+/** The student, or a parent whose link to them is active. */
+export async function mayFollow(db, user, studentId) {
+  if (user.id === studentId) return user.role === 'student';
+  if (user.role !== 'parent') return false;
+  const link = await db
+    .selectFrom('links')
+    .select('id')
+    .where('parentId', '=', user.id)
+    .where('studentId', '=', studentId)
+    .where('state', '=', 'active')
+    .executeTakeFirst();
+  return Boolean(link);
+}
+
+export async function requireFollower(db, user, studentId) {
+  if (!(await mayFollow(db, user, studentId))) throw forbidden();
+}
+
+export function requireOwner(user, { ownerId }) {
+  if (user.id !== ownerId) throw forbidden('Only the student can change this.');
+}
+
+/** Of a student whom `user` may follow, whether records of this type show. */
+export const maySeeType = (user, { ownerId, type }) =>
+  user.id === ownerId || !PRIVATE_TYPES.includes(type);
+
+/** A record's row, tombstone or not, if `user` may see it. */
+export async function findVisibleRow(db, user, type, id) {
+  const row = await findRow(db, { type, id });
+  if (!row) throw notFound(type);
+  await requireFollower(db, user, row.ownerId);
+  if (!maySeeType(user, row)) throw forbidden();
+  return row;
+}
+
+export function requireEntryAuthor(user, entryRow) {
+  if (entryRow.authorId !== user.id) {
+    throw forbidden('Only its author can change this entry.');
+  }
+}
+
+/** The student can delete any entry in their visit; a parent, their own. */
+export function requireEntryRemover(user, entryRow) {
+  if (user.id !== entryRow.ownerId) requireEntryAuthor(user, entryRow);
+}
+
+export async function requireMediaViewer(db, user, media) {
+  if (media.state === 'uploaded') {
+    if (media.uploaderId !== user.id) throw forbidden();
+    return;
+  }
+  await findVisibleRow(db, user, media.recordType, media.recordId);
+}

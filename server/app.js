@@ -1,0 +1,59 @@
+import Fastify, { LogController } from 'fastify';
+import accountRoutes from './account/routes.js';
+import authRoutes from './auth/routes.js';
+import { authenticate } from './auth/sessions.js';
+import { configureHttp } from './http.js';
+import listRoutes from './list/routes.js';
+import mediaRoutes from './media/routes.js';
+import syncRoutes from './records/routes.js';
+import entryRoutes from './visits/entryRoutes.js';
+import reflectRoutes from './visits/reflectRoutes.js';
+import visitRoutes from './visits/routes.js';
+import webRoutes from './web/routes.js';
+import weightRoutes from './weights/routes.js';
+
+const FEATURES = [
+  accountRoutes,
+  authRoutes,
+  entryRoutes,
+  listRoutes,
+  mediaRoutes,
+  reflectRoutes,
+  syncRoutes,
+  visitRoutes,
+  webRoutes,
+  weightRoutes,
+];
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+/** One line a request, with the route's pattern: no token, query or body. */
+function logRequest(request, reply, done) {
+  request.log.info({
+    method: request.method,
+    route: request.routeOptions.url,
+    status: reply.statusCode,
+    ms: Math.round(reply.elapsedTime),
+  });
+  done();
+}
+
+/** The HTTP server, on the services of services.js. Closing it closes them. */
+export async function buildApp({ close, ...services }, { logStream } = {}) {
+  const app = Fastify({
+    logger: { level: services.config.LOG_LEVEL, stream: logStream },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+  });
+  for (const [name, service] of Object.entries(services)) {
+    app.decorate(name, service);
+  }
+  app.decorateRequest('user', null);
+
+  app.addHook('onClose', close);
+  await configureHttp(app);
+  app.addHook('onRequest', authenticate);
+  app.addHook('onResponse', logRequest);
+  for (const feature of FEATURES) app.register(feature);
+  return app;
+}

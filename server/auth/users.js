@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { now } from '../clock.js';
+
+/** The new user's row, or undefined if the email is taken. */
+export const insertUser = (db, fields) =>
+  db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      syncEpoch: randomUUID(),
+      createdAt: now(),
+      ...fields,
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+export const findUserByEmail = (db, email) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+/** A user as the API shows them to themselves. */
+export const describeUser = (user) => ({
+  id: user.id,
+  role: user.role,
+  displayName: user.displayName,
+  email: user.email,
+  premium: Boolean(user.premium),
+  premiumUntil: user.premiumUntil,
+  createdAt: user.createdAt,
+});

@@ -1,0 +1,40 @@
+import { networkInterfaces } from 'node:os';
+import { buildApp } from '../app.js';
+import { openServices } from '../services.js';
+
+const ANY_ADDRESS = ['0.0.0.0', '::'];
+
+function printAddresses(host, port) {
+  const isShared = ANY_ADDRESS.includes(host);
+  const local = isShared || host === '127.0.0.1' ? 'localhost' : host;
+  console.log(`\nCollege Visit Tracker is at http://${local}:${port}/app`);
+  if (!isShared) {
+    console.log('To reach it from a phone on this Wi-Fi, set HOST=0.0.0.0.\n');
+    return;
+  }
+  for (const network of Object.values(networkInterfaces()).flat()) {
+    if (network.family !== 'IPv4' || network.internal) continue;
+    console.log(`From a phone: http://${network.address}:${port}/app`);
+  }
+}
+
+/** Listens until a signal, then finishes the requests in flight and stops. */
+export async function listen(app) {
+  const { HOST: host, PORT: port } = app.config;
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use. Set PORT to another.`);
+  }
+  printAddresses(host, app.server.address().port);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close());
+  }
+}
+
+export async function run(config) {
+  const services = await openServices(config);
+  await listen(await buildApp(services));
+}

@@ -1,0 +1,25 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  CATALOGUE_DIR: z.string().optional(),
+  DATABASE_URL: z.string().optional(),
+  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+});
+
+/** The settings of `.env.example`, checked. One left empty counts as unset. */
+export function readConfig(env) {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new Error(`The setting ${path[0]} is wrong. ${message}`);
+  }
+  return { ...data, DATA_DIR: resolve(data.DATA_DIR) };
+}

@@ -1,0 +1,44 @@
+import { mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import Database from 'better-sqlite3';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  SqliteDialect,
+} from 'kysely';
+import pg from 'pg';
+import { migrate } from './migrate.js';
+
+export const IN_MEMORY = ':memory:';
+
+function sqliteDialect(file) {
+  if (file !== IN_MEMORY) {
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  }
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  // WAL's default skips the fsync that makes a reply a promise.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('secure_delete = ON');
+  return new SqliteDialect({ database });
+}
+
+const postgresDialect = (connectionString) =>
+  new PostgresDialect({ pool: new pg.Pool({ connectionString }) });
+
+/** Opens the database that the settings name, migrated to this release. */
+export async function connect(
+  config,
+  sqliteFile = join(config.DATA_DIR, 'tracker.sqlite')
+) {
+  const db = new Kysely({
+    dialect: config.DATABASE_URL
+      ? postgresDialect(config.DATABASE_URL)
+      : sqliteDialect(sqliteFile),
+    plugins: [new CamelCasePlugin()],
+  });
+  await migrate(db);
+  return db;
+}

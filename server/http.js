@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { now } from './clock.js';
+import { notFound, replyWithError } from './errors.js';
+
+const CONTENT_SECURITY = {
+  defaultSrc: ["'self'"],
+  baseUri: ["'none'"],
+  objectSrc: ["'none'"],
+  frameAncestors: ["'none'"],
+  formAction: ["'self'"],
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  connectSrc: ["'self'", 'blob:', 'data:'],
+  // react-native-web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+};
+
+/** What every route shares: parsing, validation, errors and headers. */
+export async function configureHttp(app) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  // Many clients label every request as JSON, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done)
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY },
+  });
+  // Tokens travel in a header, never a cookie, so any origin may call.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['ETag', 'Retry-After', 'X-Server-Time'],
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+
+  app.addHook('onSend', (request, reply, payload, done) => {
+    // The app corrects its clock by this, and knows by it that we answered.
+    reply.header('x-server-time', now());
+    if (!reply.hasHeader('cache-control')) {
+      reply.header('cache-control', 'no-store');
+    }
+    done();
+  });
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { mediaKey, oneOf } from '../../core/schemas/fields.js';
+import { requireMediaViewer } from '../access.js';
+import { now } from '../clock.js';
+import { invalid, notFound, Refusal } from '../errors.js';
+import { findMedia } from './attachments.js';
+import {
+  fileName,
+  IMAGE_SIZES,
+  MAX_UPLOAD_BYTES,
+  renderSizes,
+} from './images.js';
+
+async function readUpload(request) {
+  try {
+    const part = await request.file();
+    return await part.toBuffer();
+  } catch (error) {
+    if (error.statusCode !== 413) {
+      throw invalid('Send the photo as the multipart field “file”.');
+    }
+    const limit = `${MAX_UPLOAD_BYTES / 2 ** 20} MB`;
+    throw new Refusal(413, 'too_large', `A photo can be up to ${limit}.`);
+  }
+}
+
+export default async function mediaRoutes(app) {
+  await app.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 },
+  });
+
+  app.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Upload a photo as the multipart field “file”',
+        consumes: ['multipart/form-data'],
+      },
+    },
+    async (request, reply) => {
+      const sizes = await renderSizes(await readUpload(request));
+      const key = randomUUID();
+      // The row goes first, so that a crash leaves no file unlisted.
+      await app.db
+        .insertInto('media')
+        .values({
+          key,
+          uploaderId: request.user.id,
+          state: 'uploaded',
+          bytes: sizes.reduce((sum, { bytes }) => sum + bytes.length, 0),
+          createdAt: now(),
+        })
+        .execute();
+      await Promise.all(
+        sizes.map(({ size, bytes }) =>
+          app.media.put(fileName(key, size), bytes)
+        )
+      );
+      reply.code(201);
+      return { mediaKey: key };
+    }
+  );
+
+  app.get(
+    '/media/:key',
+    {
+      schema: {
+        summary: 'A photo, for those who may see its entry',
+        params: z.object({ key: mediaKey }),
+        querystring: z.object({
+          size: oneOf('The size', IMAGE_SIZES).default('full'),
+        }),
+      },
+    },
+    async ({ user, params, query }, reply) => {
+      const media = await findMedia(app.db, params.key);
+      if (!media) throw notFound('photo');
+      await requireMediaViewer(app.db, user, media);
+      const bytes = await app.media.get(fileName(media.key, query.size));
+      if (!bytes) throw notFound('photo');
+      return reply.type('image/jpeg').send(bytes);
+    }
+  );
+}

@@ -1,0 +1,59 @@
+import { indexRecords } from '../../core/records.js';
+import { notFound } from '../errors.js';
+
+/** A stored row, with its content parsed into `record` (null once deleted). */
+export function parseRow({ content, ...row }) {
+  return { ...row, record: content === null ? null : JSON.parse(content) };
+}
+
+/** The row, unless it is a tombstone. */
+export function existing(row) {
+  if (!row.record) throw notFound(row.type);
+  return row;
+}
+
+export const asChange = ({ type, id, seq, updatedAt, record }) => ({
+  type,
+  id,
+  seq,
+  updatedAt,
+  record,
+});
+
+/** Rows whose columns equal those in `match`, deleted ones included. */
+export const selectRows = (db, match) =>
+  db
+    .selectFrom('records')
+    .selectAll()
+    .where((where) => where.and(match));
+
+export async function findRow(db, match) {
+  const row = await selectRows(db, match).executeTakeFirst();
+  return row && parseRow(row);
+}
+
+/** The rows that match and have not been deleted. */
+export async function findRows(db, match) {
+  const rows = await selectRows(db, match)
+    .where('content', 'is not', null)
+    .execute();
+  return rows.map(parseRow);
+}
+
+/** A student's records of these types, indexed as the rules in core/ read them. */
+export async function readRecords(db, ownerId, types) {
+  const rows = await selectRows(db, { ownerId })
+    .where('type', 'in', types)
+    .execute();
+  return indexRecords(rows.map(parseRow));
+}
+
+/** What has changed after `seq`, oldest first, deletions included. */
+export async function readChanges(db, match, { after, limit }) {
+  const rows = await selectRows(db, match)
+    .where('seq', '>', after)
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => asChange(parseRow(row)));
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { uuid } from '../../core/schemas/fields.js';
+import { entryCreation, entryEdit } from '../../core/schemas/visits.js';
+import { entryTextProblem, newEntry } from '../../core/visits/entries.js';
+import { hasBegun } from '../../core/visits/states.js';
+import { requireEntryAuthor, requireEntryRemover } from '../access.js';
+import { editTime, now } from '../clock.js';
+import { invalid, notFound, notPossible } from '../errors.js';
+import { attachMedia, releaseMedia } from '../media/attachments.js';
+import { requireUnusedId } from '../records/clientIds.js';
+import { existing } from '../records/read.js';
+import { writeVisit } from './writeVisit.js';
+
+const entryParams = z.object({ id: uuid, entryId: uuid });
+
+function requireRoomForEntry(visit, entry) {
+  if (!hasBegun(visit)) throw notPossible('This visit has not started.');
+  const isLate = visit.endedAt !== null && entry.createdAt > visit.endedAt;
+  if (isLate && entry.authorId !== visit.studentId) {
+    throw notPossible('This visit had already ended.');
+  }
+}
+
+async function addEntry(account, user, visitRow, fields) {
+  await requireUnusedId(account.db, user, 'entry', fields.id);
+  const at = now();
+  const entry = newEntry(fields, { visitId: visitRow.id, author: user, at });
+  requireRoomForEntry(existing(visitRow).record, entry);
+  if (entry.mediaKey) {
+    await attachMedia(account, user, entry.mediaKey, 'entry', entry.id);
+  }
+  return account.create('entry', entry, { authorId: user.id, at });
+}
+
+export default async function entryRoutes(app) {
+  const writeEntry = ({ user, params }, work) =>
+    writeVisit(app, user, params.id, async (account) => {
+      const row = await account.find('entry', params.entryId);
+      if (row?.visitId !== params.id) throw notFound('entry');
+      return work(account, row);
+    });
+
+  app.post(
+    '/visits/:id/entries',
+    {
+      schema: {
+        summary: 'Add a note, photo or impression',
+        params: z.object({ id: uuid }),
+        body: entryCreation,
+      },
+    },
+    ({ user, params, body }, reply) => {
+      reply.code(201);
+      return writeVisit(app, user, params.id, (account, visitRow) =>
+        addEntry(account, user, visitRow, body)
+      );
+    }
+  );
+
+  app.patch(
+    '/visits/:id/entries/:entryId',
+    {
+      schema: {
+        summary: 'Edit an entry',
+        params: entryParams,
+        body: entryEdit,
+      },
+    },
+    (request) =>
+      writeEntry(request, (account, row) => {
+        const { updatedAt, ...fields } = request.body;
+        requireEntryAuthor(request.user, row);
+        const { kind } = existing(row).record;
+        if (fields.text !== undefined) {
+          const problem = entryTextProblem(kind, fields.text);
+          if (problem) throw invalid(problem);
+          fields.text ||= null;
+        }
+        return account.edit(row, fields, editTime(updatedAt));
+      })
+  );
+
+  app.delete(
+    '/visits/:id/entries/:entryId',
+    { schema: { summary: 'Delete an entry', params: entryParams } },
+    async (request, reply) => {
+      await writeEntry(request, async (account, row) => {
+        requireEntryRemover(request.user, row);
+        await releaseMedia(account, [row.record?.mediaKey]);
+        await account.erase(row);
+      });
+      return reply.code(204).send();
+    }
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  byStart,
+  hasBegun,
+  judgeMove,
+  newVisit,
+} from '../../core/visits/states.js';
+import { editTime } from '../clock.js';
+import { invalid, notPossible } from '../errors.js';
+import { releaseMedia } from '../media/attachments.js';
+import { requireUnusedId } from '../records/clientIds.js';
+import { findRows } from '../records/read.js';
+
+/** Two offline devices can each start a visit: the earlier ends where the later began. */
+async function keepOneLive(account) {
+  const visits = await findRows(account.db, {
+    ownerId: account.owner.id,
+    type: 'visit',
+  });
+  const live = visits
+    .filter(({ record }) => record.state === 'live')
+    .sort((a, b) => byStart(a.record, b.record));
+  for (const [index, later] of live.slice(1).entries()) {
+    const endedAt = later.record.startedAt;
+    await account.overrule(live[index], { state: 'completed', endedAt });
+  }
+}
+
+function requireEndAfterStart({ startedAt, endedAt }) {
+  if (endedAt && endedAt < startedAt) {
+    throw invalid('A visit can’t end before it starts.');
+  }
+}
+
+async function settle(account, visit) {
+  if (visit.state !== 'live') return visit;
+  await keepOneLive(account);
+  return (await account.find('visit', visit.id)).record;
+}
+
+export async function createVisit(account, user, fields) {
+  await requireUnusedId(account.db, user, 'visit', fields.id);
+  const at = editTime(fields.updatedAt);
+  const visit = newVisit(fields, { studentId: account.owner.id, at });
+  requireEndAfterStart(visit);
+  return settle(
+    account,
+    await account.create('visit', visit, { authorId: user.id, at })
+  );
+}
+
+async function moveVisit(account, row, { state, wasPlanned, ...times }, at) {
+  const visit = row.record;
+  const verdict = judgeMove(visit, state, { wasPlanned });
+  if (verdict === 'refuse') {
+    throw notPossible(`A ${visit.state} visit can’t become ${state}.`);
+  }
+  if (verdict === 'done') return row;
+
+  const moved = { state };
+  if (state === 'live') moved.startedAt = times.startedAt ?? at;
+  if (state === 'completed') moved.endedAt = latest(at, visit.startedAt);
+  await account.overrule(row, moved);
+  return account.find('visit', row.id);
+}
+
+const latest = (a, b) => (a > b ? a : b);
+
+export async function editVisit(account, original, changes) {
+  const at = editTime(changes.updatedAt);
+  const row = changes.state
+    ? await moveVisit(account, original, changes, at)
+    : original;
+
+  const { plannedDate, notes, startedAt, endedAt } = changes;
+  const fields = { plannedDate, notes };
+  // A second start of the same plan, from another device, moves no time.
+  if (startedAt && hasBegun(row.record) && changes.state !== 'live') {
+    fields.startedAt = startedAt;
+  }
+  if (endedAt && row.record.state === 'completed') fields.endedAt = endedAt;
+
+  const visit = await account.edit(row, fields, at);
+  requireEndAfterStart(visit);
+  return settle(account, visit);
+}
+
+export async function deleteVisit(account, row) {
+  const parts = await findRows(account.db, { visitId: row.id });
+  const keys = parts.map(({ record }) => record.mediaKey);
+  await releaseMedia(account, keys);
+  for (const part of parts) await account.erase(part);
+  await account.erase(row);
+}

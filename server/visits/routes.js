@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { byCreation } from '../../core/order.js';
+import { indexRecords } from '../../core/records.js';
+import { uuid } from '../../core/schemas/fields.js';
+import { visitCreation, visitEdit } from '../../core/schemas/visits.js';
+import {
+  findVisibleRow,
+  maySeeType,
+  requireOwner,
+  requireRole,
+} from '../access.js';
+import { existing, findRows } from '../records/read.js';
+import { writeAccount } from '../records/writeAccount.js';
+import { createVisit, deleteVisit, editVisit } from './lifecycle.js';
+import { writeVisit } from './writeVisit.js';
+
+const params = z.object({ id: uuid });
+
+const mapOf = (records, key, value) =>
+  Object.fromEntries(Object.values(records).map((r) => [r[key], r[value]]));
+
+export default async function visitRoutes(app) {
+  app.post(
+    '/visits',
+    { schema: { summary: 'Plan, start or log a visit', body: visitCreation } },
+    async ({ user, body }, reply) => {
+      requireRole(user, 'student');
+      await app.catalogue.requireCollege(body.collegeId);
+      reply.code(201);
+      return writeAccount(app, user.id, (account) =>
+        createVisit(account, user, body)
+      );
+    }
+  );
+
+  app.get(
+    '/visits/:id',
+    { schema: { summary: 'A visit, with its entries and ratings', params } },
+    async ({ user, params: { id } }) => {
+      const row = existing(await findVisibleRow(app.db, user, 'visit', id));
+      const parts = indexRecords(await findRows(app.db, { visitId: id }));
+      return {
+        ...row.record,
+        entries: Object.values(parts.entry).sort(byCreation),
+        ratings: mapOf(parts.rating, 'category', 'stars'),
+        reflections: maySeeType(user, { ...row, type: 'reflection' })
+          ? mapOf(parts.reflection, 'questionId', 'answer')
+          : undefined,
+      };
+    }
+  );
+
+  app.patch(
+    '/visits/:id',
+    {
+      schema: {
+        summary: 'Edit, start, end or cancel a visit',
+        params,
+        body: visitEdit,
+      },
+    },
+    ({ user, params: { id }, body }) =>
+      writeVisit(app, user, id, (account, row) => {
+        requireOwner(user, row);
+        return editVisit(account, existing(row), body);
+      })
+  );
+
+  app.delete(
+    '/visits/:id',
+    { schema: { summary: 'Delete a visit and its photos', params } },
+    async ({ user, params: { id } }, reply) => {
+      await writeVisit(app, user, id, (account, row) => {
+        requireOwner(user, row);
+        return deleteVisit(account, row);
+      });
+      return reply.code(204).send();
+    }
+  );
+}

@@ -1,0 +1,26 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+
+const BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const HASHED_FILE = /^(_expo|assets)\//;
+const FILE_NAME = /\.\w+$/;
+
+/** Serves the web build at /app. Any path that is not a file is a screen. */
+export default async function webRoutes(app) {
+  await app.register(fastifyStatic, {
+    root: BUILD,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
+  const options = { config: { public: true }, schema: { hide: true } };
+
+  const sendFile = ({ params: { '*': path = '' } }, reply) =>
+    HASHED_FILE.test(path)
+      ? reply.sendFile(path, { maxAge: '1y', immutable: true })
+      : reply.sendFile(FILE_NAME.test(path) ? path : 'index.html');
+
+  app.get('/', options, (request, reply) => reply.redirect('/app/'));
+  app.get('/app', options, sendFile);
+  app.get('/app/*', options, sendFile);
+}
