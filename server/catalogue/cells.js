@@ -28,6 +28,11 @@ export function parseRawText(cell) {
 
 export const parseText = (cell) => parseRawText(cell).replace(/\s+/g, ' ');
 
+export function parseState(cell) {
+  if (/^[a-z]{2}$/i.test(cell)) return cell.toUpperCase();
+  throw new Error('is not a two-letter code');
+}
+
 /** Colleges type these by hand: no scheme, spaces, or two in one cell. */
 export function parseWebAddress(cell) {
   const [first] = cell.split(/\s+(?:and|or)\s+/i);

@@ -1,5 +1,5 @@
 // Where each field of a College comes from. core/catalogue/college.js has the shape.
-import { parseRawText, parseWebAddress } from '../cells.js';
+import { parseRawText, parseState, parseWebAddress } from '../cells.js';
 import {
   admissions,
   athletics,
@@ -72,7 +72,7 @@ export const readCollege = group({
   id: (rows) => rows.id,
   name: text('INSTNM'),
   city: text('CITY'),
-  state: text('STABBR'),
+  state: scorecard.column('STABBR', parseState),
   lat,
   lon,
   size: number('UGDS'),

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import { compose } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
 import yauzl from 'yauzl';
 
@@ -42,12 +42,16 @@ export async function* contentsOf(file) {
   } else if (/\.gz$/i.test(file.name)) {
     yield {
       ...file,
-      open: () => compose(createReadStream(file.path), createGunzip()),
+      open: () => gunzipped(file.path),
     };
   } else {
     yield { ...file, open: () => createReadStream(file.path) };
   }
 }
+
+// An error reaches whoever reads the stream.
+const gunzipped = (path) =>
+  pipeline(createReadStream(path), createGunzip(), () => {});
 
 async function* zipMembers(file) {
   const zip = await yauzl.openPromise(file.path).catch((cause) => {

@@ -23,8 +23,9 @@ export async function readRows(content, onRow) {
 
 async function* textOf(bytes) {
   const decoder = new TextDecoder();
-  for await (const chunk of bytes)
-    yield decoder.decode(chunk, { stream: true });
+  for await (const chunk of bytes) {
+    yield decoder.decode(chunk, { stream: true }).replace(/\r\n?/g, '\n');
+  }
 }
 
 function readCsv(content, onRow) {
@@ -32,6 +33,7 @@ function readCsv(content, onRow) {
   return new Promise((resolve, reject) => {
     Papa.parse(text, {
       delimitersToGuess: [',', ';', '\t', '|'],
+      newline: '\n',
       skipEmptyLines: true,
       step({ data, errors }, parser) {
         if (errors.some(({ code }) => code === 'MissingQuotes')) {

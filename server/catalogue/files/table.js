@@ -92,7 +92,9 @@ export class TableReader {
   }
 
   #lookForHeader(cells) {
-    const names = cells.map((cell) => cleanCell(cell).toUpperCase());
+    const names = cells.map((cell) =>
+      cleanCell(cell).toUpperCase().replace(/[ -]/g, '_')
+    );
     if (names[0].startsWith('<'))
       throw new Error('it is a web page, not a data file');
     if (names.join().includes('\0'))

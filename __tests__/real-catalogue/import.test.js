@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildCatalogue } from '../../server/catalogue/build.js';
+import { openEdition, packEdition } from '../../server/catalogue/edition.js';
+
+const catalogue = await buildCatalogue(
+  process.env.CATALOGUE_DIR ?? '../shared/catalogue'
+);
+const { meta, colleges } = catalogue;
+
+const named = (name) => colleges.find((college) => college.name === name);
+const count = (holds) => colleges.filter(holds).length;
+const MIT = named('Massachusetts Institute of Technology');
+
+test('6,181 of 6,429 colleges are open', () => {
+  assert.deepEqual([meta.count, colleges.length], [6181, 6429]);
+  assert.equal(named('Notre Dame College').closed, true);
+});
+
+test('branches and territories have coordinates', () => {
+  assert.equal(
+    count(({ campus }) => campus.mainCampusId),
+    505
+  );
+  assert.equal(
+    count(({ lat }) => lat !== null),
+    6385
+  );
+  assert.equal(
+    count(({ lon }) => lon > 0),
+    7
+  );
+});
+
+test('in-state tuition differs from in-district at 269 colleges', () => {
+  assert.equal(
+    count(({ tuitionIn, costs }) => tuitionIn !== costs.tuitionInDistrict),
+    269
+  );
+});
+
+test('a price for a whole program is never a year’s tuition', () => {
+  const byProgram = colleges.filter(
+    ({ costs }) => costs.program?.tuition != null
+  );
+  assert.equal(byProgram.length, 2154);
+  assert.ok(byProgram.every(({ tuitionIn }) => tuitionIn === null));
+});
+
+test('negative is not missing, and what misleads is left out', () => {
+  assert.ok(MIT.netPriceByIncome['0-30000'] < 0);
+  assert.equal(MIT.housing.firstYearsLiveIn, null);
+  assert.equal(named('Yale University').outcomes.transferRate, null);
+  const westPoint = named('United States Military Academy');
+  assert.deepEqual(
+    [westPoint.tuitionIn, westPoint.campus.serviceAcademy],
+    [null, true]
+  );
+});
+
+test('the files are joined, and each group has its year', () => {
+  assert.equal(
+    count(
+      ({ athletics }) => athletics.men !== null || athletics.women !== null
+    ),
+    2035
+  );
+  assert.equal(
+    count(({ level }) => level === 'four_year'),
+    1983
+  );
+  assert.equal(meta.sources.prices.year, '2023–24');
+  assert.equal(meta.sources.netPrice.year, '2022–23');
+  assert.ok(Object.values(meta.sources).every(({ year }) => year));
+});
+
+test('the offline copy holds every figure in under 4 MB', async () => {
+  const edition = await openEdition(await packEdition(catalogue));
+  assert.ok(edition.summaries.length + edition.details.length < 4e6);
+  for (const college of colleges.filter((_, index) => index % 5 === 0)) {
+    assert.deepEqual(edition.college(college.id), college);
+  }
+});

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { similarColleges } from '../../../core/catalogue/college.js';
+import { buildCatalogue } from '../../../server/catalogue/build.js';
+import {
+  buildSample,
+  sampleFiles,
+} from '../../../server/catalogue/sample/index.js';
+import { federalFolder, rowsWith } from '../../support/federalFiles.js';
+
+/** The first college, after changing some of its cells in one file. */
+async function collegeWith(t, cells, file = 'scorecard.csv') {
+  const folder = await federalFolder(t, { [file]: rowsWith(file, cells) });
+  return (await buildCatalogue(folder)).colleges[0];
+}
+
+test('a missing or suppressed figure is null, and a real 0 stays', async (t) => {
+  for (const gap of ['PS', 'PrivacySuppressed', 'NULL', 'NA', '', ' ']) {
+    assert.equal((await collegeWith(t, { C150_4: gap })).gradRate, null, gap);
+  }
+  assert.equal((await collegeWith(t, { C150_4: 0 })).gradRate, 0);
+  for (const gap of ['.', -1, -2, -3]) {
+    const { housing } = await collegeWith(t, { ROOMCAP: gap }, 'ic2023.csv');
+    assert.equal(housing.beds, null);
+  }
+});
+
+test('a net price may be negative or zero', async (t) => {
+  const college = await collegeWith(t, {
+    NPT41_PUB: -1200,
+    NPT42_PUB: 0,
+    NPT43_PUB: 'NA',
+    NPT44_PUB: -2,
+  });
+  assert.deepEqual(Object.values(college.netPriceByIncome).slice(0, 4), [
+    -1200,
+    0,
+    null,
+    -2,
+  ]);
+});
+
+test('coordinates are null where missing, (0, 0) or off the globe', async (t) => {
+  for (const [LATITUDE, LONGITUDE] of [
+    [0, 0],
+    ['NA', -80],
+    [140, -80],
+  ]) {
+    const { lat, lon } = await collegeWith(t, { LATITUDE, LONGITUDE });
+    assert.deepEqual([lat, lon], [null, null]);
+  }
+  const samoa = await collegeWith(t, { LATITUDE: -14.32, LONGITUDE: -170.74 });
+  assert.deepEqual([samoa.lat, samoa.lon], [-14.32, -170.74]);
+});
+
+test('in-state tuition is not the in-district price', async (t) => {
+  const college = await collegeWith(t, { CHG2AY3: 15000 }, 'ic2023_ay.csv');
+  assert.equal(college.tuitionIn, 15000);
+  assert.equal(college.costs.tuitionInDistrict, 12400);
+});
+
+test('a college’s prices never mix two files', async (t) => {
+  const folder = await federalFolder(t, {
+    'scorecard.csv': rowsWith('scorecard.csv', { ROOMBOARD_ON: 9999 }),
+    'ic2023_ay.csv': rowsWith('ic2023_ay.csv', { CHG5AY3: '.' }),
+  });
+  assert.equal((await buildCatalogue(folder)).colleges[0].roomBoard, null);
+});
+
+test('either file can say that a college has closed', async (t) => {
+  assert.equal((await collegeWith(t, {})).closed, false);
+  assert.equal((await collegeWith(t, { CURROPER: 0 })).closed, true);
+  assert.equal(
+    (await collegeWith(t, { CYACTIVE: 3 }, 'hd2023.csv')).closed,
+    true
+  );
+});
+
+test('what would mislead is left out', async (t) => {
+  const college = await collegeWith(t, {
+    TRANS_4: 0,
+    SATMT50: 'NA',
+    RELAFFIL: 109,
+    LOCALE: -3,
+  });
+  assert.equal(college.outcomes.transferRate, null);
+  assert.equal(college.satMid, null);
+  assert.equal(college.campus.religion, null);
+  assert.equal(college.setting, null);
+  assert.equal(college.housing.firstYearsLiveIn, null);
+});
+
+test('text that colleges typed is tidied', async (t) => {
+  const college = await collegeWith(t, {
+    CITY: 'West  Bend',
+    ALIAS: 'A | B, C;D  E F|A',
+    INSTURL: 'www.example.edu/a b and www.example.org',
+    NPCURL: 'javascript:alert(1)',
+    ZIP: '21394301',
+  });
+  assert.equal(college.city, 'West Bend');
+  assert.deepEqual(college.aliases, ['A', 'B', 'C', 'D', 'E F']);
+  assert.equal(college.website, 'https://www.example.edu/a%20b');
+  assert.equal(college.costs.calculatorUrl, null);
+  assert.equal(college.campus.zip, '02139');
+});
+
+test('Scorecard’s year is claimed only where its prices match IPEDS', async (t) => {
+  const yearOf = async (changes) =>
+    (await buildCatalogue(await federalFolder(t, changes))).meta.sources
+      .netPrice.year;
+  const dearer = sampleFiles()['ic2023_ay.csv'].map((row) => ({
+    ...row,
+    CHG1AY3: row.CHG1AY3 + 100,
+  }));
+  assert.equal(await yearOf({}), '2022–23');
+  assert.equal(await yearOf({ 'ic2023_ay.csv': dearer }), null);
+  assert.equal(await yearOf({ 'ic2023_ay.csv': null }), null);
+});
+
+test('medians are of open colleges of one level and type', () => {
+  const { meta, colleges } = buildSample();
+  const find = (id) => colleges.find((college) => college.id === id);
+  const community = similarColleges(meta, find('sample-03'));
+  assert.equal(community.count, 6);
+  assert.deepEqual(community.figures.gradRate, { median: 0.29, count: 6 });
+  assert.equal(community.figures.satMid, undefined);
+  assert.equal(similarColleges(meta, find('sample-02')).count, 15);
+  assert.equal(similarColleges(meta, find('sample-05')), null);
+});
+
+test('a branch takes its place from the campus file', () => {
+  const branch = buildSample().colleges.find(({ id }) => id === 'sample-05');
+  assert.deepEqual(
+    [branch.lat, branch.setting, branch.campus.mainCampusId],
+    [40.07, 'city', 'sample-01']
+  );
+});

@@ -1,0 +1,50 @@
+/*
+ * The catalogue travels and is stored as summaries and details. The details are
+ * split into shards of JSON text, so that a phone stores them without parsing
+ * and reads one college by parsing one small shard.
+ */
+import { SUMMARY_FIELDS } from './college.js';
+
+const SHARD_COUNT = 128;
+
+/** The index of the shard that holds a college's details. */
+export const shardOf = (id) =>
+  [...id].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 65521, 0) %
+  SHARD_COUNT;
+
+export const toSummary = (college) =>
+  Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, college[field]]));
+
+const isGroup = (value) => value?.constructor === Object;
+
+const detailPaths = (college) =>
+  Object.entries(college)
+    .filter(([field]) => !SUMMARY_FIELDS.includes(field))
+    .flatMap(([field, value]) =>
+      isGroup(value) ? Object.keys(value).map((key) => [field, key]) : [[field]]
+    );
+
+/** Names each field once a shard. The first college says which there are. */
+export function packDetails(colleges) {
+  const paths = detailPaths(colleges[0]);
+  const shards = Array.from({ length: SHARD_COUNT }, () => ({
+    paths,
+    rows: {},
+  }));
+  for (const college of colleges) {
+    shards[shardOf(college.id)].rows[college.id] = paths.map(([field, key]) =>
+      key ? college[field]?.[key] : college[field]
+    );
+  }
+  return shards.map((shard) => JSON.stringify(shard));
+}
+
+/** The whole College, from its summary and its parsed shard. */
+export function withDetails({ search, ...college }, { paths, rows }) {
+  const values = rows[college.id];
+  paths.forEach(([field, key], index) => {
+    if (key) (college[field] ??= {})[key] = values[index];
+    else college[field] = values[index];
+  });
+  return college;
+}
