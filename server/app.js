@@ -2,6 +2,7 @@ import Fastify, { LogController } from 'fastify';
 import accountRoutes from './account/routes.js';
 import authRoutes from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
+import catalogueRoutes from './catalogue/routes.js';
 import { configureHttp } from './http.js';
 import listRoutes from './list/routes.js';
 import mediaRoutes from './media/routes.js';
@@ -15,6 +16,7 @@ import weightRoutes from './weights/routes.js';
 const FEATURES = [
   accountRoutes,
   authRoutes,
+  catalogueRoutes,
   entryRoutes,
   listRoutes,
   mediaRoutes,

@@ -5,6 +5,7 @@ import { readConfig } from './config.js';
 // Each is a file in commands/ that exports `run(config, args)`.
 const COMMANDS = {
   serve: ['serve', 'Run the server and the web app'],
+  catalogue: ['catalogue import [folder]', 'Import the federal college files'],
 };
 
 function usage() {

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { createCatalogue } from './catalogue/service.js';
 import { connect, IN_MEMORY } from './db/connect.js';
 import { createEvents } from './events.js';
 import { folderStore, memoryStore } from './media/stores.js';
@@ -10,7 +11,7 @@ export async function openServices(config, { inMemory = false } = {}) {
   const media = inMemory
     ? memoryStore()
     : folderStore(join(config.DATA_DIR, 'media'));
-  const catalogue = { requireCollege: async () => {} };
+  const catalogue = createCatalogue(db);
 
   async function close() {
     await events.close();

@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { buildApp } from '../app.js';
+import { loadAtStart } from '../catalogue/load.js';
 import { openServices } from '../services.js';
 
 const ANY_ADDRESS = ['0.0.0.0', '::'];
@@ -36,5 +37,6 @@ export async function listen(app) {
 
 export async function run(config) {
   const services = await openServices(config);
+  await loadAtStart(services.db, config);
   await listen(await buildApp(services));
 }
