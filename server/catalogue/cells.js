@@ -23,7 +23,8 @@ export function parseRate(cell) {
 export function parseRawText(cell) {
   if (cell.includes('\uFFFD'))
     throw new Error('is not UTF-8 text. Save the file as CSV UTF-8');
-  return cell.normalize();
+  // A copy, because V8 keeps the whole chunk that a substring was cut from.
+  return Buffer.from(cell.normalize()).toString();
 }
 
 export const parseText = (cell) => parseRawText(cell).replace(/\s+/g, ' ');

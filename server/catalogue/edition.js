@@ -1,7 +1,9 @@
 // An edition is a catalogue as it is stored and sent: a version and two gzipped bodies.
 import { createHash } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { createGzip, gunzip, gunzipSync } from 'node:zlib';
 import {
   packDetails,
   shardOf,
@@ -11,21 +13,32 @@ import {
 import { createFinder } from '../../core/search/finder.js';
 import { prepareSearch } from '../../core/search/prepare.js';
 
-const compress = (body) => promisify(gzip)(JSON.stringify(body));
 export const decompress = promisify(gunzip);
+
+/** `{...fields, [name]: items}` as JSON, an item at a time to spare memory. */
+function* jsonPieces(fields, name, items) {
+  yield JSON.stringify({ ...fields, [name]: [] }).slice(0, -2);
+  for (const [index, item] of items.entries()) {
+    yield (index > 0 ? ',' : '') + JSON.stringify(item);
+  }
+  yield ']}';
+}
+
+const compress = (pieces) => pipeline(pieces, createGzip(), buffer);
 
 export async function packEdition({ meta, colleges: unordered }) {
   const ordered = prepareSearch(unordered);
   const colleges = ordered.map(toSummary);
   const shards = packDetails(ordered);
 
-  const hash = createHash('sha256').update(JSON.stringify({ meta, colleges }));
-  for (const shard of shards) hash.update(shard);
+  const hash = createHash('sha256');
+  for (const part of [meta, ...colleges, ...shards])
+    hash.update(JSON.stringify(part));
   const version = hash.digest('hex').slice(0, 20);
 
   const [summaries, details] = await Promise.all([
-    compress({ version, meta, colleges }),
-    compress({ version, shards }),
+    compress(jsonPieces({ version, meta }, 'colleges', colleges)),
+    compress(jsonPieces({ version }, 'shards', shards)),
   ]);
   return { version, summaries, details };
 }
@@ -33,18 +46,15 @@ export async function packEdition({ meta, colleges: unordered }) {
 /** The edition, with what is needed to search it and to read its colleges. */
 export async function openEdition({ version, summaries, details }) {
   const { meta, colleges } = JSON.parse(await decompress(summaries));
-  const { shards } = JSON.parse(await decompress(details));
   const byId = new Map(colleges.map((summary) => [summary.id, summary]));
-  return {
-    version,
-    summaries,
-    details,
-    meta,
-    byId,
-    finder: createFinder(colleges),
-    college: (id) =>
-      byId.has(id)
-        ? withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]))
-        : null,
-  };
+
+  let shards;
+  function college(id) {
+    if (!byId.has(id)) return null;
+    shards ??= JSON.parse(gunzipSync(details)).shards;
+    return withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]));
+  }
+
+  const finder = createFinder(colleges);
+  return { version, summaries, details, meta, byId, finder, college };
 }

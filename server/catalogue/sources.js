@@ -22,7 +22,8 @@ function defineSource(
   const columns = new Map();
   const column = (name, parse) => {
     columns.set(name, parse);
-    return (rows) => rows[id]?.[name] ?? null;
+    const position = [...columns.keys()].indexOf(name);
+    return (rows) => rows[id]?.[position] ?? null;
   };
   return {
     id,

@@ -22,28 +22,27 @@ function emptyTable(source, header) {
   if (repeated) throw new Error(`the column ${repeated.name} appears twice`);
   return {
     source,
-    columns: columns.filter(({ index }) => index >= 0),
+    columns,
     absent: columns.filter(({ index }) => index < 0).map(({ name }) => name),
     rows: new Map(),
   };
 }
 
+/** Values in the order of the source's columns: objects take far more memory. */
 function parseRow({ source, columns }, cells) {
-  return Object.fromEntries(
-    columns.map(({ name, parse, index }) => {
-      const cell = cleanCell(cells[index]);
-      if (source.gaps.has(cell)) {
-        if (source.neverMissing.includes(name))
-          throw new Error(`${name} is missing`);
-        return [name, null];
-      }
-      try {
-        return [name, parse(cell)];
-      } catch (error) {
-        throw new Error(`${name} ${quoted(cell)} ${error.message}`);
-      }
-    })
-  );
+  return columns.map(({ name, parse, index }) => {
+    const cell = cleanCell(cells[index]);
+    if (source.gaps.has(cell)) {
+      if (source.neverMissing.includes(name))
+        throw new Error(`${name} is missing`);
+      return null;
+    }
+    try {
+      return parse(cell);
+    } catch (error) {
+      throw new Error(`${name} ${quoted(cell)} ${error.message}`);
+    }
+  });
 }
 
 function addRow(table, header, cells) {
