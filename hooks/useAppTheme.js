@@ -1,0 +1,16 @@
+import { useColorScheme } from 'react-native';
+import { buildTheme } from '@/constants/Theme';
+import { THEME_TEXT_SCALE } from '@/lib/device/textScale';
+import { usePreferences } from '@/stores/preferences';
+
+const THEMES = {
+  light: buildTheme('light', THEME_TEXT_SCALE),
+  dark: buildTheme('dark', THEME_TEXT_SCALE),
+};
+
+/** The system's theme, unless the user chose one. Components read Paper's useTheme. */
+export function useAppTheme() {
+  const system = useColorScheme();
+  const chosen = usePreferences((state) => state.theme);
+  return THEMES[chosen] ?? THEMES[system] ?? THEMES.light;
+}

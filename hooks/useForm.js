@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { problemsByField } from '@/core/schemas/fields';
+
+/**
+ * A form checked by a schema from core/. `field(name)` gives a TextField's
+ * props, and `failure` is the message of whatever `onSubmit` threw.
+ */
+export function useForm(schema, initialValues, onSubmit) {
+  const [values, setValues] = useState(initialValues);
+  const [problems, setProblems] = useState({});
+  const [failure, setFailure] = useState(null);
+  const [isBusy, setIsBusy] = useState(false);
+
+  function setValue(name, value) {
+    setValues((before) => ({ ...before, [name]: value }));
+    setProblems((before) => ({ ...before, [name]: undefined }));
+  }
+
+  async function submit() {
+    if (isBusy) return;
+    const { data, error } = schema.safeParse(values);
+    setProblems(error ? problemsByField(error) : {});
+    setFailure(null);
+    if (error) return;
+    setIsBusy(true);
+    try {
+      await onSubmit(data);
+    } catch (thrown) {
+      setFailure(thrown.message);
+    }
+    setIsBusy(false);
+  }
+
+  const field = (name) => ({
+    value: values[name] ?? '',
+    onChangeText: (value) => setValue(name, value),
+    error: problems[name],
+  });
+
+  return { values, problems, failure, isBusy, field, setValue, submit };
+}

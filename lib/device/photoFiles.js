@@ -1,0 +1,45 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/**
+ * An account's photos, by file name. The folder is looked up each time,
+ * because iOS moves an app's documents when the app is updated.
+ */
+export function openPhotoFiles(accountId) {
+  const folder = () => new Directory(Paths.document, 'photos', accountId);
+  const fileNamed = (name) => new File(folder(), name);
+
+  // A file takes its name only once whole, so a crash leaves no half photo.
+  async function place(name, fill) {
+    folder().create({ intermediates: true, idempotent: true });
+    const partial = fileNamed(`${name}.partial`);
+    await fill(partial);
+    await partial.move(fileNamed(name), { overwrite: true });
+  }
+
+  async function uri(name) {
+    const file = fileNamed(name);
+    return file.exists ? file.uri : null;
+  }
+
+  return {
+    uri,
+    copyIn: (name, source) =>
+      place(name, (file) => new File(source).copy(file, { overwrite: true })),
+    write: (name, bytes) =>
+      place(name, (file) => {
+        file.create({ overwrite: true });
+        file.write(bytes);
+      }),
+    async formPart(name) {
+      const path = await uri(name);
+      return path && { uri: path, name, type: 'image/jpeg' };
+    },
+    async remove(name) {
+      const file = fileNamed(name);
+      if (file.exists) file.delete();
+    },
+    async destroy() {
+      if (folder().exists) folder().delete();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { VISIT_PART_TYPES } from '@/core/records';
+import { newVisit } from '@/core/visits/states';
+
+const LABEL_BY_STATE = {
+  planned: 'Planned visit',
+  live: 'Start of visit',
+  completed: 'Past visit',
+};
+
+/** Takes `{id, collegeId, state, plannedDate?, notes?, startedAt?, endedAt?}`. */
+export function createVisit(fields, { user, at }) {
+  const visit = newVisit(fields, { studentId: user.id, at });
+  const { id, collegeId, state, plannedDate, notes, startedAt, endedAt } =
+    visit;
+  return {
+    label: LABEL_BY_STATE[state],
+    text: notes,
+    collegeId,
+    subject: id,
+    creates: true,
+    request: {
+      method: 'POST',
+      path: '/visits',
+      body: {
+        id,
+        collegeId,
+        state,
+        plannedDate,
+        notes,
+        startedAt,
+        endedAt,
+        updatedAt: at,
+      },
+    },
+    changes: [{ type: 'visit', id, record: visit }],
+  };
+}
+
+export const visitPatch = (label, id, fields, { at, records }, extra) => ({
+  label,
+  text: fields.notes,
+  collegeId: records.visit[id]?.collegeId,
+  subject: id,
+  request: {
+    method: 'PATCH',
+    path: `/visits/${id}`,
+    body: { ...fields, ...extra, updatedAt: at },
+  },
+  changes: [{ type: 'visit', id, fields }],
+});
+
+/** Give only the fields that changed, so that edits from two devices merge. */
+export const editVisit = ({ id, ...fields }, context) =>
+  visitPatch('Change to visit', id, fields, context);
+
+export const startPlannedVisit = ({ id, startedAt }, context) =>
+  visitPatch(
+    'Start of visit',
+    id,
+    { state: 'live', startedAt: startedAt ?? context.at },
+    context,
+    { wasPlanned: true }
+  );
+
+export function endVisit({ id, endedAt }, context) {
+  const { startedAt } = context.records.visit[id];
+  const end = endedAt ?? context.at;
+  const fields = {
+    state: 'completed',
+    endedAt: end > startedAt ? end : startedAt,
+  };
+  return visitPatch('End of visit', id, fields, context);
+}
+
+export const cancelVisit = ({ id }, context) =>
+  visitPatch('Cancelled visit', id, { state: 'cancelled' }, context);
+
+export function deleteVisit({ id }, { records }) {
+  const parts = VISIT_PART_TYPES.flatMap((type) =>
+    Object.keys(records[type])
+      .filter((partId) => records[type][partId].visitId === id)
+      .map((partId) => ({ type, id: partId, record: null }))
+  );
+  return {
+    label: 'Deleted visit',
+    collegeId: records.visit[id]?.collegeId,
+    subject: id,
+    request: { method: 'DELETE', path: `/visits/${id}` },
+    changes: [{ type: 'visit', id, record: null }, ...parts],
+  };
+}

@@ -1,0 +1,64 @@
+import { ascending } from '@/core/order';
+
+/**
+ * An outbox item is what an operation returned (see operations/), plus:
+ *   id        sorts in creation order
+ *   status    'pending'; 'held' by a free limit; 'failed' for good; or 'sent',
+ *             and kept only until a pull has brought back the server's version
+ *   attempts  uploads of its photo that have failed
+ *   reason    why it is held or failed
+ */
+
+export const PHOTO_ATTEMPTS_BEFORE_PASSING = 3;
+
+export const inSendingOrder = (a, b) =>
+  Number(b.first ?? false) - Number(a.first ?? false) || ascending(a.id, b.id);
+
+export const concerns = (item, subject) =>
+  subject !== undefined &&
+  (item.subject === subject || item.parent === subject);
+
+/**
+ * Walks the unsent items in order, saying of each whether it waits: because
+ * `isStuck` says so, or because it depends on an earlier one that waits.
+ */
+function* withWaiting(items, isStuck) {
+  const waiting = new Set();
+  for (const item of items) {
+    if (item.status === 'sent' || item.status === 'failed') continue;
+    const waits =
+      isStuck(item) || waiting.has(item.subject) || waiting.has(item.parent);
+    if (waits && item.subject) waiting.add(item.subject);
+    yield [item, waits];
+  }
+}
+
+const isHeld = (item) => item.status === 'held';
+
+export function nextToSend(items, isResting) {
+  const isStuck = (item) => isHeld(item) || isResting(item);
+  for (const [item, waits] of withWaiting(items, isStuck)) {
+    if (!waits) return item;
+  }
+  return undefined;
+}
+
+/** The items that a person sees. Only `pending` ones count in the badge. */
+export function groupOutbox(items) {
+  const shown = items.filter((item) => !item.silent);
+  const failed = shown.filter((item) => item.status === 'failed');
+  const groups = { pending: [], held: [], failed };
+  for (const [item, waits] of withWaiting(shown, isHeld)) {
+    groups[waits ? 'held' : 'pending'].push(item);
+  }
+  return groups;
+}
+
+/** What a refused upload becomes. Null means that it stays pending. */
+export function statusAfter(error, item) {
+  if (error.isPassing || error.status === 401) return null;
+  const isAlreadyGone =
+    error.status === 404 && item.request.method === 'DELETE';
+  if (error.status === 409 || isAlreadyGone || item.silent) return 'sent';
+  return error.status === 402 ? 'held' : 'failed';
+}

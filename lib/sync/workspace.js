@@ -1,0 +1,81 @@
+import { createApi } from '@/lib/api/createApi';
+import { openClock } from './clock';
+import { createOutbox } from './outbox';
+import { createPhotos } from './photos';
+import { createPhotoFetcher, pullOwnRecords } from './pullOwnRecords';
+import { openReplica } from './replica';
+import { createRetryLoop } from './retryLoop';
+import { createUploader } from './uploader';
+
+/**
+ * Everything that one signed-in account has on a device, kept in step with the
+ * server. The device's parts are passed in, so the same code runs under Node.
+ */
+export async function openWorkspace({ user, token, device, listeners }) {
+  const { database, files, newId, isOnline } = device;
+  const keepsRecords = user.role === 'student';
+  let isOpen = true;
+  let hasPulled = !keepsRecords;
+
+  const clock = await openClock(database, device.now);
+  const api = createApi({
+    baseUrl: device.serverUrl,
+    adapter: device.adapter,
+    token,
+    clock,
+    onUnauthorized: () => isOpen && listeners.onUnauthorized(),
+  });
+  const replica = await openReplica(database, {
+    keepsRecords,
+    onChange: (state) => isOpen && listeners.onChange(state),
+  });
+  const photos = createPhotos({ api, files, keepsRecords });
+  const mayContinue = () => isOpen && isOnline();
+  const parts = { api, database, replica, photos, clock, newId, mayContinue };
+
+  const photoLoop = createRetryLoop(createPhotoFetcher(parts));
+
+  const pullLoop = createRetryLoop(async () => {
+    if (!mayContinue()) return;
+    // Only a pull that begins after an upload is sure to include it.
+    const sent = replica.items().filter(({ status }) => status === 'sent');
+    await (keepsRecords ? pullOwnRecords(parts) : listeners.pullFollowed?.());
+    await outbox.retire(sent);
+    if (keepsRecords) photoLoop.run();
+    if (!hasPulled) pushLoop.run();
+    hasPulled = true;
+  });
+
+  const drain = createUploader({
+    ...parts,
+    onSent: () => pullLoop.run(),
+    onHeld: listeners.onHeld,
+  });
+  // The first pull goes first: it finds out whether the server was restored.
+  const pushLoop = createRetryLoop(() =>
+    hasPulled ? drain() : pullLoop.run()
+  );
+
+  const outbox = createOutbox({
+    ...parts,
+    user,
+    keepsRecords,
+    push: pushLoop.run,
+  });
+
+  return {
+    ...parts,
+    outbox,
+    pull: pullLoop.run,
+    /** Tries both directions now. Resolves when they have finished or failed. */
+    async sync() {
+      const pushed = hasPulled && pushLoop.run();
+      await Promise.all([pushed, pullLoop.run()]);
+      if (!pushed && hasPulled) await pushLoop.run();
+    },
+    close() {
+      isOpen = false;
+      for (const loop of [pullLoop, pushLoop, photoLoop]) loop.stop();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { create } from 'zustand';
+import { createApi } from '@/lib/api/createApi';
+import { SERVER_URL } from '@/lib/api/serverUrl';
+import { readSecret, writeSecret } from '@/lib/device/secrets';
+import { deviceDatabase } from '@/lib/deviceDatabase';
+import { showToast } from './messages';
+import { setPreference } from './preferences';
+import { closeRecords, openRecords, workspace } from './records';
+
+/** `recoveryCode` stays until the user says that they have saved it. */
+export const useAccount = create(() => ({ user: null, recoveryCode: null }));
+
+export const publicApi = createApi({ baseUrl: SERVER_URL });
+
+async function storeUser(value) {
+  const database = await deviceDatabase();
+  await database.commit([{ collection: 'account', key: 'user', value }]);
+}
+
+async function enter({ user, token, recoveryCode = null }) {
+  await openRecords({ user, token }, { onUnauthorized: expire });
+  useAccount.setState({ user, recoveryCode });
+}
+
+/** Signs out on this device. The outbox stays, for the same account's return. */
+export async function leave(options) {
+  useAccount.setState({ user: null, recoveryCode: null });
+  await Promise.all([
+    closeRecords(options),
+    writeSecret('token', null),
+    writeSecret('recoveryCode', null),
+    storeUser(undefined),
+  ]);
+}
+
+function expire() {
+  showToast(
+    'You were signed out. Sign in again to pick up where you left off.'
+  );
+  return leave();
+}
+
+/** Opens the account that was signed in last, with no need of a network. */
+export async function resumeAccount() {
+  const database = await deviceDatabase();
+  const [user, token, recoveryCode] = await Promise.all([
+    database.read('account', 'user'),
+    readSecret('token'),
+    readSecret('recoveryCode'),
+  ]);
+  if (user && token) await enter({ user, token, recoveryCode });
+}
+
+/** Posts to one of the /auth routes, and opens the account that it returns. */
+export async function signInThrough(path, body) {
+  const session = await publicApi.post(path, body);
+  // The token goes last and is cleared first, so it never pairs with another user.
+  await writeSecret('token', null);
+  await storeUser(session.user);
+  await writeSecret('recoveryCode', session.recoveryCode);
+  await writeSecret('token', session.token);
+  await enter(session);
+  await setPreference('hasSignedIn', true);
+}
+
+export async function updateUser(fields) {
+  const { user: before } = useAccount.getState();
+  if (!before) return;
+  const user = { ...before, ...fields };
+  useAccount.setState({ user });
+  await storeUser(user);
+}
+
+export async function dismissRecoveryCode() {
+  useAccount.setState({ recoveryCode: null });
+  await writeSecret('recoveryCode', null);
+}
+
+export async function signOut() {
+  const { api } = workspace();
+  await leave();
+  // Offline, the token is forgotten here and never used again.
+  api.post('/auth/logout').catch(() => {});
+}

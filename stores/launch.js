@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+import { resumeAccount } from './account';
+import { loadPreferences } from './preferences';
+
+export const useLaunch = create(() => ({ isReady: false, hasFailed: false }));
+
+/** Reads what the first screen needs from the device. Never waits on a network. */
+export async function launch() {
+  try {
+    await Promise.all([loadPreferences(), resumeAccount()]);
+    useLaunch.setState({ isReady: true, hasFailed: false });
+  } catch (error) {
+    console.error(error);
+    useLaunch.setState({ hasFailed: true });
+  }
+}

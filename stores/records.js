@@ -1,0 +1,80 @@
+import { create } from 'zustand';
+import { indexRecords } from '@/core/records';
+import { SERVER_URL } from '@/lib/api/serverUrl';
+import { openDatabase } from '@/lib/device/database';
+import { newId } from '@/lib/device/newId';
+import { openPhotoFiles } from '@/lib/device/photoFiles';
+import { openWorkspace } from '@/lib/sync/workspace';
+import { onReconnect, useConnection } from './connection';
+import { reportUnsaved } from './messages';
+
+const CLOSED = { records: indexRecords(), items: [], kept: {} };
+
+/**
+ * `records` are the student's, by type and then id; on a parent's device, those
+ * of the student being followed. `items` is the outbox. `kept` holds drafts and
+ * other values that never leave this device.
+ */
+export const useRecords = create(() => CLOSED);
+
+let current = null;
+
+/** The signed-in account's api, clock, outbox, photos and replica, or null. */
+export const workspace = () => current;
+
+/** Milliseconds now, by the server's clock where the device's is wrong. */
+export const currentTime = () => current?.clock.now() ?? Date.now();
+
+export async function openRecords({ user, token }, listeners) {
+  const database = await openDatabase(`account-${user.id}`);
+  const files = openPhotoFiles(user.id, database);
+  const isOnline = () => useConnection.getState().isOnline;
+  const [kept, opened] = await Promise.all([
+    database.readAll('kept'),
+    openWorkspace({
+      user,
+      token,
+      device: { database, files, newId, isOnline, serverUrl: SERVER_URL },
+      listeners: { ...listeners, onChange: useRecords.setState },
+    }),
+  ]);
+  useRecords.setState({ kept });
+  current = { ...opened, token, files, stopWatching: onReconnect(opened.sync) };
+  opened.sync();
+}
+
+/** With `erase`, also removes all that the account has on this device. */
+export async function closeRecords({ erase = false } = {}) {
+  const closing = current;
+  if (!closing) return;
+  current = null;
+  closing.stopWatching();
+  closing.close();
+  useRecords.setState(CLOSED);
+  if (erase) await closing.files.destroy();
+  await (erase ? closing.database.destroy() : closing.database.close());
+}
+
+/**
+ * Applies an operation from lib/sync/operations. Resolves to false, having told
+ * the user, if it could not be saved: the caller then keeps what was typed.
+ */
+export async function write(operation, args) {
+  try {
+    await current.outbox.write(operation, args);
+    return true;
+  } catch (error) {
+    console.error(error);
+    reportUnsaved();
+    return false;
+  }
+}
+
+/** Keeps a value for this account on this device. Undefined removes it. */
+export function keep(key, value) {
+  if (!current) return;
+  useRecords.setState(({ kept }) => ({ kept: { ...kept, [key]: value } }));
+  current.database
+    .commit([{ collection: 'kept', key, value }])
+    .catch(reportUnsaved);
+}
