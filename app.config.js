@@ -1,0 +1,58 @@
+const BLUE = '#1456B8';
+const APP_ID = 'org.collegevisittracker.app';
+
+const CAMERA_USE = 'Take photos on campus visits and scan counselors’ cards.';
+
+export default {
+  name: 'College Visit Tracker',
+  slug: 'college-visit-tracker',
+  version: '0.1.0',
+  scheme: 'collegevisits',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
+  },
+  web: { output: 'single', favicon: './assets/mark.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-font',
+    'expo-image',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BLUE },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_USE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Add photos from your library to a campus visit.',
+        cameraPermission: CAMERA_USE,
+        microphonePermission: false,
+      },
+    ],
+    '@react-native-vector-icons/material-icons',
+    '@react-native-vector-icons/material-design-icons',
+  ],
+  experiments: {
+    reactCompiler: true,
+    // Set for the web export only, which the server hosts under /app.
+    baseUrl: process.env.WEB_BASE_URL,
+  },
+};

@@ -1,0 +1,10 @@
+import SectionNavigator from '@/components/navigation/SectionNavigator';
+
+const SECTIONS = [
+  { id: 'index', label: 'Search' },
+  { id: 'map', label: 'Map' },
+];
+
+export default function ExploreTab() {
+  return <SectionNavigator title="Explore" sections={SECTIONS} />;
+}

@@ -1,0 +1,5 @@
+import Screen from '@/components/navigation/Screen';
+
+export default function Route() {
+  return <Screen title="Family" isTab />;
+}

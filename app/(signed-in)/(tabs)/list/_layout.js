@@ -1,0 +1,10 @@
+import SectionNavigator from '@/components/navigation/SectionNavigator';
+
+const SECTIONS = [
+  { id: 'index', label: 'Colleges' },
+  { id: 'contacts', label: 'Contacts' },
+];
+
+export default function ListTab() {
+  return <SectionNavigator title="List" sections={SECTIONS} />;
+}

@@ -1,0 +1,10 @@
+import SectionNavigator from '@/components/navigation/SectionNavigator';
+
+const SECTIONS = [
+  { id: 'index', label: 'Ranking' },
+  { id: 'compare', label: 'Compare' },
+];
+
+export default function RankTab() {
+  return <SectionNavigator title="Rank" sections={SECTIONS} />;
+}

@@ -1,0 +1,10 @@
+import SectionNavigator from '@/components/navigation/SectionNavigator';
+
+const SECTIONS = [
+  { id: 'index', label: 'Planned' },
+  { id: 'past', label: 'Past' },
+];
+
+export default function VisitsTab() {
+  return <SectionNavigator title="Visits" sections={SECTIONS} />;
+}

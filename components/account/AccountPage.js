@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import Screen from '@/components/navigation/Screen';
+import Page from '@/components/ui/Page';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+
+/** The frame that the sign-up, sign-in and recovery pages share. */
+export default function AccountPage({ title, lead, children }) {
+  return (
+    <Screen showsLiveVisit={false}>
+      <Page style={styles.page}>
+        <View style={styles.brand}>
+          <Image
+            source={require('@/assets/mark.png')}
+            accessibilityLabel=""
+            style={styles.mark}
+          />
+          <Text variant="titleSmall" tone="primary" style={styles.name}>
+            College Visit Tracker
+          </Text>
+        </View>
+        <View style={styles.intro}>
+          <Text variant="displaySmall" heading={1}>
+            {title}
+          </Text>
+          {lead && <Text tone="muted">{lead}</Text>}
+        </View>
+        {children}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    maxWidth: 460,
+    justifyContent: 'center',
+    gap: SPACE.gutter,
+    padding: 20,
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  mark: { width: 36, height: 36, borderRadius: RADIUS.dense },
+  name: { flex: 1 },
+  intro: { gap: SPACE.tight },
+});

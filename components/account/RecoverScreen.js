@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Button from '@/components/ui/Button';
+import SubmitButton from '@/components/ui/SubmitButton';
+import TextField from '@/components/ui/TextField';
+import { recovery } from '@/core/schemas/accounts';
+import { useForm } from '@/hooks/useForm';
+import { signInThrough } from '@/stores/account';
+import AccountPage from './AccountPage';
+import { EmailField, PasswordField } from './CredentialFields';
+
+const BLANK = { email: '', recoveryCode: '', password: '' };
+
+export default function RecoverScreen() {
+  const form = useForm(recovery, BLANK, (body) =>
+    signInThrough('/auth/recover', body)
+  );
+
+  return (
+    <AccountPage
+      title="Reset your password"
+      lead="Use the recovery code that you saved when you signed up."
+    >
+      <EmailField form={form} />
+      <TextField
+        label="Recovery code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        {...form.field('recoveryCode')}
+      />
+      <PasswordField form={form} label="New password" isNew />
+      <SubmitButton form={form}>Reset password</SubmitButton>
+      <Button mode="text" onPress={() => router.dismissTo('/sign-in')}>
+        Back to sign-in
+      </Button>
+    </AccountPage>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import Button from '@/components/ui/Button';
+import SubmitButton from '@/components/ui/SubmitButton';
+import { credentials } from '@/core/schemas/accounts';
+import { useForm } from '@/hooks/useForm';
+import { signInThrough } from '@/stores/account';
+import AccountPage from './AccountPage';
+import { EmailField, PasswordField } from './CredentialFields';
+
+const BLANK = { email: '', password: '' };
+
+export default function SignInScreen() {
+  const form = useForm(credentials, BLANK, (body) =>
+    signInThrough('/auth/login', body)
+  );
+
+  return (
+    <AccountPage title="Welcome back">
+      <EmailField form={form} />
+      <PasswordField form={form} />
+      <SubmitButton form={form}>Sign in</SubmitButton>
+      <View>
+        <Button mode="text" onPress={() => router.replace('/welcome')}>
+          Create an account
+        </Button>
+        <Button mode="text" onPress={() => router.push('/recover')}>
+          I forgot my password
+        </Button>
+      </View>
+    </AccountPage>
+  );
+}

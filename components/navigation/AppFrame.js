@@ -1,0 +1,52 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+function routerTheme({ dark, colors }) {
+  const base = dark ? DarkTheme : DefaultTheme;
+  const {
+    primary,
+    background,
+    onSurface: text,
+    outlineVariant: border,
+  } = colors;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary,
+      background,
+      card: background,
+      text,
+      border,
+    },
+  };
+}
+
+/** Gives Paper, the router and the system bars one theme. */
+export default function AppFrame({ children }) {
+  const theme = useAppTheme();
+  const { background } = theme.colors;
+
+  useEffect(() => {
+    setBackgroundColorAsync(background);
+  }, [background]);
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.frame, { backgroundColor: background }]}
+    >
+      <ThemeProvider value={routerTheme(theme)}>
+        <PaperProvider theme={theme}>{children}</PaperProvider>
+      </ThemeProvider>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

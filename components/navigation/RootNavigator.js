@@ -1,0 +1,32 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect } from 'react';
+import ErrorState from '@/components/ui/ErrorState';
+import MessageHost from '@/components/ui/MessageHost';
+import { STACK_OPTIONS } from '@/constants/Navigation';
+import { launch, useLaunch } from '@/stores/launch';
+import AppFrame from './AppFrame';
+
+SplashScreen.preventAutoHideAsync();
+
+/** Draws nothing until the theme and the account are known, so that nothing flashes. */
+export default function RootNavigator() {
+  const { isReady, hasFailed } = useLaunch();
+
+  useEffect(() => {
+    if (!isReady) launch().then(SplashScreen.hideAsync);
+  }, [isReady]);
+
+  return (
+    <AppFrame>
+      {isReady && <Stack screenOptions={STACK_OPTIONS} />}
+      {hasFailed && (
+        <ErrorState
+          title="Can’t open this device’s storage"
+          message="Nothing has been erased. Free up some space, or leave private browsing, and try again."
+          onRetry={launch}
+        />
+      )}
+      <MessageHost />
+    </AppFrame>
+  );
+}

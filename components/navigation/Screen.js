@@ -1,0 +1,42 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import LiveVisitBar from '@/components/visits/LiveVisitBar';
+import Header from './Header';
+import StatusStrips from './StatusStrips';
+
+/**
+ * The frame of every screen, clear of the status bar, home bar and keyboard.
+ * With no `title` it has no header. A tab leaves its foot to the tab bar.
+ */
+export default function Screen({
+  title,
+  actions,
+  isTab = false,
+  showsLiveVisit = !isTab,
+  children,
+}) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingBottom: isTab ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+
+  return (
+    <View style={[styles.fill, insets]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <Header title={title} isTab={isTab} actions={actions} />
+        )}
+        <StatusStrips />
+        <View role="main" style={styles.fill}>
+          {children}
+        </View>
+        {showsLiveVisit && <LiveVisitBar />}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

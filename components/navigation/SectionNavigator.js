@@ -1,0 +1,32 @@
+import { TopTabs } from 'expo-router/js-top-tabs';
+import SectionTabs from '@/components/ui/SectionTabs';
+import { focusedSceneLayout } from './FocusedScene';
+import Screen from './Screen';
+
+// Sideways swipes belong to list rows, sliders and the map.
+const OPTIONS = { lazy: true, swipeEnabled: false, animationEnabled: false };
+
+/** A bottom tab whose `sections`, `{id, label}`, are the routes in its folder. */
+export default function SectionNavigator({ title, sections }) {
+  const tabBar = ({ state, navigation }) => (
+    <SectionTabs
+      tabs={sections}
+      value={state.routes[state.index].name}
+      onChange={(id) => navigation.navigate(id)}
+    />
+  );
+
+  return (
+    <Screen title={title} isTab>
+      <TopTabs
+        screenOptions={OPTIONS}
+        screenLayout={focusedSceneLayout}
+        tabBar={tabBar}
+      >
+        {sections.map(({ id }) => (
+          <TopTabs.Screen key={id} name={id} />
+        ))}
+      </TopTabs>
+    </Screen>
+  );
+}

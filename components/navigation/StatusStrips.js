@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import Notice from '@/components/ui/Notice';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useUser } from '@/hooks/useUser';
+import { useConnection } from '@/stores/connection';
+
+/** What every screen says about the state of the app, beneath its header. */
+export default function StatusStrips() {
+  const isOnline = useConnection((state) => state.isOnline);
+  const user = useUser();
+  return (
+    <View style={styles.strips}>
+      {!isOnline && (
+        <Notice icon="cloud-off" style={styles.strip}>
+          {user
+            ? 'Offline. Changes are saved on this device.'
+            : 'Offline. Connect to sign in.'}
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strips: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
+  strip: { marginBottom: SPACE.tight },
+});

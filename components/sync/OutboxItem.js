@@ -1,0 +1,66 @@
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import Notice from '@/components/ui/Notice';
+import Photo from '@/components/ui/Photo';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { askToConfirm, reportUnsaved } from '@/stores/messages';
+import { workspace } from '@/stores/records';
+
+async function discard(item) {
+  const agreed = await askToConfirm({
+    title: 'Discard this?',
+    message: 'It is only on this device, so it will be gone for good.',
+    confirmLabel: 'Discard',
+    destructive: true,
+  });
+  if (agreed) await workspace().outbox.discard(item).catch(reportUnsaved);
+}
+
+const retry = (item) => workspace().outbox.retry([item]).catch(reportUnsaved);
+
+export default function OutboxItem({ item }) {
+  return (
+    <Card>
+      <View>
+        <Text variant="titleSmall">{item.label}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {format(item.at, 'MMM d, p')}
+        </Text>
+      </View>
+      {item.photoField && (
+        <Photo
+          record={{ id: item.subject }}
+          label="Photo"
+          style={styles.photo}
+        />
+      )}
+      {item.text ? <Text selectable>{item.text}</Text> : null}
+      {item.status === 'failed' && (
+        <>
+          <Notice tone="error">{item.reason}</Notice>
+          <View style={styles.actions}>
+            <Button mode="outlined" compact onPress={() => retry(item)}>
+              Retry
+            </Button>
+            <Button
+              mode="text"
+              compact
+              destructive
+              onPress={() => discard(item)}
+            >
+              Discard
+            </Button>
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 160, borderRadius: RADIUS.dense },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+});

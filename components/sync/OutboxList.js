@@ -1,0 +1,69 @@
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useConnection } from '@/stores/connection';
+import { workspace } from '@/stores/records';
+import OutboxItem from './OutboxItem';
+
+const MOST_PENDING_SHOWN = 30;
+
+function Group({ title, about, items, shown = items, action }) {
+  if (items.length === 0) return null;
+  return (
+    <Section title={title} action={action}>
+      <Text variant="bodyMedium" tone="muted">
+        {about}
+      </Text>
+      {shown.map((item) => (
+        <OutboxItem key={item.id} item={item} />
+      ))}
+      {shown.length < items.length && (
+        <Text tone="muted">and {items.length - shown.length} more</Text>
+      )}
+    </Section>
+  );
+}
+
+export default function OutboxList() {
+  const { pending, held, failed } = useOutbox();
+  const isOnline = useConnection((state) => state.isOnline);
+
+  if (pending.length + held.length + failed.length === 0) {
+    return (
+      <EmptyState
+        icon="cloud-done"
+        title="Everything is synced"
+        message="All that you have added is safe on the server."
+      />
+    );
+  }
+  return (
+    <>
+      <Group
+        title="Couldn’t sync"
+        about="The server refused these. They stay here until you discard them."
+        items={failed}
+      />
+      <Group
+        title="Waiting for Premium"
+        about="These are past a free limit. They are safe here, and upload once you upgrade."
+        items={held}
+      />
+      <Group
+        title="Waiting to sync"
+        about="These are safe on this device, and upload by themselves when there is a signal."
+        items={pending}
+        shown={pending.slice(0, MOST_PENDING_SHOWN)}
+        action={
+          isOnline && (
+            <Button mode="text" compact onPress={() => workspace().sync()}>
+              Sync now
+            </Button>
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,176 @@
+import { useEffect, useState } from 'react';
+import {
+  Animated,
+  Easing,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+import Text from './Text';
+
+const SIDE = 20;
+
+function OpenSheet({
+  visible,
+  onClosed,
+  title,
+  onClose,
+  footer,
+  scrolls = true,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const share = useHasLargeText() ? '92%' : '80%';
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const duration = visible ? 360 : 300;
+    const slide = Animated.timing(progress, {
+      toValue: Number(visible),
+      duration: isStill ? 0 : duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start(({ finished }) => finished && !visible && onClosed());
+    return slide.stop;
+  }, [visible, isStill, progress, onClosed]);
+
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [height, 0],
+  });
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={[styles.layer, !visible && styles.leaving]}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.backdrop, opacity: progress },
+          ]}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            scrolls ? { maxHeight: share } : { height: share },
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: insets.bottom,
+              transform: [{ translateY }],
+            },
+          ]}
+        >
+          <View
+            style={[styles.handle, { backgroundColor: colors.outlineVariant }]}
+          />
+          <View style={styles.head}>
+            <Text variant="titleMedium" heading={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label="Close"
+              tone="muted"
+              onPress={onClose}
+            />
+          </View>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.filling}>{children}</View>
+          )}
+          {footer ? (
+            <View
+              style={[styles.footer, { borderColor: colors.outlineVariant }]}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </Animated.View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      </View>
+    </Overlay>
+  );
+}
+
+/**
+ * The app's one kind of modal: `{visible, title, onClose, footer?, children}`.
+ * With `scrolls={false}` it is tall, and its child brings its own list.
+ */
+export default function Sheet(props) {
+  // What it showed last stays up while it slides away.
+  const [shown, setShown] = useState(null);
+  if (props.visible && shown !== props) setShown(props);
+  if (!shown) return null;
+  return (
+    <OpenSheet
+      {...shown}
+      visible={props.visible}
+      onClosed={() => setShown(null)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reversed, so that focus reaches the sheet before the scrim above it.
+  layer: { flex: 1, flexDirection: 'column-reverse' },
+  leaving: { pointerEvents: 'none' },
+  scrim: { flex: 1, cursor: 'auto' },
+  sheet: {
+    ...READABLE_WIDTH,
+    maxWidth: 600,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: SPACE.gap,
+    borderRadius: RADIUS.pill,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: SPACE.tight,
+  },
+  title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
+  content: {
+    gap: SPACE.gutter,
+    paddingHorizontal: SIDE,
+    paddingTop: SPACE.tight,
+    paddingBottom: SIDE,
+  },
+  filling: { flex: 1 },
+  footer: {
+    gap: SPACE.gap,
+    paddingHorizontal: SIDE,
+    paddingVertical: SPACE.wide,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,3 @@
+export default function LiveVisitBar() {
+  return null;
+}
