@@ -73,7 +73,7 @@ export default defineConfig([
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
   {
-    files: ['__tests__/{app,components,hooks,stores,lib,support}/**'],
+    files: ['__tests__/{app,components,constants,hooks,lib,stores,support}/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

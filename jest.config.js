@@ -1,0 +1,34 @@
+// Jest covers what runs on the phone. core/, server/ and sync run under node:test.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'color',
+  'kdbush',
+  'supercluster',
+  'uuid',
+];
+
+export default {
+  preset: 'jest-expo',
+  testMatch: [
+    '<rootDir>/__tests__/{app,components,constants,hooks,lib,stores}/**/*.test.js',
+  ],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/__tests__/support/native/setUp.js',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  testTimeout: 30_000,
+};
