@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { buildApp } from '../../server/app.js';
+import { loadAtStart } from '../../server/catalogue/load.js';
 import { readConfig } from '../../server/config.js';
 import { openServices } from '../../server/services.js';
 
@@ -60,9 +61,11 @@ export async function startServer(settings = {}, appOptions) {
     DATA_DIR: dataDir,
     LOG_LEVEL: 'error',
     RATE_LIMIT_FACTOR: '1000',
+    CATALOGUE_DIR: 'none',
     ...settings,
   });
   const services = await openServices(config);
+  await loadAtStart(services.db, config, { say() {} });
   const app = await buildApp(services, appOptions);
   const routes = [];
   app.addHook('onRoute', (route) => routes.push(route));

@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import { STACK_OPTIONS } from '@/constants/Navigation';
+import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
 import { SignedInGate } from './AccountGates';
 
 /** Every screen of a signed-in user, and beside them what must run on all of them. */
 export default function SignedInNavigator() {
+  useCatalogueUpdates();
   return (
     <SignedInGate>
       <Stack screenOptions={STACK_OPTIONS} />

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import Notice from '@/components/ui/Notice';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useUser } from '@/hooks/useUser';
+import { useCatalogue } from '@/stores/catalogue';
 import { useConnection } from '@/stores/connection';
 
 /** What every screen says about the state of the app, beneath its header. */
 export default function StatusStrips() {
   const isOnline = useConnection((state) => state.isOnline);
+  const isSample = useCatalogue((state) => state.meta?.sample);
   const user = useUser();
   return (
     <View style={styles.strips}>
@@ -15,6 +17,11 @@ export default function StatusStrips() {
           {user
             ? 'Offline. Changes are saved on this device.'
             : 'Offline. Connect to sign in.'}
+        </Notice>
+      )}
+      {user && isSample && (
+        <Notice icon="science" style={styles.strip}>
+          Sample data: these colleges are invented.
         </Notice>
       )}
     </View>

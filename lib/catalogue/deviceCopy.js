@@ -1,0 +1,75 @@
+import { shardOf, withDetails } from '@/core/catalogue/offlineCopy';
+
+const COLLECTION = 'catalogue';
+// Long enough for one bar of signal.
+const SUMMARIES_TIMEOUT_MS = 120_000;
+const DETAILS_TIMEOUT_MS = 600_000;
+
+const entry = (key, value) => ({ collection: COLLECTION, key, value });
+const shardKey = (index) => `shard-${index}`;
+
+/**
+ * The catalogue as this device keeps it. `onChange` gets `{summaries, hasDetails}`,
+ * where `summaries` is `{version, meta, colleges}`, or null until the first download.
+ */
+export async function openDeviceCopy(database, onChange) {
+  const read = (key) => database.read(COLLECTION, key);
+  let [summaries = null, detailsVersion] = await Promise.all([
+    read('summaries'),
+    read('detailsVersion'),
+  ]);
+
+  const hasDetails = () =>
+    summaries !== null && detailsVersion === summaries.version;
+  const announce = () => onChange({ summaries, hasDetails: hasDetails() });
+
+  async function fetchSummaries(api) {
+    const { status, data } = await api.send({
+      url: '/catalogue',
+      timeout: SUMMARIES_TIMEOUT_MS,
+      headers: summaries ? { 'If-None-Match': `"${summaries.version}"` } : {},
+    });
+    if (status === 304) return summaries;
+    if (!Array.isArray(data?.colleges))
+      throw new Error('The list of colleges came incomplete.');
+    return data;
+  }
+
+  async function refresh(api) {
+    const latest = await fetchSummaries(api);
+    if (latest.version === detailsVersion && hasDetails()) return;
+
+    // A whole copy is swapped whole, so that it never mixes two years' figures.
+    const swapsWhole = hasDetails();
+    if (!swapsWhole) {
+      summaries = latest;
+      announce();
+      await database.commit([entry('summaries', latest)]);
+    }
+
+    const { version, shards } = await api.get('/catalogue/details', {
+      timeout: DETAILS_TIMEOUT_MS,
+    });
+    if (version !== latest.version)
+      throw new Error('The catalogue changed while it was downloading.');
+    await database.commit([
+      ...(swapsWhole ? [entry('summaries', latest)] : []),
+      ...shards.map((shard, index) => entry(shardKey(index), shard)),
+      entry('detailsVersion', version),
+    ]);
+    summaries = latest;
+    detailsVersion = version;
+    announce();
+  }
+
+  /** The whole College for one of the summaries, once the details are here. */
+  async function readCollege(summary) {
+    return withDetails(
+      summary,
+      JSON.parse(await read(shardKey(shardOf(summary.id))))
+    );
+  }
+
+  announce();
+  return { refresh, readCollege };
+}

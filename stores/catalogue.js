@@ -1,0 +1,87 @@
+import { create } from 'zustand';
+import { createFinder } from '@/core/search/finder';
+import { openDeviceCopy } from '@/lib/catalogue/deviceCopy';
+import { deviceDatabase } from '@/lib/deviceDatabase';
+import { createRetryLoop } from '@/lib/sync/retryLoop';
+import { onReconnect } from './connection';
+import { workspace } from './records';
+
+function indexed(summaries) {
+  const { version = null, meta = null, colleges = [] } = summaries ?? {};
+  const byId = Object.create(null);
+  for (const college of colleges) byId[college.id] = college;
+  return { version, meta, colleges, byId, finder: createFinder(colleges) };
+}
+
+/**
+ * `status` is 'loading', 'ready', or 'error' while the first download keeps
+ * failing. `colleges` and `byId` hold summaries, those of closed colleges too;
+ * `finder` searches the open ones.
+ */
+export const useCatalogue = create(() => ({
+  status: 'loading',
+  hasDetails: false,
+  ...indexed(null),
+}));
+
+function show({ summaries, hasDetails }) {
+  if (!summaries) return;
+  const isNew = summaries.version !== useCatalogue.getState().version;
+  useCatalogue.setState({
+    status: 'ready',
+    hasDetails,
+    ...(isNew && indexed(summaries)),
+  });
+}
+
+let opening;
+
+/** Reads the summaries that the device has. Waits on no network. */
+export function loadCatalogue() {
+  opening ??= deviceDatabase().then((database) =>
+    openDeviceCopy(database, show)
+  );
+  opening.catch(() => (opening = null));
+  return opening;
+}
+
+function setStatusUnlessReady(status) {
+  if (useCatalogue.getState().status !== 'ready')
+    useCatalogue.setState({ status });
+}
+
+const updates = createRetryLoop(async () => {
+  const api = workspace()?.api;
+  if (!api) return;
+  try {
+    await (await loadCatalogue()).refresh(api);
+  } catch (error) {
+    setStatusUnlessReady('error');
+    throw error;
+  }
+});
+
+/** Fetches what has changed. After a failure it keeps trying by itself. */
+export function refreshCatalogue() {
+  setStatusUnlessReady('loading');
+  return updates.run();
+}
+
+/** Keeps the copy up to date, until the function that it returns is called. */
+export function watchCatalogue() {
+  refreshCatalogue();
+  return onReconnect(refreshCatalogue);
+}
+
+/** The whole College, from the device once it has the details. Null if there is none. */
+export async function readCollege(id) {
+  const copy = await loadCatalogue();
+  const { byId, hasDetails } = useCatalogue.getState();
+  if (hasDetails && byId[id]) return copy.readCollege(byId[id]);
+  try {
+    return await workspace().api.get(`/colleges/${encodeURIComponent(id)}`);
+  } catch (error) {
+    if (error.status === 404 || error.status === 400) return null;
+    throw error;
+  }
+}
