@@ -63,6 +63,8 @@ export const SUMMARY_FIELDS = [
   'actMid',
   'tuitionIn',
   'tuitionOut',
+  // A year's full out-of-state price: on campus, or off where there are no rooms.
+  'stickerOut',
   'gradRate',
   'netPrice',
   'netPriceByIncome',

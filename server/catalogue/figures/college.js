@@ -22,6 +22,7 @@ import {
   netPrice,
   netPriceByIncome,
   roomBoard,
+  stickerOut,
   tuitionIn,
   tuitionOut,
 } from './prices.js';
@@ -89,6 +90,7 @@ export const readCollege = group({
   actMid: number('ACTCM50'),
   tuitionIn,
   tuitionOut,
+  stickerOut,
   gradRate: byLength(rate, 'C150_'),
   netPrice,
   netPriceByIncome,

@@ -2,7 +2,7 @@ import { INCOME_BRACKETS } from '../../../core/catalogue/college.js';
 import { parseWebAddress } from '../cells.js';
 import { prices, scorecard } from '../sources.js';
 import { schoolYear } from '../years.js';
-import { firstOf, group, ifReported } from './readers.js';
+import { derived, firstOf, group, ifReported } from './readers.js';
 
 const ipedsInState = prices.number('CHG2AY3');
 const hasIpedsPrices = (rows) => ipedsInState(rows) !== null;
@@ -18,6 +18,20 @@ function price(ipedsColumn, scorecardColumn) {
 export const tuitionIn = price('CHG2AY3', 'TUITIONFEE_IN');
 export const tuitionOut = price('CHG3AY3', 'TUITIONFEE_OUT');
 export const roomBoard = price('CHG5AY3', 'ROOMBOARD_ON');
+
+const books = price('CHG4AY3', 'BOOKSUPPLY');
+const otherOnCampus = price('CHG6AY3', 'OTHEREXPENSE_ON');
+const roomBoardOffCampus = price('CHG7AY3', 'ROOMBOARD_OFF');
+const otherOffCampus = price('CHG8AY3', 'OTHEREXPENSE_OFF');
+
+const outOfStateYear = (...living) =>
+  derived([tuitionOut, books, ...living], (...parts) =>
+    parts.reduce((sum, part) => sum + part)
+  );
+export const stickerOut = firstOf(
+  outOfStateYear(roomBoard, otherOnCampus),
+  outOfStateYear(roomBoardOffCampus, otherOffCampus)
+);
 
 const afterAid = (stem) =>
   firstOf(scorecard.number(`${stem}_PUB`), scorecard.number(`${stem}_PRIV`));
@@ -45,10 +59,10 @@ export const costs = group({
   year: (rows) =>
     schoolYear(hasIpedsPrices(rows) ? rows.years.prices : rows.years.scorecard),
   tuitionInDistrict: price('CHG1AY3', 'TUITIONFEE_IN'),
-  books: price('CHG4AY3', 'BOOKSUPPLY'),
-  otherOnCampus: price('CHG6AY3', 'OTHEREXPENSE_ON'),
-  roomBoardOffCampus: price('CHG7AY3', 'ROOMBOARD_OFF'),
-  otherOffCampus: price('CHG8AY3', 'OTHEREXPENSE_OFF'),
+  books,
+  otherOnCampus,
+  roomBoardOffCampus,
+  otherOffCampus,
   otherWithFamily: price('CHG9AY3', 'OTHEREXPENSE_FAM'),
   trend: (rows) =>
     TREND.map((read) => read(rows)).filter(

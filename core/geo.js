@@ -1,0 +1,34 @@
+export const METERS_PER_MILE = 1609.344;
+const EARTH_RADIUS_METERS = 6371008.8;
+
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+/** (0, 0) is how some sources say "unknown". */
+export const hasCoordinates = ({ lat, lon }) =>
+  Number.isFinite(lat) && Number.isFinite(lon) && (lat !== 0 || lon !== 0);
+
+/** Meters in a straight line between two `{lat, lon}`. */
+export function metersBetween(from, to) {
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) *
+      Math.cos(radians(to.lat)) *
+      Math.sin(radians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Open colleges as `{college, meters}`, nearest to `from` first. */
+export function nearestCampuses(
+  colleges,
+  from,
+  { limit = Infinity, withinMeters = Infinity } = {}
+) {
+  if (!hasCoordinates(from)) return [];
+  const found = [];
+  for (const college of colleges) {
+    if (college.closed || !hasCoordinates(college)) continue;
+    const meters = metersBetween(from, college);
+    if (meters <= withinMeters) found.push({ college, meters });
+  }
+  return found.sort((a, b) => a.meters - b.meters).slice(0, limit);
+}

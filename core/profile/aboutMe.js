@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { INCOME_BRACKETS } from '../catalogue/college.js';
+import { STATE_NAMES, US_STATES } from '../states.js';
+
+/** What a family may tell the app. It never leaves the device. */
+export const NOTHING_ABOUT_ME = {
+  homeState: null,
+  incomeBracket: null,
+  sat: null,
+  act: null,
+};
+
+const INCOME_LABELS = [
+  'Up to $30,000',
+  '$30,001–$48,000',
+  '$48,001–$75,000',
+  '$75,001–$110,000',
+  'Over $110,000',
+];
+
+export const INCOMES = INCOME_BRACKETS.map((id, index) => ({
+  id,
+  label: INCOME_LABELS[index],
+}));
+
+export const incomeLabel = (bracket) =>
+  INCOME_LABELS[INCOME_BRACKETS.indexOf(bracket)];
+
+export const TEST_SCALES = {
+  sat: { lowest: 400, highest: 1600 },
+  act: { lowest: 1, highest: 36 },
+};
+
+function typedScore(name, { lowest, highest }) {
+  const error = `An ${name} score is a whole number from ${lowest} to ${highest}.`;
+  return z
+    .string()
+    .transform((typed) => typed.replace(/[\s,]/g, ''))
+    .refine((digits) => /^\d*$/.test(digits), error)
+    .transform((digits) => (digits === '' ? null : Number(digits)))
+    .pipe(
+      z.number({ error }).min(lowest, error).max(highest, error).nullable()
+    );
+}
+
+const letters = (text) => text.toLowerCase().replace(/[^a-z]/g, '');
+const isNamedBy = (typed, { id, label }) =>
+  [id, label].map(letters).includes(letters(typed));
+
+/** The states that typed text could mean. An exact name or code comes first. */
+export function matchStates(typed) {
+  const wanted = letters(typed);
+  if (!wanted) return [];
+  const isExact = (state) => isNamedBy(typed, state);
+  const startsAWord = ({ label }) =>
+    label
+      .split(' ')
+      .some((_, at, words) =>
+        letters(words.slice(at).join('')).startsWith(wanted)
+      );
+  const exact = US_STATES.filter(isExact);
+  const begun = US_STATES.filter(
+    (state) => !isExact(state) && startsAWord(state)
+  );
+  return [...exact, ...begun];
+}
+
+function stateMeant(typed) {
+  const [best, other] = matchStates(typed);
+  if (!best) return undefined;
+  return isNamedBy(typed, best) || !other ? best.id : undefined;
+}
+
+const typedState = z
+  .string()
+  .transform((typed) => (typed.trim() ? stateMeant(typed) : null))
+  .refine((id) => id !== undefined, 'Type a US state, such as Ohio or OH.');
+
+/** The form, whose state and scores are text as typed. */
+export const aboutMeForm = z.object({
+  homeState: typedState,
+  incomeBracket: z.enum(INCOME_BRACKETS).nullable(),
+  sat: typedScore('SAT', TEST_SCALES.sat),
+  act: typedScore('ACT', TEST_SCALES.act),
+});
+
+/** Such as "Ohio · Over $110,000 · SAT 1310", or '' if nothing was told. */
+export const describeAboutMe = ({ homeState, incomeBracket, sat, act }) =>
+  [
+    STATE_NAMES[homeState],
+    incomeLabel(incomeBracket),
+    sat && `SAT ${sat}`,
+    act && `ACT ${act}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
