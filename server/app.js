@@ -3,6 +3,7 @@ import accountRoutes from './account/routes.js';
 import authRoutes from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
 import catalogueRoutes from './catalogue/routes.js';
+import contactRoutes from './contacts/routes.js';
 import { configureHttp } from './http.js';
 import listRoutes from './list/routes.js';
 import mediaRoutes from './media/routes.js';
@@ -17,6 +18,7 @@ const FEATURES = [
   accountRoutes,
   authRoutes,
   catalogueRoutes,
+  contactRoutes,
   entryRoutes,
   listRoutes,
   mediaRoutes,

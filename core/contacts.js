@@ -1,0 +1,52 @@
+import { ascending } from './order.js';
+
+/** A whole contact record, from the fields given when it is created. */
+export function newContact(fields, { userId, at }) {
+  return {
+    id: fields.id,
+    userId,
+    collegeId: fields.collegeId,
+    name: fields.name,
+    title: fields.title ?? null,
+    email: fields.email ?? null,
+    phone: fields.phone ?? null,
+    cardMediaKey: fields.cardMediaKey ?? null,
+    // Known before the upload that gives the card its key.
+    hasCard: Boolean(fields.cardMediaKey ?? fields.photo),
+    createdAt: at,
+  };
+}
+
+const alphabetically = (a, b) => ascending(a.toLowerCase(), b.toLowerCase());
+
+export const byContactName = (a, b) =>
+  alphabetically(a.name, b.name) || ascending(a.id, b.id);
+
+/** `{collegeId, name, contacts}` for each college, all in order of name. */
+export function groupContacts(contacts, nameOfCollege) {
+  const groups = new Map();
+  for (const contact of [...contacts].sort(byContactName)) {
+    const { collegeId } = contact;
+    if (!groups.has(collegeId)) {
+      const name = nameOfCollege(collegeId);
+      groups.set(collegeId, { collegeId, name, contacts: [] });
+    }
+    groups.get(collegeId).contacts.push(contact);
+  }
+  return [...groups.values()].sort((a, b) => alphabetically(a.name, b.name));
+}
+
+/** A bare US number gains its punctuation. Any other stays as it was typed. */
+export const formatPhone = (phone) =>
+  phone.replace(/^(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+
+/** An extension is dialed after a pause, and never as part of the number. */
+export function callLink(phone) {
+  const [number, ...rest] = phone.split(/(?<=\d\D*)(?:ext|x|#|,)/i);
+  const extension = rest.join('').replace(/\D/g, '');
+  const plus = number.trim().startsWith('+') ? '+' : '';
+  return `tel:${plus}${number.replace(/\D/g, '')}${extension && `,${extension}`}`;
+}
+
+export const emailLink = (email) =>
+  `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;

@@ -1,0 +1,46 @@
+import { newContact } from '@/core/contacts';
+
+const aboutContact = (id, records) => ({
+  subject: id,
+  collegeId: records.contact[id]?.collegeId,
+});
+
+/** Takes `{id, collegeId, name, title?, email?, phone?, photo?}`. With a photo it is a scan. */
+export function addContact(fields, { user, at }) {
+  const contact = newContact(fields, { userId: user.id, at });
+  const { id, collegeId, name, title, email, phone, hasCard } = contact;
+  return {
+    subject: id,
+    collegeId,
+    label: hasCard ? 'Scanned card' : 'Contact',
+    text: [name, title, email, phone].filter(Boolean).join('\n'),
+    creates: true,
+    photoField: hasCard ? 'cardMediaKey' : undefined,
+    request: {
+      method: 'POST',
+      path: '/contacts',
+      body: { id, collegeId, name, title, email, phone },
+    },
+    changes: [{ type: 'contact', id, record: contact }],
+  };
+}
+
+/** Give only the fields that changed, so that edits from two devices merge. */
+export const editContact = ({ id, ...fields }, { at, records }) => ({
+  ...aboutContact(id, records),
+  label: 'Edited contact',
+  text: Object.values(fields).filter(Boolean).join('\n'),
+  request: {
+    method: 'PATCH',
+    path: `/contacts/${id}`,
+    body: { ...fields, updatedAt: at },
+  },
+  changes: [{ type: 'contact', id, fields }],
+});
+
+export const deleteContact = ({ id }, { records }) => ({
+  ...aboutContact(id, records),
+  label: 'Deleted contact',
+  request: { method: 'DELETE', path: `/contacts/${id}` },
+  changes: [{ type: 'contact', id, record: null }],
+});

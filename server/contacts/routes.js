@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { newContact } from '../../core/contacts.js';
+import { contactCreation, contactEdit } from '../../core/schemas/contacts.js';
+import { uuid } from '../../core/schemas/fields.js';
+import { findVisibleRow, requireRole } from '../access.js';
+import { editTime, now } from '../clock.js';
+import { attachMedia, releaseMedia } from '../media/attachments.js';
+import { requireUnusedId } from '../records/clientIds.js';
+import { existing } from '../records/read.js';
+import { writeAccount } from '../records/writeAccount.js';
+
+const params = z.object({ id: uuid });
+
+async function addContact(account, user, fields) {
+  await requireUnusedId(account.db, user, 'contact', fields.id);
+  const at = now();
+  const contact = newContact(fields, { userId: user.id, at });
+  if (contact.hasCard) {
+    await attachMedia(
+      account,
+      user,
+      contact.cardMediaKey,
+      'contact',
+      contact.id
+    );
+  }
+  return account.create('contact', contact, { authorId: user.id, at });
+}
+
+export default async function contactRoutes(app) {
+  // Contacts are private, so one that the caller can see is their own.
+  const writeContact = ({ user, params: { id } }, work) =>
+    writeAccount(app, user.id, async (account) =>
+      work(account, await findVisibleRow(account.db, user, 'contact', id))
+    );
+
+  app.post(
+    '/contacts',
+    {
+      schema: {
+        summary: 'Save a contact, with the image of their card if scanned',
+        body: contactCreation,
+      },
+    },
+    async ({ user, body }, reply) => {
+      requireRole(user, 'student');
+      await app.catalogue.requireCollege(body.collegeId);
+      reply.code(201);
+      return writeAccount(app, user.id, (account) =>
+        addContact(account, user, body)
+      );
+    }
+  );
+
+  app.patch(
+    '/contacts/:id',
+    { schema: { summary: 'Edit a contact', params, body: contactEdit } },
+    (request) =>
+      writeContact(request, (account, row) => {
+        const { updatedAt, ...fields } = request.body;
+        return account.edit(existing(row), fields, editTime(updatedAt));
+      })
+  );
+
+  app.delete(
+    '/contacts/:id',
+    { schema: { summary: 'Delete a contact and their card', params } },
+    async (request, reply) => {
+      await writeContact(request, async (account, row) => {
+        await releaseMedia(account, [row.record?.cardMediaKey]);
+        await account.erase(row);
+      });
+      return reply.code(204).send();
+    }
+  );
+}
