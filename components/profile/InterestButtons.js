@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Icon from '@/components/ui/Icon';
+import Tag from '@/components/ui/Tag';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { INTEREST_BY_ID, INTERESTS } from '@/core/interest';
+import { useInterest } from '@/hooks/useInterest';
+import { useCanEdit } from '@/hooks/useUser';
+
+/** Love, Like and Not Interested. Pressing the chosen one takes the college off the list. */
+export default function InterestButtons({ collegeId }) {
+  const { colors } = useTheme();
+  const [status, setStatus] = useInterest(collegeId);
+
+  if (!useCanEdit()) {
+    const interest = INTEREST_BY_ID[status];
+    return interest ? (
+      <Tag
+        icon={interest.icon}
+        tone="primary"
+        label={`Your student’s list: ${interest.label}`}
+      />
+    ) : null;
+  }
+
+  return (
+    <View role="group" aria-label="Your interest" style={styles.row}>
+      {INTERESTS.map(({ id, label, icon }) => {
+        const isChosen = id === status;
+        const tone = isChosen ? 'onPrimaryContainer' : 'onSurface';
+        const look = isChosen
+          ? {
+              backgroundColor: colors.primaryContainer,
+              borderColor: colors.primary,
+            }
+          : { borderColor: colors.outline };
+        return (
+          <Tappable
+            key={id}
+            role="checkbox"
+            aria-checked={isChosen}
+            aria-label={label}
+            onPress={() => setStatus(isChosen ? null : id)}
+            style={[styles.button, look]}
+          >
+            <Icon name={icon} size={18} tone={isChosen ? 'primary' : 'muted'} />
+            <Text variant="labelMedium" tone={tone} style={styles.label}>
+              {label}
+            </Text>
+            {isChosen && <Icon name="check" size={16} tone={tone} />}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  button: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  label: { flexShrink: 1 },
+});

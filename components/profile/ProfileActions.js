@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/Layout';
+
+/** The header's secondary actions on a college, in a row that wraps. */
+export default function ProfileActions({ college }) {
+  return <View style={styles.row}></View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.gap },
+});

@@ -1,0 +1,41 @@
+import { STATE_NAMES } from '../states.js';
+
+const TYPES = {
+  public: 'public',
+  private_nonprofit: 'private nonprofit',
+  private_forprofit: 'for-profit',
+};
+
+const LEVELS = {
+  four_year: 'four-year college',
+  two_year: 'two-year college',
+  certificate: 'certificate school',
+  graduate: 'graduate school',
+};
+
+export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** Such as "public four-year college". */
+export const kindOf = ({ type, level }) =>
+  [TYPES[type], LEVELS[level] ?? 'college'].filter(Boolean).join(' ');
+
+/** Such as "Ann Arbor, Michigan". */
+export const placeOf = ({ city, state }) =>
+  [city, STATE_NAMES[state] ?? state].filter(Boolean).join(', ');
+
+/** What the header says of a college. Details add to what its summary gives. */
+export function identityOf(college) {
+  const { campus, academics, type } = college;
+  let kind = kindOf(college);
+  if (campus?.serviceAcademy) kind = 'US service academy';
+  if (campus?.mainCampusId)
+    kind = [TYPES[type], 'branch campus'].filter(Boolean).join(' ');
+  return {
+    place: placeOf(college),
+    kind: capitalize(kind),
+    designations: [
+      ...(campus?.designations ?? []),
+      academics?.onlineOnly && 'Online only',
+    ].filter(Boolean),
+  };
+}
