@@ -125,6 +125,10 @@ export const FILTERS = [
   flag('womens', 'Women’s college'),
 ];
 
+export const FILTER_BY_ID = Object.fromEntries(
+  FILTERS.map((filter) => [filter.id, filter])
+);
+
 /** The test that a filter's setting puts to a value, or null if it isn't set. */
 function testFor(filter, filters) {
   if (filter.kind === 'range') {

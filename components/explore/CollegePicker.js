@@ -1,0 +1,78 @@
+import { useDeferredValue, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import EmptyState from '@/components/ui/EmptyState';
+import Row from '@/components/ui/Row';
+import Sheet from '@/components/ui/Sheet';
+import { SPACE } from '@/constants/Layout';
+import { savedFirst } from '@/core/list';
+import { cityAndState } from '@/core/search/rowFigures';
+import { useCatalogue } from '@/stores/catalogue';
+import { useRecords } from '@/stores/records';
+import CatalogueGate from './CatalogueGate';
+import InterestTag from './InterestTag';
+import SearchField from './SearchField';
+
+const MOST_SHOWN = 60;
+
+function Choices({ onPick }) {
+  const finder = useCatalogue((state) => state.finder);
+  const entries = useRecords((state) => state.records.listEntry);
+  const [text, setText] = useState('');
+  const q = useDeferredValue(text);
+  const colleges = savedFirst(finder.find({ q }).items, entries, MOST_SHOWN);
+
+  return (
+    <>
+      <SearchField value={text} onChangeText={setText} style={styles.field} />
+      <FlatList
+        key={q}
+        data={colleges}
+        keyExtractor={(college) => college.id}
+        renderItem={({ item }) => (
+          <Row
+            title={item.name}
+            detail={cityAndState(item)}
+            trailing={
+              entries[item.id] ? (
+                <InterestTag
+                  status={entries[item.id].status}
+                  style={styles.tag}
+                />
+              ) : null
+            }
+            onPress={() => onPick(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title="No colleges match"
+            message="Check the spelling, or try a city or state."
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+/** A sheet for choosing one college, saved ones first. `onPick` gets its summary; closing is left to the caller. */
+export default function CollegePicker({ visible, title, onPick, onClose }) {
+  return (
+    <Sheet visible={visible} title={title} scrolls={false} onClose={onClose}>
+      <CatalogueGate>
+        <Choices onPick={onPick} />
+      </CatalogueGate>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SPACE.gutter },
+  list: {
+    paddingHorizontal: SPACE.section - SPACE.tight,
+    paddingVertical: SPACE.gap,
+  },
+  tag: { alignSelf: 'center', maxWidth: '45%' },
+});

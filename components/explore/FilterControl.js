@@ -1,0 +1,70 @@
+import ChipGroup from '@/components/ui/ChipGroup';
+import Text from '@/components/ui/Text';
+import { rangeChange, rangeOf } from '@/core/search/chosenFilters';
+import { TUITION_RATES } from '@/core/search/filters';
+import { useAboutMe } from '@/hooks/useAboutMe';
+import { useCatalogue } from '@/stores/catalogue';
+import ChoiceFilter from './ChoiceFilter';
+import RangeFilter from './RangeFilter';
+
+const inYear = (year) => (year ? ` in ${year}` : '');
+
+function explainPrice({ incomeBracket, homeState }) {
+  const whose = incomeBracket ? 'at your family’s income' : 'on average';
+  const publics = homeState
+    ? 'Public colleges in other states count at their out-of-state price before aid.'
+    : 'At public colleges this is for in-state students.';
+  return `A year’s cost with housing, after grants, ${whose}. ${publics}`;
+}
+
+function explain(filterId, sources, aboutMe) {
+  const admissions = inYear(sources?.admissions?.year);
+  return {
+    size: 'Undergraduates.',
+    netPrice: explainPrice(aboutMe),
+    tuition: `A year’s tuition and fees${inYear(sources?.prices?.year)}, before aid.`,
+    acceptanceRate: 'Open admission counts as 100%.',
+    testPolicy: `As reported${admissions}. Some have changed since, so check with the college.`,
+    sat: `The middle score of students who enrolled${admissions}.`,
+    act: `The middle score of students who enrolled${admissions}.`,
+  }[filterId];
+}
+
+/** One choice or range filter. `onChange` takes the keys of `filters` to change. */
+export default function FilterControl({ filter, filters, isAlone, onChange }) {
+  const meta = useCatalogue((state) => state.meta);
+  const [aboutMe] = useAboutMe();
+  const note = explain(filter.id, meta?.sources, aboutMe);
+
+  return (
+    <>
+      {note && (
+        <Text variant="bodyMedium" tone="muted">
+          {note}
+        </Text>
+      )}
+      {filter.id === 'tuition' && (
+        <ChipGroup
+          label="Tuition rate"
+          options={TUITION_RATES}
+          value={filters.tuitionRate ?? TUITION_RATES[0].id}
+          onChange={(tuitionRate) => onChange({ tuitionRate })}
+        />
+      )}
+      {filter.kind === 'range' ? (
+        <RangeFilter
+          filter={filter}
+          range={rangeOf(filter, filters)}
+          onChange={(range) => onChange(rangeChange(filter, range))}
+        />
+      ) : (
+        <ChoiceFilter
+          filter={filter}
+          chosen={filters[filter.id] ?? []}
+          startsOpen={isAlone}
+          onChange={(chosen) => onChange({ [filter.id]: chosen })}
+        />
+      )}
+    </>
+  );
+}

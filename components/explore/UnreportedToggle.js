@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import Button from '@/components/ui/Button';
+import { SPACE } from '@/constants/Layout';
+
+/** Offers the colleges that a filter drops only because they lack its figure. */
+export default function UnreportedToggle({ search }) {
+  const { unreported, filters, changeFilters } = search;
+  if (unreported === 0) return null;
+  const isIncluded = Boolean(filters.includeUnreported);
+  const colleges = `${unreported.toLocaleString('en-US')} that ${unreported === 1 ? 'doesn’t' : 'don’t'} report this`;
+  return (
+    <Button
+      mode="text"
+      compact
+      icon={isIncluded ? 'remove' : 'add'}
+      onPress={() => changeFilters({ includeUnreported: !isIncluded })}
+      style={styles.toggle}
+    >
+      {`${isIncluded ? 'Leave out' : 'Include'} ${colleges}`}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -SPACE.gap },
+});

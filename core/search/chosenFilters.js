@@ -1,0 +1,57 @@
+import { FILTERS, TUITION_RATES } from './filters.js';
+import { describeRange } from './ranges.js';
+
+export const rangeOf = (filter, filters) => ({
+  min: filters[filter.minKey],
+  max: filters[filter.maxKey],
+});
+
+export const rangeChange = (filter, { min, max }) => ({
+  [filter.minKey]: min,
+  [filter.maxKey]: max,
+});
+
+export function tuitionLabel({ tuitionRate }) {
+  const rate =
+    TUITION_RATES.find(({ id }) => id === tuitionRate) ?? TUITION_RATES[0];
+  return `${rate.label} tuition`;
+}
+
+function choicesMade(filter, filters) {
+  const chosen = filters[filter.id] ?? [];
+  return filter.options
+    .filter(({ id }) => chosen.includes(id))
+    .map(({ id, label }) => ({
+      key: `${filter.id}:${id}`,
+      label,
+      removal: { [filter.id]: chosen.filter((other) => other !== id) },
+    }));
+}
+
+function rangeMade(filter, filters) {
+  const range = rangeOf(filter, filters);
+  if (range.min === undefined && range.max === undefined) return [];
+  const name = filter.id === 'tuition' ? tuitionLabel(filters) : filter.label;
+  return [
+    {
+      key: filter.id,
+      label: `${name} ${describeRange(filter, range)}`,
+      removal: rangeChange(filter, {}),
+    },
+  ];
+}
+
+function flagMade({ id, label }, filters) {
+  return filters[id] ? [{ key: id, label, removal: { [id]: undefined } }] : [];
+}
+
+const MADE = { choice: choicesMade, range: rangeMade, flag: flagMade };
+
+/** Each thing chosen, in words, with the change to `filters` that removes it. */
+export const chosenFilters = (filters) =>
+  FILTERS.flatMap((filter) =>
+    MADE[filter.kind](filter, filters).map((chosen) => ({
+      ...chosen,
+      filterId: filter.id,
+    }))
+  );

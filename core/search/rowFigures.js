@@ -1,0 +1,72 @@
+import { formatMoney, formatPercent } from '../format.js';
+import { familyPrice } from '../profile/familyPrice.js';
+import { tuitionLabel } from './chosenFilters.js';
+import { FILTER_BY_ID, tuitionOf } from './filters.js';
+
+const figure = (label, value, format) => ({
+  label,
+  text: (value ?? null) === null ? null : format(value),
+});
+
+const acceptance = (college) =>
+  college.acceptanceRate === null && college.openAdmission
+    ? { label: 'admission', text: 'Open' }
+    : figure('accepted', college.acceptanceRate, formatPercent);
+
+export function priceFigure(college, { aboutMe }) {
+  const { amount, caption } = familyPrice(college, aboutMe);
+  return figure(
+    amount < 0 ? 'aid exceeds the cost' : caption,
+    amount,
+    formatMoney
+  );
+}
+
+const OPTIONAL_FIGURES = {
+  gradRate: (college) => figure('graduate', college.gradRate, formatPercent),
+  tuition: (college, view) =>
+    figure(
+      tuitionLabel(view).toLowerCase(),
+      tuitionOf(college, view),
+      formatMoney
+    ),
+  sat: (college) => figure('median SAT', college.satMid, String),
+  act: (college) => figure('median ACT', college.actMid, String),
+  size: (college) =>
+    figure('undergrads', college.size, (size) => size.toLocaleString('en-US')),
+};
+
+const FIGURE_OF_SORT = { largest: 'size', smallest: 'size' };
+
+/** The figure that the user is sorting or filtering on, else the graduation rate. */
+export function figureOfInterest(sort, chosen) {
+  const ids = [
+    FIGURE_OF_SORT[sort] ?? sort,
+    ...chosen.map(({ filterId }) => filterId),
+  ];
+  return ids.find((id) => id in OPTIONAL_FIGURES) ?? 'gradRate';
+}
+
+/** The three figures of a result's row. `text` is null where one is not reported. */
+export const rowFigures = (college, view) => [
+  acceptance(college),
+  priceFigure(college, view),
+  OPTIONAL_FIGURES[view.figureId](college, view),
+];
+
+const optionLabel = (filterId, college) =>
+  FILTER_BY_ID[filterId].options.find(({ id }) => id === college[filterId])
+    ?.label;
+
+export const cityAndState = ({ city, state }) =>
+  [city, state].filter(Boolean).join(', ');
+
+/** "Northfield, MN · Private nonprofit". Four-year goes without saying. */
+export const placeAndKind = (college) =>
+  [
+    cityAndState(college),
+    optionLabel('type', college),
+    college.level !== 'four_year' && optionLabel('level', college),
+  ]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,0 +1,52 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { chosenFilters } from '@/core/search/chosenFilters';
+import { figureOfInterest } from '@/core/search/rowFigures';
+import { useCatalogue } from '@/stores/catalogue';
+import { useFamilyPrice } from './useFamilyPrice';
+import { useKeptState } from './useKeptState';
+
+const NO_FILTERS = {};
+
+/** Explore's text, filters and order, and the colleges that they leave. */
+export function useCollegeSearch() {
+  const finder = useCatalogue((state) => state.finder);
+  const { priceFor, aboutMe } = useFamilyPrice();
+  const [text, setText] = useState('');
+  const [sort, setSort] = useState('best');
+  const [filters, setFilters] = useKeptState('explore.filters', NO_FILTERS);
+  // A letter shows in the field without waiting for the rows.
+  const q = useDeferredValue(text);
+
+  const found = useMemo(
+    () => finder.find({ q, filters, sort, priceFor }),
+    [finder, q, filters, sort, priceFor]
+  );
+  const chosen = useMemo(() => chosenFilters(filters), [filters]);
+  const figureId = figureOfInterest(sort, chosen);
+  const { tuitionRate } = filters;
+  const view = useMemo(
+    () => ({ figureId, tuitionRate, priceFor, aboutMe }),
+    [figureId, tuitionRate, priceFor, aboutMe]
+  );
+
+  function changeFilters(change) {
+    const next = { ...filters, ...change };
+    setFilters(
+      chosenFilters(next).length > 0 ? next : { tuitionRate: next.tuitionRate }
+    );
+  }
+
+  return {
+    ...found,
+    text,
+    setText,
+    sort,
+    setSort,
+    filters,
+    chosen,
+    changeFilters,
+    clearFilters: () => setFilters(undefined),
+    view,
+    hiddenByFilters: found.total === 0 ? finder.find({ q, limit: 0 }).total : 0,
+  };
+}

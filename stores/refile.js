@@ -1,0 +1,21 @@
+import { INTEREST_BY_ID } from '@/core/interest';
+import { fileCollege } from '@/lib/sync/operations/list';
+import { showToast } from './messages';
+import { useRecords, write } from './records';
+
+function describeMove(name, from, to) {
+  if (!to) return `Removed ${name}`;
+  return `${from ? 'Moved' : 'Saved'} ${name} to ${INTEREST_BY_ID[to].label}`;
+}
+
+/** Files a college under `status`, or with null removes it, and offers Undo. */
+export async function refile({ id: collegeId, name }, status) {
+  const previous =
+    useRecords.getState().records.listEntry[collegeId]?.status ?? null;
+  if (status === previous) return;
+  if (!(await write(fileCollege, { collegeId, status }))) return;
+  showToast(describeMove(name, previous, status), {
+    label: 'Undo',
+    onPress: () => write(fileCollege, { collegeId, status: previous }),
+  });
+}
