@@ -35,30 +35,38 @@ export async function openDeviceCopy(database, onChange) {
     return data;
   }
 
+  // Held until it is stored, so that a full disk doesn't cost a download a retry.
+  let downloaded = null;
+
+  async function fetchDetails(api, version) {
+    if (downloaded?.version !== version) {
+      downloaded = await api.get('/catalogue/details', { timeout: DETAILS_TIMEOUT_MS });
+    }
+    if (downloaded.version !== version) throw new Error('The catalogue changed while it was downloading.');
+    return downloaded.shards;
+  }
+
   async function refresh(api) {
     const latest = await fetchSummaries(api);
-    if (latest.version === detailsVersion && hasDetails()) return;
+    const isNew = latest.version !== summaries?.version;
+    if (!isNew && hasDetails()) return;
 
-    // A whole copy is swapped whole, so that it never mixes two years' figures.
-    const swapsWhole = hasDetails();
-    if (!swapsWhole) {
+    // A whole copy is only swapped whole, so that it never mixes two years' figures.
+    if (isNew && !hasDetails()) {
       summaries = latest;
       announce();
       await database.commit([entry('summaries', latest)]);
     }
 
-    const { version, shards } = await api.get('/catalogue/details', {
-      timeout: DETAILS_TIMEOUT_MS,
-    });
-    if (version !== latest.version)
-      throw new Error('The catalogue changed while it was downloading.');
+    const shards = await fetchDetails(api, latest.version);
     await database.commit([
-      ...(swapsWhole ? [entry('summaries', latest)] : []),
+      entry('summaries', latest),
       ...shards.map((shard, index) => entry(shardKey(index), shard)),
-      entry('detailsVersion', version),
+      entry('detailsVersion', latest.version),
     ]);
+    downloaded = null;
     summaries = latest;
-    detailsVersion = version;
+    detailsVersion = latest.version;
     announce();
   }
 
