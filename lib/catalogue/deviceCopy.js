@@ -40,9 +40,12 @@ export async function openDeviceCopy(database, onChange) {
 
   async function fetchDetails(api, version) {
     if (downloaded?.version !== version) {
-      downloaded = await api.get('/catalogue/details', { timeout: DETAILS_TIMEOUT_MS });
+      downloaded = await api.get('/catalogue/details', {
+        timeout: DETAILS_TIMEOUT_MS,
+      });
     }
-    if (downloaded.version !== version) throw new Error('The catalogue changed while it was downloading.');
+    if (downloaded.version !== version)
+      throw new Error('The catalogue changed while it was downloading.');
     return downloaded.shards;
   }
 

@@ -32,19 +32,20 @@ const SHOULD_HAVE = [
   [athletics, (rows) => inNcaa(rows) === 1],
 ];
 
-/** Throws unless `has` holds for nearly all of `ids`. */
-export function expectMostOf(ids, has, { file, listedBy }) {
-  const found = ids.filter(has).length;
-  if (ids.length < FEWEST_TO_JUDGE || found >= ids.length * LEAST_SHARE) return;
+/** Throws unless `found` is nearly `expected`. */
+export function expectMost({ found, expected, file, listedBy }) {
+  if (expected < FEWEST_TO_JUDGE || found >= expected * LEAST_SHARE) return;
   throw new CatalogueError(
-    `${file}: it has only ${found} of the ${ids.length} colleges that ${listedBy} lists, so it is cut short or out of date.`
+    `${file}: it has only ${found} of the ${expected} colleges that ${listedBy} lists, so it is cut short or out of date.`
   );
 }
 
 export function checkCompleteness(tables) {
-  const expectIn = (table, ids, listedBy) =>
-    expectMostOf(ids, (id) => table.rows.has(id), {
-      file: table.name,
+  const expectIn = ({ name, rows }, ids, listedBy) =>
+    expectMost({
+      found: ids.filter((id) => rows.has(id)).length,
+      expected: ids.length,
+      file: name,
       listedBy,
     });
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import yauzl from 'yauzl';
 
+export const SCORECARD_PAGE = 'https://collegescorecard.ed.gov/data/';
 const SCORECARD = 'https://ed-public-download.scorecard.network/downloads/';
 const IPEDS = 'https://nces.ed.gov/ipeds/complete-data-files/';
 const EADA = 'https://ope.ed.gov/athletics/api/dataFiles/file?fileName=';

@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { buildCatalogue } from './build.js';
 import { CatalogueError } from './CatalogueError.js';
-import { downloadMissing, PINNED_FILES } from './downloads.js';
+import { downloadMissing, PINNED_FILES, SCORECARD_PAGE } from './downloads.js';
 import { findFiles } from './files/find.js';
 import { readOrigin, storeCatalogue } from './store.js';
 
@@ -48,11 +48,9 @@ async function fetchOfficialFiles(folder, { files, say, ...options }) {
     ...failures,
     `The next start tries again. Or save these in ${folder} yourself:`,
     ...files.map(({ from, name }) => `  ${from}${name}`),
+    `If the first has moved, take the newest from ${SCORECARD_PAGE}`,
   ].join('\n');
-  const lacksRequired = files.some(
-    ({ name, required }) => required && !existsSync(join(folder, name))
-  );
-  if (lacksRequired) throw new CatalogueError(advice);
+  if ((await findFiles(folder)).length === 0) throw new CatalogueError(advice);
   say(advice);
 }
 

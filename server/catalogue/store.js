@@ -1,4 +1,4 @@
-import { expectMostOf } from './completeness.js';
+import { expectMost } from './completeness.js';
 import { packEdition } from './edition.js';
 import { sampleEdition, storedEdition } from './service.js';
 
@@ -30,10 +30,10 @@ async function sampleInUse(db) {
   return user ? sampleEdition() : null;
 }
 
-function refuseIfShrunken(previous, { colleges, scorecardFile }) {
-  const present = new Set(colleges.map(({ id }) => id));
-  const wereOpen = [...previous.byId.values()].filter(({ closed }) => !closed);
-  expectMostOf(wereOpen, ({ id }) => present.has(id), {
+function refuseIfShrunken(previous, { meta, scorecardFile }) {
+  expectMost({
+    found: meta.count,
+    expected: previous.meta.count,
     file: scorecardFile,
     listedBy: 'the current catalogue',
   });

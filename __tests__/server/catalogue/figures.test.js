@@ -136,3 +136,17 @@ test('a branch takes its place from the campus file', () => {
     [40.07, 'city', 'sample-01']
   );
 });
+
+test('a year in a name that the department didn’t give is not claimed', async (t) => {
+  const folder = await federalFolder(t, {
+    'ic2023_ay.csv': null,
+    'prices saved 2026.csv': sampleFiles()['ic2023_ay.csv'],
+  });
+  const [{ costs }] = (await buildCatalogue(folder)).colleges;
+  assert.equal(costs.year, null);
+  assert.deepEqual(costs.trend.at(-1), {
+    year: 'Latest',
+    inState: 12400,
+    outOfState: 37200,
+  });
+});

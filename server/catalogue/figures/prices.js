@@ -47,9 +47,15 @@ export const netPriceByIncome = group(
 );
 
 // AY3 is the file's own year, and AY0 three years before.
-const TREND = [0, 1, 2, 3].map((step) =>
+const TREND = [
+  '3 years before',
+  '2 years before',
+  '1 year before',
+  'Latest',
+].map((undated, step) =>
   group({
-    year: ({ years }) => schoolYear(years.prices && years.prices - 3 + step),
+    year: ({ years }) =>
+      years.prices ? schoolYear(years.prices - 3 + step) : undated,
     inState: prices.number(`CHG2AY${step}`),
     outOfState: prices.number(`CHG3AY${step}`),
   })
@@ -65,9 +71,7 @@ export const costs = group({
   otherOffCampus,
   otherWithFamily: price('CHG9AY3', 'OTHEREXPENSE_FAM'),
   trend: (rows) =>
-    TREND.map((read) => read(rows)).filter(
-      ({ year, inState }) => year !== null && inState !== null
-    ),
+    TREND.map((read) => read(rows)).filter(({ inState }) => inState !== null),
   attendance: firstOf(
     scorecard.number('COSTT4_A'),
     scorecard.number('COSTT4_P')
