@@ -11,7 +11,7 @@ export const CATEGORIES = [
     id: 'academics',
     label: 'Academics',
     icon: 'school',
-    covers: 'Classes, professors and the majors you want',
+    covers: 'Classes, professors and majors',
     anchors: {
       1: 'Not what I want to study',
       3: 'Solid classes in my field',
@@ -22,7 +22,7 @@ export const CATEGORIES = [
     id: 'campus_beauty',
     label: 'Campus Beauty',
     icon: 'park',
-    covers: 'Buildings, green space and the feel of the place',
+    covers: 'Buildings, grounds and atmosphere',
     anchors: {
       1: 'Drab or run-down',
       3: 'Pleasant in places',
@@ -33,7 +33,7 @@ export const CATEGORIES = [
     id: 'student_life',
     label: 'Student Life',
     icon: 'groups',
-    covers: 'The people, clubs, traditions and weekends',
+    covers: 'People, clubs and weekends',
     anchors: {
       1: 'I’d feel out of place',
       3: 'I’d find my group',
@@ -44,7 +44,7 @@ export const CATEGORIES = [
     id: 'housing',
     label: 'Housing',
     icon: 'bed',
-    covers: 'Rooms, bathrooms and where you live after year one',
+    covers: 'Dorms, and where you live later',
     anchors: {
       1: 'I’d dread living here',
       3: 'Fine for a year',
@@ -55,7 +55,7 @@ export const CATEGORIES = [
     id: 'dining',
     label: 'Dining',
     icon: 'restaurant',
-    covers: 'The food, the hours and options for your diet',
+    covers: 'Food, hours and dietary options',
     anchors: {
       1: 'I’d skip meals',
       3: 'Decent, some choice',
@@ -66,7 +66,7 @@ export const CATEGORIES = [
     id: 'facilities',
     label: 'Facilities',
     icon: 'domain',
-    covers: 'Libraries, labs, studios and the gym',
+    covers: 'Libraries, labs and the gym',
     anchors: {
       1: 'Dated or crowded',
       3: 'Has what I need',
@@ -77,7 +77,7 @@ export const CATEGORIES = [
     id: 'location',
     label: 'Location',
     icon: 'place',
-    covers: 'The town, the weather and the trip home',
+    covers: 'Town, weather and the trip home',
     anchors: {
       1: 'Wrong place for me',
       3: 'I could get used to it',
@@ -89,7 +89,7 @@ export const CATEGORIES = [
     label: 'Athletics',
     icon: 'sports-soccer',
     optional: true,
-    covers: 'Teams to play on or cheer for, and club sports',
+    covers: 'Teams to join or cheer for',
     anchors: {
       1: 'Nothing for me',
       3: 'Enough to join in',
@@ -101,7 +101,7 @@ export const CATEGORIES = [
     label: 'Safety',
     icon: 'shield',
     optional: true,
-    covers: 'How safe you feel by day and after dark',
+    covers: 'How safe you feel, day and night',
     anchors: {
       1: 'I felt uneasy',
       3: 'Fine with some care',
@@ -113,7 +113,7 @@ export const CATEGORIES = [
     label: 'Value',
     icon: 'savings',
     optional: true,
-    covers: 'What you get for the price your family would pay',
+    covers: 'What you get for the price',
     anchors: {
       1: 'Not worth the price',
       3: 'Fair for the price',
@@ -125,7 +125,7 @@ export const CATEGORIES = [
     label: 'Religion',
     icon: 'self-improvement',
     optional: true,
-    covers: 'Room for your beliefs, religious or not',
+    covers: 'Room for your faith, or for none',
     anchors: {
       1: 'At odds with my beliefs',
       3: 'Room for my beliefs',

@@ -7,6 +7,7 @@ import contactRoutes from './contacts/routes.js';
 import { configureHttp } from './http.js';
 import listRoutes from './list/routes.js';
 import mediaRoutes from './media/routes.js';
+import rankingRoutes from './ranking/routes.js';
 import syncRoutes from './records/routes.js';
 import entryRoutes from './visits/entryRoutes.js';
 import reflectRoutes from './visits/reflectRoutes.js';
@@ -22,6 +23,7 @@ const FEATURES = [
   entryRoutes,
   listRoutes,
   mediaRoutes,
+  rankingRoutes,
   reflectRoutes,
   syncRoutes,
   visitRoutes,

@@ -1,4 +1,4 @@
-import { hasBegun } from '../visits/states.js';
+import { byStart, hasBegun } from '../visits/states.js';
 
 const greatestDivisor = (a, b) => (b === 0n ? a : greatestDivisor(b, a % b));
 
@@ -24,11 +24,11 @@ function putOnOneScale(college) {
  * Every saved or visited college, with the stars of its completed visits summed
  * by category. Weights play no part, so one tally serves a whole slider drag.
  */
-export function tallyColleges({ listEntry, visit, rating }, nameOf) {
+export function tallyColleges({ listEntry, visit, rating }, catalogueName) {
   const colleges = new Map();
   const collegeFor = (collegeId) => {
     if (!colleges.has(collegeId)) {
-      const name = nameOf(collegeId);
+      const name = catalogueName(collegeId) ?? 'Unknown college';
       colleges.set(collegeId, {
         collegeId,
         name,
@@ -74,3 +74,7 @@ export function averageStars(college, category) {
   const stars = college.stars[category];
   return stars ? stars.total / stars.count : null;
 }
+
+/** Where a rating given after the fact goes. Undefined before a first visit. */
+export const latestVisit = ({ completedVisits }) =>
+  [...completedVisits].sort(byStart).at(-1);

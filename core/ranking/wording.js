@@ -1,12 +1,10 @@
 import { CATEGORY_BY_ID } from '../categories.js';
+import { countOf } from '../words.js';
 import { CLOSE_WEIGHT_CHANGE } from './insights.js';
 
 const REASONS_NAMED = 2;
 
 export const categoryLabel = (category) => CATEGORY_BY_ID[category].label;
-
-export const countOf = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export function ordinal(number) {
   const isTeen = Math.floor((number % 100) / 10) === 1;
