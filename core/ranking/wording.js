@@ -79,3 +79,19 @@ export function mismatchText({ kind, row }) {
     ? 'You marked this Like, and it fits you best. Worth a second look?'
     : `You love this one, and it ranks ${ordinal(row.place)}. Your weights may be missing what you love about it.`;
 }
+
+/** "2nd of 6", or null for a college with no place or no rival. */
+export const standingText = ({ place, tied, scoredCount }) =>
+  place && scoredCount > 1
+    ? `${placeText({ place, tied })} of ${scoredCount}`
+    : null;
+
+export function spokenScore({ needsWeights, score }) {
+  if (needsWeights) return 'Fit Score: set weights';
+  return score === null ? 'No Fit Score yet' : `Fit Score ${score}`;
+}
+
+export const spokenStars = (stars) =>
+  stars === null
+    ? 'not rated'
+    : `${starsText(stars)} ${stars === 1 ? 'star' : 'stars'}`;

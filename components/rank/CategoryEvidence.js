@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import VisitNotes from '@/components/reflect/VisitNotes';
+import { visitDay } from '@/components/reflect/visitDay';
+import Button from '@/components/ui/Button';
+import Text from '@/components/ui/Text';
+import { SPACE, TARGET } from '@/constants/Layout';
+import { visitPartId } from '@/core/records';
+import { byStart } from '@/core/visits/states';
+import { useRecord } from '@/hooks/useRecordsOf';
+import { useCanEdit } from '@/hooks/useUser';
+import StarFigure from './StarFigure';
+
+function VisitEvidence({ visit, category, onLeave }) {
+  const canEdit = useCanEdit();
+  const rating = useRecord('rating', visitPartId(visit.id, category));
+  const day = visitDay(visit);
+  return (
+    <View>
+      <View style={styles.visit}>
+        <StarFigure stars={rating?.stars ?? null} />
+        <Text variant="bodyMedium" tone="muted" style={styles.day}>
+          {day}
+        </Text>
+        <Button
+          mode="text"
+          compact
+          aria-label={`Open the visit of ${day}`}
+          onPress={() => onLeave(`/visit/${visit.id}`)}
+        >
+          Open
+        </Button>
+        {canEdit && (
+          <Button
+            mode="text"
+            compact
+            aria-label={`Edit the ratings of ${day}`}
+            onPress={() => onLeave(`/reflect/${visit.id}`)}
+          >
+            Edit
+          </Button>
+        )}
+      </View>
+      <VisitNotes visitId={visit.id} category={category} />
+    </View>
+  );
+}
+
+/** The visits whose stars make a category's average, each with its notes on it. */
+export default function CategoryEvidence({ college, category, onLeave }) {
+  return (
+    <View style={styles.evidence}>
+      {[...college.completedVisits].sort(byStart).map((visit) => (
+        <VisitEvidence
+          key={visit.id}
+          visit={visit}
+          category={category}
+          onLeave={onLeave}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  evidence: { paddingLeft: SPACE.wide, paddingBottom: SPACE.gap },
+  visit: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  day: { flexGrow: 1, paddingLeft: SPACE.gap },
+});

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import Text from '@/components/ui/Text';
+import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
+import { ratingGaps } from '@/core/ranking/gaps';
+import { categoryLabel, listInWords } from '@/core/ranking/wording';
+import { useCanEdit } from '@/hooks/useUser';
+import QuickRateSheet from './QuickRateSheet';
+
+/** For a partly rated college: what is missing, and where the score could still land. */
+export default function MissingRatings({ row, counted }) {
+  const canEdit = useCanEdit();
+  const [gaps, setGaps] = useState(null);
+  const missing = unratedCategories(row.college, counted);
+  const { low, high } = scoreRange(row, counted);
+
+  return (
+    <>
+      {missing.length > 0 && (
+        <Card>
+          <Text variant="titleSmall">
+            Could still land from {low} to {high}
+          </Text>
+          <Text variant="bodyMedium" tone="muted">
+            {listInWords(missing.map(categoryLabel))}{' '}
+            {missing.length === 1 ? 'is' : 'are'} left out until rated.
+          </Text>
+          {canEdit && (
+            <Button
+              mode="outlined"
+              compact
+              icon="star-outline"
+              onPress={() => setGaps(ratingGaps([row.college], missing))}
+            >
+              Rate what’s missing
+            </Button>
+          )}
+        </Card>
+      )}
+      <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import { latestVisit } from '@/core/ranking/tally';
+import { useCanEdit } from '@/hooks/useUser';
+
+/** Why a college has no score, from `useFitScore`, and the way to get one. */
+export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {
+  const canEdit = useCanEdit();
+  if (needsWeights) {
+    return (
+      <EmptyState
+        icon="tune"
+        title="Set weights"
+        message="A Fit Score needs at least one category with a weight above 0."
+      >
+        {canEdit && (
+          <Button onPress={() => onLeave('/rank')}>Go to Rank</Button>
+        )}
+      </EmptyState>
+    );
+  }
+
+  const visit = row && latestVisit(row.college);
+  return (
+    <EmptyState
+      icon="star-outline"
+      title="No Fit Score yet"
+      message={
+        visit
+          ? 'It has been visited, but has no stars in a category that carries weight.'
+          : 'A Fit Score comes from the stars given after a visit, weighted by what matters most.'
+      }
+    >
+      {canEdit && visit && (
+        <Button onPress={() => onLeave(`/reflect/${visit.id}`)}>
+          Rate your visit
+        </Button>
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { MAX_STARS } from '@/core/categories';
+import { scoreBreakdown } from '@/core/ranking/breakdown';
+import { categoryLabel, spokenStars, starsText } from '@/core/ranking/wording';
+import { countOf } from '@/core/words';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import CategoryEvidence from './CategoryEvidence';
+import Meter from './Meter';
+import StarFigure from './StarFigure';
+
+const COLUMNS = ['Weight', 'Stars', 'Points'];
+
+function PointsLine({ line, largestShare, isOpen, onPress }) {
+  const { category, weight, stars, points, share } = line;
+  const isStacked = useHasLargeText();
+  const label = categoryLabel(category);
+  return (
+    <Tappable
+      aria-label={`${label}: weight ${weight}, ${spokenStars(stars)}, ${countOf(points, 'point')}`}
+      accessibilityHint="Shows the visits and notes behind it"
+      aria-expanded={isOpen}
+      onPress={onPress}
+      style={styles.line}
+    >
+      <View style={styles.category}>
+        <Text variant="labelMedium">{label}</Text>
+        <Meter
+          share={stars / MAX_STARS}
+          style={{ width: `${(100 * share) / largestShare}%` }}
+        />
+        {isStacked && (
+          <Text variant="bodySmall" tone="muted">
+            Weight {weight} · {starsText(stars)} ★
+          </Text>
+        )}
+      </View>
+      {!isStacked && (
+        <>
+          <Text variant="bodyMedium" style={styles.cell}>
+            {weight}
+          </Text>
+          <StarFigure stars={stars} style={styles.cell} />
+        </>
+      )}
+      <Text variant="titleSmall" style={styles.cell}>
+        {points}
+      </Text>
+      <Icon
+        name={isOpen ? 'expand-less' : 'expand-more'}
+        style={styles.arrow}
+      />
+    </Tappable>
+  );
+}
+
+/** Each category's weight, stars and points, and their sum. A line opens to its visits. */
+export default function PointsTable({ row, counted, onLeave }) {
+  const { colors } = useTheme();
+  const isStacked = useHasLargeText();
+  const [openCategory, setOpenCategory] = useState(null);
+  const lines = scoreBreakdown(row, counted);
+  const largestShare = Math.max(...lines.map(({ share }) => share));
+  const rule = [styles.ruled, { borderColor: colors.outlineVariant }];
+
+  return (
+    <View>
+      <View aria-hidden style={[styles.edge, styles.head]}>
+        {(isStacked ? COLUMNS.slice(-1) : COLUMNS).map((column) => (
+          <Text
+            key={column}
+            variant="labelSmall"
+            tone="muted"
+            style={styles.cell}
+          >
+            {column}
+          </Text>
+        ))}
+      </View>
+      {lines.map((line) => {
+        const isOpen = openCategory === line.category;
+        return (
+          <View key={line.category} style={rule}>
+            <PointsLine
+              line={line}
+              largestShare={largestShare}
+              isOpen={isOpen}
+              onPress={() => setOpenCategory(isOpen ? null : line.category)}
+            />
+            {isOpen && (
+              <CategoryEvidence
+                college={row.college}
+                category={line.category}
+                onLeave={onLeave}
+              />
+            )}
+          </View>
+        );
+      })}
+      <View
+        accessible
+        style={[styles.edge, styles.total, { borderColor: colors.outline }]}
+      >
+        <Text variant="titleSmall" style={styles.category}>
+          Total
+        </Text>
+        <Text variant="titleMedium" tone="primary" style={styles.cell}>
+          {row.score}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const ARROW_WIDTH = 28;
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.gap,
+  },
+  ruled: { borderTopWidth: 1 },
+  edge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: ARROW_WIDTH,
+  },
+  head: { justifyContent: 'flex-end', paddingBottom: SPACE.tight },
+  total: { borderTopWidth: 1, paddingTop: SPACE.gap },
+  category: { flex: 1, gap: SPACE.tight },
+  cell: {
+    minWidth: 54,
+    justifyContent: 'flex-end',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
+  arrow: { width: ARROW_WIDTH, textAlign: 'right' },
+});

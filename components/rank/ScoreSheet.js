@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Sheet from '@/components/ui/Sheet';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { coverageText, standingText } from '@/core/ranking/wording';
+import { useCollege } from '@/hooks/useCollege';
+import { useFitScore } from '@/hooks/useRanking';
+import MissingRatings from './MissingRatings';
+import NoScoreYet from './NoScoreYet';
+import PointsTable from './PointsTable';
+import ScorePill from './ScorePill';
+
+function ScoreDetails({ collegeId, onClose }) {
+  const fit = useFitScore(collegeId);
+  const { row, counted, score } = fit;
+
+  function leaveFor(href) {
+    onClose();
+    router.navigate(href);
+  }
+
+  if (score === null) return <NoScoreYet fit={fit} onLeave={leaveFor} />;
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <ScorePill score={score} variant="displaySmall" />
+        <View style={styles.words}>
+          <Text variant="titleSmall">Fit Score, out of 100</Text>
+          <Text variant="bodyMedium" tone="muted">
+            {[standingText(fit), coverageText(row, counted)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+      </View>
+      <PointsTable row={row} counted={counted} onLeave={leaveFor} />
+      <MissingRatings row={row} counted={counted} />
+      <Text variant="bodySmall" tone="muted">
+        A category’s share of the weight sets the most points it can give, and
+        five stars earn them all. Points are rounded so that they add up. Prices
+        and statistics never enter the score.
+      </Text>
+    </>
+  );
+}
+
+/**
+ * Where a college's score came from. `actions`, each `{label, icon, onPress}`,
+ * go at its foot.
+ */
+export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
+  const college = useCollege(collegeId);
+  const footer = actions && (
+    <View style={styles.actions}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Button
+          key={label}
+          mode="tonal"
+          compact
+          icon={icon}
+          onPress={onPress}
+          style={styles.action}
+        >
+          {label}
+        </Button>
+      ))}
+    </View>
+  );
+  return (
+    <Sheet
+      visible={visible}
+      title={college?.name ?? 'Fit Score'}
+      onClose={onClose}
+      footer={footer}
+    >
+      <ScoreDetails collegeId={collegeId} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.wide },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+import { format } from 'date-fns/format';
+
+export const visitDay = ({ startedAt }) => format(startedAt, 'MMM d, yyyy');

@@ -1,0 +1,70 @@
+import { withDefaultWeights } from '@/core/categories';
+import { isInTheRunning, isScored, rankColleges } from '@/core/ranking/rank';
+import { tallyColleges } from '@/core/ranking/tally';
+import { useCatalogue } from '@/stores/catalogue';
+import { useRecords } from '@/stores/records';
+
+/** Shares one result among every caller, until an argument changes. */
+function rememberLast(compute) {
+  let last = null;
+  return (...args) => {
+    if (!last?.args.every((arg, index) => arg === args[index])) {
+      last = { args, result: compute(...args) };
+    }
+    return last.result;
+  };
+}
+
+const tally = rememberLast((listEntry, visit, rating, byId) =>
+  tallyColleges({ listEntry, visit, rating }, (id) => byId[id]?.name)
+);
+
+const rank = rememberLast((colleges, savedWeights) => {
+  const weights = withDefaultWeights(savedWeights);
+  const ranking = rankColleges(colleges.filter(isInTheRunning), weights);
+  const ruledOut = rankColleges(
+    colleges.filter((college) => !isInTheRunning(college)),
+    weights
+  ).rows.map((row) => ({ ...row, place: null, tied: false }));
+  return {
+    ...ranking,
+    weights,
+    colleges,
+    scoredCount: ranking.rows.filter(isScored).length,
+    rowByCollege: new Map(
+      [...ranking.rows, ...ruledOut].map((row) => [row.college.collegeId, row])
+    ),
+  };
+});
+
+const rankingOf = ({ listEntry, visit, rating, weight }, byId) =>
+  rank(tally(listEntry, visit, rating, byId), weight);
+
+/** The ranking as it stands, for code that runs outside a render. */
+export const currentRanking = () =>
+  rankingOf(useRecords.getState().records, useCatalogue.getState().byId);
+
+/**
+ * `rows` are in rank order, each with `college.collegeId`, `score` (null if
+ * unrated) and `place`. Not Interested colleges are only in `rowByCollege`, a
+ * Map, where they have a score and no place.
+ */
+export function useRanking() {
+  const byId = useCatalogue((state) => state.byId);
+  return useRecords((state) => rankingOf(state.records, byId));
+}
+
+/** One college's part of the ranking. `row` is undefined unless it is saved or visited. */
+export function useFitScore(collegeId) {
+  const { needsWeights, counted, scoredCount, rowByCollege } = useRanking();
+  const row = rowByCollege.get(collegeId);
+  return {
+    needsWeights,
+    score: row?.score ?? null,
+    place: row?.place ?? null,
+    tied: row?.tied ?? false,
+    scoredCount,
+    counted,
+    row,
+  };
+}
