@@ -79,11 +79,13 @@ test('either file can say that a college has closed', async (t) => {
 test('what would mislead is left out', async (t) => {
   const college = await collegeWith(t, {
     TRANS_4: 0,
+    UGDS: 0,
     SATMT50: 'NA',
     RELAFFIL: 109,
     LOCALE: -3,
   });
   assert.equal(college.outcomes.transferRate, null);
+  assert.equal(college.demographics.women, null);
   assert.equal(college.satMid, null);
   assert.equal(college.campus.religion, null);
   assert.equal(college.setting, null);

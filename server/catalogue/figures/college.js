@@ -66,6 +66,12 @@ const percent = (column) =>
 const factor = (column) => coded(admissions.number(column), FACTOR_USES);
 const conference = (column) => coded(offerings.number(column), CONFERENCES);
 
+// With nobody enrolled, the file gives every share as 0.
+const enrolledShare = (column) =>
+  derived([number('UGDS'), rate(column)], (size, share) =>
+    size > 0 ? share : null
+  );
+
 // Scorecard has one column for four-year colleges and another for the rest.
 const byLength = (read, stem) => firstOf(read(`${stem}4`), read(`${stem}L4`));
 
@@ -158,8 +164,8 @@ export const readCollege = group({
   }),
   demographics: group({
     graduateStudents: number('GRADS'),
-    men: rate('UGDS_MEN'),
-    women: rate('UGDS_WOMEN'),
+    men: enrolledShare('UGDS_MEN'),
+    women: enrolledShare('UGDS_WOMEN'),
     race: sharesOf('label', {
       White: rate('UGDS_WHITE'),
       Black: rate('UGDS_BLACK'),
@@ -170,8 +176,8 @@ export const readCollege = group({
       'Two or more races': rate('UGDS_2MOR'),
       Unknown: rate('UGDS_UNKN'),
     }),
-    international: rate('UGDS_NRA'),
-    partTime: rate('PPTUG_EF'),
+    international: enrolledShare('UGDS_NRA'),
+    partTime: enrolledShare('PPTUG_EF'),
     over25: rate('UG25ABV'),
     firstGeneration: rate('FIRST_GEN'),
   }),
