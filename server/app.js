@@ -1,10 +1,13 @@
 import Fastify, { LogController } from 'fastify';
 import accountRoutes from './account/routes.js';
+import oauthRoutes from './auth/oauthRoutes.js';
 import authRoutes from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
+import billingRoutes from './billing/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import contactRoutes from './contacts/routes.js';
 import { configureHttp } from './http.js';
+import usageRoutes from './limits/routes.js';
 import listRoutes from './list/routes.js';
 import mediaRoutes from './media/routes.js';
 import rankingRoutes from './ranking/routes.js';
@@ -18,14 +21,17 @@ import weightRoutes from './weights/routes.js';
 const FEATURES = [
   accountRoutes,
   authRoutes,
+  billingRoutes,
   catalogueRoutes,
   contactRoutes,
   entryRoutes,
   listRoutes,
   mediaRoutes,
   rankingRoutes,
+  oauthRoutes,
   reflectRoutes,
   syncRoutes,
+  usageRoutes,
   visitRoutes,
   webRoutes,
   weightRoutes,

@@ -6,6 +6,10 @@ import { readConfig } from './config.js';
 const COMMANDS = {
   serve: ['serve', 'Run the server and the web app'],
   catalogue: ['catalogue import [folder]', 'Import the federal college files'],
+  premium: [
+    'premium grant|revoke|show <account>',
+    'Manage an account’s Premium',
+  ],
 };
 
 function usage() {

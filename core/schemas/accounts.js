@@ -39,3 +39,12 @@ export const recovery = z.object({
 });
 
 export const accountEdit = z.object({ displayName });
+
+export const providerSignIn = z.object({
+  provider: oneOf('The provider', ['apple', 'google']),
+  identityToken: text('The identity token', { min: 1, max: 8192 }),
+  nonce: text('The nonce', { min: 1, max: 256 }),
+  // Used only when the account is new.
+  role: role.optional(),
+  displayName: displayName.optional(),
+});

@@ -1,21 +1,71 @@
 import { accountEdit } from '../../core/schemas/accounts.js';
+import { configuredProviders } from '../auth/oauthProviders.js';
 import { describeUser } from '../auth/users.js';
+import { readUsage } from '../limits/ledger.js';
+import { deleteAccount } from './deletion.js';
+import { exportAccount } from './export.js';
 
 export default async function accountRoutes(app) {
-  app.get('/me', { schema: { summary: 'The caller' } }, async ({ user }) =>
-    describeUser(user)
+  const describeCaller = async (request, changes) => ({
+    ...describeUser({ ...request.user, ...changes }),
+    usage: await readUsage(app.db, request),
+  });
+
+  app.get(
+    '/config',
+    {
+      config: { public: true },
+      schema: { summary: 'How this server signs people in and grants Premium' },
+    },
+    async () => ({
+      billing: app.config.BILLING,
+      providers: configuredProviders(app.config).map(
+        ({ issuers, keysUrl, ...forTheApp }) => forTheApp
+      ),
+      demo: app.demo?.accounts ?? null,
+    })
+  );
+
+  app.get(
+    '/me',
+    { schema: { summary: 'The caller, and their use of the free limits' } },
+    (request) => describeCaller(request)
   );
 
   app.patch(
     '/me',
     { schema: { summary: 'Change the caller’s name', body: accountEdit } },
-    async ({ user, body }) => {
+    async (request) => {
       await app.db
         .updateTable('users')
-        .set(body)
-        .where('id', '=', user.id)
+        .set(request.body)
+        .where('id', '=', request.user.id)
         .execute();
-      return describeUser({ ...user, ...body });
+      return describeCaller(request, request.body);
+    }
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account and everything in it' } },
+    async ({ user }, reply) => {
+      await deleteAccount(app, user);
+      return reply.code(204).send();
+    }
+  );
+
+  app.get(
+    '/me/export',
+    { compress: false, schema: { summary: 'A zip of every record and photo' } },
+    async (request, reply) => {
+      const zip = await exportAccount(app, await describeCaller(request));
+      return reply
+        .type('application/zip')
+        .header(
+          'content-disposition',
+          'attachment; filename="college-visits.zip"'
+        )
+        .send(zip);
     }
   );
 }

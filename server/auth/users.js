@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hasPremium } from '../../core/limits.js';
 import { now } from '../clock.js';
 
 /** The new user's row, or undefined if the email is taken. */
@@ -28,7 +29,7 @@ export const describeUser = (user) => ({
   role: user.role,
   displayName: user.displayName,
   email: user.email,
-  premium: Boolean(user.premium),
+  premium: hasPremium(user, Date.now()),
   premiumUntil: user.premiumUntil,
   createdAt: user.createdAt,
 });

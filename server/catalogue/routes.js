@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { collegesQuery, toFindRequest } from '../../core/schemas/colleges.js';
 import { collegeId } from '../../core/schemas/fields.js';
 import { notFound } from '../errors.js';
+import { chargeForProfile } from '../limits/charges.js';
 import { decompress } from './edition.js';
 
 export default async function catalogueRoutes(app) {
@@ -61,6 +62,7 @@ export default async function catalogueRoutes(app) {
         request.params.id
       );
       if (!college) throw notFound('college');
+      await chargeForProfile(request, college.id);
       return college;
     }
   );

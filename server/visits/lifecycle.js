@@ -6,6 +6,7 @@ import {
 } from '../../core/visits/states.js';
 import { editTime } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
+import { chargeForVisit, refundIfEmpty } from '../limits/charges.js';
 import { releaseMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { findRows } from '../records/read.js';
@@ -32,6 +33,7 @@ function requireEndAfterStart({ startedAt, endedAt }) {
 }
 
 async function settle(account, visit) {
+  await chargeForVisit(account, visit);
   if (visit.state !== 'live') return visit;
   await keepOneLive(account);
   return (await account.find('visit', visit.id)).record;
@@ -86,6 +88,7 @@ export async function editVisit(account, original, changes) {
 
 export async function deleteVisit(account, row) {
   const parts = await findRows(account.db, { visitId: row.id });
+  await refundIfEmpty(account, row, parts);
   const keys = parts.map(({ record }) => record.mediaKey);
   await releaseMedia(account, keys);
   for (const part of parts) await account.erase(part);

@@ -1,0 +1,114 @@
+import { VISIT_PART_TYPES } from './records.js';
+import { hasBegun, isPlanned } from './visits/states.js';
+import { countOf } from './words.js';
+
+/** What a free account may do. `total` names the count in the API's usage. */
+export const LIMITS = {
+  profileView: {
+    free: 10,
+    isDaily: true,
+    noun: 'college profile',
+    total: 'profileViews',
+  },
+  comparison: {
+    free: 5,
+    isDaily: true,
+    noun: 'comparison',
+    total: 'comparisons',
+  },
+  visitLog: { free: 1, noun: 'logged visit', total: 'visitsLogged' },
+  visitPlan: { free: 1, noun: 'planned visit', total: 'visitsPlanned' },
+  cardScan: { free: 2, noun: 'card scan', total: 'cardsScanned' },
+};
+
+export const LIMIT_IDS = Object.keys(LIMITS);
+export const DAILY_LIMIT_IDS = LIMIT_IDS.filter((id) => LIMITS[id].isDaily);
+
+export const hasPremium = ({ premium, premiumUntil }, nowMs) =>
+  Boolean(premium) && (!premiumUntil || Date.parse(premiumUntil) > nowMs);
+
+/**
+ * A ledger holds the id of each college, comparison, visit or contact that has
+ * been counted against a limit, so that nothing is counted twice.
+ */
+export const EMPTY_LEDGER = {
+  day: '',
+  counted: Object.fromEntries(LIMIT_IDS.map((limit) => [limit, []])),
+};
+
+const withCounted = (ledger, limit, ids) => ({
+  ...ledger,
+  counted: { ...ledger.counted, [limit]: ids },
+});
+
+/** The ledger as it stands on `day`. Its own day never moves backwards. */
+export function ledgerOn(ledger, day) {
+  if (day <= ledger.day) return ledger;
+  const cleared = (soFar, limit) => withCounted(soFar, limit, []);
+  return DAILY_LIMIT_IDS.reduce(cleared, { ...ledger, day });
+}
+
+export const usesLeft = (ledger, limit) =>
+  Math.max(0, LIMITS[limit].free - ledger.counted[limit].length);
+
+/**
+ * Decides every limit, for phone and server: 'count' the use, let it 'pass'
+ * uncounted, or 'refuse' it. Lifetime totals go on counting under Premium.
+ */
+export function judgeUse(ledger, { limit, id }, isPremium) {
+  if (ledger.counted[limit].includes(id)) return 'pass';
+  if (isPremium) return LIMITS[limit].isDaily ? 'pass' : 'count';
+  return usesLeft(ledger, limit) > 0 ? 'count' : 'refuse';
+}
+
+export function withUse(ledger, { limit, id }) {
+  const ids = ledger.counted[limit];
+  return ids.includes(id) ? ledger : withCounted(ledger, limit, [...ids, id]);
+}
+
+/** What a visit, as it now stands, takes from the limits, or null. */
+export function chargeOfVisit(visit) {
+  if (hasBegun(visit)) return { limit: 'visitLog', id: visit.id };
+  return isPlanned(visit) ? { limit: 'visitPlan', id: visit.id } : null;
+}
+
+/** A contact typed by hand is free. */
+export const chargeOfContact = ({ id, cardMediaKey, hasCard }) =>
+  cardMediaKey || hasCard ? { limit: 'cardScan', id } : null;
+
+/** A deleted visit stays counted, unless it was started by mistake and is empty. */
+export function afterDeleting(ledger, visit, records) {
+  const hasParts = VISIT_PART_TYPES.some((type) =>
+    Object.values(records[type]).some(({ visitId }) => visitId === visit.id)
+  );
+  const { visitLog } = ledger.counted;
+  if (hasParts || visit.notes || !visitLog.includes(visit.id)) return ledger;
+  const others = visitLog.filter((id) => id !== visit.id);
+  return withCounted(ledger, 'visitLog', others);
+}
+
+/** Keeps a device's ledger in step as its records go from `before` to `after`. */
+export function followRecords(ledger, before, after) {
+  const refunded = Object.values(before.visit)
+    .filter(({ id }) => !after.visit[id])
+    .reduce((soFar, visit) => afterDeleting(soFar, visit, before), ledger);
+  return [
+    ...Object.values(after.visit).map(chargeOfVisit),
+    ...Object.values(after.contact).map(chargeOfContact),
+  ]
+    .filter(Boolean)
+    .reduce(withUse, refunded);
+}
+
+/** A ledger as the API shows it, with a total for each limit. */
+export const describeUsage = (ledger) => ({
+  ...Object.fromEntries(
+    LIMIT_IDS.map((id) => [LIMITS[id].total, ledger.counted[id].length])
+  ),
+  ...ledger,
+});
+
+export function describeLimit(limit) {
+  const { free, noun, isDaily } = LIMITS[limit];
+  return `The free plan includes ${countOf(free, noun)}${isDaily ? ' a day' : ''}.`;
+}

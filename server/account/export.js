@@ -1,0 +1,74 @@
+import { Readable } from 'node:stream';
+import { Zip, ZipPassThrough } from 'fflate';
+import { RECORD_TYPES } from '../../core/records.js';
+import { mayFollow } from '../access.js';
+import { fileName } from '../media/images.js';
+import { findRows } from '../records/read.js';
+import { linksOf } from './links.js';
+
+const photoKeyOf = (record) => record.mediaKey ?? record.cardMediaKey;
+const photoPath = (key) => `photos/${key}.jpg`;
+const asJson = (value) => Buffer.from(JSON.stringify(value, null, 2));
+
+/** A student's records; or what a parent wrote for those they still follow. */
+async function findExportable(db, user, links) {
+  if (user.role === 'student') return findRows(db, { ownerId: user.id });
+  const rows = [];
+  for (const ownerId of new Set(links.map(({ studentId }) => studentId))) {
+    if (!(await mayFollow(db, user, ownerId))) continue;
+    const written = await findRows(db, { ownerId, authorId: user.id });
+    // An accepted proposal is the student's visit, and holds the student's notes.
+    rows.push(...written.filter(({ record }) => !isAccepted(record)));
+  }
+  return rows;
+}
+
+const isAccepted = ({ proposalState }) => proposalState === 'accepted';
+
+/** Records by type, made readable without the app: with college names and photo paths. */
+function describeRecords(rows, colleges) {
+  const byType = Object.fromEntries(RECORD_TYPES.map((type) => [type, []]));
+  for (const { type, record } of rows) {
+    const key = photoKeyOf(record);
+    byType[type].push({
+      ...record,
+      collegeName: colleges.get(record.collegeId)?.name,
+      photo: key ? photoPath(key) : undefined,
+    });
+  }
+  return byType;
+}
+
+/** Zips `[path, bytes]` pairs as the reader takes them, one file in memory at a time. */
+async function* zipped(files) {
+  const chunks = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for await (const [path, bytes] of files) {
+    const file = new ZipPassThrough(path);
+    zip.add(file);
+    file.push(bytes, true);
+    yield* chunks.splice(0);
+  }
+  zip.end();
+  yield* chunks;
+}
+
+export async function exportAccount({ db, media, catalogue }, user) {
+  const links = await linksOf(db, user);
+  const rows = await findExportable(db, user, links);
+  const { byId: colleges } = await catalogue.current();
+
+  async function* files() {
+    yield ['account.json', asJson({ ...user, links })];
+    yield ['records.json', asJson(describeRecords(rows, colleges))];
+    for (const { record } of rows) {
+      const key = photoKeyOf(record);
+      const bytes = key && (await media.get(fileName(key, 'full')));
+      if (bytes) yield [photoPath(key), bytes];
+    }
+  }
+  return Readable.from(zipped(files()), { objectMode: false });
+}

@@ -1,0 +1,52 @@
+import { calendarDate } from '../../core/schemas/fields.js';
+import { describeUser } from '../auth/users.js';
+import { setPremium } from '../billing/premium.js';
+import { openServices } from '../services.js';
+
+const USAGE = `Usage: college-visit-tracker premium grant <email or account id> [last day]
+       college-visit-tracker premium revoke <email or account id>
+       college-visit-tracker premium show <email or account id>`;
+
+const MOST_ARGUMENTS = { grant: 3, revoke: 2, show: 2 };
+
+function endOf(lastDay) {
+  const { error } = calendarDate.safeParse(lastDay);
+  if (error) throw new Error(error.issues[0].message);
+  const end = `${lastDay}T23:59:59.999Z`;
+  if (Date.parse(end) < Date.now()) throw new Error(`${lastDay} has passed.`);
+  return end;
+}
+
+async function findAccount(db, name) {
+  const key = name.trim().toLowerCase();
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where((where) => where.or({ email: key, id: key }))
+    .executeTakeFirst();
+  if (!user) throw new Error(`No account has the email or id “${name}”.`);
+  return user;
+}
+
+function standing({ email, id, premium, premiumUntil }) {
+  if (!premium) return `${email ?? id} is on the free plan.`;
+  const end = premiumUntil ? `until ${premiumUntil}` : 'with no end date';
+  return `${email ?? id} has Premium ${end}.`;
+}
+
+export async function run(config, args) {
+  const [action, name, lastDay] = args;
+  if (!name || !(args.length <= MOST_ARGUMENTS[action])) throw new Error(USAGE);
+  const until = lastDay ? endOf(lastDay) : null;
+
+  const services = await openServices(config);
+  try {
+    let user = await findAccount(services.db, name);
+    if (action !== 'show') {
+      user = await setPremium(services, user.id, action === 'grant', until);
+    }
+    console.log(standing(describeUser(user)));
+  } finally {
+    await services.close();
+  }
+}
