@@ -46,3 +46,11 @@ export const answerChanges = (visitId, answers) =>
     id: visitPartId(visitId, questionId),
     record: answer ? { visitId, questionId, answer } : null,
   }));
+
+/** Those of `fields` that differ from the record's, or null if none does. */
+export function changedFields(record, fields) {
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => value !== record[name]
+  );
+  return changed.length > 0 ? Object.fromEntries(changed) : null;
+}

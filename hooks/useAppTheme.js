@@ -3,7 +3,7 @@ import { buildTheme } from '@/constants/Theme';
 import { THEME_TEXT_SCALE } from '@/lib/device/textScale';
 import { usePreferences } from '@/stores/preferences';
 
-const THEMES = {
+export const THEMES = {
   light: buildTheme('light', THEME_TEXT_SCALE),
   dark: buildTheme('dark', THEME_TEXT_SCALE),
 };

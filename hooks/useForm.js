@@ -7,12 +7,19 @@ import { problemsByField } from '@/core/schemas/fields';
  */
 export function useForm(schema, initialValues, onSubmit) {
   const [values, setValues] = useState(initialValues);
+  const store = (name, value) =>
+    setValues((before) => ({ ...before, [name]: value }));
+  return useFormOn(schema, values, store, onSubmit);
+}
+
+/** The same, on values that the caller holds and `store(name, value)` changes. */
+export function useFormOn(schema, values, store, onSubmit) {
   const [problems, setProblems] = useState({});
   const [failure, setFailure] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
 
   function setValue(name, value) {
-    setValues((before) => ({ ...before, [name]: value }));
+    store(name, value);
     setProblems((before) => ({ ...before, [name]: undefined }));
   }
 

@@ -2,19 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { useEchoedValue } from '@/hooks/useEchoedValue';
 import Icon from './Icon';
 import Text from './Text';
-
-/** Echoes typing in the same frame. A value that arrives a render late, as in a sheet, moves the cursor. */
-function useEchoedValue(value, onChangeText) {
-  const [echo, setEcho] = useState({ given: value, shown: value });
-  if (echo.given !== value) setEcho({ given: value, shown: value });
-  const type = (shown) => {
-    setEcho({ given: value, shown });
-    onChangeText(shown);
-  };
-  return [echo.shown, type];
-}
 
 /** A labeled input with its error beneath. `hideLabel` leaves the label to screen readers. */
 export default function TextField({

@@ -30,9 +30,12 @@ export function judgeMove(visit, state, { wasPlanned = false } = {}) {
 export const hasBegun = ({ state }) =>
   state === 'live' || state === 'completed';
 
+const isAdopted = ({ proposalState }) =>
+  ['none', 'accepted'].includes(proposalState);
+
 /** A plan that stands: the student's own, or a proposal that they accepted. */
-export const isPlanned = ({ state, proposalState }) =>
-  state === 'planned' && ['none', 'accepted'].includes(proposalState);
+export const isPlanned = (visit) =>
+  visit.state === 'planned' && isAdopted(visit);
 
 export const byStart = (a, b) =>
   ascending(a.startedAt, b.startedAt) || ascending(a.id, b.id);
@@ -45,10 +48,23 @@ export function findLiveVisit(visits) {
     .at(-1);
 }
 
+const byPlannedDate = (a, b) =>
+  ascending(a.plannedDate ?? '~', b.plannedDate ?? '~') ||
+  ascending(a.id, b.id);
+
+/** Plans, soonest first, and visits that have begun, latest first. Proposals are in none. */
+export const arrangeVisits = (visits) => ({
+  planned: visits.filter(isPlanned).sort(byPlannedDate),
+  begun: visits.filter(hasBegun).sort(byStart).reverse(),
+  cancelled: visits
+    .filter((visit) => visit.state === 'cancelled' && isAdopted(visit))
+    .sort(byPlannedDate),
+});
+
 export function findPlannedVisit(visits, collegeId) {
   return visits
     .filter((visit) => visit.collegeId === collegeId && isPlanned(visit))
-    .sort((a, b) => ascending(a.plannedDate ?? '~', b.plannedDate ?? '~'))[0];
+    .sort(byPlannedDate)[0];
 }
 
 export const isOverlong = (visit, nowMs) =>

@@ -1,0 +1,66 @@
+import Button from '@/components/ui/Button';
+import DateField from '@/components/ui/DateField';
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import Text from '@/components/ui/Text';
+import TextField from '@/components/ui/TextField';
+import { planForm } from '@/core/schemas/visitForms';
+import { dayOf, MINUTE_MS } from '@/core/visits/times';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useNow } from '@/hooks/useNow';
+import { planVisit } from '@/stores/visitActions';
+
+/**
+ * Asks for a date and notes, and plans a visit. To edit a `plan` or propose
+ * one instead, give `onSave({plannedDate, notes})`, which resolves to whether
+ * it saved.
+ */
+export default function PlanVisitSheet({
+  visible,
+  collegeId,
+  plan,
+  title = 'Plan a visit',
+  saveLabel = 'Save plan',
+  onSave = (values) => planVisit(collegeId, values),
+  onClose,
+}) {
+  const name = useCollegeName(collegeId);
+  const today = dayOf(useNow(MINUTE_MS));
+
+  async function save(values) {
+    const isSaved = await onSave(values);
+    if (isSaved) onClose();
+    return isSaved;
+  }
+
+  const form = useDraftForm(
+    `plan:${plan?.id ?? collegeId}`,
+    planForm(today, plan?.plannedDate),
+    { plannedDate: plan?.plannedDate ?? '', notes: plan?.notes ?? '' },
+    save
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton form={form}>{saveLabel}</SubmitButton>}
+    >
+      <Text variant="titleSmall">{name}</Text>
+      <DateField label="Date" min={today} {...form.field('plannedDate')} />
+      <TextField
+        label="Notes"
+        placeholder="Tour time, where to park, who to meet"
+        multiline
+        {...form.field('notes')}
+      />
+      {plan && form.hasDraft && (
+        <Button mode="text" compact onPress={form.discardDraft}>
+          Undo changes
+        </Button>
+      )}
+    </Sheet>
+  );
+}

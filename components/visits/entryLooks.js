@@ -1,0 +1,11 @@
+/** Each sort of entry has a word and an icon, so that color never stands alone. */
+export const ENTRY_LOOKS = {
+  pro: { label: 'Pro', icon: 'thumb-up', tone: 'pro' },
+  con: { label: 'Con', icon: 'thumb-down', tone: 'con' },
+  neutral: { label: 'Neutral', icon: 'notes', tone: 'muted' },
+  impression: { label: 'Impression', icon: 'format-quote', tone: 'primary' },
+  photo: { label: 'Photo', icon: 'photo-camera', tone: 'muted' },
+};
+
+export const lookOf = ({ kind, tag }) =>
+  ENTRY_LOOKS[kind === 'note' ? (tag ?? 'neutral') : kind];

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { entryTextProblem, MAX_NOTE_LENGTH } from '../visits/entries.js';
+import { instantOf, MINUTE_MS } from '../visits/times.js';
+import { text } from './fields.js';
+
+// A year typed as "27" arrives as 0027.
+const EARLIEST_DAY = '2000-01-01';
+
+const day = z.iso
+  .date({ error: 'Choose a date.', abort: true })
+  .refine((value) => value >= EARLIEST_DAY, 'Check the year.');
+const time = z.iso.time({ error: 'Choose a time.', abort: true });
+
+function refuse(context, field, message) {
+  context.addIssue({ code: 'custom', path: [field], message });
+  return z.NEVER;
+}
+
+/** A plan whose day has passed may keep it, as `savedDay`. */
+export const planForm = (today, savedDay) =>
+  z.object({
+    plannedDate: day.refine(
+      (value) => value >= today || value === savedDay,
+      'Choose today or a later date.'
+    ),
+    notes: text('Notes', { max: MAX_NOTE_LENGTH }).transform((n) => n || null),
+  });
+
+/** Gives `{startedAt, endedAt}` for a visit that already happened. */
+export const pastVisitForm = (currentTime) =>
+  z.object({ day, time, minutes: z.number() }).transform((values, context) => {
+    const now = currentTime();
+    const startedAt = instantOf(values.day, values.time);
+    if (Date.parse(startedAt) > now) {
+      const isToday = Date.parse(instantOf(values.day, '00:00')) <= now;
+      return isToday
+        ? refuse(context, 'time', 'That time hasn’t come yet.')
+        : refuse(context, 'day', 'Choose today or an earlier date.');
+    }
+    const end = Date.parse(startedAt) + values.minutes * MINUTE_MS;
+    return { startedAt, endedAt: new Date(Math.min(end, now)).toISOString() };
+  });
+
+/** Gives the instant at which a visit that was left running ended. */
+export const lateEndForm = (startedAt, currentTime) =>
+  z.object({ day, time }).transform((values, context) => {
+    const endedAt = instantOf(values.day, values.time);
+    if (endedAt < startedAt) {
+      return refuse(context, 'time', 'Choose a time after the visit started.');
+    }
+    return Date.parse(endedAt) > currentTime()
+      ? refuse(context, 'time', 'That time hasn’t come yet.')
+      : endedAt;
+  });
+
+export const entryForm = (kind) =>
+  z.looseObject({ text: z.string().trim() }).superRefine((values, context) => {
+    const problem = entryTextProblem(kind, values.text);
+    if (problem) refuse(context, 'text', problem);
+  });

@@ -1,0 +1,10 @@
+import { useShallow } from 'zustand/react/shallow';
+import { answersOf, entriesOf, ratingsOf } from '@/core/visits/digest';
+import { useRecords } from '@/stores/records';
+
+const useParts = (partsOf, visitId) =>
+  useRecords(useShallow((state) => partsOf(state.records, visitId)));
+
+export const useVisitEntries = (visitId) => useParts(entriesOf, visitId);
+export const useVisitRatings = (visitId) => useParts(ratingsOf, visitId);
+export const useVisitAnswers = (visitId) => useParts(answersOf, visitId);
