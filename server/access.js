@@ -25,6 +25,10 @@ export async function requireFollower(db, user, studentId) {
   if (!(await mayFollow(db, user, studentId))) throw forbidden();
 }
 
+export function requireLinkMember(user, { studentId, parentId }) {
+  if (user.id !== studentId && user.id !== parentId) throw forbidden();
+}
+
 export function requireOwner(user, { ownerId }) {
   if (user.id !== ownerId) throw forbidden('Only the student can change this.');
 }
@@ -33,12 +37,18 @@ export function requireOwner(user, { ownerId }) {
 export const maySeeType = (user, { ownerId, type }) =>
   user.id === ownerId || !PRIVATE_TYPES.includes(type);
 
+/** As maySeeType, and a parent sees no other parent's recommendation. */
+export const maySeeRow = (user, row) =>
+  maySeeType(user, row) &&
+  (row.type !== 'recommendation' ||
+    [row.ownerId, row.authorId].includes(user.id));
+
 /** A record's row, tombstone or not, if `user` may see it. */
 export async function findVisibleRow(db, user, type, id) {
   const row = await findRow(db, { type, id });
   if (!row) throw notFound(type);
   await requireFollower(db, user, row.ownerId);
-  if (!maySeeType(user, row)) throw forbidden();
+  if (!maySeeRow(user, row)) throw forbidden();
   return row;
 }
 

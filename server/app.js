@@ -6,9 +6,14 @@ import { authenticate } from './auth/sessions.js';
 import billingRoutes from './billing/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import contactRoutes from './contacts/routes.js';
+import linkRoutes from './family/linkRoutes.js';
+import recommendationRoutes from './family/recommendationRoutes.js';
+import studentRoutes from './family/studentRoutes.js';
 import { configureHttp } from './http.js';
 import usageRoutes from './limits/routes.js';
 import listRoutes from './list/routes.js';
+import liveRoutes from './live/routes.js';
+import { acceptSockets } from './live/sockets.js';
 import mediaRoutes from './media/routes.js';
 import rankingRoutes from './ranking/routes.js';
 import syncRoutes from './records/routes.js';
@@ -25,11 +30,15 @@ const FEATURES = [
   catalogueRoutes,
   contactRoutes,
   entryRoutes,
+  linkRoutes,
   listRoutes,
+  liveRoutes,
   mediaRoutes,
   rankingRoutes,
   oauthRoutes,
+  recommendationRoutes,
   reflectRoutes,
+  studentRoutes,
   syncRoutes,
   usageRoutes,
   visitRoutes,
@@ -64,6 +73,7 @@ export async function buildApp({ close, ...services }, { logStream } = {}) {
 
   app.addHook('onClose', close);
   await configureHttp(app);
+  await acceptSockets(app);
   app.addHook('onRequest', authenticate);
   app.addHook('onResponse', logRequest);
   for (const feature of FEATURES) app.register(feature);

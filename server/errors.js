@@ -39,6 +39,8 @@ function asRefusal(error) {
 
 export function replyWithError(error, request, reply) {
   const refusal = asRefusal(error);
+  if (refusal?.body.retryAfter)
+    reply.header('retry-after', refusal.body.retryAfter);
   if (refusal) return reply.code(refusal.statusCode).send(refusal.body);
 
   // Database errors can quote a row, so only these fields are logged.

@@ -51,6 +51,13 @@ export const email = z
   .max(254, { error: EMAIL_ERROR, abort: true })
   .check(z.email({ error: EMAIL_ERROR }));
 
+/** A code as it was issued, whatever case and spacing it was typed in. */
+export const canonicalCode = (typed) =>
+  typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
 export const mediaKey = z.guid({ error: 'That is not a media key.' });
 
 /** The body of an edit, which may say when it was made. */

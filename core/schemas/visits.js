@@ -28,12 +28,15 @@ const visitDetails = {
 export const visitCreation = edit({
   id: uuid,
   collegeId,
+  // A parent names the student to whom they propose the visit.
+  studentId: uuid.nullish(),
   state: oneOf('A new visit’s state', ['planned', 'live', 'completed']),
   ...visitDetails,
 });
 
 export const visitEdit = edit({
   state: oneOf('A visit’s state', VISIT_STATES).optional(),
+  proposalState: oneOf('An answer', ['accepted', 'declined']).optional(),
   wasPlanned: z.boolean().optional(),
   ...visitDetails,
 });

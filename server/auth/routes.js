@@ -3,10 +3,10 @@ import {
   recovery,
   registration,
 } from '../../core/schemas/accounts.js';
+import { canonicalCode } from '../../core/schemas/fields.js';
 import { notPossible, unauthorized } from '../errors.js';
 import { writeAccount } from '../records/writeAccount.js';
 import {
-  canonicalCode,
   digest,
   hashPassword,
   newRecoveryCode,

@@ -9,10 +9,6 @@ export const newToken = () => randomBytes(32).toString('base64url');
 export const readableCode = (length) =>
   Array.from({ length }, () => READABLE[randomInt(READABLE.length)]).join('');
 
-/** A code as it was issued, whatever case and spacing it was typed in. */
-export const canonicalCode = (typed) =>
-  typed.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
-
 export const newRecoveryCode = () => readableCode(20).match(/.{4}/g).join('-');
 
 /** For random secrets, which are too long to guess and so need no slow hash. */

@@ -48,12 +48,12 @@ export async function readRecords(db, ownerId, types) {
   return indexRecords(rows.map(parseRow));
 }
 
-/** What has changed after `seq`, oldest first, deletions included. */
-export async function readChanges(db, match, { after, limit }) {
-  const rows = await selectRows(db, match)
+/** An account's rows changed after `seq`, oldest first, deletions included. */
+export async function readRowsAfter(db, ownerId, { after, limit }) {
+  const rows = await selectRows(db, { ownerId })
     .where('seq', '>', after)
     .orderBy('seq')
     .limit(limit)
     .execute();
-  return rows.map((row) => asChange(parseRow(row)));
+  return rows.map(parseRow);
 }

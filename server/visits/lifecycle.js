@@ -7,6 +7,7 @@ import {
 import { editTime } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
 import { chargeForVisit, refundIfEmpty } from '../limits/charges.js';
+import { answerProposal, requireAccepted } from '../family/proposals.js';
 import { releaseMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { findRows } from '../records/read.js';
@@ -57,6 +58,7 @@ async function moveVisit(account, row, { state, wasPlanned, ...times }, at) {
     throw notPossible(`A ${visit.state} visit can’t become ${state}.`);
   }
   if (verdict === 'done') return row;
+  if (state === 'live') requireAccepted(visit);
 
   const moved = { state };
   if (state === 'live') moved.startedAt = times.startedAt ?? at;
@@ -69,9 +71,14 @@ const latest = (a, b) => (a > b ? a : b);
 
 export async function editVisit(account, original, changes) {
   const at = editTime(changes.updatedAt);
+  const answered = await answerProposal(
+    account,
+    original,
+    changes.proposalState
+  );
   const row = changes.state
-    ? await moveVisit(account, original, changes, at)
-    : original;
+    ? await moveVisit(account, answered, changes, at)
+    : answered;
 
   const { plannedDate, notes, startedAt, endedAt } = changes;
   const fields = { plannedDate, notes };

@@ -3,12 +3,8 @@ import { byCreation } from '../../core/order.js';
 import { indexRecords } from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { visitCreation, visitEdit } from '../../core/schemas/visits.js';
-import {
-  findVisibleRow,
-  maySeeType,
-  requireOwner,
-  requireRole,
-} from '../access.js';
+import { findVisibleRow, maySeeType, requireOwner } from '../access.js';
+import { proposeVisit } from '../family/proposals.js';
 import { existing, findRows } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
 import { createVisit, deleteVisit, editVisit } from './lifecycle.js';
@@ -22,11 +18,17 @@ const mapOf = (records, key, value) =>
 export default async function visitRoutes(app) {
   app.post(
     '/visits',
-    { schema: { summary: 'Plan, start or log a visit', body: visitCreation } },
+    {
+      schema: {
+        summary: 'Plan, propose, start or log a visit',
+        body: visitCreation,
+      },
+    },
     async ({ user, body }, reply) => {
-      requireRole(user, 'student');
       await app.catalogue.requireCollege(body.collegeId);
       reply.code(201);
+      if (user.role === 'parent') return proposeVisit(app, user, body);
+      requireOwner(user, { ownerId: body.studentId ?? user.id });
       return writeAccount(app, user.id, (account) =>
         createVisit(account, user, body)
       );

@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import {
+  linkFamily,
+  propose,
+  recommend,
+  startFamily,
+} from '../../support/family.js';
+import { startServer } from '../../support/server.js';
+import { addVisit, COLLEGE_ID, succeeded } from '../../support/visits.js';
+
+const server = await startServer();
+after(server.stop);
+
+const overview = (user, student) =>
+  succeeded(user.get(`/students/${student.id}`));
+
+test('a proposal starts only once the student has accepted it', async () => {
+  const { student, parent } = await startFamily(server);
+  const plan = { plannedDate: '2027-04-10', notes: 'Tour at ten' };
+  const visit = await succeeded(propose(parent, student, plan));
+  assert.deepEqual(
+    [visit.proposedBy, visit.proposalState, visit.studentId],
+    [parent.id, 'pending', student.id]
+  );
+  assert.equal((await propose(parent, student, visit)).status, 409);
+
+  const patch = (user, body) => user.patch(`/visits/${visit.id}`, body);
+  const accept = { proposalState: 'accepted' };
+  assert.equal((await patch(student, { state: 'live' })).status, 422);
+  assert.equal((await patch(parent, accept)).status, 403);
+  await succeeded(patch(student, accept));
+  await succeeded(patch(student, accept));
+  await succeeded(patch(student, { state: 'live' }));
+});
+
+test('a declined proposal stays declined, and the parent sees it', async () => {
+  const { student, parent } = await startFamily(server);
+  const { id } = await succeeded(propose(parent, student));
+  const patch = (body) => student.patch(`/visits/${id}`, body);
+  await succeeded(patch({ proposalState: 'declined' }));
+
+  for (const body of [
+    { proposalState: 'accepted' },
+    { state: 'live', wasPlanned: true },
+  ]) {
+    assert.equal((await patch(body)).status, 422);
+  }
+  const [visit] = (await overview(parent, student)).visits;
+  assert.equal(visit.proposalState, 'declined');
+});
+
+test('only a parent proposes, and only a plan', async () => {
+  const { student, parent } = await startFamily(server);
+  assert.equal((await propose(parent, student, { state: 'live' })).status, 403);
+  const { id } = await addVisit(student, { state: 'planned' });
+  const answer = { proposalState: 'declined' };
+  assert.equal((await student.patch(`/visits/${id}`, answer)).status, 422);
+});
+
+for (const [before, state, expected] of [
+  [null, 'saved', 'like'],
+  ['not_interested', 'saved', 'like'],
+  ['love', 'saved', 'love'],
+  [null, 'dismissed', undefined],
+]) {
+  test(`a recommendation ${state} over ${before} files ${expected}`, async () => {
+    const { student, parent } = await startFamily(server);
+    if (before) await student.put(`/list/${COLLEGE_ID}`, { status: before });
+    const { id } = await succeeded(recommend(parent, student, { note: 'Hi' }));
+    await succeeded(student.patch(`/recommendations/${id}`, { state }));
+
+    const { list, recommendations } = await overview(parent, student);
+    assert.equal(list[0]?.status, expected);
+    assert.equal(recommendations[0].state, state);
+  });
+}
+
+test('a parent’s feed holds nothing private, and resumes at its cursor', async () => {
+  const { student, parent } = await startFamily(server);
+  const otherParent = await server.signUp({ role: 'parent' });
+  await linkFamily(otherParent, student);
+  const visit = await addVisit(student);
+  const path = `/students/${student.id}/changes`;
+  const first = await succeeded(parent.get(path));
+  assert.equal(first.changes[0].id, visit.id);
+
+  await succeeded(recommend(otherParent, student, { note: 'SECRET' }));
+  const own = await succeeded(recommend(parent, student));
+  await succeeded(
+    student.put(`/visits/${visit.id}/reflections`, {
+      answers: { worry: 'SECRET' },
+    })
+  );
+  await succeeded(
+    student.post('/contacts', {
+      id: crypto.randomUUID(),
+      collegeId: COLLEGE_ID,
+      name: 'SECRET',
+    })
+  );
+
+  const second = await succeeded(parent.get(`${path}?cursor=${first.cursor}`));
+  assert.deepEqual(
+    second.changes.map(({ id }) => id),
+    [own.id]
+  );
+  for (const read of [`/students/${student.id}`, `/visits/${visit.id}`, path]) {
+    const textFor = async (user) =>
+      JSON.stringify(await succeeded(user.get(read)));
+    assert.match(await textFor(student), /SECRET/);
+    assert.doesNotMatch(await textFor(parent), /SECRET/);
+  }
+});

@@ -1,0 +1,36 @@
+export const MAX_STUDENTS = 5;
+export const INVITE_CODE_LENGTH = 6;
+export const INVITE_HOURS = 48;
+
+export const isActiveLink = ({ state }) => state === 'active';
+
+/** A parent's proposal that the student has yet to answer. */
+export const isOpenProposal = ({ state, proposalState }) =>
+  state === 'planned' && proposalState === 'pending';
+
+/** A planned visit as a parent's proposal. */
+export const asProposal = (visit, parent) => ({
+  ...visit,
+  proposedBy: parent.id,
+  proposedByName: parent.displayName,
+  proposalState: 'pending',
+});
+
+/** A whole recommendation record, from the fields given when it is created. */
+export const newRecommendation = (fields, { parent, at }) => ({
+  id: fields.id,
+  parentId: parent.id,
+  parentName: parent.displayName,
+  studentId: fields.studentId,
+  collegeId: fields.collegeId,
+  note: fields.note ?? '',
+  state: 'new',
+  createdAt: at,
+});
+
+/** Saving a recommendation files its college as Like, but never demotes a Love. */
+export const listEntryOnSaving = ({ studentId, collegeId }, current) => ({
+  userId: studentId,
+  collegeId,
+  status: current?.status === 'love' ? 'love' : 'like',
+});

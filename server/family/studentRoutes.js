@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { withDefaultWeights } from '../../core/categories.js';
+import { byCreation } from '../../core/order.js';
+import { indexRecords } from '../../core/records.js';
+import { uuid } from '../../core/schemas/fields.js';
+import { maySeeRow, requireFollower } from '../access.js';
+import { feedQuery, readFeed } from '../records/feed.js';
+import { parseRow, selectRows } from '../records/read.js';
+
+const params = z.object({ id: uuid });
+
+const OVERVIEW_TYPES = ['listEntry', 'visit', 'weight', 'recommendation'];
+
+async function readOverview(db, user, student) {
+  const rows = await selectRows(db, { ownerId: student.id })
+    .where('type', 'in', OVERVIEW_TYPES)
+    .execute();
+  const records = indexRecords(
+    rows.filter((row) => maySeeRow(user, row)).map(parseRow)
+  );
+  return {
+    id: student.id,
+    displayName: student.displayName,
+    list: Object.values(records.listEntry),
+    visits: Object.values(records.visit).sort(byCreation),
+    weights: withDefaultWeights(records.weight),
+    recommendations: Object.values(records.recommendation).sort(byCreation),
+  };
+}
+
+export default async function studentRoutes(app) {
+  const { db } = app;
+
+  async function readStudent({ user, params: { id } }, read) {
+    await requireFollower(db, user, id);
+    const student = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const result = student && (await read(student));
+    // Again, so that nothing written after a revocation is ever returned.
+    await requireFollower(db, user, id);
+    return result;
+  }
+
+  app.get(
+    '/students/:id',
+    { schema: { summary: 'A student’s list, visits and weights', params } },
+    (request) =>
+      readStudent(request, (student) => readOverview(db, request.user, student))
+  );
+
+  app.get(
+    '/students/:id/changes',
+    {
+      schema: {
+        summary: 'Changes since the cursor to what the caller may see',
+        params,
+        querystring: feedQuery,
+      },
+    },
+    (request) =>
+      readStudent(request, (student) =>
+        readFeed(db, request.user, student, request.query.cursor)
+      )
+  );
+}

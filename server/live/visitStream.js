@@ -1,0 +1,43 @@
+import { findVisibleRow, maySeeRow, requireFollower } from '../access.js';
+import { existing, readRowsAfter } from '../records/read.js';
+
+const BATCH_SIZE = 200;
+
+const frameOf = ({ type, id, seq, record }) =>
+  record
+    ? { type, [type]: record, id, seq }
+    : { type: 'deleted', recordType: type, id, seq };
+
+/** Sends each change to one visit, in the order of commit. */
+export async function openVisitStream(db, visitId, connection) {
+  const { user, send, watch, requireSession } = connection;
+  const findVisit = async () =>
+    existing(await findVisibleRow(db, user, 'visit', visitId));
+  const belongs = ({ type, id, ...row }) =>
+    (type === 'visit' ? id : row.visitId) === visitId;
+
+  const { ownerId } = await findVisit();
+  watch([ownerId, user.id]);
+  // Checked again now that events are heard, so that no revocation is missed.
+  await requireSession();
+  await findVisit();
+  let { seq: after } = await db
+    .selectFrom('users')
+    .select('seq')
+    .where('id', '=', ownerId)
+    .executeTakeFirstOrThrow();
+
+  return async function refresh() {
+    let rows;
+    do {
+      rows = await readRowsAfter(db, ownerId, { after, limit: BATCH_SIZE });
+      // Checked after the read, so that nothing newer than the check is sent.
+      await requireSession();
+      await requireFollower(db, user, ownerId);
+      for (const row of rows) {
+        if (belongs(row) && maySeeRow(user, row)) send(frameOf(row));
+        after = row.seq;
+      }
+    } while (rows.length === BATCH_SIZE);
+  };
+}

@@ -1,0 +1,46 @@
+import { countOf } from '../core/words.js';
+import { digest } from './auth/secrets.js';
+import { fromNow, now } from './clock.js';
+import { Refusal } from './errors.js';
+
+function tooManyAttempts(resetAt) {
+  const retryAfter = Math.max(
+    1,
+    Math.ceil((Date.parse(resetAt) - Date.now()) / 1000)
+  );
+  const wait = countOf(Math.ceil(retryAfter / 60), 'minute');
+  const message = `Too many attempts. Try again in ${wait}.`;
+  return new Refusal(429, 'throttled', message, { retryAfter });
+}
+
+/**
+ * Counts an attempt under `key`, and refuses with 429 those past `limit` in a
+ * window. The count is in the database, so it holds across processes. Call it
+ * before the attempt and outside a transaction, so that parallel and failed
+ * attempts count. Resolves to a function that takes this attempt back.
+ */
+export async function throttle({ db, config }, { key, limit, windowMs }) {
+  await db.deleteFrom('throttles').where('resetAt', '<=', now()).execute();
+
+  // Hashed, since a key may hold an email or a network address.
+  const keyHash = digest(key);
+  const add = (amount) => (column) => ({
+    attempts: column('throttles.attempts', '+', amount),
+  });
+  const { attempts, resetAt } = await db
+    .insertInto('throttles')
+    .values({ keyHash, attempts: 1, resetAt: fromNow(windowMs) })
+    .onConflict((conflict) => conflict.column('keyHash').doUpdateSet(add(1)))
+    .returning(['attempts', 'resetAt'])
+    .executeTakeFirstOrThrow();
+  if (attempts > Math.ceil(limit * config.RATE_LIMIT_FACTOR)) {
+    throw tooManyAttempts(resetAt);
+  }
+
+  return () =>
+    db
+      .updateTable('throttles')
+      .set(add(-1))
+      .where((where) => where.and({ keyHash, resetAt }))
+      .execute();
+}
