@@ -8,17 +8,34 @@ export const LIMITS = {
     free: 10,
     isDaily: true,
     noun: 'college profile',
+    title: 'College profiles',
     total: 'profileViews',
   },
   comparison: {
     free: 5,
     isDaily: true,
     noun: 'comparison',
+    title: 'Comparisons',
     total: 'comparisons',
   },
-  visitLog: { free: 1, noun: 'logged visit', total: 'visitsLogged' },
-  visitPlan: { free: 1, noun: 'planned visit', total: 'visitsPlanned' },
-  cardScan: { free: 2, noun: 'card scan', total: 'cardsScanned' },
+  visitLog: {
+    free: 1,
+    noun: 'logged visit',
+    title: 'Logged visits',
+    total: 'visitsLogged',
+  },
+  visitPlan: {
+    free: 1,
+    noun: 'planned visit',
+    title: 'Planned visits',
+    total: 'visitsPlanned',
+  },
+  cardScan: {
+    free: 2,
+    noun: 'card scan',
+    title: 'Card scans',
+    total: 'cardsScanned',
+  },
 };
 
 export const LIMIT_IDS = Object.keys(LIMITS);
@@ -73,8 +90,8 @@ export function chargeOfVisit(visit) {
 }
 
 /** A contact typed by hand is free. */
-export const chargeOfContact = ({ id, cardMediaKey, hasCard }) =>
-  cardMediaKey || hasCard ? { limit: 'cardScan', id } : null;
+export const chargeOfContact = ({ id, hasCard }) =>
+  hasCard ? { limit: 'cardScan', id } : null;
 
 /** A deleted visit stays counted, unless it was started by mistake and is empty. */
 export function afterDeleting(ledger, visit, records) {
@@ -111,4 +128,10 @@ export const describeUsage = (ledger) => ({
 export function describeLimit(limit) {
   const { free, noun, isDaily } = LIMITS[limit];
   return `The free plan includes ${countOf(free, noun)}${isDaily ? ' a day' : ''}.`;
+}
+
+export function describeLeft(limit, left) {
+  const { noun, isDaily } = LIMITS[limit];
+  const count = left > 0 ? countOf(left, `free ${noun}`) : `No free ${noun}s`;
+  return `${count} left${isDaily ? ' today' : ''}`;
 }

@@ -6,6 +6,7 @@ import { deviceDatabase } from '@/lib/deviceDatabase';
 import { showToast } from './messages';
 import { setPreference } from './preferences';
 import { closeRecords, openRecords, workspace } from './records';
+import { offerUpgrade } from './upgrade';
 
 /** `recoveryCode` stays until the user says that they have saved it. */
 export const useAccount = create(() => ({ user: null, recoveryCode: null }));
@@ -18,7 +19,10 @@ async function storeUser(value) {
 }
 
 async function enter({ user, token, recoveryCode = null }) {
-  await openRecords({ user, token }, { onUnauthorized: expire });
+  await openRecords(
+    { user, token },
+    { onUnauthorized: expire, onHeld: ({ limit }) => offerUpgrade(limit) }
+  );
   useAccount.setState({ user, recoveryCode });
 }
 

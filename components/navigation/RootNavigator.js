@@ -4,6 +4,7 @@ import ErrorState from '@/components/ui/ErrorState';
 import MessageHost from '@/components/ui/MessageHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { launch, useLaunch } from '@/stores/launch';
+import { watchServerConfig } from '@/stores/serverConfig';
 import AppFrame from './AppFrame';
 
 SplashScreen.preventAutoHideAsync();
@@ -15,6 +16,7 @@ export default function RootNavigator() {
   useEffect(() => {
     if (!isReady) launch().then(SplashScreen.hideAsync);
   }, [isReady]);
+  useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
 
   return (
     <AppFrame>

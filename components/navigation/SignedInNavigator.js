@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import PlanHost from '@/components/premium/PlanHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
 import { SignedInGate } from './AccountGates';
@@ -9,6 +10,7 @@ export default function SignedInNavigator() {
   return (
     <SignedInGate>
       <Stack screenOptions={STACK_OPTIONS} />
+      <PlanHost />
     </SignedInGate>
   );
 }

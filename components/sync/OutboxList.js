@@ -5,6 +5,7 @@ import Text from '@/components/ui/Text';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useConnection } from '@/stores/connection';
 import { workspace } from '@/stores/records';
+import { offerUpgrade } from '@/stores/upgrade';
 import OutboxItem from './OutboxItem';
 
 const MOST_PENDING_SHOWN = 30;
@@ -50,6 +51,11 @@ export default function OutboxList() {
         title="Waiting for Premium"
         about="These are past a free limit. They are safe here, and upload once you upgrade."
         items={held}
+        action={
+          <Button mode="text" compact onPress={() => offerUpgrade()}>
+            Upgrade
+          </Button>
+        }
       />
       <Group
         title="Waiting to sync"

@@ -4,6 +4,7 @@ import { contactCreation, contactEdit } from '../../core/schemas/contacts.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { findVisibleRow, requireRole } from '../access.js';
 import { editTime, now } from '../clock.js';
+import { chargeForContact } from '../limits/charges.js';
 import { attachMedia, releaseMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { existing } from '../records/read.js';
@@ -15,6 +16,7 @@ async function addContact(account, user, fields) {
   await requireUnusedId(account.db, user, 'contact', fields.id);
   const at = now();
   const contact = newContact(fields, { userId: user.id, at });
+  await chargeForContact(account, contact);
   if (contact.hasCard) {
     await attachMedia(
       account,

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import ProfileScreen from '@/components/profile/ProfileScreen';
+import { hasBegun } from '@/core/visits/states';
+import { useIsAllowed } from '@/hooks/useAllowance';
+import { useCollege } from '@/hooks/useCollege';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { requestAllowance } from '@/stores/allowance';
+import ProfileLimitScreen from './ProfileLimitScreen';
+
+/** Every way into a profile passes here. Only the return from Reflect is free. */
+export default function ProfileGate() {
+  const { id, from } = useLocalSearchParams();
+  const visits = useRecordsOf('visit').filter(
+    ({ collegeId }) => collegeId === id
+  );
+  const isReturning = from === 'reflect' && visits.some(hasBegun);
+  // A link to no college costs nothing.
+  const isCounted = Boolean(useCollege(id)) && !isReturning;
+  const isAllowed = useIsAllowed('profileView', id) || isReturning;
+
+  // Once open, a profile stays open, even if Premium lapses meanwhile.
+  const [openId, setOpenId] = useState(null);
+  if (isCounted && isAllowed && openId !== id) setOpenId(id);
+
+  useEffect(() => {
+    if (isCounted) requestAllowance('profileView', { collegeId: id });
+  }, [id, isCounted]);
+
+  return isAllowed || openId === id ? (
+    <ProfileScreen />
+  ) : (
+    <ProfileLimitScreen collegeId={id} visits={visits} />
+  );
+}

@@ -1,0 +1,71 @@
+// Keeps Premium and the ledger of free use in step with the server.
+import { followRecords } from '@/core/limits';
+import { nextToSend } from '@/lib/sync/outboxRules';
+import { createRetryLoop } from '@/lib/sync/retryLoop';
+import { updateUser, useAccount } from './account';
+import { selectLedger } from './allowance';
+import { billing } from './billing';
+import { onReconnect } from './connection';
+import { keep, useRecords, workspace } from './records';
+import { closeUpgrade, useUpgrade } from './upgrade';
+
+const isDrained = ({ items }) => !nextToSend(items, () => false);
+
+/** Adds what the device's own records use. On a parent's they are a student's. */
+function keepLedger(ledger, recordsBefore) {
+  const state = useRecords.getState();
+  const followed =
+    useAccount.getState().user?.role === 'student'
+      ? followRecords(ledger, recordsBefore ?? state.records, state.records)
+      : ledger;
+  if (followed !== selectLedger(state)) keep('ledger', followed);
+}
+
+/** Resolves to whether the server's count was complete, and so replaced ours. */
+async function readPlan() {
+  const opened = workspace();
+  if (!opened?.mayContinue()) return false;
+  const before = { ...useRecords.getState(), ...useAccount.getState() };
+  const { usage, displayName, ...user } = await opened.api.get('/me');
+  if (workspace() !== opened) return false;
+  // A purchase made meanwhile is newer than this reply.
+  if (useAccount.getState().user !== before.user) return readPlan();
+
+  const isComplete =
+    isDrained(before) &&
+    selectLedger(before) === selectLedger(useRecords.getState());
+  if (isComplete) keepLedger({ day: usage.day, counted: usage.counted });
+
+  const [{ premium }] = await Promise.all([
+    billing().adopt(user),
+    updateUser({ displayName }),
+  ]);
+  if (premium) closeUpgrade();
+  return isComplete;
+}
+
+/** Runs until the function that it returns is called. */
+export function watchPlan() {
+  let isStale = true;
+  const refresh = createRetryLoop(async () => {
+    isStale = !(await readPlan());
+  });
+
+  const stops = [
+    refresh.stop,
+    closeUpgrade,
+    onReconnect(refresh.run),
+    // Premium may have been granted, or have lapsed, since we last asked.
+    useUpgrade.subscribe(({ offer }) => offer && refresh.run()),
+    useRecords.subscribe((now, before) => {
+      const { visit, contact } = before.records;
+      if (now.records.visit !== visit || now.records.contact !== contact) {
+        keepLedger(selectLedger(now), before.records);
+      }
+      if (isStale && isDrained(now) && !isDrained(before)) refresh.run();
+    }),
+  ];
+  keepLedger(selectLedger(useRecords.getState()));
+  refresh.run();
+  return () => stops.forEach((stop) => stop());
+}
