@@ -20,6 +20,12 @@ export const VISIT_PART_TYPES = ['entry', 'rating', 'reflection'];
 /** A linked parent never receives these. */
 export const PRIVATE_TYPES = ['reflection', 'contact'];
 
+/** The types that can have a photo, and the field that holds its media key. */
+export const PHOTO_FIELD_BY_TYPE = {
+  entry: 'mediaKey',
+  contact: 'cardMediaKey',
+};
+
 export const visitPartId = (visitId, part) => `${visitId}:${part}`;
 
 /** Records by type, then by id: the shape that every rule and screen reads. */

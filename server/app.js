@@ -4,6 +4,7 @@ import oauthRoutes from './auth/oauthRoutes.js';
 import authRoutes from './auth/routes.js';
 import { authenticate } from './auth/sessions.js';
 import billingRoutes from './billing/routes.js';
+import recoveryRoutes from './backup/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import contactRoutes from './contacts/routes.js';
 import linkRoutes from './family/linkRoutes.js';
@@ -16,6 +17,8 @@ import liveRoutes from './live/routes.js';
 import { acceptSockets } from './live/sockets.js';
 import mediaRoutes from './media/routes.js';
 import rankingRoutes from './ranking/routes.js';
+import { describeApi } from './openapi.js';
+import { limitRates } from './rateLimits.js';
 import syncRoutes from './records/routes.js';
 import entryRoutes from './visits/entryRoutes.js';
 import reflectRoutes from './visits/reflectRoutes.js';
@@ -37,6 +40,7 @@ const FEATURES = [
   rankingRoutes,
   oauthRoutes,
   recommendationRoutes,
+  recoveryRoutes,
   reflectRoutes,
   studentRoutes,
   syncRoutes,
@@ -47,6 +51,7 @@ const FEATURES = [
 ];
 
 const MAX_BODY_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** One line a request, with the route's pattern: no token, query or body. */
 function logRequest(request, reply, done) {
@@ -65,6 +70,8 @@ export async function buildApp({ close, ...services }, { logStream } = {}) {
     logger: { level: services.config.LOG_LEVEL, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: services.config.TRUST_PROXY,
   });
   for (const [name, service] of Object.entries(services)) {
     app.decorate(name, service);
@@ -76,6 +83,8 @@ export async function buildApp({ close, ...services }, { logStream } = {}) {
   await acceptSockets(app);
   app.addHook('onRequest', authenticate);
   app.addHook('onResponse', logRequest);
-  for (const feature of FEATURES) app.register(feature);
+  await limitRates(app);
+  const openApiRoute = await describeApi(app);
+  for (const feature of [...FEATURES, openApiRoute]) app.register(feature);
   return app;
 }

@@ -10,6 +10,8 @@ const COMMANDS = {
     'premium grant|revoke|show <account>',
     'Manage an account’s Premium',
   ],
+  backup: ['backup <folder>', 'Copy every record and photo into a new folder'],
+  restore: ['restore <folder>', 'Load a backup into an empty installation'],
 };
 
 function usage() {

@@ -17,6 +17,11 @@ const settings = z.object({
   GOOGLE_KEYS_URL: z
     .url()
     .default('https://www.googleapis.com/oauth2/v3/certs'),
+  S3_BUCKET_URL: z.url().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  TRUST_PROXY: z.string().optional(),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
@@ -34,6 +39,14 @@ export function readConfig(env) {
   if (env.NODE_ENV === 'production' && !env.BILLING) {
     throw new Error(
       'Set BILLING in production: “local” gives Premium free to anyone who asks, and “operator” only to those you grant it to.'
+    );
+  }
+  if (
+    data.S3_BUCKET_URL &&
+    !(data.S3_ACCESS_KEY_ID && data.S3_SECRET_ACCESS_KEY)
+  ) {
+    throw new Error(
+      'S3_BUCKET_URL needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.'
     );
   }
   return { ...data, DATA_DIR: resolve(data.DATA_DIR) };

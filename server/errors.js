@@ -16,10 +16,14 @@ export const notFound = (what) =>
   new Refusal(404, 'not_found', `This ${what} doesn’t exist, or was deleted.`);
 export const alreadySent = (what) =>
   new Refusal(409, 'duplicate', `This ${what} has already been saved.`);
+export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 export const notPossible = (message, error = 'not_possible') =>
   new Refusal(422, error, message);
 
 const CODE_BY_STATUS = { 404: 'not_found', 413: 'too_large', 429: 'throttled' };
+
+// As the file system, SQLite and PostgreSQL each say it.
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
 function describeIssue({ instancePath, message }) {
   const field = instancePath.slice(1).replaceAll('/', '.');
@@ -46,6 +50,13 @@ export function replyWithError(error, request, reply) {
   // Database errors can quote a row, so only these fields are logged.
   const { name, code, stack } = error;
   request.log.error({ failure: { name, code, stack } }, 'request failed');
+  if (DISK_FULL_CODES.includes(code)) {
+    return reply.code(507).send({
+      error: 'storage_full',
+      message:
+        'The server’s disk is full. Ask whoever runs it to free some space.',
+    });
+  }
   return reply.code(500).send({
     error: 'server_error',
     message: 'The server ran into a problem. Try again in a moment.',

@@ -10,6 +10,10 @@ export function createEvents() {
     publish(accountId) {
       emitter.emit(accountId);
     },
+    /** For when events may have been missed. */
+    publishToAll() {
+      for (const accountId of emitter.eventNames()) emitter.emit(accountId);
+    },
     subscribe(accountId, listener) {
       emitter.on(accountId, listener);
       return () => emitter.off(accountId, listener);

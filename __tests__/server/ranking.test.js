@@ -10,9 +10,9 @@ import { addVisit, succeeded } from '../support/visits.js';
 const CASES = JSON.parse(
   readFileSync(new URL('../cases/fit-score.json', import.meta.url))
 );
-const [ALDERBROOK, WRENFIELD, SCIOTO_BEND, BUCKTHORN, NEWARK] = [1, 2, 3, 4, 5].map(
-  (number) => `sample-0${number}`
-);
+const [ALDERBROOK, WRENFIELD, SCIOTO_BEND, BUCKTHORN, NEWARK] = [
+  1, 2, 3, 4, 5,
+].map((number) => `sample-0${number}`);
 
 const server = await startServer();
 after(server.stop);

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { buildApp } from '../../server/app.js';
 import { loadAtStart } from '../../server/catalogue/load.js';
 import { readConfig } from '../../server/config.js';
 import { openServices } from '../../server/services.js';
+import { createInstallation } from './installation.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -55,10 +53,10 @@ export function clientFor(url, token) {
 
 /** The real server, on a database of its own and a free loopback port. */
 export async function startServer(settings = {}, appOptions) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'visit-tracker-'));
+  const installation = await createInstallation();
   const config = readConfig({
     PORT: '0',
-    DATA_DIR: dataDir,
+    ...installation.settings,
     LOG_LEVEL: 'error',
     RATE_LIMIT_FACTOR: '1000',
     CATALOGUE_DIR: 'none',
@@ -95,8 +93,9 @@ export async function startServer(settings = {}, appOptions) {
     const closed = app.close();
     app.server.closeAllConnections();
     await closed;
-    await rm(dataDir, { recursive: true, force: true });
+    await installation.remove();
   }
 
+  const dataDir = config.DATA_DIR;
   return { app, url, routes, dataDir, anonymous, signUp, stop };
 }

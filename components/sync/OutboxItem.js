@@ -38,6 +38,9 @@ export default function OutboxItem({ item }) {
         />
       )}
       {item.text ? <Text selectable>{item.text}</Text> : null}
+      {item.status === 'pending' && item.reason && (
+        <Notice>{item.reason}</Notice>
+      )}
       {item.status === 'failed' && (
         <>
           <Notice tone="error">{item.reason}</Notice>

@@ -17,13 +17,11 @@ export const ratingsEdit = edit({
   ),
 });
 
+export const questionId = oneOf('A question', idsOf(REFLECTION_QUESTIONS));
 export const answer = text('An answer', { max: MAX_NOTE_LENGTH });
 
 export const reflectionsEdit = edit({
-  answers: z.partialRecord(
-    oneOf('A question', idsOf(REFLECTION_QUESTIONS)),
-    answer.nullable()
-  ),
+  answers: z.partialRecord(questionId, answer.nullable()),
 });
 
 export const weightsEdit = edit({

@@ -27,6 +27,11 @@ export function judgeMove(visit, state, { wasPlanned = false } = {}) {
   return NEXT_STATES[visit.state].includes(state) ? 'move' : 'refuse';
 }
 
+const PROGRESS = ['planned', 'cancelled', 'live', 'completed'];
+
+export const furthestState = (a, b) =>
+  PROGRESS.indexOf(a) > PROGRESS.indexOf(b) ? a : b;
+
 export const hasBegun = ({ state }) =>
   state === 'live' || state === 'completed';
 

@@ -10,10 +10,10 @@ export function createOutbox({
   keepsRecords,
   push,
 }) {
-  /** Never before a waiting item's, so that order survives a clock going back. */
+  /** After every known edit, so that order survives a clock being put back. */
   function nextTime() {
-    const times = replica.items().map(({ at }) => Date.parse(at) + 1);
-    return new Date(Math.max(clock.now(), ...times)).toISOString();
+    const earliest = Date.parse(replica.lastEdit()) + 1 || 0;
+    return new Date(Math.max(clock.now(), earliest)).toISOString();
   }
 
   /** Deleting a record calls off its refused items and unsent photos. */
@@ -77,7 +77,10 @@ export function createOutbox({
     },
 
     /** Drops items whose effect the server's own records now show. */
-    async retire(sent) {
+    async retire(sentBeforePull) {
+      // One that a restore has put back in the queue is no longer the same item.
+      const current = new Set(replica.items());
+      const sent = sentBeforePull.filter((item) => current.has(item));
       await replica.remove(sent);
       if (!keepsRecords) await removePhotosOf(sent);
     },

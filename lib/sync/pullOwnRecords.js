@@ -1,39 +1,51 @@
-import { mediaKeyOf } from './photos';
+import { PHOTO_FIELD_BY_TYPE } from '@/core/records';
+import { recoveryItems } from './recovery';
 
-const TYPES_WITH_PHOTOS = ['entry', 'contact'];
+const cursorWrite = (value) => ({ collection: 'sync', key: 'cursor', value });
 
-/** Brings a student's device up to date, a page at a time. */
-export async function pullOwnRecords({ api, database, replica, photos }) {
-  let page = { cursor: await database.read('sync', 'cursor'), more: true };
-  while (page.more) {
-    page = await api.get('/sync', { params: { cursor: page.cursor } });
-    if (page.changes.length === 0) return;
-    for (const { type, id, record } of page.changes) {
-      if (!record && TYPES_WITH_PHOTOS.includes(type)) await photos.remove(id);
-    }
-    await replica.receive(page.changes, [
-      { collection: 'sync', key: 'cursor', value: page.cursor },
-    ]);
+const fetchPage = (api, cursor) => api.get('/sync', { params: { cursor } });
+
+async function removeDeletedPhotos(photos, changes) {
+  for (const { type, id, record } of changes) {
+    if (!record && type in PHOTO_FIELD_BY_TYPE) await photos.remove(id);
   }
 }
 
-/** Downloads the photos that other devices added, so that they open offline. */
-export function createPhotoFetcher({ replica, photos, mayContinue }) {
-  const fetched = new Set();
+/** The server was restored from a backup: queue again all that it has forgotten. */
+async function recover({ api, replica, photos, clock, newId }, firstPage) {
+  const onServer = [...firstPage.changes];
+  let page = firstPage;
+  while (page.more) {
+    page = await fetchPage(api, page.cursor);
+    onServer.push(...page.changes);
+  }
 
-  return async function fetchMissingPhotos() {
-    const missing = TYPES_WITH_PHOTOS.flatMap((type) =>
-      Object.values(replica.records()[type])
-    ).filter((record) => mediaKeyOf(record) && !fetched.has(record.id));
+  const at = new Date(clock.now()).toISOString();
+  const sentAgain = replica
+    .items()
+    .filter(({ status }) => status === 'sent')
+    .map((item) => ({ ...item, status: 'pending' }));
+  await removeDeletedPhotos(photos, onServer);
+  await replica.startOver(
+    onServer,
+    [
+      ...recoveryItems(replica.confirmed(), onServer, { at, newId }),
+      ...sentAgain,
+    ],
+    [cursorWrite(page.cursor)]
+  );
+}
 
-    for (const size of ['thumbnail', 'full']) {
-      for (const record of missing) {
-        if (!mayContinue()) return;
-        await photos.uri(record, size).catch((error) => {
-          if (error.status !== 404) throw error;
-        });
-        if (size === 'full') fetched.add(record.id);
-      }
-    }
-  };
+/** Brings a student's device up to date, a page at a time. */
+export async function pullOwnRecords(parts) {
+  const { api, database, replica, photos } = parts;
+  let page = { cursor: await database.read('sync', 'cursor'), more: true };
+  while (page.more) {
+    const { cursor } = page;
+    page = await fetchPage(api, cursor);
+    if (page.reset) return recover(parts, page);
+    if (page.cursor === cursor) return;
+    await removeDeletedPhotos(photos, page.changes);
+    await replica.receive(page.changes, [cursorWrite(page.cursor)]);
+  }
 }

@@ -4,6 +4,11 @@ import { keyOf, overlay } from './overlay';
 
 const changesOf = (items) => items.flatMap((item) => item.changes);
 const itemWrite = (key, value) => ({ collection: 'outbox', key, value });
+const recordWrite = (change, value) => ({
+  collection: 'records',
+  key: keyOf(change),
+  value,
+});
 
 /**
  * The device's copy of a student's records: what the server has confirmed, and
@@ -19,8 +24,12 @@ export async function openReplica(database, { keepsRecords, onChange }) {
   const unsaved = new Set();
   let items = Object.values(outbox).sort(inSendingOrder);
   let records = indexRecords();
+  let lastEdit = '';
 
   function publish(touched) {
+    for (const { updatedAt = '' } of touched) {
+      if (updatedAt > lastEdit) lastEdit = updatedAt;
+    }
     records = overlay(records, touched, confirmed, items);
     onChange({ records, items });
   }
@@ -39,6 +48,9 @@ export async function openReplica(database, { keepsRecords, onChange }) {
     records: () => records,
     items: () => items,
     confirmed: () => [...confirmed.values()],
+    /** The time of the latest edit that this device knows of, sent or not. */
+    lastEdit: () =>
+      items.reduce((last, { at }) => (at > last ? at : last), lastEdit),
     isSaved: (item) => !unsaved.has(item.id),
 
     /** Shows the items at once, and takes them back if they cannot be saved. */
@@ -77,16 +89,29 @@ export async function openReplica(database, { keepsRecords, onChange }) {
       const isNews = (change) =>
         change.seq > (confirmed.get(keyOf(change))?.seq ?? 0);
       if (keepsRecords) {
-        const writes = changes.filter(isNews).map((change) => ({
-          collection: 'records',
-          key: keyOf(change),
-          value: change,
-        }));
+        const writes = changes
+          .filter(isNews)
+          .map((change) => recordWrite(change, change));
         await database.commit([...writes, ...alsoWrite]);
       }
       const news = changes.filter(isNews);
       for (const change of news) confirmed.set(keyOf(change), change);
       if (news.length > 0) publish(news);
+    },
+
+    /** Starts again from a restored server's records, with the outbox to match. */
+    async startOver(changes, changedItems, alsoWrite) {
+      const dropped = [...confirmed.values()];
+      await database.commit([
+        ...dropped.map((change) => recordWrite(change, undefined)),
+        ...changes.map((change) => recordWrite(change, change)),
+        ...changedItems.map((item) => itemWrite(item.id, item)),
+        ...alsoWrite,
+      ]);
+      confirmed.clear();
+      for (const change of changes) confirmed.set(keyOf(change), change);
+      swap(changedItems, changedItems);
+      publish([...dropped, ...changes]);
     },
 
     /** Drops what a parent's device has been shown. */

@@ -44,6 +44,9 @@ export function createUploader({
       await send(item);
     } catch (error) {
       const status = error instanceof ApiError && statusAfter(error, item);
+      if (error.code === 'storage_full') {
+        await replica.update(item.id, { reason: error.message });
+      }
       if (!status) throw error;
       outcome = { status, reason: error.message };
       if (status === 'held') onHeld?.(error.body);

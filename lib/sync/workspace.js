@@ -1,8 +1,9 @@
 import { createApi } from '@/lib/api/createApi';
 import { openClock } from './clock';
 import { createOutbox } from './outbox';
+import { createPhotoFetcher } from './photoFetcher';
 import { createPhotos } from './photos';
-import { createPhotoFetcher, pullOwnRecords } from './pullOwnRecords';
+import { pullOwnRecords } from './pullOwnRecords';
 import { openReplica } from './replica';
 import { createRetryLoop } from './retryLoop';
 import { createUploader } from './uploader';

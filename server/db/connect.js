@@ -8,6 +8,7 @@ import {
   SqliteDialect,
 } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import { migrate } from './migrate.js';
 
 export const IN_MEMORY = ':memory:';
@@ -25,14 +26,23 @@ function sqliteDialect(file) {
   return new SqliteDialect({ database });
 }
 
-const postgresDialect = (connectionString) =>
-  new PostgresDialect({ pool: new pg.Pool({ connectionString }) });
+function postgresDialect(connectionString) {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A lost connection fails its query and is replaced. Unheard, it would end the process.
+  const ignore = () => {};
+  pool
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool, cursor: Cursor });
+}
+
+export const sqlitePath = (config) => join(config.DATA_DIR, 'tracker.sqlite');
 
 /** Opens the database that the settings name, migrated to this release. */
-export async function connect(
-  config,
-  sqliteFile = join(config.DATA_DIR, 'tracker.sqlite')
-) {
+export async function connect(config, sqliteFile = sqlitePath(config)) {
   const db = new Kysely({
     dialect: config.DATABASE_URL
       ? postgresDialect(config.DATABASE_URL)

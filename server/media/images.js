@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '../../core/visits/entries.js';
-import { invalid, Refusal } from '../errors.js';
+import { invalid, tooLarge } from '../errors.js';
 
 export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MAX_MEGAPIXELS = 50;
@@ -26,8 +26,7 @@ export async function renderSizes(upload) {
   const { format, width, height } = await image.metadata().catch(refuse);
   if (!FORMATS.includes(format)) throw notAnImage();
   if (width * height > MAX_MEGAPIXELS * 1e6) {
-    const message = `A photo can be up to ${MAX_MEGAPIXELS} megapixels.`;
-    throw new Refusal(413, 'too_large', message);
+    throw tooLarge(`A photo can be up to ${MAX_MEGAPIXELS} megapixels.`);
   }
 
   const render = async ([size, edge]) => ({

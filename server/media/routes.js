@@ -3,8 +3,9 @@ import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { mediaKey, oneOf } from '../../core/schemas/fields.js';
 import { requireMediaViewer } from '../access.js';
+import { requireRoomForPhoto } from '../capacity.js';
 import { now } from '../clock.js';
-import { invalid, notFound, Refusal } from '../errors.js';
+import { invalid, notFound, tooLarge } from '../errors.js';
 import { findMedia } from './attachments.js';
 import {
   fileName,
@@ -12,6 +13,7 @@ import {
   MAX_UPLOAD_BYTES,
   renderSizes,
 } from './images.js';
+import { sweepRegularly } from './sweep.js';
 
 async function readUpload(request) {
   try {
@@ -21,12 +23,12 @@ async function readUpload(request) {
     if (error.statusCode !== 413) {
       throw invalid('Send the photo as the multipart field “file”.');
     }
-    const limit = `${MAX_UPLOAD_BYTES / 2 ** 20} MB`;
-    throw new Refusal(413, 'too_large', `A photo can be up to ${limit}.`);
+    throw tooLarge(`A photo can be up to ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
   }
 }
 
 export default async function mediaRoutes(app) {
+  sweepRegularly(app);
   await app.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 },
   });
@@ -40,7 +42,9 @@ export default async function mediaRoutes(app) {
       },
     },
     async (request, reply) => {
-      const sizes = await renderSizes(await readUpload(request));
+      const upload = await readUpload(request);
+      await requireRoomForPhoto(app.db, request.user);
+      const sizes = await renderSizes(upload);
       const key = randomUUID();
       // The row goes first, so that a crash leaves no file unlisted.
       await app.db

@@ -1,3 +1,4 @@
+import { requireRoomForRecord } from '../capacity.js';
 import { now } from '../clock.js';
 import { findRow } from './read.js';
 
@@ -16,6 +17,7 @@ export class AccountWriter {
 
   /** Stores a record whose id the client made. The caller has checked the id. */
   async create(type, record, { authorId, at }) {
+    await requireRoomForRecord(this, record);
     const { id, visitId = null } = record;
     const row = { type, id, visitId, authorId, record, updatedAt: at };
     return this.#store(row);

@@ -13,7 +13,7 @@ import { requireUnusedId } from '../records/clientIds.js';
 import { findRows } from '../records/read.js';
 
 /** Two offline devices can each start a visit: the earlier ends where the later began. */
-async function keepOneLive(account) {
+export async function keepOneLive(account) {
   const visits = await findRows(account.db, {
     ownerId: account.owner.id,
     type: 'visit',

@@ -19,6 +19,7 @@ export async function up(db) {
     .addColumn('premiumUntil', 'text')
     .addColumn('seq', 'integer', counter)
     .addColumn('syncEpoch', 'text', required)
+    .addColumn('restoredAt', 'text')
     .addColumn('createdAt', 'text', required)
     .execute();
 

@@ -1,0 +1,23 @@
+import { PHOTO_FIELD_BY_TYPE } from '@/core/records';
+import { mediaKeyOf } from './photos';
+
+/** Downloads the photos that other devices added, so that they open offline. */
+export function createPhotoFetcher({ replica, photos, mayContinue }) {
+  const fetched = new Set();
+
+  return async function fetchMissingPhotos() {
+    const missing = Object.keys(PHOTO_FIELD_BY_TYPE)
+      .flatMap((type) => Object.values(replica.records()[type]))
+      .filter((record) => mediaKeyOf(record) && !fetched.has(record.id));
+
+    for (const size of ['thumbnail', 'full']) {
+      for (const record of missing) {
+        if (!mayContinue()) return;
+        await photos.uri(record, size).catch((error) => {
+          if (error.status !== 404) throw error;
+        });
+        if (size === 'full') fetched.add(record.id);
+      }
+    }
+  };
+}

@@ -1,0 +1,46 @@
+import { PHOTO_FIELD_BY_TYPE, RECORD_TYPES } from '@/core/records';
+import { keyOf } from './overlay';
+
+const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
+
+function recoveryItem({ type, id, updatedAt, record }, isOnServer) {
+  const needsPhoto = !isOnServer && record?.[PHOTO_FIELD_BY_TYPE[type]];
+  return {
+    label: 'Sent again after a server restore',
+    text: record?.text ?? record?.answer,
+    subject: id,
+    parent: record?.visitId,
+    creates: !isOnServer,
+    first: true,
+    photoField: needsPhoto ? 'mediaKey' : undefined,
+    request: {
+      method: 'POST',
+      path: '/sync/recovered',
+      body: { type, id, updatedAt, record },
+    },
+    changes: [{ type, id, record }],
+  };
+}
+
+/**
+ * Outbox items that hand a restored server each record, or deletion, on which
+ * this device differs. The server decides which version is the later.
+ */
+export function recoveryItems(confirmed, onServer, { at, newId }) {
+  const serverByKey = new Map(
+    onServer.map((change) => [keyOf(change), change])
+  );
+  return confirmed.flatMap((own) => {
+    const theirs = serverByKey.get(keyOf(own));
+    if (theirs && !differ(own.record, theirs.record)) return [];
+    // The type's place goes into the id, so that a visit is sent before its parts.
+    const id = `${at}/${RECORD_TYPES.indexOf(own.type)}/${newId()}`;
+    return {
+      ...recoveryItem(own, Boolean(theirs)),
+      id,
+      at,
+      status: 'pending',
+      attempts: 0,
+    };
+  });
+}

@@ -1,0 +1,14 @@
+import { countOf } from '../../core/words.js';
+import { backUp } from '../backup/backUp.js';
+import { requireInstallation, withServices } from '../services.js';
+
+export async function run(config, [folder]) {
+  if (!folder) throw new Error('Name a new folder to back up into.');
+  requireInstallation(config);
+  const { accounts, photos } = await withServices(config, (services) =>
+    backUp(services, folder)
+  );
+  console.log(
+    `Backed up ${countOf(accounts, 'account')} and ${countOf(photos, 'photo')} to ${folder}.`
+  );
+}
