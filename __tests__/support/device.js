@@ -19,9 +19,15 @@ function openStorage(phone, run) {
   };
   return {
     database: {
-      read: async (collection, key) => JSON.parse(rows[collection]?.[key] ?? 'null') ?? undefined,
+      read: async (collection, key) =>
+        JSON.parse(rows[collection]?.[key] ?? 'null') ?? undefined,
       readAll: async (collection) =>
-        Object.fromEntries(Object.entries(rows[collection] ?? {}).map(([key, json]) => [key, JSON.parse(json)])),
+        Object.fromEntries(
+          Object.entries(rows[collection] ?? {}).map(([key, json]) => [
+            key,
+            JSON.parse(json),
+          ])
+        ),
       async commit(writes) {
         writable();
         for (const { collection, key, value } of writes) {
@@ -35,14 +41,19 @@ function openStorage(phone, run) {
       copyIn: keep,
       write: keep,
       uri: async (name) => (files.has(name) ? `file:${name}` : null),
-      formPart: async (name) => (files.has(name) ? new Blob([files.get(name)]) : null),
+      formPart: async (name) =>
+        files.has(name) ? new Blob([files.get(name)]) : null,
       remove: async (name) => void (run.isKilled || files.delete(name)),
     },
   };
 }
 
 /** A reply that did not come from our server, or an imitation of one that did. */
-export const cannedReply = (status, data, headers = {}) => ({ status, data, headers });
+export const cannedReply = (status, data, headers = {}) => ({
+  status,
+  data,
+  headers,
+});
 
 /**
  * `phone.network(request, send)` stands between the app and the server. It may
@@ -87,7 +98,8 @@ export async function createPhone(serverUrl, { user, token }) {
         newId: randomUUID,
         now: () => Date.now() + phone.clockError,
         isOnline: () => phone.isOnline,
-        adapter: async (request) => phone.network(request, () => realNetwork(request)),
+        adapter: async (request) =>
+          phone.network(request, () => realNetwork(request)),
       },
       listeners: {
         onChange() {},

@@ -18,7 +18,9 @@ const environment = (settings) => ({
 
 /** Runs a command as an operator would. It rejects if the command fails. */
 export const runCli = (settings, ...args) =>
-  promisify(execFile)(process.execPath, [CLI, ...args], { env: environment(settings) });
+  promisify(execFile)(process.execPath, [CLI, ...args], {
+    env: environment(settings),
+  });
 
 /** `serve`, in a process of its own. `stop(signal)` resolves to its exit code. */
 export async function spawnServer(settings) {

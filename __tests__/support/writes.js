@@ -14,10 +14,18 @@ async function create(phone, operation, fields) {
 }
 
 export const writeVisit = (phone, fields) =>
-  create(phone, createVisit, { collegeId: COLLEGE_ID, state: 'live', ...fields });
+  create(phone, createVisit, {
+    collegeId: COLLEGE_ID,
+    state: 'live',
+    ...fields,
+  });
 
 export const writeNote = (phone, visitId, text) =>
   create(phone, addEntry, { visitId, kind: 'note', text });
 
 export const writePhoto = (phone, visitId) =>
-  create(phone, addEntry, { visitId, kind: 'photo', photo: { full: bytes, thumbnail: bytes } });
+  create(phone, addEntry, {
+    visitId,
+    kind: 'photo',
+    photo: { full: bytes, thumbnail: bytes },
+  });

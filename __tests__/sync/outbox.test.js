@@ -33,7 +33,8 @@ async function onCampus(context) {
   return { student, phone, visitId, onServer, texts, note };
 }
 
-const counts = (phone) => Object.values(phone.outbox()).map(({ length }) => length);
+const counts = (phone) =>
+  Object.values(phone.outbox()).map(({ length }) => length);
 
 test('notes wait while the server never answers, then arrive in order', async (t) => {
   const { phone, note, texts } = await onCampus(t);
@@ -73,10 +74,15 @@ test('after a 401 the outbox waits for the same account', async (t) => {
   assert.deepEqual(counts(phone), [1, 0, 0]);
 
   const credentials = { email: student.email, password: PASSWORD };
-  phone.token = (await server.anonymous.post('/auth/login', credentials)).body.token;
+  phone.token = (
+    await server.anonymous.post('/auth/login', credentials)
+  ).body.token;
   await phone.restart();
   await phone.launched;
-  assert.equal((await phone.app.api.get(`/visits/${visitId}`)).entries.length, 1);
+  assert.equal(
+    (await phone.app.api.get(`/visits/${visitId}`)).entries.length,
+    1
+  );
 });
 
 test('a note whose reply is lost is stored and shown once', async (t) => {
@@ -106,7 +112,8 @@ test('closed in mid-upload, the app sends start, photo, note and end in order', 
   await phone.write(endVisit, { id });
 
   phone.isOnline = true;
-  phone.network = (request, send) => (isUpload(request) ? send().finally(phone.kill) : send());
+  phone.network = (request, send) =>
+    isUpload(request) ? send().finally(phone.kill) : send();
   await phone.settle();
   phone.network = working;
   await phone.restart();
@@ -114,17 +121,25 @@ test('closed in mid-upload, the app sends start, photo, note and end in order', 
 
   const visit = (await student.get(`/visits/${id}`)).body;
   assert.equal(visit.state, 'completed');
-  assert.deepEqual(visit.entries.map(({ kind }) => kind), ['photo', 'note']);
+  assert.deepEqual(
+    visit.entries.map(({ kind }) => kind),
+    ['photo', 'note']
+  );
 });
 
-const refusal = (status) => cannedReply(status, { error: 'test', message: 'The reason.' });
+const refusal = (status) =>
+  cannedReply(status, { error: 'test', message: 'The reason.' });
 
 for (const [name, reply, expected] of [
   ['hotel Wi-Fi’s 200', cannedReply(200, '<html>Log in</html>'), [1, 0, 0]],
   ['hotel Wi-Fi’s 403', cannedReply(403, '<html>Pay first</html>'), [1, 0, 0]],
   ...[408, 429, 500, 503].map((status) => [status, refusal(status), [1, 0, 0]]),
   [402, refusal(402), [0, 1, 0]],
-  ...[400, 403, 404, 413, 422].map((status) => [status, refusal(status), [0, 0, 1]]),
+  ...[400, 403, 404, 413, 422].map((status) => [
+    status,
+    refusal(status),
+    [0, 0, 1],
+  ]),
 ]) {
   test(`after ${name} a note is [pending, held, failed] = [${expected}], and can still go up`, async (t) => {
     const { phone, note, texts } = await onCampus(t);
@@ -176,7 +191,10 @@ test('a photo goes up again if the server has lost its key', async (t) => {
   phone.network = failing(({ url }) => url.endsWith('/entries'));
   await writePhoto(phone, visitId);
   await phone.settle();
-  await server.app.db.deleteFrom('media').where('uploaderId', '=', student.id).execute();
+  await server.app.db
+    .deleteFrom('media')
+    .where('uploaderId', '=', student.id)
+    .execute();
 
   phone.network = working;
   await phone.settle();
@@ -187,7 +205,10 @@ test('a photo goes up again if the server has lost its key', async (t) => {
 test('a photo deleted before it uploads never leaves the phone', async (t) => {
   const { phone, visitId } = await onCampus(t);
   phone.isOnline = false;
-  await phone.write(deleteEntry, { id: await writePhoto(phone, visitId), visitId });
+  await phone.write(deleteEntry, {
+    id: await writePhoto(phone, visitId),
+    visitId,
+  });
   phone.isOnline = true;
   phone.network = failing(isUpload);
   await phone.settle();
@@ -200,7 +221,10 @@ test('a note on a visit deleted elsewhere stays readable until discarded', async
   await note('Worth keeping');
   await phone.settle();
   const [item] = phone.outbox().failed;
-  assert.deepEqual([item.text, item.reason], ['Worth keeping', 'This visit doesn’t exist, or was deleted.']);
+  assert.deepEqual(
+    [item.text, item.reason],
+    ['Worth keeping', 'This visit doesn’t exist, or was deleted.']
+  );
   await phone.app.outbox.discard(item);
   assert.deepEqual(phone.records().entry, {});
 });
