@@ -1,29 +1,52 @@
+import { useState } from 'react';
 import NotFoundScreen from '@/components/navigation/NotFoundScreen';
 import Screen from '@/components/navigation/Screen';
+import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
-import Page from '@/components/ui/Page';
+import Text from '@/components/ui/Text';
 import { useCollege, useCollegeDetails } from '@/hooks/useCollege';
-import PersonalOverview from './PersonalOverview';
-import ProfileHeader from './ProfileHeader';
+import ProfileSheets from './ProfileSheets';
+import ProfileTabs from './ProfileTabs';
 
 export default function CollegeProfile({ collegeId }) {
   const summary = useCollege(collegeId);
   const details = useCollegeDetails(collegeId);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const college = details.college ?? summary;
+
   if (details.status === 'missing')
     return <NotFoundScreen title="This college isn’t in the catalog" />;
+  if (!college) {
+    return (
+      <Screen title="College">
+        {details.status === 'error' ? (
+          <ErrorState
+            title="This college couldn’t be loaded"
+            message="Check your connection and try again."
+            onRetry={details.retry}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  const title = isNameHidden ? (
+    <Text variant="titleSmall" tone="primary" numberOfLines={1} aria-hidden>
+      {college.name}
+    </Text>
+  ) : null;
+
   return (
-    <Screen title="">
-      {college ? (
-        <>
-          <ProfileHeader college={college} />
-          <Page>
-            <PersonalOverview college={college} />
-          </Page>
-        </>
-      ) : (
-        <LoadingState label="Loading the college" />
-      )}
+    <Screen title={title}>
+      <ProfileSheets>
+        <ProfileTabs
+          college={college}
+          details={details}
+          onNameHidden={setIsNameHidden}
+        />
+      </ProfileSheets>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@
  * admissions     applied, admitted, enrolled, satShare, actShare, fee, url,
  *                applyUrl; satReading, satMath, act: {low, mid, high} or null;
  *                factors: [{label, use: required | considered | not_considered}]
- * costs          year (of tuition, roomBoard and the rest of this line),
+ * costs          year and source (a key of `meta.sources`) of tuition, roomBoard,
  *                tuitionInDistrict, books, otherOnCampus, roomBoardOffCampus,
  *                otherOffCampus, otherWithFamily;
  *                trend: [{year, inState, outOfState}], oldest first;

@@ -1,4 +1,5 @@
 import { STATE_NAMES } from '../states.js';
+import { capitalize } from './phrases.js';
 
 const TYPES = {
   public: 'public',
@@ -13,11 +14,11 @@ const LEVELS = {
   graduate: 'graduate school',
 };
 
-export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
-
 /** Such as "public four-year college". */
 export const kindOf = ({ type, level }) =>
   [TYPES[type], LEVELS[level] ?? 'college'].filter(Boolean).join(' ');
+
+export const stateOf = ({ state }) => STATE_NAMES[state] ?? 'in-state';
 
 /** Such as "Ann Arbor, Michigan". */
 export const placeOf = ({ city, state }) =>

@@ -67,5 +67,6 @@ export function describeSources(years) {
     athletics: from(athletics, schoolYear),
     offerings: from(offerings, schoolYear),
     academics: release,
+    scorecard: release,
   };
 }

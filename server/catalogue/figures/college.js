@@ -75,6 +75,15 @@ const enrolledShare = (column) =>
 // Scorecard has one column for four-year colleges and another for the rest.
 const byLength = (read, stem) => firstOf(read(`${stem}4`), read(`${stem}L4`));
 
+// At a mainly two-year college that offers a bachelor's, the four-year columns for
+// on-time graduation and retention count only its handful of bachelor's students.
+const level = coded(number('PREDDEG'), LEVELS);
+const ofMostStudents = (stem) => {
+  const [fourYear, shorter] = [rate(`${stem}4`), rate(`${stem}L4`)];
+  return (rows) =>
+    (level(rows) === 'four_year' ? fourYear(rows) : null) ?? shorter(rows);
+};
+
 export const readCollege = group({
   id: (rows) => rows.id,
   name: text('INSTNM'),
@@ -85,7 +94,7 @@ export const readCollege = group({
   size: number('UGDS'),
   setting,
   type: coded(number('CONTROL'), TYPES),
-  level: coded(number('PREDDEG'), LEVELS),
+  level,
   hbcu: isYes(number('HBCU')),
   hsi: isYes(number('HSI')),
   womens: isYes(number('WOMENONLY')),
@@ -154,9 +163,9 @@ export const readCollege = group({
   outcomes: group({
     fourYearCohort: yesNo(number('ICLEVEL')),
     cohortSize: byLength(number, 'D150_'),
-    gradRateOnTime: byLength(rate, 'C100_'),
+    gradRateOnTime: ofMostStudents('C100_'),
     gradRatePell: rate('C150_4_PELL'),
-    retention: byLength(rate, 'RET_FT'),
+    retention: ofMostStudents('RET_FT'),
     // Colleges that don't track transfers report 0.
     transferRate: except(byLength(rate, 'TRANS_'), 0),
     earnings6: number('MD_EARN_WNE_P6'),

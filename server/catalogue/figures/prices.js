@@ -64,6 +64,7 @@ const TREND = [
 export const costs = group({
   year: (rows) =>
     schoolYear(hasIpedsPrices(rows) ? rows.years.prices : rows.years.scorecard),
+  source: (rows) => (hasIpedsPrices(rows) ? 'prices' : 'scorecard'),
   tuitionInDistrict: price('CHG1AY3', 'TUITIONFEE_IN'),
   books,
   otherOnCampus,

@@ -1,0 +1,8 @@
+/** Fills for up to four parts. They differ in lightness, so they need no color vision. */
+export const shadeOf = (index, colors) =>
+  [
+    { fill: colors.primary },
+    { fill: colors.primary, fillOpacity: 0.4 },
+    { fill: colors.onSurface },
+    { fill: colors.outline, fillOpacity: 0.7 },
+  ][index];

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { buildSection, SECTIONS } from '@/core/profile/sections';
+import { useAboutMe } from '@/hooks/useAboutMe';
+import { useCatalogue } from '@/stores/catalogue';
+import Block from './blocks/Block';
+import PersonalOverview from './PersonalOverview';
+import TourQuestions from './TourQuestions';
+
+function Footnotes({ unreported, similar, sources }) {
+  const notes = [
+    unreported.length > 0 && `Not reported: ${unreported.join('; ')}.`,
+    similar,
+    sources.length > 0 &&
+      `Tap any figure for what it means. From ${sources.join(', ')}.`,
+  ].filter(Boolean);
+  return notes.length > 0 ? (
+    <View style={styles.notes}>
+      {notes.map((note) => (
+        <Text key={note} variant="bodySmall" tone="muted">
+          {note}
+        </Text>
+      ))}
+    </View>
+  ) : null;
+}
+
+/** One tab: a sentence, its blocks and their sources. */
+export default function ProfileSection({ sectionId, college, onOpen }) {
+  const meta = useCatalogue((state) => state.meta);
+  const [aboutMe] = useAboutMe();
+  const section = buildSection(sectionId, college, meta, aboutMe);
+  const at = SECTIONS.findIndex(({ id }) => id === sectionId);
+  const next = SECTIONS[at + 1];
+  const isOverview = sectionId === 'overview';
+
+  return (
+    <View
+      role="tabpanel"
+      aria-label={SECTIONS[at].label}
+      style={styles.section}
+    >
+      <View style={styles.opening}>
+        <Text variant={isOverview ? 'bodyLarge' : 'titleLarge'}>
+          {section.lead}
+        </Text>
+        {section.detail ? <Text tone="muted">{section.detail}</Text> : null}
+      </View>
+      {section.blocks.map((block, index) => (
+        <Block key={`${block.type} ${block.title ?? index}`} {...block} />
+      ))}
+      {isOverview && (
+        <View style={styles.personal}>
+          <PersonalOverview college={college} />
+          <TourQuestions college={college} />
+        </View>
+      )}
+      <Footnotes {...section} />
+      {next && (
+        <Button
+          mode="text"
+          icon="arrow-forward"
+          onPress={() => onOpen(next.id)}
+          style={styles.next}
+        >
+          Next: {next.label}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.wide },
+  opening: { gap: SPACE.tight, paddingBottom: SPACE.tight },
+  personal: { gap: SPACE.section, paddingTop: SPACE.wide },
+  notes: { gap: SPACE.gap, paddingTop: SPACE.tight },
+  next: { alignSelf: 'flex-end', maxWidth: '100%' },
+});

@@ -1,0 +1,78 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ErrorState from '@/components/ui/ErrorState';
+import LoadingState from '@/components/ui/LoadingState';
+import SectionTabs from '@/components/ui/SectionTabs';
+import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
+import { SECTIONS } from '@/core/profile/sections';
+import ProfileHeader from './ProfileHeader';
+import ProfileSection from './ProfileSection';
+
+const NAME_HEIGHT = 36;
+
+function Waiting({ status, retry }) {
+  return status === 'error' ? (
+    <ErrorState
+      title="These figures aren’t on this device yet"
+      message="Connect once, and every college’s profile will work offline."
+      onRetry={retry}
+    />
+  ) : (
+    <LoadingState label="Loading the figures…" />
+  );
+}
+
+/** The header scrolls away, and the tabs stay. `onNameHidden` is told whether the name is out of sight. */
+export default function ProfileTabs({ college, details, onNameHidden }) {
+  const [sectionId, setSectionId] = useState(SECTIONS[0].id);
+  const [height, setHeight] = useState(0);
+  const scroller = useRef(null);
+  const headerHeight = useRef(0);
+
+  function open(id) {
+    setSectionId(id);
+    scroller.current?.scrollTo({
+      y: id === SECTIONS[0].id ? 0 : headerHeight.current,
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      stickyHeaderIndices={[1]}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) =>
+        onNameHidden(nativeEvent.contentOffset.y > NAME_HEIGHT)
+      }
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <ProfileHeader
+        college={college}
+        onLayout={({ nativeEvent }) => {
+          headerHeight.current = nativeEvent.layout.height;
+        }}
+      />
+      <SectionTabs tabs={SECTIONS} value={sectionId} onChange={open} />
+      {/* Tall enough that the tabs stay put on a short section. */}
+      <View style={[styles.page, { minHeight: Math.max(0, height - TARGET) }]}>
+        {details.college ? (
+          <ProfileSection
+            key={sectionId}
+            sectionId={sectionId}
+            college={college}
+            onOpen={open}
+          />
+        ) : (
+          <View>
+            <Waiting {...details} />
+          </View>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...READABLE_WIDTH, padding: SPACE.gutter },
+});

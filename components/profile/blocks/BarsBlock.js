@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import Bar from '@/components/charts/Bar';
+import { SPACE } from '@/constants/Layout';
+import { barOf, fullScale } from './barScale';
+import BlockCard from './BlockCard';
+import FigureButton from './FigureButton';
+import LabeledValue from './LabeledValue';
+import MedianKey from './MedianKey';
+
+export default function BarsBlock({ title, caption, figures }) {
+  const scale = fullScale(figures);
+  const hasOwn = figures.some(({ isOwn, value }) => isOwn && value !== null);
+  return (
+    <BlockCard title={title} caption={caption} style={styles.card}>
+      {figures.map((figure) => (
+        <FigureButton key={figure.id} figure={figure} style={styles.row}>
+          <LabeledValue
+            {...figure}
+            label={figure.shortLabel ?? figure.label}
+            // Under a short label, the caption has said it once for all.
+            qualifier={figure.shortLabel ? null : figure.qualifier}
+          />
+          {figure.value !== null && (
+            <Bar
+              {...barOf(figure, scale)}
+              isMuted={figure.isMuted || (hasOwn && !figure.isOwn)}
+            />
+          )}
+        </FigureButton>
+      ))}
+      {figures.some(({ median }) => median) && (
+        <MedianKey>Similar colleges</MedianKey>
+      )}
+    </BlockCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.gap },
+  row: { justifyContent: 'center' },
+});

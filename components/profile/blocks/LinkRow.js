@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import Icon from '@/components/ui/Icon';
+import Row from '@/components/ui/Row';
+import { showToast } from '@/stores/messages';
+
+const leaveFor = (url) =>
+  Linking.openURL(url).catch(() =>
+    showToast('No app on this device can open that.')
+  );
+
+/** Leads to a `url` outside the app, or to another college. */
+export default function LinkRow({ label, url, collegeId, ...props }) {
+  if (collegeId)
+    return (
+      <Row
+        title={label}
+        onPress={() => router.push(`/college/${collegeId}`)}
+        {...props}
+      />
+    );
+  return (
+    <Row
+      role="link"
+      title={label}
+      trailing={<Icon name="open-in-new" size={18} />}
+      onPress={() => leaveFor(url)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import { SPACE } from '@/constants/Layout';
+import { INTEREST_BY_ID } from '@/core/interest';
+import { distanceInWords, sameTrip, TRIP_MILES } from '@/core/profile/nearby';
+import { useCatalogue } from '@/stores/catalogue';
+import { useRecords } from '@/stores/records';
+import BlockCard from './BlockCard';
+import LinkRow from './LinkRow';
+
+const PAGE = 5;
+
+export default function NearbyBlock({ college }) {
+  const colleges = useCatalogue((state) => state.colleges);
+  const list = useRecords((state) => state.records.listEntry);
+  const [shown, setShown] = useState(PAGE);
+  const near = sameTrip(college, colleges, (id) => list[id]?.status);
+
+  return (
+    <BlockCard
+      title="See on the same trip"
+      caption={
+        near.length > 0
+          ? `Saved colleges and others of this level, within ${TRIP_MILES} miles in a straight line.`
+          : `No other college of this level is within ${TRIP_MILES} miles.`
+      }
+    >
+      {near.length > 0 && (
+        <View style={styles.rows}>
+          {near.slice(0, shown).map(({ college: other, meters, status }) => (
+            <LinkRow
+              key={other.id}
+              collegeId={other.id}
+              label={other.name}
+              icon={INTEREST_BY_ID[status]?.icon}
+              detail={[
+                INTEREST_BY_ID[status]?.label,
+                distanceInWords(meters),
+                other.city,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            />
+          ))}
+          {near.length > shown && (
+            <Button
+              mode="text"
+              compact
+              onPress={() => setShown(shown + 2 * PAGE)}
+            >
+              Show more of the {near.length}
+            </Button>
+          )}
+        </View>
+      )}
+    </BlockCard>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginVertical: -SPACE.gap } });

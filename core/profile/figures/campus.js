@@ -1,0 +1,97 @@
+const WHOLE_COLLEGE = 'The college as a whole.';
+
+const fact =
+  (source) =>
+  (id, label, format, meaning, covers = WHOLE_COLLEGE) => ({
+    id,
+    label,
+    format,
+    meaning,
+    covers,
+    source,
+  });
+const academic = fact('academics');
+const offering = fact('offerings');
+const place = fact('scorecard');
+
+export const ACADEMIC_FIGURES = [
+  academic(
+    'academics.fieldShares',
+    'Fields of study',
+    'breakdown',
+    'Each broad field’s share of the degrees and certificates awarded in a year. A field holds several majors.',
+    'Undergraduate degrees and certificates.'
+  ),
+  academic(
+    'academics.studentFacultyRatio',
+    'Students per teacher',
+    'ratio',
+    'The student-faculty ratio. It is not class size: introductory classes can be far larger.',
+    'Students and teaching staff, counted as full-time equivalents.'
+  ),
+  academic(
+    'academics.fullTimeFaculty',
+    'Full-time faculty',
+    'percent',
+    'The share of faculty who work here full-time.',
+    'All faculty.'
+  ),
+  offering(
+    'academics.degrees',
+    'Degrees offered',
+    'list',
+    'The levels of degree that it awards. Certificates are not listed.'
+  ),
+  offering(
+    'academics.calendar',
+    'Calendar',
+    'text',
+    'How the year is divided. Four-one-four is two semesters with a one-month term between them.'
+  ),
+  offering(
+    'academics.studyAbroad',
+    'Study abroad',
+    'yesNo',
+    'Whether part of a program can be taken in another country.'
+  ),
+  offering(
+    'academics.rotc',
+    'ROTC',
+    'yesNo',
+    'Whether students can train as military officers while they study.'
+  ),
+  offering(
+    'academics.apCredit',
+    'AP credit',
+    'yesNo',
+    'Whether Advanced Placement exams can earn credit. Ask which scores count.'
+  ),
+  academic(
+    'academics.accreditor',
+    'Accreditor',
+    'text',
+    'The agency that reviews its quality. Other colleges consider this when you ask to transfer credits.'
+  ),
+];
+
+export const CAMPUS_FIGURES = [
+  place(
+    'campus.locale',
+    'Setting',
+    'text',
+    'The federal classification of the campus’s address, by population and distance from a city.',
+    'This campus.'
+  ),
+  place(
+    'campus.religion',
+    'Religious affiliation',
+    'text',
+    'The faith that the college says it is tied to. How much it shapes daily life varies widely.'
+  ),
+  offering(
+    'campus.services',
+    'Student services',
+    'list',
+    'Which of four surveyed services it offers. It may have many others.'
+  ),
+];

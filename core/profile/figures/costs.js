@@ -1,0 +1,163 @@
+import { figureAt } from '../../catalogue/college.js';
+import { formatMoney } from '../../format.js';
+import { usualSticker } from '../sticker.js';
+
+const FIRST_YEARS = 'Full-time, first-year undergraduates.';
+const OTHER =
+  'The college’s estimate for transportation, laundry and personal spending in a school year.';
+
+const yearly = (id, label, meaning, more) => ({
+  id,
+  label,
+  format: 'money',
+  meaning,
+  covers: FIRST_YEARS,
+  source: 'prices',
+  ...more,
+});
+
+const tuition = (id, label, who) =>
+  yearly(
+    id,
+    label,
+    `A school year’s tuition and required fees, before aid, for ${who}.`,
+    {
+      absent: ({ costs }) => costs.program && 'Priced by program',
+    }
+  );
+
+export const stickerArithmetic = (college, { paths }) =>
+  paths.map((path) => formatMoney(figureAt(college, path))).join(' + ');
+
+const sticker = (id, label, residency) =>
+  yearly(
+    id,
+    label,
+    'A school year before any aid: tuition and fees, room and board, other expenses, and books.',
+    {
+      value: (college) => usualSticker(college, residency)?.total,
+      arithmetic: (college) =>
+        stickerArithmetic(college, usualSticker(college, residency)),
+      qualifier: (college) =>
+        usualSticker(college, residency).living.label.toLowerCase(),
+    }
+  );
+
+const program = (key, label, format, meaning) => ({
+  id: `costs.program.${key}`,
+  label,
+  format,
+  meaning,
+  covers: 'The school’s largest program. Its others may differ.',
+  source: 'scorecard',
+});
+
+export const COST_FIGURES = [
+  tuition('tuitionIn', 'In-state tuition', 'residents of the college’s state'),
+  tuition('tuitionOut', 'Out-of-state tuition', 'students from other states'),
+  tuition(
+    'costs.tuitionInDistrict',
+    'In-district tuition',
+    'residents of the city or county that funds the college'
+  ),
+  sticker('stickerIn', 'In-state sticker price', 'inState'),
+  sticker('stickerOut', 'Out-of-state sticker price', 'outOfState'),
+  yearly(
+    'costs.books',
+    'Books and supplies',
+    'The college’s estimate for a school year.'
+  ),
+  yearly('costs.otherOnCampus', 'Other expenses, on campus', OTHER),
+  yearly('costs.otherOffCampus', 'Other expenses, off campus', OTHER),
+  yearly(
+    'costs.otherWithFamily',
+    'Other expenses, with family',
+    `${OTHER} The cost of living at home is not counted.`
+  ),
+  yearly(
+    'costs.trend',
+    'Tuition over time',
+    'Published tuition and required fees in each year, not adjusted for inflation.',
+    { format: 'breakdown' }
+  ),
+  program(
+    'name',
+    'Largest program',
+    'text',
+    'The program with the most students, at a school that charges by program.'
+  ),
+  program(
+    'months',
+    'Program length',
+    'months',
+    'How long a full-time student usually takes to finish.'
+  ),
+  program(
+    'tuition',
+    'Tuition, whole program',
+    'money',
+    'Tuition and fees from start to finish, not for one year.'
+  ),
+  program(
+    'price',
+    'With books, whole program',
+    'money',
+    'Tuition, fees, books and supplies from start to finish, without living costs.'
+  ),
+];
+
+const housing = (key, label, format, meaning) => ({
+  id: `housing.${key}`,
+  label,
+  format,
+  meaning,
+  covers: 'Housing and dining that the college owns or controls.',
+  source: 'housing',
+});
+
+export const HOUSING_FIGURES = [
+  yearly(
+    'roomBoard',
+    'Room and board on campus',
+    'A school year in college housing, with meals.',
+    {
+      absent: (college) => college.housing.offered === false && 'No housing',
+    }
+  ),
+  yearly(
+    'costs.roomBoardOffCampus',
+    'Room and board off campus',
+    'The college’s estimate of a school year’s rent and food, away from family.'
+  ),
+  housing(
+    'offered',
+    'Campus housing',
+    'yesNo',
+    'Whether the college has housing of its own.'
+  ),
+  housing(
+    'beds',
+    'Beds',
+    'number',
+    'How many students it can house. Some beds may go to graduate students.'
+  ),
+  housing(
+    'room',
+    'Typical room',
+    'money',
+    'A school year in a room shared by two. Reported separately from room and board, so the parts may not add up to it.'
+  ),
+  housing(
+    'board',
+    'Typical meal plan',
+    'money',
+    'A school year of meals. Reported separately from room and board, so the parts may not add up to it.'
+  ),
+  housing('mealPlan', 'Meal plan', 'yesNo', 'Whether the college offers one.'),
+  housing(
+    'firstYearsLiveIn',
+    'First-years must live on campus',
+    'yesNo',
+    'Shown only where the rule has no exceptions. Many other colleges have such a rule, so ask.'
+  ),
+];

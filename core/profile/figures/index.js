@@ -1,0 +1,134 @@
+import { figureAt, similarColleges } from '../../catalogue/college.js';
+import {
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  NOT_REPORTED,
+} from '../../format.js';
+import { countOf } from '../../words.js';
+import { kindOf } from '../identity.js';
+import { ADMISSIONS_FIGURES } from './admissions.js';
+import { AID_FIGURES, NET_PRICE_FIGURES } from './aid.js';
+import { ACADEMIC_FIGURES, CAMPUS_FIGURES } from './campus.js';
+import { COST_FIGURES, HOUSING_FIGURES } from './costs.js';
+import { OUTCOME_FIGURES } from './outcomes.js';
+import { ATHLETICS_FIGURES, STUDENT_FIGURES } from './students.js';
+
+export const FIGURE_GROUPS = [
+  { id: 'admissions', label: 'Admissions', figures: ADMISSIONS_FIGURES },
+  { id: 'costs', label: 'Costs', figures: COST_FIGURES },
+  { id: 'housing', label: 'Room & Board', figures: HOUSING_FIGURES },
+  { id: 'netPrice', label: 'Net Price', figures: NET_PRICE_FIGURES },
+  { id: 'aid', label: 'Aid & Loans', figures: AID_FIGURES },
+  { id: 'outcomes', label: 'Outcomes', figures: OUTCOME_FIGURES },
+  { id: 'students', label: 'Students', figures: STUDENT_FIGURES },
+  { id: 'athletics', label: 'Athletics', figures: ATHLETICS_FIGURES },
+  { id: 'academics', label: 'Academics', figures: ACADEMIC_FIGURES },
+  { id: 'campus', label: 'Campus', figures: CAMPUS_FIGURES },
+];
+
+export const FIGURES = Object.fromEntries(
+  FIGURE_GROUPS.flatMap(({ figures }) => figures).map((figure) => [
+    figure.id,
+    figure,
+  ])
+);
+
+const FORMATS = {
+  money: formatMoney,
+  percent: formatPercent,
+  number: formatNumber,
+  text: String,
+  months: (months) => countOf(months, 'month'),
+  ratio: (students) => `${formatNumber(students)} to 1`,
+  range: ({ low, high }) => `${low}–${high}`,
+  yesNo: (isSo) => (isSo ? 'Yes' : 'No'),
+  list: (items) => items.join(', '),
+  // Drawn as a chart or a table, with no one value to print.
+  breakdown: () => null,
+};
+
+function valueOf(figure, college) {
+  const value = figure.value
+    ? figure.value(college)
+    : figureAt(college, figure.id);
+  const isEmptyList = Array.isArray(value) && value.length === 0;
+  const isBrokenRange =
+    figure.format === 'range' && !(value?.low && value?.high);
+  return isEmptyList || isBrokenRange ? null : (value ?? null);
+}
+
+const NEAR_SHARE = 0.02;
+const NEAR_RATIO = 0.05;
+
+function standingOf(value, median, format) {
+  const near =
+    format === 'percent' ? NEAR_SHARE : Math.abs(median) * NEAR_RATIO;
+  if (Math.abs(value - median) <= near) return 'near';
+  return value > median ? 'above' : 'below';
+}
+
+function medianOf({ id, format }, value, college, meta) {
+  const found = similarColleges(meta, college)?.figures[id];
+  if (!found || value === null) return null;
+  return {
+    value: found.median,
+    text: FORMATS[format](found.median),
+    standing: standingOf(value, found.median, format),
+    among: countOf(found.count, kindOf(college)),
+  };
+}
+
+// A college's prices come from whichever file has them.
+const sourceOf = ({ source }, { costs }, meta) =>
+  source === 'prices'
+    ? { ...meta?.sources[costs.source], year: costs.year }
+    : meta?.sources[source];
+
+/**
+ * A figure of a whole College, ready to show: `{id, label, format, value, text,
+ * qualifier, median, meaning, covers, arithmetic, source, year}`. `median` is
+ * null or `{value, text, standing: above | near | below, among}`.
+ */
+export function readFigure(id, college, meta) {
+  const figure = FIGURES[id];
+  const { label, format, meaning, covers } = figure;
+  const value = valueOf(figure, college);
+  const ifReported = (describe) =>
+    (value !== null && describe?.(college)) || null;
+  const { source = null, year = null } = sourceOf(figure, college, meta) ?? {};
+  return {
+    id,
+    label,
+    format,
+    value,
+    text:
+      value === null
+        ? figure.absent?.(college) || NOT_REPORTED
+        : FORMATS[format](value),
+    qualifier: ifReported(figure.qualifier),
+    median: medianOf(figure, value, college, meta),
+    meaning,
+    covers,
+    arithmetic: ifReported(figure.arithmetic),
+    source,
+    year,
+  };
+}
+
+const STANDINGS = {
+  above: 'Higher than',
+  near: 'Close to',
+  below: 'Lower than',
+};
+
+/** Says which way a figure lies from its median, and leaves good or bad to the reader. */
+export const standingInWords = ({ standing, text }) =>
+  `${STANDINGS[standing]} similar colleges (${text})`;
+
+/** Who a college's medians are taken from, or null if there are none. */
+export function describeSimilar(college, meta) {
+  const similar = similarColleges(meta, college);
+  if (!similar || Object.keys(similar.figures).length === 0) return null;
+  return `“Similar colleges” is the median of the ${countOf(similar.count, kindOf(college))} in the US.`;
+}

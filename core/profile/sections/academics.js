@@ -1,0 +1,49 @@
+import { fieldLabel } from '../../catalogue/fields.js';
+import { sentences, shareInWords } from '../phrases.js';
+import { breakdown, checks, facts, tiles } from './blocks.js';
+import { shareRow } from './students.js';
+
+const TOP_FIELDS = 5;
+
+const lowerFirst = (label) =>
+  label === 'English' ? label : label[0].toLowerCase() + label.slice(1);
+
+export const fieldInWords = ({ id }) => lowerFirst(fieldLabel(id));
+
+function fieldsInWords([top, second]) {
+  if (!top) return {};
+  if (!second)
+    return { lead: `All its graduates studied ${fieldInWords(top)}.` };
+  return {
+    lead: `${shareInWords(top.share, 'graduates', ['studied'])} ${fieldInWords(top)}.`,
+    detail: `Next comes ${fieldInWords(second)}.`,
+  };
+}
+
+export function academics({ college, read }) {
+  const { fieldShares, onlineOnly, degrees } = college.academics;
+  const of = (key) => read(`academics.${key}`);
+  const { lead, detail } = fieldsInWords(fieldShares);
+  return {
+    lead,
+    detail: sentences(detail, onlineOnly && 'All its classes are online.'),
+    nothing: 'fields of study',
+    blocks: [
+      fieldShares.length !== 1 &&
+        breakdown('shares', of('fieldShares'), (fields) => ({
+          caption: 'By share of degrees and certificates awarded.',
+          rows: fields.map(({ id, share }) => shareRow(fieldLabel(id), share)),
+          shownAtFirst: TOP_FIELDS,
+          showAllLabel: `Show all ${fields.length} fields`,
+        })),
+      tiles(null, [of('studentFacultyRatio'), of('fullTimeFaculty')]),
+      checks('Opportunities', ['studyAbroad', 'apCredit', 'rotc'].map(of)),
+      facts(null, [
+        (degrees.length > 0 || college.level !== 'certificate') &&
+          of('degrees'),
+        of('calendar'),
+        of('accreditor'),
+      ]),
+    ],
+  };
+}

@@ -1,0 +1,75 @@
+import { formatMoney, formatPercent } from '../../format.js';
+import { sentences, shareInWords } from '../phrases.js';
+import {
+  bars,
+  checks,
+  isReported,
+  links,
+  meters,
+  tiles,
+  webLink,
+} from './blocks.js';
+import { academyTerms } from './costs.js';
+
+function debtAgainstEarnings(read) {
+  const [debt, earnings] = [
+    read('aidStats.medianDebt'),
+    read('outcomes.earnings6'),
+  ];
+  if (!isReported(debt) || !(earnings.value > 0)) return null;
+  const ratio = debt.value / earnings.value;
+  return bars(
+    'Debt against earnings',
+    [
+      { ...debt, median: null },
+      { ...earnings, median: null, isMuted: true },
+    ],
+    {
+      caption:
+        ratio < 1
+          ? `The typical debt is ${formatPercent(ratio)} of a year’s early pay.`
+          : 'The typical debt is a full year’s early pay, or more.',
+    }
+  );
+}
+
+export function aid({ college, read }) {
+  const { medianDebt, loanShare, pellShare, url } = college.aidStats;
+  const terms = academyTerms(college);
+  if (
+    terms &&
+    [medianDebt, loanShare, pellShare].every((value) => value === null)
+  )
+    return { blocks: [], ...terms };
+
+  const owed =
+    medianDebt !== null &&
+    `Graduates who borrow typically leave owing ${formatMoney(medianDebt)} in federal loans.`;
+  const borrowing =
+    loanShare !== null &&
+    `${shareInWords(loanShare, 'undergraduates', ['takes', 'take'])} a federal loan in a given year.`;
+  return {
+    lead: owed || borrowing,
+    detail:
+      owed && sentences(borrowing, 'Parent and private loans aren’t counted.'),
+    nothing: 'aid or loan figures',
+    blocks: [
+      tiles(null, [
+        read('aidStats.medianDebt'),
+        medianDebt !== null && read('monthlyPayment'),
+      ]),
+      debtAgainstEarnings(read),
+      meters('Who gets federal aid', [
+        read('aidStats.pellShare'),
+        read('aidStats.loanShare'),
+      ]),
+      checks(
+        'Ways to pay',
+        ['tuitionGuarantee', 'paymentPlan', 'prepaidPlan'].map((key) =>
+          read(`aidStats.${key}`)
+        )
+      ),
+      links(webLink('Financial aid office', url)),
+    ],
+  };
+}

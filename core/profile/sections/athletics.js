@@ -1,0 +1,66 @@
+import { listInWords, sentences, shareInWords } from '../phrases.js';
+import {
+  breakdown,
+  facts,
+  isReported,
+  meters,
+  split,
+  tiles,
+} from './blocks.js';
+
+function levelInWords({ division, associations }) {
+  if (division === 'Independent') return 'Its teams play as independents.';
+  if (division?.includes('Division'))
+    return `Its teams play in ${division.replace(/-F[BC]S| with(out)? football/, '')}.`;
+  const bodies = division ? [division] : associations;
+  return bodies.length > 0
+    ? `Its teams play in the ${listInWords(bodies)}.`
+    : null;
+}
+
+function byConference(conferences) {
+  const names = [...new Set(conferences.map(({ name }) => name))];
+  return {
+    groups: names.map((label) => ({
+      label,
+      icon: 'emoji-events',
+      items: conferences
+        .filter(({ name }) => name === label)
+        .map(({ sport }) => sport),
+    })),
+  };
+}
+
+export function athletics({ college, read }) {
+  const [athletes, share, conferences] = [
+    'athletes',
+    'athleteShare',
+    'athletics.conferences',
+  ].map(read);
+  const level = levelInWords(college.athletics);
+  if (!level && !isReported(athletes))
+    return { nothing: 'varsity sports', blocks: [] };
+
+  const playing =
+    share.value > 0 &&
+    `${shareInWords(share.value, 'full-time undergraduates', ['plays', 'play'])} a varsity sport.`;
+  return {
+    lead: level ?? (playing || 'It has varsity teams.'),
+    detail: sentences(level && playing),
+    blocks: [
+      meters(null, [share]),
+      split(isReported(athletes) ? `${athletes.text} varsity athletes` : null, [
+        read('athletics.women'),
+        read('athletics.men'),
+      ]),
+      tiles(null, [read('athletics.aid')]),
+      facts(null, [read('athletics.division'), read('athletics.associations')]),
+      breakdown('groups', conferences, (all) => ({
+        ...byConference(all),
+        caption:
+          conferences.year &&
+          `As of ${conferences.year}. Colleges change conferences.`,
+      })),
+    ],
+  };
+}

@@ -1,0 +1,54 @@
+import { placeOf } from '../identity.js';
+import { breakdown, facts, isReported, links, webLink } from './blocks.js';
+
+function settingInWords(college) {
+  const { locale } = college.campus;
+  const place = placeOf(college);
+  if (college.academics.onlineOnly)
+    return `It teaches only online, from offices in ${place}.`;
+  if (!locale) return `The campus is in ${place}.`;
+  const article = /countryside/i.test(locale) ? 'the' : 'a';
+  return `The campus is in ${article} ${locale.toLowerCase()}: ${place}.`;
+}
+
+function addressLink({ name, city, state, campus: { address, zip } }) {
+  const town = [city, [state, zip].filter(Boolean).join(' ')];
+  const label = [address, ...town].filter(Boolean).join(', ');
+  return {
+    label,
+    detail: 'Open in maps',
+    icon: 'place',
+    url: `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(`${name}, ${label}`)}`,
+  };
+}
+
+const phoneLink = ({ campus: { phone } }) => ({
+  label: phone?.replace(/(\d{3})(\d{3})(\d{4})/, '($1) $2-$3'),
+  detail: 'Call the main number',
+  icon: 'call',
+  url: phone && `tel:+1${phone}`,
+});
+
+export function campus({ college, read }) {
+  const religion = read('campus.religion');
+  return {
+    lead: settingInWords(college),
+    blocks: [
+      links(
+        addressLink(college),
+        phoneLink(college),
+        webLink('Website', college.website)
+      ),
+      facts(null, [
+        read('campus.locale'),
+        (isReported(religion) || college.type === 'private_nonprofit') &&
+          religion,
+      ]),
+      breakdown('groups', read('campus.services'), (items) => ({
+        groups: [{ items }],
+      })),
+      college.lat !== null &&
+        !college.academics.onlineOnly && { type: 'nearby', college },
+    ],
+  };
+}

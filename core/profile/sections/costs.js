@@ -1,0 +1,183 @@
+import { formatMoney, formatPercent } from '../../format.js';
+import { countOf } from '../../words.js';
+import { residencyAt } from '../familyPrice.js';
+import { stickerArithmetic } from '../figures/costs.js';
+import { stateOf } from '../identity.js';
+import { capitalize, sentences } from '../phrases.js';
+import { residenciesAt, stickerPrices } from '../sticker.js';
+import {
+  ask,
+  breakdown,
+  facts,
+  gap,
+  isReported,
+  meters,
+  tiles,
+} from './blocks.js';
+
+/** What to say of money at an academy that reports no price. */
+export const academyTerms = ({ campus, level }) =>
+  campus.serviceAcademy && level === 'four_year'
+    ? {
+        lead: 'The federal government pays for a service academy, in return for service after graduation.',
+        detail:
+          'It reports no prices, aid or loans. Its website has the terms.',
+      }
+    : null;
+
+function byProgram({ college, read }) {
+  const { tuition, price, months } = college.costs.program;
+  const amount = price ?? tuition;
+  const length = months
+    ? `, which takes about ${countOf(months, 'month')}`
+    : '';
+  return {
+    lead:
+      amount === null
+        ? null
+        : `Its largest program costs ${formatMoney(amount)} from start to finish.`,
+    detail: `That is for the whole program${length}. It is before aid, and leaves out living costs.`,
+    blocks: [
+      meters(null, [read('costs.program.price')]),
+      tiles(null, [
+        read('costs.program.tuition'),
+        read('costs.program.months'),
+      ]),
+      facts(null, [read('costs.program.name')]),
+    ],
+  };
+}
+
+function tuitionInWords(college, residency) {
+  const { tuitionIn, tuitionOut } = college;
+  if (tuitionIn === null) return null;
+  const [inState, outOfState] = [tuitionIn, tuitionOut].map(formatMoney);
+  if (tuitionIn === tuitionOut)
+    return `Tuition and fees are ${inState} a year, before aid.`;
+  if (residency === 'inState' || tuitionOut === null)
+    return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents${residency === 'inState' ? ' like you' : ''}, before aid.`;
+  if (residency === 'outOfState')
+    return `Coming from out of state, your tuition and fees are ${outOfState} a year, before aid.`;
+  return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents and ${outOfState} for others.`;
+}
+
+const PART_LABELS = {
+  tuition: 'Tuition and fees',
+  room: 'Room and board',
+  other: 'Other expenses',
+  books: 'Books and supplies',
+};
+const partLabel = (path) =>
+  PART_LABELS[Object.keys(PART_LABELS).find((key) => path.includes(key))];
+
+function wayInWords(college, { residency, living }) {
+  const home = `living ${living.label.toLowerCase()}`;
+  return residenciesAt(college).length > 1
+    ? `${residency.label}, ${home}`
+    : capitalize(home);
+}
+
+function sticker({ college, read }, residency) {
+  const prices = stickerPrices(college).map((price) => ({
+    residency: price.residency,
+    living: price.living,
+    parts: price.paths.map((path) => ({
+      ...read(path),
+      label: partLabel(path),
+      median: null,
+    })),
+    total: {
+      ...read('stickerIn'),
+      label: 'Sticker price',
+      value: price.total,
+      text: formatMoney(price.total),
+      qualifier: wayInWords(college, price),
+      arithmetic: stickerArithmetic(college, price),
+    },
+  }));
+  if (prices.length === 0) return gap('Full sticker price');
+  const applies = prices.some((price) => price.residency.id === residency);
+  return {
+    type: 'sticker',
+    title: 'A full year, before aid',
+    prices,
+    residency: applies ? residency : 'inState',
+  };
+}
+
+function changeInWords(values, years) {
+  const [first, last] = [values[0], values.at(-1)];
+  if (first === last) return `is the same as in ${years[0]}.`;
+  const verb = last > first ? 'rose' : 'fell';
+  const share = first > 0 ? Math.abs(last - first) / first : 0;
+  const change =
+    share >= 0.01 && share < 0.99
+      ? formatPercent(share)
+      : formatMoney(Math.abs(last - first));
+  return `${verb} ${change} since ${years[0]}.`;
+}
+
+function trendLines(trend) {
+  const years = trend.map(({ year }) => year);
+  const line = (label, key) => {
+    const values = trend.map((year) => year[key]);
+    return { label, values, change: changeInWords(values, years) };
+  };
+  const hasTwoRates =
+    trend.every(({ outOfState }) => outOfState !== null) &&
+    trend.some(({ inState, outOfState }) => inState !== outOfState);
+  const hasOneRate = trend.every(
+    ({ inState, outOfState }) => inState === outOfState
+  );
+  const lines = hasTwoRates
+    ? [
+        line('Out-of-state tuition', 'outOfState'),
+        line('In-state tuition', 'inState'),
+      ]
+    : [line(hasOneRate ? 'Tuition' : 'In-state tuition', 'inState')];
+  return { years, lines };
+}
+
+export function costs(context) {
+  const { college, read, aboutMe } = context;
+  if (college.costs.program)
+    return { nothing: 'prices', ...byProgram(context) };
+  if (!isReported(read('tuitionIn')))
+    return { nothing: 'prices', blocks: [], ...academyTerms(college) };
+
+  const residency = residencyAt(college, aboutMe);
+  const rates = residenciesAt(college);
+  const hasOneRate = rates.length === 1 && college.tuitionOut !== null;
+  const dependsOnState = college.tuitionIn !== college.tuitionOut;
+  const tuitions = hasOneRate
+    ? [
+        {
+          ...read('tuitionIn'),
+          label: 'Tuition and fees',
+          meaning:
+            'A school year’s tuition and required fees, before aid, wherever you live.',
+        },
+      ]
+    : rates.map(({ id, path }) => ({ ...read(path), isOwn: id === residency }));
+
+  return {
+    lead: tuitionInWords(college, residency),
+    detail: sentences(
+      college.costs.year && `These are ${college.costs.year} prices.`,
+      college.netPrice !== null &&
+        'Net Price shows what families pay after grants.'
+    ),
+    blocks: [
+      sticker(context, residency),
+      dependsOnState &&
+        !residency &&
+        ask('Add your home state to see which tuition is yours'),
+      meters(hasOneRate ? null : 'Tuition and fees', tuitions, {
+        sharesScale: true,
+      }),
+      college.costs.trend.length > 1
+        ? breakdown('trend', read('costs.trend'), trendLines)
+        : gap('Earlier years’ tuition'),
+    ],
+  };
+}

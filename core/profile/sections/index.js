@@ -1,0 +1,96 @@
+import {
+  describeSimilar,
+  FIGURE_GROUPS,
+  readFigure,
+} from '../figures/index.js';
+import { academics } from './academics.js';
+import { admissions } from './admissions.js';
+import { aid } from './aid.js';
+import { athletics } from './athletics.js';
+import { links, mainCampusLink, webLink } from './blocks.js';
+import { campus } from './campus.js';
+import { costs } from './costs.js';
+import { housing } from './housing.js';
+import { netPrice } from './netPrice.js';
+import { outcomes } from './outcomes.js';
+import { overview } from './overview.js';
+import { students } from './students.js';
+
+const BUILDERS = {
+  overview,
+  admissions,
+  costs,
+  housing,
+  netPrice,
+  aid,
+  outcomes,
+  students,
+  athletics,
+  academics,
+  campus,
+};
+
+export const SECTIONS = [
+  { id: 'overview', label: 'Overview' },
+  ...FIGURE_GROUPS.map(({ id, label }) => ({ id, label })),
+];
+
+/** Every figure that a block shows. */
+export const figuresOf = ({
+  figure,
+  figures = [],
+  extras = [],
+  prices = [],
+}) => [
+  ...(figure ? [figure] : []),
+  ...figures,
+  ...extras,
+  ...prices.flatMap(({ parts, total }) => [...parts, total]),
+];
+
+function sourcesOf(figures) {
+  const cited = figures
+    .filter(({ value, source }) => value !== null && source)
+    .map(({ source, year }) => (year ? `${source} (${year})` : source));
+  return [...new Set(cited)];
+}
+
+const nothingInWords = ({ campus: { mainCampusId } }, what) =>
+  mainCampusId
+    ? `This branch reports no ${what} of its own.`
+    : `This college reports no ${what}.`;
+
+/**
+ * One tab of a whole College: `{lead, detail, blocks, unreported, similar,
+ * sources}`. `lead` is its opening sentence, and blocks.js describes the blocks.
+ */
+export function buildSection(id, college, meta, aboutMe) {
+  const read = (figureId) => readFigure(figureId, college, meta);
+  const built = BUILDERS[id]({ college, aboutMe, read });
+  const all = built.blocks.filter(Boolean);
+  const blocks = all.filter(({ type }) => type !== 'gap');
+  const figures = blocks.flatMap(figuresOf);
+
+  const isBare = figures.length === 0 && id !== 'campus';
+  const pointsOnward =
+    !built.lead || isBare || id === 'overview' || id === 'campus';
+  const onward = links(
+    pointsOnward ? mainCampusLink(college) : {},
+    isBare && blocks.length === 0
+      ? webLink('The college’s website', college.website)
+      : {}
+  );
+
+  return {
+    lead: built.lead || nothingInWords(college, built.nothing),
+    detail: (built.lead && built.detail) || null,
+    blocks: onward ? [...blocks, onward] : blocks,
+    // A section with nothing has said so already.
+    unreported:
+      isBare && !built.lead ? [] : all.flatMap(({ labels = [] }) => labels),
+    similar: figures.some(({ median }) => median)
+      ? describeSimilar(college, meta)
+      : null,
+    sources: sourcesOf(figures),
+  };
+}

@@ -1,0 +1,157 @@
+import { formatMoney } from '../../format.js';
+import { INCOMES } from '../aboutMe.js';
+import { familyPrice, netPriceApplies } from '../familyPrice.js';
+import { stateOf } from '../identity.js';
+import { sentences } from '../phrases.js';
+import {
+  ask,
+  bars,
+  isReported,
+  links,
+  meters,
+  note,
+  tiles,
+  webLink,
+} from './blocks.js';
+import { academyTerms } from './costs.js';
+
+const DEGREE_YEARS = {
+  four_year: [4, 'Four years'],
+  two_year: [2, 'Two years'],
+};
+
+/** `familyPrice` as a figure that can be explained. */
+export function familyPriceFigure({ college, read, aboutMe }) {
+  const { kind, label } = familyPrice(college, aboutMe);
+  if (kind === 'sticker') return { ...read('stickerOut'), label };
+  const id =
+    kind === 'bracket'
+      ? `netPriceByIncome.${aboutMe.incomeBracket}`
+      : 'netPrice';
+  return { ...read(id), label, qualifier: null };
+}
+
+function outOfStateInWords(college, amount) {
+  return {
+    lead: `Its net prices are for ${stateOf(college)} residents, so they aren’t yours.`,
+    detail:
+      amount === null
+        ? 'Ask the college what students from other states pay.'
+        : `From out of state, start from the sticker price of ${formatMoney(amount)} a year, and ask what aid you could get.`,
+  };
+}
+
+function priceInWords(college, aboutMe) {
+  const { kind, amount } = familyPrice(college, aboutMe);
+  if (kind === 'sticker') return outOfStateInWords(college, amount);
+  if (amount === null) return {};
+  const families =
+    college.type === 'public' ? `${stateOf(college)} families` : 'Families';
+  const who =
+    kind === 'bracket'
+      ? `${families} with your income`
+      : `${families} with federal aid`;
+  const period = college.costs.program ? 'for up to a year' : 'a year';
+  return {
+    lead:
+      amount < 0
+        ? `${who} got ${formatMoney(-amount)} more in grants than a year cost, on average.`
+        : `${who} paid about ${formatMoney(amount)} ${period}, after grants.`,
+    detail: sentences(
+      'Net price counts tuition, housing, food and books, less aid that isn’t paid back.',
+      aboutMe.incomeBracket &&
+        kind === 'average' &&
+        'It reports none for your income, so this is the average.'
+    ),
+  };
+}
+
+function wholeDegree(college, price) {
+  const [years, span] = DEGREE_YEARS[college.level] ?? [];
+  if (!years || college.costs.program || !(price.value > 0)) return null;
+  const total = price.value * years;
+  const arithmetic = `${price.text} × ${years}`;
+  const isInState = college.type === 'public' && price.id !== 'stickerOut';
+  return tiles(null, [
+    {
+      ...price,
+      label: `${span} at ${isInState ? 'that in-state price' : price.id === 'stickerOut' ? 'the out-of-state sticker price' : 'that price'}`,
+      value: total,
+      text: formatMoney(total),
+      qualifier: `${arithmetic}, if prices and aid stay the same`,
+      arithmetic,
+      median: null,
+    },
+  ]);
+}
+
+function stickerAgainstNet(read, price) {
+  const sticker = read('costs.attendance');
+  if (!isReported(sticker) || !isReported(price)) return null;
+  const saved = sticker.value - price.value;
+  return bars(
+    'Sticker price against net price',
+    [
+      { ...sticker, median: null, isMuted: true },
+      { ...price, median: null },
+    ],
+    {
+      caption:
+        saved > 0
+          ? `${formatMoney(saved)} less than the sticker price${price.year ? `, in ${price.year}` : ''}.`
+          : null,
+    }
+  );
+}
+
+export function netPrice(context) {
+  const { college, read, aboutMe } = context;
+  const applies = netPriceApplies(college, aboutMe);
+  const brackets = INCOMES.map(({ id, label }) => ({
+    ...read(`netPriceByIncome.${id}`),
+    shortLabel: label,
+    isOwn: applies && id === aboutMe.incomeBracket,
+  }));
+  const average = read('netPrice');
+  const calculator = links(
+    webLink(
+      'Get your own estimate from its net price calculator',
+      college.costs.calculatorUrl
+    )
+  );
+  if (![average, ...brackets].some(isReported)) {
+    const terms = academyTerms(college);
+    return {
+      nothing: 'net price',
+      blocks: terms ? [] : [calculator],
+      ...terms,
+    };
+  }
+
+  const price = familyPriceFigure(context);
+  const isPublic = college.type === 'public';
+  const wanted = [
+    !aboutMe.incomeBracket && 'family income',
+    isPublic && !aboutMe.homeState && 'home state',
+  ].filter(Boolean);
+  return {
+    ...priceInWords(college, aboutMe),
+    blocks: [
+      !applies && wholeDegree(college, price),
+      bars('By family income', brackets, {
+        caption: isPublic ? `For ${stateOf(college)} residents only.` : null,
+      }),
+      [average, ...brackets].some(({ value }) => value < 0) &&
+        note(
+          'A price below zero means that grants were more than the full cost, leaving money for other expenses.'
+        ),
+      applies &&
+        wanted.length > 0 &&
+        ask(`Add your ${wanted.join(' and ')} to see your own price`),
+      applies && stickerAgainstNet(read, price),
+      applies && wholeDegree(college, price),
+      meters(null, [average]),
+      calculator,
+    ],
+  };
+}

@@ -1,0 +1,69 @@
+import { countOf } from '../../words.js';
+import { describeAboutMe } from '../aboutMe.js';
+import { kindOf } from '../identity.js';
+import { ask, isReported, meters } from './blocks.js';
+import { academyTerms } from './costs.js';
+import { familyPriceFigure } from './netPrice.js';
+
+const SETTINGS = {
+  city: 'in a city',
+  suburb: 'in a suburb',
+  town: 'in a town',
+  rural: 'in the countryside',
+};
+
+function collegeInWords(college) {
+  const { size, setting, campus, academics } = college;
+  let kind = kindOf(college);
+  if (campus.serviceAcademy) kind = 'federal service school';
+  if (campus.mainCampusId) kind = 'branch campus';
+  const where = academics.onlineOnly
+    ? 'that teaches online'
+    : SETTINGS[setting];
+  const students =
+    college.level === 'certificate' ? 'student' : 'undergraduate';
+  const enrolled = size > 0 ? `, with ${countOf(size, students)}` : '';
+  return `A ${[kind, where].filter(Boolean).join(' ')}${enrolled}.`;
+}
+
+/** The family's price where there is one, and else whatever price is reported. */
+function priceAtAGlance(context) {
+  const { college, read, aboutMe } = context;
+  const price = familyPriceFigure(context);
+  const isFromAway = aboutMe.homeState && aboutMe.homeState !== college.state;
+  if (isReported(price)) {
+    const period = college.costs.program ? 'up to a year' : 'a year';
+    const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
+    return { ...price, qualifier: `${period}, ${aid}` };
+  }
+  const tuition = read(isFromAway ? 'tuitionOut' : 'tuitionIn');
+  const listed = [tuition, read('costs.program.price')].find(isReported);
+  if (listed) return { ...listed, qualifier: 'before aid' };
+  return academyTerms(college) ? null : price;
+}
+
+export function overview(context) {
+  const { college, read, aboutMe } = context;
+  const earnings = [read('outcomes.earnings10'), read('outcomes.earnings6')];
+  const admission = read('acceptanceRate');
+  const told = describeAboutMe(aboutMe);
+  const price = priceAtAGlance(context);
+  return {
+    lead: collegeInWords(college),
+    detail: price ? null : academyTerms(college).lead,
+    blocks: [
+      meters(null, [
+        price,
+        read('gradRate'),
+        earnings.find(isReported) ?? earnings[0],
+        (isReported(admission) || college.openAdmission) && admission,
+      ]),
+      price && {
+        ...ask(
+          told || 'See your own price: add your home state and family income'
+        ),
+        isTold: Boolean(told),
+      },
+    ],
+  };
+}

@@ -1,0 +1,57 @@
+import { formatPercent } from '../../format.js';
+import { countOf } from '../../words.js';
+import { sentences, shareInWords } from '../phrases.js';
+import { breakdown, meters, split, tiles } from './blocks.js';
+
+/** A row of a chart of shares. */
+export const shareRow = (label, share) => ({
+  label,
+  value: share,
+  text: formatPercent(share),
+});
+
+function enrollmentInWords({ size, demographics: { graduateStudents } }) {
+  const groups = [
+    size > 0 && countOf(size, 'undergraduate'),
+    graduateStudents > 0 && countOf(graduateStudents, 'graduate student'),
+  ].filter(Boolean);
+  return groups.length > 0 ? `It has ${groups.join(' and ')}.` : null;
+}
+
+function studyInWords({ size, demographics: { partTime } }) {
+  if (!size || partTime === null) return null;
+  return partTime > 0.5
+    ? `${shareInWords(partTime, 'undergraduates', ['studies', 'study'])} part-time.`
+    : `${shareInWords(1 - partTime, 'undergraduates', ['studies', 'study'])} full-time.`;
+}
+
+export function students({ college, read }) {
+  const { international, graduateStudents } = college.demographics;
+  const of = (key) => read(`demographics.${key}`);
+  const hasUndergraduates = college.size !== 0;
+  const races = (race) => ({
+    rows: [...race, { label: 'International', share: international }]
+      .filter(({ share }) => share > 0)
+      .sort((a, b) => b.share - a.share)
+      .map(({ label, share }) => shareRow(label, share)),
+  });
+
+  return {
+    lead: enrollmentInWords(college),
+    detail: sentences(studyInWords(college)),
+    nothing: 'enrollment figures',
+    blocks: [
+      tiles(null, [
+        read('size'),
+        graduateStudents !== null && of('graduateStudents'),
+      ]),
+      hasUndergraduates && split('Women and men', [of('women'), of('men')]),
+      hasUndergraduates && breakdown('shares', of('race'), races),
+      hasUndergraduates &&
+        meters(
+          'Backgrounds',
+          ['firstGeneration', 'international', 'partTime', 'over25'].map(of)
+        ),
+    ],
+  };
+}

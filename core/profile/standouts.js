@@ -1,0 +1,147 @@
+// Questions that a college's own figures raise. Each rule gives a strength, where
+// 1 is just enough to be worth asking, or nothing if its figures are missing.
+import { formatMoney } from '../format.js';
+import { netPriceApplies } from './familyPrice.js';
+import { FEW_STUDENTS } from './figures/admissions.js';
+import { readFigure } from './figures/index.js';
+import { shareInWords } from './phrases.js';
+import { fieldInWords } from './sections/academics.js';
+
+const above = ({ value, median }, step) =>
+  median && (value - median.value) / step;
+const below = (figure, step) => -above(figure, step);
+const beside = ({ median }) => `Similar colleges: ${median.text}`;
+
+const isFourYear = ({ level }) => level === 'four_year';
+const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
+
+const RULES = [
+  {
+    figure: 'outcomes.retention',
+    category: 'student_life',
+    strength: (figure, college) =>
+      hasFullClass(college) && figure.value > 0 && below(figure, 0.04),
+    text: ({ value }) =>
+      `${shareInWords(1 - value, 'first-years', ['doesn’t', 'don’t'])} come back. Why?`,
+    reason: ({ median }) => `At similar colleges, ${median.text} return`,
+  },
+  {
+    figure: 'gradRate',
+    category: 'academics',
+    strength: (figure, college) => hasFullClass(college) && below(figure, 0.08),
+    text: ({ value }) =>
+      `${shareInWords(1 - value, 'full-time students', ['doesn’t', 'don’t'])} finish here. What help is there if I fall behind?`,
+    reason: ({ median }) => `At similar colleges, ${median.text} graduate`,
+  },
+  {
+    figure: 'outcomes.gradRateOnTime',
+    category: 'academics',
+    strength: ({ value }, college) =>
+      isFourYear(college) &&
+      hasFullClass(college) &&
+      (college.gradRate - value) / 0.2,
+    text: () =>
+      'Many graduates take more than four years. Is that co-ops, or trouble getting classes?',
+    reason: ({ text }) => `${text} graduate on time`,
+  },
+  {
+    figure: 'outcomes.transferRate',
+    category: 'academics',
+    strength: ({ value }, { level }) => level === 'two_year' && value / 0.1,
+    text: () =>
+      'Which four-year colleges take your credits, and is admission to any guaranteed?',
+    reason: ({ text }) => `${text} transfer out`,
+  },
+  {
+    figure: 'aidStats.medianDebt',
+    category: 'value',
+    strength: (figure) =>
+      above(figure, Math.max(3000, figure.median?.value * 0.15)),
+    text: ({ text }) =>
+      `Borrowers typically leave owing ${text}. How much of an aid offer is loans?`,
+    reason: beside,
+  },
+  {
+    figure: 'netPrice',
+    category: 'value',
+    strength: (figure, college, aboutMe) =>
+      netPriceApplies(college, aboutMe) &&
+      above(figure, figure.median?.value * 0.3),
+    text: ({ text, qualifier }) =>
+      `The average ${qualifier ? 'in-state ' : ''}price after grants is ${text}. Which scholarships could lower it?`,
+    reason: beside,
+  },
+  {
+    figure: 'tuitionOut',
+    category: 'value',
+    strength: ({ value }, college, aboutMe) =>
+      !netPriceApplies(college, aboutMe) && (value - college.tuitionIn) / 5000,
+    text: ({ value }, { tuitionIn }) =>
+      `Out-of-state tuition is ${formatMoney(value - tuitionIn)} more a year. Are there waivers or scholarships for my state?`,
+    reason: () => 'You live in another state',
+  },
+  {
+    figure: 'outcomes.earnings10',
+    category: 'value',
+    strength: (figure) => below(figure, figure.median?.value * 0.15),
+    text: ({ text }) =>
+      `Former students typically earn ${text} after ten years. Where did last year’s graduates find work?`,
+    reason: beside,
+  },
+  {
+    figure: 'academics.studentFacultyRatio',
+    category: 'academics',
+    strength: (figure) => above(figure, 4),
+    text: ({ value }) =>
+      `There are ${value} students for each teacher. How easy is it to get time with one?`,
+    reason: beside,
+  },
+  {
+    figure: 'housing.beds',
+    category: 'housing',
+    strength: ({ value }, college) =>
+      isFourYear(college) &&
+      college.size > 0 &&
+      value / college.size < 0.4 &&
+      1.5 - value / college.size,
+    text: () =>
+      'Most undergraduates can’t live on campus. For how many years is housing guaranteed?',
+    reason: ({ text }, { size }) =>
+      `${text} beds for ${size.toLocaleString('en-US')} undergraduates`,
+  },
+  {
+    figure: 'athleteShare',
+    category: 'student_life',
+    strength: ({ value }, { campus }) =>
+      !campus.serviceAcademy && value < 0.9 && value / 0.3,
+    text: ({ value }) =>
+      `${shareInWords(value, 'students', ['is a varsity athlete', 'are varsity athletes'])}. What is social life like for the rest?`,
+    reason: () => 'Sports are a large part of life here',
+  },
+  {
+    figure: 'academics.fieldShares',
+    category: 'academics',
+    strength: ({ value: [top] }, college) =>
+      isFourYear(college) && top.share < 0.9 && top.share / 0.35,
+    text: ({ value: [top] }) =>
+      `${shareInWords(top.share, 'graduates', ['studied'])} ${fieldInWords(top)}. What if I change my mind about my major?`,
+    reason: () => 'One field stands out',
+  },
+];
+
+/** The questions worth asking, the most striking first. */
+export function standouts(college, meta, aboutMe) {
+  return RULES.flatMap((rule) => {
+    const figure = readFigure(rule.figure, college, meta);
+    const strength =
+      figure.value !== null && rule.strength(figure, college, aboutMe);
+    return strength >= 1 ? [{ rule, figure, strength }] : [];
+  })
+    .sort((a, b) => b.strength - a.strength)
+    .map(({ rule, figure }) => ({
+      id: rule.figure,
+      category: rule.category,
+      text: rule.text(figure, college),
+      reason: rule.reason(figure, college),
+    }));
+}
