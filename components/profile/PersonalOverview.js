@@ -1,4 +1,10 @@
+import CollegeVisits from '@/components/visits/CollegeVisits';
+
 /** The part of Overview that is the user's own: visits and contacts. */
 export default function PersonalOverview({ college }) {
-  return <></>;
+  return (
+    <>
+      <CollegeVisits collegeId={college.id} />
+    </>
+  );
 }

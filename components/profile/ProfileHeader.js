@@ -2,22 +2,32 @@ import { StyleSheet, View } from 'react-native';
 import Notice from '@/components/ui/Notice';
 import Tag from '@/components/ui/Tag';
 import Text from '@/components/ui/Text';
+import VisitButtons from '@/components/visits/VisitButtons';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { identityOf } from '@/core/profile/identity';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import InterestButtons from './InterestButtons';
 import ProfileActions from './ProfileActions';
+import ProfileScore from './ProfileScore';
 
 export default function ProfileHeader({ college, onLayout }) {
   const { place, kind, designations } = identityOf(college);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header} onLayout={onLayout}>
-      <View style={styles.names}>
-        <Text variant="headlineSmall" heading={1}>
-          {college.name}
-        </Text>
-        <Text variant="bodyMedium" tone="muted">
-          {place} · {kind}
-        </Text>
+      <View style={hasLargeText ? styles.stacked : styles.top}>
+        <View style={!hasLargeText && styles.names}>
+          <Text variant="headlineSmall" heading={1}>
+            {college.name}
+          </Text>
+          <Text variant="bodyMedium" tone="muted">
+            {place}
+          </Text>
+          <Text variant="bodyMedium" tone="muted">
+            {kind}
+          </Text>
+        </View>
+        <ProfileScore collegeId={college.id} />
       </View>
       {designations.length > 0 && (
         <View style={styles.tags}>
@@ -33,6 +43,7 @@ export default function ProfileHeader({ college, onLayout }) {
         </Notice>
       )}
       <InterestButtons collegeId={college.id} />
+      {!college.closed && <VisitButtons collegeId={college.id} />}
       <ProfileActions college={college} />
     </View>
   );
@@ -45,6 +56,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingBottom: SPACE.tight,
   },
-  names: { gap: 2, paddingBottom: SPACE.tight },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.wide,
+    paddingBottom: SPACE.tight,
+  },
+  stacked: { alignItems: 'flex-start', gap: SPACE.gap },
+  names: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
 });

@@ -4,11 +4,12 @@ import FitScoreBadge from '@/components/rank/FitScoreBadge';
 import ScoreSheet from '@/components/rank/ScoreSheet';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
+import { standingText } from '@/core/ranking/wording';
 import { useFitScore } from '@/hooks/useRanking';
 
 /** The Fit Score with its place in the ranking. It opens the reasons. */
 export default function ProfileScore({ collegeId }) {
-  const { place, tied, scoredCount } = useFitScore(collegeId);
+  const standing = standingText(useFitScore(collegeId));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -21,14 +22,15 @@ export default function ProfileScore({ collegeId }) {
         <Text variant="labelSmall" tone="muted" aria-hidden>
           Fit Score
         </Text>
-        {place !== null && (
+        {standing && (
           <Text variant="labelSmall" tone="primary">
-            {tied ? 'Tied ' : ''}#{place} of {scoredCount}
+            {standing}
           </Text>
         )}
       </Tappable>
       <ScoreSheet
-        collegeId={isOpen ? collegeId : null}
+        collegeId={collegeId}
+        visible={isOpen}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -28,12 +28,13 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
   const [height, setHeight] = useState(0);
   const scroller = useRef(null);
   const headerHeight = useRef(0);
+  const offset = useRef(0);
 
   function open(id) {
     setSectionId(id);
-    scroller.current?.scrollTo({
-      y: id === SECTIONS[0].id ? 0 : headerHeight.current,
-    });
+    // A section starts at its top, and the tabs stay where they were pressed.
+    if (offset.current > headerHeight.current)
+      scroller.current.scrollTo({ y: headerHeight.current, animated: false });
   }
 
   return (
@@ -42,9 +43,10 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) =>
-        onNameHidden(nativeEvent.contentOffset.y > NAME_HEIGHT)
-      }
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+        onNameHidden(offset.current > NAME_HEIGHT);
+      }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <ProfileHeader

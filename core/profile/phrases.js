@@ -31,5 +31,6 @@ export function shareInWords(share, people, [singular, plural = singular]) {
   if (share === 1) return `All ${people} ${plural}`;
   if (share >= 0.97) return `Nearly all ${people} ${plural}`;
   const [part, whole] = simpleFraction(share);
+  if (whole === 2) return `About half of ${people} ${plural}`;
   return `About ${part} in ${whole} ${people} ${part === 1 ? singular : plural}`;
 }

@@ -15,12 +15,15 @@ const beside = ({ median }) => `Similar colleges: ${median.text}`;
 const isFourYear = ({ level }) => level === 'four_year';
 const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 
+// A rate near zero is more likely a reporting slip than a fact.
+const someStay = ({ value }) => value >= 0.05;
+
 const RULES = [
   {
     figure: 'outcomes.retention',
     category: 'student_life',
     strength: (figure, college) =>
-      hasFullClass(college) && figure.value > 0 && below(figure, 0.04),
+      hasFullClass(college) && someStay(figure) && below(figure, 0.04),
     text: ({ value }) =>
       `${shareInWords(1 - value, 'first-years', ['doesn’t', 'don’t'])} come back. Why?`,
     reason: ({ median }) => `At similar colleges, ${median.text} return`,
@@ -28,7 +31,8 @@ const RULES = [
   {
     figure: 'gradRate',
     category: 'academics',
-    strength: (figure, college) => hasFullClass(college) && below(figure, 0.08),
+    strength: (figure, college) =>
+      hasFullClass(college) && someStay(figure) && below(figure, 0.08),
     text: ({ value }) =>
       `${shareInWords(1 - value, 'full-time students', ['doesn’t', 'don’t'])} finish here. What help is there if I fall behind?`,
     reason: ({ median }) => `At similar colleges, ${median.text} graduate`,

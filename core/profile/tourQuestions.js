@@ -6,16 +6,18 @@ const MOST_FROM_FIGURES = 3;
 
 const hasHousing = ({ housing }) => housing.offered !== false;
 
-/** For each ranking category, what to ask, or nothing where the college lacks it. */
+/** For each ranking category, what to ask. Among equal weights, the earlier one is asked. */
 const BY_CATEGORY = {
   academics: ({ level }) =>
     level === 'certificate'
       ? 'How much of the week is hands-on, and how many graduates pass their licensing exam?'
       : 'How big were your first-year classes, and who taught them?',
-  campus_beauty: () =>
-    'Where do you go when you want to be outside, and what is it like in February?',
-  student_life: () =>
-    'What did you do last weekend, and do most students stay around?',
+
+  student_life: (college) =>
+    hasHousing(college)
+      ? 'What did you do last weekend, and do most students stay around?'
+      : 'How do students get to know each other outside class?',
+  facilities: () => 'Which labs, studios or equipment can new students use?',
   housing: (college) =>
     hasHousing(college)
       ? 'Can we see a typical first-year room, and where do people live after that?'
@@ -24,11 +26,13 @@ const BY_CATEGORY = {
     housing.mealPlan === false
       ? 'Where do students eat between classes?'
       : 'Which dining hall do you avoid, and what is open late?',
-  facilities: () => 'Which labs, studios or equipment can first-years use?',
+
   location: ({ setting }) =>
     setting === 'rural' || setting === 'town'
       ? 'How do students without a car get to a store, a doctor or home?'
       : 'Where do students go off campus, and how do they get there?',
+  campus_beauty: () =>
+    'What is your favorite spot here, and what isn’t on the tour?',
   athletics: () => 'How can I play a sport here if I’m not recruited?',
   safety: () =>
     'Would you walk across campus alone at night, and whom would you call?',
@@ -40,20 +44,27 @@ const BY_CATEGORY = {
       : 'Which faith groups are active here, and where do they meet?',
 };
 
+const ORDER = Object.keys(BY_CATEGORY);
+
 function fromWeights(college, weights) {
   const counted = weights.filter(
     ({ enabled, weight }) => enabled && weight > 0
   );
-  const lowest = Math.min(...counted.map(({ weight }) => weight));
+  const average =
+    counted.reduce((sum, { weight }) => sum + weight, 0) / counted.length;
   return counted
-    .sort((a, b) => b.weight - a.weight)
+    .sort(
+      (a, b) =>
+        b.weight - a.weight ||
+        ORDER.indexOf(a.category) - ORDER.indexOf(b.category)
+    )
     .map(({ category, weight }) => {
       const { label } = CATEGORY_BY_ID[category];
       return {
         id: category,
         category,
         text: BY_CATEGORY[category](college),
-        reason: weight > lowest ? `${label} is a priority` : label,
+        reason: weight > average ? `${label} is a priority` : label,
       };
     });
 }

@@ -26,9 +26,9 @@ function debtAgainstEarnings(read) {
     ],
     {
       caption:
-        ratio < 1
+        ratio < 0.995
           ? `The typical debt is ${formatPercent(ratio)} of a year’s early pay.`
-          : 'The typical debt is a full year’s early pay, or more.',
+          : 'The typical debt is about a full year’s early pay, or more.',
     }
   );
 }

@@ -7,8 +7,8 @@ function settingInWords(college) {
   if (college.academics.onlineOnly)
     return `It teaches only online, from offices in ${place}.`;
   if (!locale) return `The campus is in ${place}.`;
-  const article = /countryside/i.test(locale) ? 'the' : 'a';
-  return `The campus is in ${article} ${locale.toLowerCase()}: ${place}.`;
+  const article = /countryside/i.test(locale) ? 'in the' : 'a';
+  return `The campus is in ${place}, ${article} ${locale.toLowerCase()}.`;
 }
 
 function addressLink({ name, city, state, campus: { address, zip } }) {
