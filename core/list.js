@@ -1,6 +1,8 @@
 import { INTERESTS } from './interest.js';
 import { ascending } from './order.js';
 import { sortColleges } from './search/sorts.js';
+import { findLiveVisit, findPlannedVisit, hasBegun } from './visits/states.js';
+import { dayText } from './visits/times.js';
 
 export const LIST_SORTS = [
   { id: 'fit', label: 'Fit Score' },
@@ -34,4 +36,18 @@ export function savedFirst(colleges, entries, limit) {
   return saved.concat(
     colleges.slice(0, limit).filter((college) => !saved.includes(college))
   );
+}
+
+/** The one thing to say about a college's visits, or null. */
+export function visitStanding(visits, collegeId) {
+  const here = visits.filter((visit) => visit.collegeId === collegeId);
+  if (findLiveVisit(here)) return { icon: 'play-arrow', label: 'Visiting now' };
+  const plan = findPlannedVisit(here, collegeId);
+  if (plan) {
+    const label = plan.plannedDate
+      ? `Planned for ${dayText(plan.plannedDate)}`
+      : 'Visit planned';
+    return { icon: 'event', label };
+  }
+  return here.some(hasBegun) ? { icon: 'check', label: 'Visited' } : null;
 }

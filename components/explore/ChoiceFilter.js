@@ -25,7 +25,7 @@ export default function ChoiceFilter({ filter, chosen, startsOpen, onChange }) {
           onPress={() => setIsOpen(!isOpen)}
           style={styles.fold}
         >
-          {`Choose a ${filter.label.toLowerCase()}`}
+          {`Choose by ${filter.label.toLowerCase()}`}
         </Button>
       )}
       {options.length > 0 && (

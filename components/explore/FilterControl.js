@@ -20,7 +20,7 @@ function explainPrice({ incomeBracket, homeState }) {
 function explain(filterId, sources, aboutMe) {
   const admissions = inYear(sources?.admissions?.year);
   return {
-    size: 'Undergraduates.',
+    size: 'The number of undergraduates.',
     netPrice: explainPrice(aboutMe),
     tuition: `A year’s tuition and fees${inYear(sources?.prices?.year)}, before aid.`,
     acceptanceRate: 'Open admission counts as 100%.',

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import FilingSheet from '@/components/list/FilingSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
@@ -10,43 +9,41 @@ import CatalogueGate from './CatalogueGate';
 import CountAndSort from './CountAndSort';
 import FilterBar from './FilterBar';
 import NoMatches from './NoMatches';
+import PricePrompt from './PricePrompt';
 import ResultRow from './ResultRow';
 import SearchField from './SearchField';
 import UnreportedToggle from './UnreportedToggle';
 
-// FlashList lays out all that it is given, so it gets the results a page at a time.
-const PAGE = 100;
-const NO_ANCHORING = { disabled: true };
+// Keyed by place, a keystroke updates the rows on screen and mounts none.
+const byPlace = (_, at) => String(at);
 // A browser counts the scroll back to the top as a drag, and would blur the field.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 function Results({ search, onFile }) {
   const { items, view } = search;
+  const isBrowsing = search.text === '' && search.chosen.length === 0;
   const list = useRef(null);
-  const [grown, setGrown] = useState(null);
-  const length = grown?.items === items ? grown.length : PAGE;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [items]);
 
   return (
-    <FlashList
+    // Not FlashList: its recycled rows reach keyboards and screen readers out of order.
+    <FlatList
       ref={list}
-      data={items.slice(0, length)}
-      keyExtractor={(college) => college.id}
+      data={items}
+      keyExtractor={byPlace}
       renderItem={({ item }) => (
         <ResultRow college={item} view={view} onFile={onFile} />
       )}
-      onEndReached={() =>
-        length < items.length && setGrown({ items, length: length + PAGE })
-      }
-      onEndReachedThreshold={3}
-      maintainVisibleContentPosition={NO_ANCHORING}
+      initialNumToRender={8}
+windowSize={5}
       keyboardDismissMode={KEYBOARD_DISMISSAL}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
+          {isBrowsing && <PricePrompt />}
           <CountAndSort
             count={search.total}
             sorts={SORTS}

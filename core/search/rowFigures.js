@@ -1,4 +1,4 @@
-import { formatMoney, formatPercent } from '../format.js';
+import { formatMoney, formatNumber, formatPercent } from '../format.js';
 import { familyPrice } from '../profile/familyPrice.js';
 import { tuitionLabel } from './chosenFilters.js';
 import { FILTER_BY_ID, tuitionOf } from './filters.js';
@@ -11,7 +11,7 @@ const figure = (label, value, format) => ({
 const acceptance = (college) =>
   college.acceptanceRate === null && college.openAdmission
     ? { label: 'admission', text: 'Open' }
-    : figure('accepted', college.acceptanceRate, formatPercent);
+    : figure('acceptance', college.acceptanceRate, formatPercent);
 
 export function priceFigure(college, { aboutMe }) {
   const { amount, caption } = familyPrice(college, aboutMe);
@@ -23,7 +23,7 @@ export function priceFigure(college, { aboutMe }) {
 }
 
 const OPTIONAL_FIGURES = {
-  gradRate: (college) => figure('graduate', college.gradRate, formatPercent),
+  gradRate: (college) => figure('graduation', college.gradRate, formatPercent),
   tuition: (college, view) =>
     figure(
       tuitionLabel(view).toLowerCase(),
@@ -32,8 +32,7 @@ const OPTIONAL_FIGURES = {
     ),
   sat: (college) => figure('median SAT', college.satMid, String),
   act: (college) => figure('median ACT', college.actMid, String),
-  size: (college) =>
-    figure('undergrads', college.size, (size) => size.toLocaleString('en-US')),
+  size: (college) => figure('undergrads', college.size, formatNumber),
 };
 
 const FIGURE_OF_SORT = { largest: 'size', smallest: 'size' };

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import AboutMeSheet from '@/components/profile/AboutMeSheet';
+import Icon from '@/components/ui/Icon';
+import IconButton from '@/components/ui/IconButton';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { useAboutMe } from '@/hooks/useAboutMe';
+import { useKeptState } from '@/hooks/useKeptState';
+
+const TONE = 'onPrimaryContainer';
+
+/** Offers the family's own prices in place of averages, until answered or dismissed. */
+export default function PricePrompt() {
+  const { colors } = useTheme();
+  const [{ homeState, incomeBracket }] = useAboutMe();
+  const [isDismissed, setIsDismissed] = useKeptState(
+    'explore.pricePromptDismissed',
+    false
+  );
+  const [isAsking, setIsAsking] = useState(false);
+  if (isDismissed || homeState || incomeBracket) return null;
+
+  return (
+    <View style={[styles.prompt, { backgroundColor: colors.primaryContainer }]}>
+      <Tappable onPress={() => setIsAsking(true)} style={styles.offer}>
+        <Icon name="payments" size={24} tone={TONE} />
+        <View style={styles.words}>
+          <Text variant="labelMedium" tone={TONE}>
+            See what your family would pay
+          </Text>
+          <Text variant="bodySmall" tone={TONE}>
+            Add your state and income range.
+          </Text>
+        </View>
+      </Tappable>
+      <IconButton
+        icon="close"
+        label="Dismiss"
+        size={20}
+        tone={TONE}
+        onPress={() => setIsDismissed(true)}
+      />
+      <AboutMeSheet visible={isAsking} onClose={() => setIsAsking(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.gutter,
+    marginTop: SPACE.tight,
+    borderRadius: RADIUS.card,
+  },
+  offer: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.wide,
+    paddingLeft: SPACE.wide,
+    paddingVertical: SPACE.gap,
+  },
+  words: { flex: 1 },
+});

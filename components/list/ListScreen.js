@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import CatalogueGate from '@/components/explore/CatalogueGate';
+import CountAndSort from '@/components/explore/CountAndSort';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import GroupHeading from '@/components/ui/GroupHeading';
+import Page from '@/components/ui/Page';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { LIST_SORTS } from '@/core/list';
+import { useKeptState } from '@/hooks/useKeptState';
+import { useSavedColleges } from '@/hooks/useSavedColleges';
+import SavedActions from './SavedActions';
+import SavedRow from './SavedRow';
+
+const Separator = () => <Divider style={styles.inset} />;
+
+const heading = ({ section: { interest, data } }) => (
+  <GroupHeading
+    title={interest.label}
+    icon={interest.icon}
+    count={data.length}
+    style={styles.inset}
+  />
+);
+
+export default function ListScreen() {
+  const [sort, setSort] = useKeptState('list.sort', LIST_SORTS[0].id);
+  const groups = useSavedColleges(sort);
+  const [actingOn, setActingOn] = useState(null);
+  const count = groups.reduce((sum, { colleges }) => sum + colleges.length, 0);
+
+  if (count === 0) {
+    return (
+      <Page>
+        <EmptyState
+          icon="bookmark-border"
+          title="Save colleges from Explore"
+          message="Mark each one Love, Like or Not Interested, and they line up here."
+        >
+          <Button icon="search" onPress={() => router.navigate('/explore')}>
+            Explore colleges
+          </Button>
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  return (
+    <CatalogueGate>
+      <SectionList
+        sections={groups.map(({ interest, colleges }) => ({
+          key: interest.id,
+          interest,
+          data: colleges,
+        }))}
+        keyExtractor={(college) => college.id}
+        renderSectionHeader={heading}
+        renderItem={({ item, section }) => (
+          <SavedRow college={item} status={section.key} onMore={setActingOn} />
+        )}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          <CountAndSort
+            count={count}
+            sorts={LIST_SORTS}
+            sort={sort}
+            onSort={setSort}
+          />
+        }
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+      />
+      <SavedActions college={actingOn} onClose={() => setActingOn(null)} />
+    </CatalogueGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...READABLE_WIDTH, paddingVertical: SPACE.tight },
+  inset: { marginHorizontal: SPACE.gutter },
+});
