@@ -27,7 +27,12 @@ export default function SwipeActions({ moves, onMove }) {
             style={[styles.action, { backgroundColor: colors[fill] }]}
           >
             <Icon name={icon} size={22} tone={tone} />
-            <Text variant="labelSmall" maxFontSizeMultiplier={1.6} tone={tone} style={styles.label}>
+            <Text
+              variant="labelSmall"
+              maxFontSizeMultiplier={1.6}
+              tone={tone}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Tappable>
