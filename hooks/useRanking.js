@@ -54,9 +54,10 @@ export function useRanking() {
   return useRecords((state) => rankingOf(state.records, byId));
 }
 
-/** One college's part of the ranking. `row` is undefined unless it is saved or visited. */
-export function useFitScore(collegeId) {
-  const { needsWeights, counted, scoredCount, rowByCollege } = useRanking();
+function fitIn(
+  { needsWeights, counted, scoredCount, rowByCollege },
+  collegeId
+) {
   const row = rowByCollege.get(collegeId);
   return {
     needsWeights,
@@ -68,3 +69,8 @@ export function useFitScore(collegeId) {
     row,
   };
 }
+
+/** One college's part of the ranking. `row` is undefined unless it is saved or visited. */
+export const useFitScore = (collegeId) => fitIn(useRanking(), collegeId);
+
+export const currentFit = (collegeId) => fitIn(currentRanking(), collegeId);

@@ -7,9 +7,9 @@ import { SPACE } from '@/constants/Layout';
 import { coverageText, standingText } from '@/core/ranking/wording';
 import { useCollege } from '@/hooks/useCollege';
 import { useFitScore } from '@/hooks/useRanking';
-import MissingRatings from './MissingRatings';
-import NoScoreYet from './NoScoreYet';
-import PointsTable from './PointsTable';
+import MissingRatings from './score/MissingRatings';
+import NoScoreYet from './score/NoScoreYet';
+import PointsTable from './score/PointsTable';
 import ScorePill from './ScorePill';
 
 function ScoreDetails({ collegeId, onClose }) {

@@ -1,4 +1,4 @@
-import { MAX_STARS, MAX_WEIGHT } from '../categories.js';
+import { MAX_WEIGHT } from '../categories.js';
 import { apportion } from './apportion.js';
 import { countedWeights, fitScore, totalWeight } from './fitScore.js';
 import { byRank, isScored } from './rank.js';
@@ -44,10 +44,6 @@ export function categoryEdges(a, b, counted) {
     .sort((x, y) => y.points - x.points || y.weight - x.weight);
 }
 
-/** The stars that a row's score amounts to. For display only. */
-export const overallStars = ({ earned, possible }) =>
-  (MAX_STARS * Number((earned * 10000n) / possible)) / 10000;
-
 function changesOfSize(weights, size) {
   return weights
     .filter(({ enabled }) => enabled)
@@ -82,15 +78,4 @@ export function smallestSwap(leader, rivals, weights, maxSize = MAX_WEIGHT) {
     if (best) return best;
   }
   return null;
-}
-
-/** Two scored rows set against each other, the better ranked first. */
-export function headToHead(a, b, weights) {
-  const [leader, rival] = [a, b].sort(byRank);
-  return {
-    leader,
-    rival,
-    edges: categoryEdges(leader, rival, countedWeights(weights)),
-    swap: smallestSwap(leader, [rival], weights),
-  };
 }

@@ -3,7 +3,7 @@ import { INTEREST_BY_ID } from '../interest.js';
 import { scoreRange } from './fitScore.js';
 import { isScored } from './rank.js';
 import { averageStars } from './tally.js';
-import { categoryLabel, coverageText } from './wording.js';
+import { categoryLabel, coverageText, weightsText } from './wording.js';
 
 // Papa's own pattern misses a formula that runs over several lines.
 const STARTS_A_FORMULA = /^\s*[=+\-@]|^[\t\r]/;
@@ -20,21 +20,18 @@ export function rankingAsText({ rows, counted }) {
   const unrated = rows
     .filter((row) => !isScored(row))
     .map(({ college }) => college.name);
-  const weights = [...counted]
-    .sort((a, b) => b.weight - a.weight)
-    .map(({ category, weight }) => `${categoryLabel(category)} ${weight}`);
 
   return [
     ['College ranking by Fit Score (out of 100)', ...scored].join('\n'),
     unrated.length > 0 && `Not rated yet: ${unrated.join('; ')}`,
-    `Weights: ${weights.join(', ')}`,
+    `Weights: ${weightsText(counted)}`,
   ]
     .filter(Boolean)
     .join('\n\n');
 }
 
 /** The ranking as a spreadsheet, with the stars and weights that make each score. */
-export function rankingAsCsv({ rows, counted }, netPriceOf) {
+export function rankingAsCsv({ rows, counted }, priceOf) {
   const fields = [
     'Place',
     'College',
@@ -42,13 +39,15 @@ export function rankingAsCsv({ rows, counted }, netPriceOf) {
     'Lowest possible',
     'Highest possible',
     'Interest',
-    'Net price per year',
+    'Price per year',
+    'Kind of price',
     ...counted.map(
       ({ category, weight }) => `${categoryLabel(category)} (weight ${weight})`
     ),
   ];
   const data = rows.map((row) => {
     const { college } = row;
+    const price = priceOf(college.collegeId);
     const range = isScored(row) ? scoreRange(row, counted) : {};
     return [
       row.place,
@@ -57,7 +56,8 @@ export function rankingAsCsv({ rows, counted }, netPriceOf) {
       range.low,
       range.high,
       INTEREST_BY_ID[college.status]?.label,
-      netPriceOf(college.collegeId),
+      price?.amount,
+      price?.label,
       ...counted.map(({ category }) => {
         const stars = averageStars(college, category);
         return stars && Number(stars.toFixed(4));

@@ -95,3 +95,10 @@ export const spokenStars = (stars) =>
   stars === null
     ? 'not rated'
     : `${starsText(stars)} ${stars === 1 ? 'star' : 'stars'}`;
+
+/** "Academics 10, Dining 5", heaviest first. */
+export const weightsText = (counted) =>
+  [...counted]
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ category, weight }) => `${categoryLabel(category)} ${weight}`)
+    .join(', ');

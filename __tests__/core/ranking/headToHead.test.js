@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { headToHead } from '../../../core/ranking/headToHead.js';
+import {
+  categoryEdges,
+  smallestSwap,
+} from '../../../core/ranking/headToHead.js';
 import { changeText } from '../../../core/ranking/wording.js';
 import {
   anyVisits,
@@ -12,8 +15,16 @@ import {
 } from '../../support/rankingProperties.js';
 import { weightsOf } from '../../support/rankingRecords.js';
 
-const duelOf = (colleges, weights) =>
-  headToHead(...rankingOf(colleges, weights).rows.reverse(), weights);
+function duelOf(colleges, weights) {
+  const { rows, counted } = rankingOf(colleges, weights);
+  const [leader, rival] = rows;
+  return {
+    leader,
+    rival,
+    edges: categoryEdges(leader, rival, counted),
+    swap: smallestSwap(leader, [rival], weights),
+  };
+}
 
 function forAnyPair(check) {
   holds(anyVisits, anyVisits, anyWeights, (first, second, weights) => {

@@ -32,13 +32,16 @@ test('text gives places, coverage and the weights behind them', () => {
 });
 
 test('CSV reads back whole, with blanks for what is missing', () => {
-  const prices = { Birch: -1200, Cedar: 0 };
+  const prices = {
+    Birch: { amount: -1200, label: 'Net' },
+    Cedar: { amount: 0, label: 'Net' },
+  };
   const csv = rankingAsCsv(RANKING, (collegeId) => prices[collegeId]);
   assert.ok(csv.startsWith('\uFEFF'));
   assert.deepEqual(parse(csv, { bom: true, from_line: 2 }), [
-    ['1', 'Mayagüez, "West"', '67', '67', '67', 'Love', '', '4', '2'],
-    ['2', 'Birch', '60', '33', '87', 'Like', '-1200', '', '3'],
-    ['', 'Cedar', '', '', '', 'Like', '0', '', ''],
+    ['1', 'Mayagüez, "West"', '67', '67', '67', 'Love', '', '', '4', '2'],
+    ['2', 'Birch', '60', '33', '87', 'Like', '-1200', 'Net', '', '3'],
+    ['', 'Cedar', '', '', '', 'Like', '0', 'Net', '', ''],
   ]);
 });
 

@@ -8,7 +8,7 @@ import { visitPartId } from '@/core/records';
 import { byStart } from '@/core/visits/states';
 import { useRecord } from '@/hooks/useRecordsOf';
 import { useCanEdit } from '@/hooks/useUser';
-import StarFigure from './StarFigure';
+import StarFigure from '../StarFigure';
 
 function VisitEvidence({ visit, category, onLeave }) {
   const canEdit = useCanEdit();

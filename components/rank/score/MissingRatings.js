@@ -6,7 +6,7 @@ import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { categoryLabel, listInWords } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/useUser';
-import QuickRateSheet from './QuickRateSheet';
+import QuickRateSheet from '../QuickRateSheet';
 
 /** For a partly rated college: what is missing, and where the score could still land. */
 export default function MissingRatings({ row, counted }) {

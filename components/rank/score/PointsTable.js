@@ -11,8 +11,8 @@ import { categoryLabel, spokenStars, starsText } from '@/core/ranking/wording';
 import { countOf } from '@/core/words';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import CategoryEvidence from './CategoryEvidence';
-import Meter from './Meter';
-import StarFigure from './StarFigure';
+import Meter from '../Meter';
+import StarFigure from '../StarFigure';
 
 const COLUMNS = ['Weight', 'Stars', 'Points'];
 

@@ -1,0 +1,164 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import GroupHeading from '@/components/ui/GroupHeading';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { isScored } from '@/core/ranking/rank';
+import { categoryLabel } from '@/core/ranking/wording';
+import { useRankingView } from '@/hooks/useRankingView';
+import HeadToHeadSheet from './headToHead/HeadToHeadSheet';
+import FirstPlaceCard from './list/FirstPlaceCard';
+import NothingToRank from './list/NothingToRank';
+import RankingRow from './list/RankingRow';
+import RankingTools from './list/RankingTools';
+import QuickRateSheet from './QuickRateSheet';
+import ScoreSheet from './ScoreSheet';
+
+// Rows change places, and the list must not scroll to follow one.
+const STAY_PUT = { disabled: true };
+
+const keyOf = (item) => item.college?.collegeId ?? 'heading';
+const typeOf = (item) => (item.college ? 'row' : 'heading');
+
+function withUnratedHeading({ sortedRows, category, needsWeights }) {
+  const placed = sortedRows.filter(({ place }) => place !== null);
+  const rest = sortedRows.slice(placed.length);
+  if (rest.length === 0 || needsWeights) return sortedRows;
+  const title = category
+    ? `No ${categoryLabel(category)} rating yet`
+    : 'Not rated yet';
+  return [...placed, { title, count: rest.length }, ...rest];
+}
+
+/**
+ * The ranking and all that explains it; read-only on a parent's device. It
+ * scrolls by itself, under `header`, unless `scrolls` is false.
+ */
+export default function RankingList({ header, scrolls = true, onSetWeights }) {
+  const view = useRankingView();
+  const { rows, counted, needsWeights, ruledOutCount, showsRuledOut } = view;
+  const [explainedId, setExplainedId] = useState(null);
+  const [pair, setPair] = useState(null);
+  const [gaps, setGaps] = useState(null);
+  const scored = rows.filter(isScored);
+  const scoredIds = scored.map(({ college }) => college.collegeId);
+  const items = withUnratedHeading(view);
+
+  /** Sets a college against the one just above it, or the first against the second. */
+  function openHeadToHead(collegeId) {
+    const index = Math.max(1, scoredIds.indexOf(collegeId));
+    setExplainedId(null);
+    setPair(scoredIds.slice(index - 1, index + 1));
+  }
+
+  const scoreActions = [
+    scoredIds.length > 1 &&
+      scoredIds.includes(explainedId) && {
+        label: 'Head to head',
+        icon: 'compare-arrows',
+        onPress: () => openHeadToHead(explainedId),
+      },
+    {
+      label: 'Open profile',
+      icon: 'school',
+      onPress() {
+        setExplainedId(null);
+        router.push(`/college/${explainedId}`);
+      },
+    },
+  ].filter(Boolean);
+
+  const renderItem = ({ item }) => (
+    <View key={keyOf(item)} style={scrolls && styles.column}>
+      {item.college ? (
+        <RankingRow
+          row={item}
+          counted={counted}
+          category={view.category}
+          mismatch={view.mismatches.find(({ row }) => row === item)}
+          onExplain={setExplainedId}
+          onRate={setGaps}
+        />
+      ) : (
+        <GroupHeading {...item} style={styles.heading} />
+      )}
+    </View>
+  );
+
+  const top = (
+    <View style={[styles.top, scrolls && [styles.column, styles.clear]]}>
+      {header}
+      {(needsWeights || rows.length === 0) && (
+        <NothingToRank
+          needsWeights={needsWeights}
+          onSetWeights={onSetWeights}
+        />
+      )}
+      {!view.category && (
+        <FirstPlaceCard rows={rows} weights={view.weights} onOpen={setPair} />
+      )}
+      {scored.length > 0 && (
+        <RankingTools
+          view={view}
+          onHeadToHead={scored.length > 1 ? openHeadToHead : null}
+        />
+      )}
+    </View>
+  );
+
+  const foot = ruledOutCount > 0 && (
+    <Button
+      mode="text"
+      compact
+      onPress={() => view.setShowsRuledOut(!showsRuledOut)}
+      style={styles.foot}
+    >
+      {showsRuledOut ? 'Hide' : 'Show'} {ruledOutCount} Not Interested
+    </Button>
+  );
+
+  return (
+    <>
+      {scrolls ? (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          maintainVisibleContentPosition={STAY_PUT}
+          ListHeaderComponent={top}
+          ListFooterComponent={foot || null}
+        />
+      ) : (
+        <View>
+          {top}
+          {items.map((item) => renderItem({ item }))}
+          {foot}
+        </View>
+      )}
+      <ScoreSheet
+        collegeId={explainedId}
+        visible={explainedId !== null}
+        onClose={() => setExplainedId(null)}
+        actions={scoreActions}
+      />
+      <HeadToHeadSheet
+        pair={pair}
+        rows={scored}
+        onChange={setPair}
+        onClose={() => setPair(null)}
+      />
+      <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
+  clear: { paddingTop: SPACE.wide },
+  top: { gap: SPACE.gap, paddingBottom: SPACE.tight },
+  heading: { marginTop: SPACE.gutter },
+  foot: { alignSelf: 'center', marginVertical: SPACE.gap },
+});

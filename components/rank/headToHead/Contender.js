@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import Card from '@/components/ui/Card';
+import Icon from '@/components/ui/Icon';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { placeText, spokenScore } from '@/core/ranking/wording';
+import ScorePill from '../ScorePill';
+
+/** One side of a head to head. Pressing it offers another college. */
+export default function Contender({ row, isAhead, isChoosing, onPress }) {
+  const { name } = row.college;
+  return (
+    <Card
+      aria-label={`${name}, ${spokenScore(row)}, ${placeText(row)}. Change`}
+      aria-expanded={isChoosing}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.head}>
+        <ScorePill score={row.score} isTop={isAhead} />
+        <Text variant="bodySmall" tone="muted" style={styles.place}>
+          {placeText(row)}
+        </Text>
+        <Icon
+          name={isChoosing ? 'expand-less' : 'expand-more'}
+          tone="primary"
+        />
+      </View>
+      <Text variant="labelMedium">{name}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: SPACE.tight, padding: SPACE.wide },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.gap,
+  },
+  place: { flexGrow: 1, flexBasis: 40 },
+});

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Row from '@/components/ui/Row';
+import Sheet from '@/components/ui/Sheet';
+import { SPACE } from '@/constants/Layout';
+import { categoryEdges } from '@/core/ranking/headToHead';
+import { useRanking } from '@/hooks/useRanking';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import ScorePill from '../ScorePill';
+import Contender from './Contender';
+import EdgeBars from './EdgeBars';
+import SwapCard from './SwapCard';
+
+const idOf = ({ college }) => college.collegeId;
+
+function Choices({ rows, chosen, onChoose }) {
+  return (
+    <View role="radiogroup" aria-label="Choose a college">
+      {rows.map((row) => (
+        <Row
+          key={idOf(row)}
+          role="radio"
+          aria-checked={row === chosen}
+          icon={
+            row === chosen ? 'radio-button-checked' : 'radio-button-unchecked'
+          }
+          title={row.college.name}
+          trailing={<ScorePill score={row.score} />}
+          onPress={() => onChoose(idOf(row))}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Matchup({ contenders, rows, onChange }) {
+  const { counted } = useRanking();
+  const [choosingSide, setChoosingSide] = useState(null);
+  const [left, right] = contenders;
+
+  function choose(collegeId) {
+    onChange(
+      contenders.map((row, side) =>
+        side === choosingSide ? collegeId : idOf(row)
+      )
+    );
+    setChoosingSide(null);
+  }
+
+  return (
+    <>
+      <View style={styles.contenders}>
+        {contenders.map((row, side) => (
+          <Contender
+            key={side}
+            row={row}
+            isAhead={row.score > contenders[1 - side].score}
+            isChoosing={side === choosingSide}
+            onPress={() => setChoosingSide(side === choosingSide ? null : side)}
+          />
+        ))}
+      </View>
+      {choosingSide === null ? (
+        <EdgeBars
+          edges={categoryEdges(left, right, counted)}
+          names={contenders.map(({ college }) => college.name)}
+        />
+      ) : (
+        <Choices
+          rows={rows.filter((row) => row !== contenders[1 - choosingSide])}
+          chosen={contenders[choosingSide]}
+          onChoose={choose}
+        />
+      )}
+    </>
+  );
+}
+
+/** Two of the scored `rows`, by the ids in `pair`, category by category. Null hides it. */
+export default function HeadToHeadSheet({ pair, rows, onChange, onClose }) {
+  const hasLargeText = useHasLargeText();
+  const contenders = (pair ?? []).flatMap((collegeId) =>
+    rows.filter((row) => idOf(row) === collegeId)
+  );
+  const isOpen = contenders.length === 2;
+  const swap = isOpen && (
+    <SwapCard key={pair.join()} left={contenders[0]} right={contenders[1]} />
+  );
+  return (
+    <Sheet
+      visible={isOpen}
+      title="Head to head"
+      onClose={onClose}
+      footer={!hasLargeText && swap}
+    >
+      {isOpen && (
+        <Matchup contenders={contenders} rows={rows} onChange={onChange} />
+      )}
+      {hasLargeText && swap}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  contenders: { flexDirection: 'row', gap: SPACE.gap },
+});

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { smallestSwap } from '@/core/ranking/headToHead';
+import { byRank } from '@/core/ranking/rank';
+import {
+  categoryLabel,
+  changeText,
+  swapOutcomeText,
+} from '@/core/ranking/wording';
+import { useCanEdit } from '@/hooks/useUser';
+import { useWeightEditor } from '@/hooks/useWeightEditor';
+
+function describe({ tried, swap, leader, rival }) {
+  if (tried) {
+    return [
+      `${categoryLabel(tried.category)} is now ${tried.to}`,
+      `${leader.college.name} is now listed above ${rival.college.name}.`,
+    ];
+  }
+  if (swap) {
+    return [`${changeText(swap)} and these two swap`, swapOutcomeText(swap)];
+  }
+  return [
+    'No single change would swap them',
+    `${leader.college.name} stays ahead wherever you move any one weight.`,
+  ];
+}
+
+/** The smallest change to one weight that swaps two rows, to try and to undo. */
+export default function SwapCard({ left, right }) {
+  const canEdit = useCanEdit();
+  const editor = useWeightEditor();
+  const [lastTried, setLastTried] = useState(null);
+  const [leader, rival] = [left, right].sort(byRank);
+  const swap = smallestSwap(leader, [rival], editor.weights);
+  const tried = editor.canUndo ? lastTried : null;
+  const [title, detail] = describe({ tried, swap, leader, rival });
+
+  function trySwap() {
+    setLastTried(swap);
+    editor.change(swap.category, { weight: swap.to });
+  }
+
+  return (
+    <View style={styles.card}>
+      <View aria-live="polite" style={styles.words}>
+        <Text variant="labelMedium">{title}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {detail}
+        </Text>
+      </View>
+      {canEdit && (swap || tried) && (
+        <Button
+          mode={tried ? 'outlined' : 'filled'}
+          compact
+          onPress={tried ? editor.undo : trySwap}
+        >
+          {tried ? 'Undo' : 'Try it'}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.wide,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2 },
+});

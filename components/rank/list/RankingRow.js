@@ -1,0 +1,147 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { formatMoney } from '@/core/format';
+import { INTEREST_BY_ID } from '@/core/interest';
+import { familyPrice } from '@/core/profile/familyPrice';
+import { averageStars } from '@/core/ranking/tally';
+import {
+  categoryLabel,
+  coverageText,
+  mismatchText,
+  placeText,
+  spokenScore,
+  spokenStars,
+} from '@/core/ranking/wording';
+import { useAboutMe } from '@/hooks/useAboutMe';
+import { useCollege } from '@/hooks/useCollege';
+import { useTextScale } from '@/hooks/useTextScale';
+import PlaceNumber, { PLACE_WIDTH } from '../PlaceNumber';
+import ScorePill from '../ScorePill';
+import StarFigure from '../StarFigure';
+import NextStep from './NextStep';
+
+function usePriceText(collegeId) {
+  const college = useCollege(collegeId);
+  const [aboutMe] = useAboutMe();
+  if (!college) return null;
+  const { amount, caption } = familyPrice(college, aboutMe);
+  return amount === null
+    ? 'Net price not reported'
+    : `${formatMoney(amount)}/yr ${caption}`;
+}
+
+/** One college of the ranking. With `category`, it shows its stars in that too. */
+export default function RankingRow({
+  row,
+  counted,
+  category,
+  mismatch,
+  onExplain,
+  onRate,
+}) {
+  const { colors } = useTheme();
+  const scale = useTextScale();
+  const { college, score, place } = row;
+  const needsWeights = counted.length === 0;
+  const interest = INTEREST_BY_ID[college.status];
+  const price = usePriceText(college.collegeId);
+  const stars = category && averageStars(college, category);
+  const standing = [
+    interest?.label,
+    score !== null && coverageText(row, counted),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const spoken = [
+    place && placeText(row),
+    college.name,
+    spokenScore({ needsWeights, score }),
+    category && `${categoryLabel(category)} ${spokenStars(stars)}`,
+    standing,
+    price,
+  ];
+  const indent = { marginLeft: place ? PLACE_WIDTH * scale : 0 };
+
+  return (
+    <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+      <Tappable
+        testID="ranking-row"
+        aria-label={spoken.filter(Boolean).join(', ')}
+        accessibilityHint="Shows where the score came from"
+        onPress={() => onExplain(college.collegeId)}
+        style={styles.main}
+      >
+        {place && <PlaceNumber place={place} tied={row.tied} />}
+        <View style={styles.words}>
+          <Text variant="titleSmall">{college.name}</Text>
+          {standing !== '' && (
+            <View style={styles.line}>
+              {interest && <Icon name={interest.icon} size={14 * scale} />}
+              <Text variant="bodySmall" tone="muted" style={styles.fill}>
+                {standing}
+              </Text>
+            </View>
+          )}
+          {price && (
+            <Text variant="bodySmall" tone="muted">
+              {price}
+            </Text>
+          )}
+        </View>
+        <View style={styles.figures}>
+          {stars && <StarFigure stars={stars} />}
+          <ScorePill
+            score={score}
+            needsWeights={needsWeights}
+            isTop={place === 1 && !category}
+          />
+        </View>
+      </Tappable>
+      <View style={indent}>
+        {mismatch && (
+          <View style={[styles.line, styles.hint]}>
+            <Icon
+              name="lightbulb-outline"
+              size={14 * scale}
+              tone="primary"
+              style={styles.bulb}
+            />
+            <Text variant="bodySmall" style={styles.fill}>
+              {mismatchText(mismatch)}
+            </Text>
+          </View>
+        )}
+        {!needsWeights && (
+          <NextStep row={row} counted={counted} onRate={onRate} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1 },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingVertical: SPACE.wide,
+  },
+  words: { flex: 1, gap: 2, paddingRight: SPACE.gap },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  fill: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+  },
+  hint: {
+    alignItems: 'flex-start',
+    marginTop: -SPACE.tight,
+    paddingBottom: SPACE.wide,
+  },
+  bulb: { marginTop: 2 },
+});

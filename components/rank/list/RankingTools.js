@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Chip from '@/components/ui/Chip';
+import ChipGroup from '@/components/ui/ChipGroup';
+import IconButton from '@/components/ui/IconButton';
+import Sheet from '@/components/ui/Sheet';
+import { SPACE } from '@/constants/Layout';
+import { CATEGORY_BY_ID } from '@/core/categories';
+import { categoryLabel } from '@/core/ranking/wording';
+import ShareRankingSheet from './ShareRankingSheet';
+
+const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };
+
+/** Sort, head to head and share, for a `view` from useRankingView. */
+export default function RankingTools({ view, onHeadToHead }) {
+  const { category, categories, sortBy } = view;
+  const [openSheet, setOpenSheet] = useState(null);
+  const close = () => setOpenSheet(null);
+  const order = category ? `Best ${categoryLabel(category)}` : 'Best fit';
+
+  return (
+    <View style={styles.tools}>
+      <Chip
+        label={order}
+        aria-label={`Sort: ${order}`}
+        icon="sort"
+        trailingIcon="expand-more"
+        selected={category !== null}
+        onPress={() => setOpenSheet('sort')}
+      />
+      {onHeadToHead && (
+        <Chip
+          label="Head to head"
+          icon="compare-arrows"
+          onPress={onHeadToHead}
+        />
+      )}
+      <IconButton
+        icon="ios-share"
+        label="Share ranking"
+        onPress={() => setOpenSheet('share')}
+        style={styles.share}
+      />
+      <Sheet visible={openSheet === 'sort'} title="Sort by" onClose={close}>
+        <ChipGroup
+          label="Sort by"
+          options={[BY_SCORE, ...categories.map((id) => CATEGORY_BY_ID[id])]}
+          value={category}
+          onChange={(id) => {
+            sortBy(id);
+            close();
+          }}
+        />
+      </Sheet>
+      <ShareRankingSheet
+        ranking={view}
+        visible={openSheet === 'share'}
+        onClose={close}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.gap,
+  },
+  share: { marginLeft: 'auto' },
+});

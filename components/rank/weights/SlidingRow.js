@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import Icon from '@/components/ui/Icon';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { placeText, spokenScore } from '@/core/ranking/wording';
+import PlaceNumber from '../PlaceNumber';
+import ScorePill from '../ScorePill';
+
+// withTiming jumps straight to the end where the system asks for less motion.
+const SLIDE = { duration: 240 };
+
+/** A row that slides to `top`. `climb` is the places it has gained, or lost. */
+export default function SlidingRow({
+  top,
+  height,
+  name,
+  score,
+  place,
+  tied,
+  climb,
+}) {
+  const { colors } = useTheme();
+  const slide = useAnimatedStyle(
+    () => ({ transform: [{ translateY: withTiming(top, SLIDE) }] }),
+    [top]
+  );
+  const moved =
+    climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
+  const tone = climb > 0 ? 'pro' : 'muted';
+
+  return (
+    <Animated.View
+      accessible
+      role="listitem"
+      aria-label={`${placeText({ place, tied })}, ${name}, ${spokenScore({ score })}${moved}`}
+      style={[
+        styles.row,
+        { height, backgroundColor: colors.background },
+        slide,
+      ]}
+    >
+      <PlaceNumber place={place} tied={tied} />
+      <Text variant="labelMedium" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      {climb !== 0 && (
+        <View style={styles.climb}>
+          <Icon
+            name={climb > 0 ? 'arrow-upward' : 'arrow-downward'}
+            size={14}
+            tone={tone}
+          />
+          <Text variant="labelSmall" tone={tone}>
+            {Math.abs(climb)}
+          </Text>
+        </View>
+      )}
+      <ScorePill score={score} isTop={place === 1} variant="titleSmall" />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  name: { flex: 1, paddingRight: SPACE.gap },
+  climb: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACE.gap,
+  },
+});

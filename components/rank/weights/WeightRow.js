@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import SwitchRow from '@/components/ui/SwitchRow';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { CATEGORY_BY_ID, MAX_WEIGHT } from '@/core/categories';
+import { ratingGaps } from '@/core/ranking/gaps';
+import { countOf } from '@/core/words';
+import { useTextScale } from '@/hooks/useTextScale';
+import WeightSlider from './WeightSlider';
+
+/** Offers to rate a category at the colleges that were scored without it. */
+function UnratedOffer({ colleges, category, onRate }) {
+  const rated = colleges.filter(({ stars }) => Object.keys(stars).length > 0);
+  const gaps = ratingGaps(rated, [category]);
+  if (gaps.length === 0) return null;
+  return (
+    <Button
+      mode="text"
+      compact
+      icon="star-outline"
+      onPress={() => onRate(gaps)}
+      style={styles.offer}
+    >
+      Rate {CATEGORY_BY_ID[category].label} at {countOf(gaps.length, 'college')}
+    </Button>
+  );
+}
+
+export default function WeightRow({
+  category,
+  enabled,
+  weight,
+  share,
+  colleges,
+  onPreview,
+  onChange,
+  onRate,
+}) {
+  const { colors } = useTheme();
+  const minWidth = 38 * useTextScale();
+  const { label, icon, covers } = CATEGORY_BY_ID[category];
+  const setWeight = (to) => onChange(category, { weight: to });
+
+  return (
+    <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+      <SwitchRow
+        icon={icon}
+        title={label}
+        detail={covers}
+        value={enabled}
+        onChange={(isOn) => onChange(category, { enabled: isOn })}
+        style={enabled && styles.switchOn}
+      />
+      {enabled && (
+        <>
+          <View style={styles.controls}>
+            <IconButton
+              icon="remove"
+              label={`Lower ${label}`}
+              disabled={weight === 0}
+              onPress={() => setWeight(weight - 1)}
+            />
+            <WeightSlider
+              label={`${label} weight`}
+              valueText={`${weight} of ${MAX_WEIGHT}, ${share}% of the whole`}
+              value={weight}
+              onMove={(to) => onPreview(category, to)}
+              onSettle={setWeight}
+            />
+            <IconButton
+              icon="add"
+              label={`Raise ${label}`}
+              disabled={weight === MAX_WEIGHT}
+              onPress={() => setWeight(weight + 1)}
+            />
+            <View aria-hidden style={[styles.reading, { minWidth }]}>
+              <Text variant="titleSmall">{weight}</Text>
+              <Text variant="labelSmall" tone="muted">
+                {share}%
+              </Text>
+            </View>
+          </View>
+          <UnratedOffer
+            colleges={colleges}
+            category={category}
+            onRate={onRate}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1 },
+  switchOn: { paddingBottom: 0 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -10,
+    paddingBottom: 2,
+  },
+  reading: { alignItems: 'center', marginHorizontal: SPACE.tight },
+  offer: {
+    alignSelf: 'flex-start',
+    marginTop: -SPACE.tight,
+    paddingHorizontal: 2,
+  },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Button from '@/components/ui/Button';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { weightsText } from '@/core/ranking/wording';
+import { useRanking } from '@/hooks/useRanking';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import { panelLook } from './panelLook';
+
+/** The weights, folded down to one line. A first-time student is offered a quicker start. */
+export default function WeightsDock({ onOpen, onPickPriorities }) {
+  const { colors } = useTheme();
+  const { counted } = useRanking();
+  const hasLargeText = useHasLargeText();
+  const isUntouched = useRecordsOf('weight').length === 0;
+  const summary = isUntouched
+    ? 'Everything counts the same'
+    : weightsText(counted);
+
+  return (
+    <View style={[panelLook(colors), styles.dock]}>
+      <Tappable
+        aria-label="Weights"
+        aria-expanded={false}
+        onPress={onOpen}
+        style={styles.opener}
+      >
+        <Icon name="tune" size={24} tone="primary" />
+        <View style={styles.words}>
+          <Text variant="titleSmall">Weights</Text>
+          {!hasLargeText && (
+            <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+              {summary || 'None set'}
+            </Text>
+          )}
+        </View>
+        <Icon name="expand-less" size={24} tone="primary" />
+      </Tappable>
+      {isUntouched && !hasLargeText && (
+        <Button compact onPress={onPickPriorities}>
+          Pick top 3
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+  },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.wide,
+    paddingVertical: 10,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { withDefaultWeights } from '@/core/categories';
+import { isInTheRunning } from '@/core/ranking/rank';
+import {
+  areDefaultWeights,
+  weightShares,
+  weightsFromPriorities,
+} from '@/core/ranking/weights';
+import { useRanking } from '@/hooks/useRanking';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import { useWeightEditor } from '@/hooks/useWeightEditor';
+import QuickRateSheet from '../QuickRateSheet';
+import LiveRanking from './LiveRanking';
+import { panelLook } from './panelLook';
+import PrioritiesSheet from './PrioritiesSheet';
+import WeightRow from './WeightRow';
+
+/** The sliders, under a ranking that re-sorts as they move. */
+export default function WeightsView({ startsWithPriorities, onDone }) {
+  const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const colleges = useRanking().colleges.filter(isInTheRunning);
+  const { weights, canUndo, preview, change, apply, undo } = useWeightEditor();
+  const [isPicking, setIsPicking] = useState(startsWithPriorities);
+  const [gaps, setGaps] = useState(null);
+  const shares = weightShares(weights);
+
+  function pick(priorities) {
+    setIsPicking(false);
+    apply((before) => weightsFromPriorities(before, priorities));
+  }
+
+  return (
+    <View style={styles.view}>
+      <LiveRanking colleges={colleges} weights={weights} />
+      <View
+        style={[panelLook(colors), { height: hasLargeText ? '72%' : '60%' }]}
+      >
+        <View style={[styles.head, { borderColor: colors.outlineVariant }]}>
+          <Text variant="titleMedium" heading={2} style={styles.title}>
+            Weights
+          </Text>
+          <IconButton
+            icon="undo"
+            label="Undo"
+            disabled={!canUndo}
+            onPress={undo}
+          />
+          <Button mode="text" onPress={onDone}>
+            Done
+          </Button>
+        </View>
+        <ScrollView contentContainerStyle={styles.rows}>
+          {weights.map(({ category, enabled, weight }) => (
+            <WeightRow
+              key={category}
+              category={category}
+              enabled={enabled}
+              weight={weight}
+              share={shares[category] ?? 0}
+              colleges={colleges}
+              onPreview={preview}
+              onChange={change}
+              onRate={setGaps}
+            />
+          ))}
+          <View style={styles.shortcuts}>
+            <Button
+              mode="tonal"
+              compact
+              onPress={() => setIsPicking(true)}
+              style={styles.shortcut}
+            >
+              Pick top 3
+            </Button>
+            <Button
+              mode="outlined"
+              compact
+              disabled={areDefaultWeights(weights)}
+              onPress={() => apply(() => withDefaultWeights())}
+              style={styles.shortcut}
+            >
+              Reset to defaults
+            </Button>
+          </View>
+        </ScrollView>
+      </View>
+      <PrioritiesSheet
+        visible={isPicking}
+        onPick={pick}
+        onClose={() => setIsPicking(false)}
+      />
+      <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.tight,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1 },
+  rows: { paddingHorizontal: SPACE.gutter },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.gap,
+    paddingVertical: SPACE.gutter,
+  },
+  shortcut: { flexGrow: 1 },
+});

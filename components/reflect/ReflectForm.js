@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Button from '@/components/ui/Button';
+import Notice from '@/components/ui/Notice';
+import Page from '@/components/ui/Page';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { standingText } from '@/core/ranking/wording';
+import { useCollege } from '@/hooks/useCollege';
+import { currentFit, useRanking } from '@/hooks/useRanking';
+import { useReflection } from '@/hooks/useReflection';
+import { askToConfirm, showToast } from '@/stores/messages';
+import CategoryRating from './CategoryRating';
+import GeneralNotes from './GeneralNotes';
+import Questions from './Questions';
+import { visitDay } from './visitDay';
+
+function savedMessage(fit) {
+  if (fit.needsWeights) return 'Saved. Set weights in Rank to get a Fit Score.';
+  if (fit.score === null)
+    return 'Saved. Add stars any time to get a Fit Score.';
+  const standing = standingText(fit);
+  return `Saved. Fit Score ${fit.score}${standing ? ` · ${standing}` : ''}`;
+}
+
+export default function ReflectForm({ visit }) {
+  const { collegeId } = visit;
+  const { colors } = useTheme();
+  const college = useCollege(collegeId);
+  const reflection = useReflection(visit.id);
+  const [isSaving, setIsSaving] = useState(false);
+  const page = useRef(null);
+  const categories = useRanking()
+    .weights.filter(({ enabled }) => enabled)
+    .map(({ category }) => category);
+  const ratedCount = categories.filter((id) => reflection.ratings[id]).length;
+
+  async function save() {
+    if (!reflection.isValid) {
+      page.current.scrollToEnd();
+      return showToast('One answer is too long. Shorten it, then save.');
+    }
+    setIsSaving(true);
+    const isSaved = await reflection.save();
+    setIsSaving(false);
+    if (!isSaved) return;
+    showToast(savedMessage(currentFit(collegeId)));
+    router.dismissTo(`/college/${collegeId}?from=reflect`);
+  }
+
+  async function discard() {
+    const agreed = await askToConfirm({
+      title: 'Discard this draft?',
+      message: 'The stars and answers that you haven’t saved will be lost.',
+      confirmLabel: 'Discard draft',
+      destructive: true,
+    });
+    if (agreed) reflection.discard();
+  }
+
+  return (
+    <>
+      <Page ref={page}>
+        <View style={styles.intro}>
+          <Text variant="headlineSmall" heading={2}>
+            How was {college?.name ?? 'your visit'}?
+          </Text>
+          <Text variant="bodyMedium" tone="muted">
+            Visited {visitDay(visit)}. Skip anything, and change it later.
+          </Text>
+          {reflection.isResumed && (
+            <Notice
+              icon="edit-note"
+              action={
+                <Button mode="text" compact onPress={discard}>
+                  Discard
+                </Button>
+              }
+            >
+              Your draft is here. Save to make it count.
+            </Notice>
+          )}
+          <GeneralNotes visitId={visit.id} />
+          {categories.length === 0 && (
+            <Notice>
+              Every category is turned off. Turn some on in Rank to give stars.
+            </Notice>
+          )}
+          {categories.map((category) => (
+            <CategoryRating
+              key={category}
+              visit={visit}
+              category={category}
+              stars={reflection.ratings[category]}
+              onChange={(stars) => reflection.rate(category, stars)}
+            />
+          ))}
+        </View>
+        <Section title="In your own words">
+          <Text variant="bodyMedium" tone="muted">
+            Only you can read these. A linked parent sees just your stars.
+          </Text>
+          <Questions answers={reflection.answers} onChange={reflection.reply} />
+        </Section>
+      </Page>
+      <View style={[styles.foot, { borderColor: colors.outlineVariant }]}>
+        <View style={styles.footRow}>
+          <Text variant="bodyMedium" tone="muted" style={styles.half}>
+            {ratedCount} of {categories.length} rated
+          </Text>
+          <Button busy={isSaving} onPress={save} style={styles.half}>
+            Save
+          </Button>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: SPACE.wide },
+  foot: { borderTopWidth: 1 },
+  footRow: {
+    ...READABLE_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.wide,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.gap,
+  },
+  half: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { findMismatches } from '@/core/ranking/insights';
+import { rankColleges, sortByCategory } from '@/core/ranking/rank';
+import { useRanking } from './useRanking';
+
+/** The ranking as the list shows it: sorted by score or by one category, with or without Not Interested. */
+export function useRankingView() {
+  const ranking = useRanking();
+  const { colleges, weights } = ranking;
+  const [chosenCategory, sortBy] = useState(null);
+  const [showsRuledOut, setShowsRuledOut] = useState(false);
+
+  const { rows } = showsRuledOut ? rankColleges(colleges, weights) : ranking;
+  const categories = weights
+    .filter(({ enabled }) => enabled)
+    .map(({ category }) => category);
+  const category = categories.includes(chosenCategory) ? chosenCategory : null;
+
+  return {
+    needsWeights: ranking.needsWeights,
+    counted: ranking.counted,
+    weights,
+    rows,
+    sortedRows: category ? sortByCategory(rows, category) : rows,
+    mismatches: category ? [] : findMismatches(rows),
+    categories,
+    category,
+    sortBy,
+    ruledOutCount: colleges.length - ranking.rows.length,
+    showsRuledOut,
+    setShowsRuledOut,
+  };
+}

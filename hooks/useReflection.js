@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { reflectionEdits, savedReflection } from '@/core/ranking/reflection';
+import { answer } from '@/core/schemas/ranking';
+import { answerQuestions, rateVisit } from '@/lib/sync/operations/ranking';
+import { useRecords, write } from '@/stores/records';
+import { useKeptState } from './useKeptState';
+
+const NO_DRAFT = { ratings: {}, answers: {} };
+
+const hasAny = (edits) => Object.keys(edits).length > 0;
+
+export const answerProblem = (text) =>
+  answer.safeParse(text).error?.issues[0].message;
+
+/** A visit's ratings and answers, with a draft over them that outlasts a restart. */
+export function useReflection(visitId) {
+  const rating = useRecords((state) => state.records.rating);
+  const reflection = useRecords((state) => state.records.reflection);
+  const [draft, keepDraft] = useKeptState(`reflection:${visitId}`, NO_DRAFT);
+  const saved = savedReflection({ rating, reflection }, visitId);
+  const { ratings, answers } = reflectionEdits(saved, draft);
+  const isEdited = hasAny(ratings) || hasAny(answers);
+  const [openedEdited] = useState(isEdited);
+
+  const edit = (part) => (id, value) =>
+    keepDraft({ ...draft, [part]: { ...draft[part], [id]: value } });
+
+  /** Resolves to whether all of it was saved. If not, the draft stays. */
+  async function save() {
+    const results = await Promise.all([
+      !hasAny(ratings) || write(rateVisit, { visitId, ratings }),
+      !hasAny(answers) || write(answerQuestions, { visitId, answers }),
+    ]);
+    if (results.includes(false)) return false;
+    keepDraft(undefined);
+    return true;
+  }
+
+  return {
+    ratings: { ...saved.ratings, ...draft.ratings },
+    answers: { ...saved.answers, ...draft.answers },
+    isResumed: openedEdited && isEdited,
+    isValid: !Object.values(draft.answers).some(answerProblem),
+    rate: edit('ratings'),
+    reply: edit('answers'),
+    discard: () => keepDraft(undefined),
+    save,
+  };
+}
