@@ -1,3 +1,5 @@
+import { byCreation } from './order.js';
+
 export const MAX_STUDENTS = 5;
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_HOURS = 48;
@@ -34,3 +36,15 @@ export const listEntryOnSaving = ({ studentId, collegeId }, current) => ({
   collegeId,
   status: current?.status === 'love' ? 'love' : 'like',
 });
+
+export const isNewRecommendation = ({ state }) => state === 'new';
+
+/** What one parent has proposed and recommended to one student, newest first. */
+export const suggestionsBetween = (parentId, studentId, records) =>
+  records
+    .filter(
+      (record) =>
+        record.studentId === studentId &&
+        (record.proposedBy ?? record.parentId) === parentId
+    )
+    .sort((a, b) => byCreation(b, a));

@@ -1,5 +1,1 @@
-import Screen from '@/components/navigation/Screen';
-
-export default function Route() {
-  return <Screen title="Dashboard" isTab />;
-}
+export { default } from '@/components/dashboard/DashboardScreen';

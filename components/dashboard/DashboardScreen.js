@@ -1,0 +1,36 @@
+import LinksPlaceholder from '@/components/family/LinksPlaceholder';
+import Screen from '@/components/navigation/Screen';
+import Page from '@/components/ui/Page';
+import Section from '@/components/ui/Section';
+import { useJoinedVisit } from '@/hooks/useFollowing';
+import { useChosenLink, useLinks } from '@/hooks/useLinks';
+import CodeForm from './CodeForm';
+import JoinBanner from './JoinBanner';
+import PendingRequest from './PendingRequest';
+import StudentOverview from './StudentOverview';
+import StudentSwitcher from './StudentSwitcher';
+
+export default function DashboardScreen() {
+  const { isLoaded, pending } = useLinks();
+  const link = useChosenLink();
+  const joined = useJoinedVisit();
+  const title = link ? <StudentSwitcher link={link} /> : 'Dashboard';
+
+  return (
+    <Screen title={title} isTab>
+      <Page key={link?.id}>
+        {joined && <JoinBanner visit={joined} />}
+        {!isLoaded && <LinksPlaceholder />}
+        {pending.map((request) => (
+          <PendingRequest key={request.id} link={request} />
+        ))}
+        {link && <StudentOverview link={link} />}
+        {isLoaded && !link && (
+          <Section title={pending.length > 0 ? 'Link another student' : 'Link a student'}>
+            <CodeForm key={pending.length} />
+          </Section>
+        )}
+      </Page>
+    </Screen>
+  );
+}

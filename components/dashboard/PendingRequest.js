@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+import Button from '@/components/ui/Button';
+import Notice from '@/components/ui/Notice';
+import { endLink } from '@/stores/familyActions';
+
+const QUESTION = {
+  title: 'Withdraw your request?',
+  message: 'To ask again, you will need a new code.',
+  confirmLabel: 'Withdraw request',
+};
+
+export default function PendingRequest({ link }) {
+  return (
+    <Notice
+      icon="schedule"
+      action={
+        <Button mode="text" compact onPress={() => endLink(link, QUESTION)}>
+          Withdraw
+        </Button>
+      }
+    >
+      Waiting for your student to approve in Family. Asked{' '}
+      {format(link.createdAt, 'MMM d, p')}.
+    </Notice>
+  );
+}

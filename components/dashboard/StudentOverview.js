@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import ButtonRow from '@/components/family/ButtonRow';
+import ErrorState from '@/components/ui/ErrorState';
+import LoadingState from '@/components/ui/LoadingState';
+import PlannedVisitCard from '@/components/visits/PlannedVisitCard';
+import VisitCard from '@/components/visits/VisitCard';
+import { arrangeVisits } from '@/core/visits/states';
+import { useFollowed } from '@/hooks/useFollowing';
+import { useLiveVisit } from '@/hooks/useLiveVisit';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useConnection } from '@/stores/connection';
+import { workspace } from '@/stores/records';
+import JoinBanner from './JoinBanner';
+import SentSuggestions from './SentSuggestions';
+import ShortList from './ShortList';
+import SuggestButtons from './SuggestButtons';
+
+export default function StudentOverview({ link }) {
+  const { studentName } = link;
+  const { isLoaded, failure } = useFollowed();
+  const isOnline = useConnection((state) => state.isOnline);
+  const live = useLiveVisit();
+  const { planned, begun } = arrangeVisits(useRecordsOf('visit'));
+
+  if (!isLoaded && isOnline && !failure) return <LoadingState />;
+  if (!isLoaded) {
+    return (
+      <ErrorState
+        title={`Can’t load ${studentName}’s visits`}
+        message={failure ?? 'They will appear when you are back online.'}
+        onRetry={() => workspace().pull()}
+      />
+    );
+  }
+
+  return (
+    <>
+      {live && <JoinBanner visit={live} studentName={studentName} />}
+      <ButtonRow>
+        <SuggestButtons mode="outlined" compact style={styles.suggest} />
+      </ButtonRow>
+      <ShortList
+        title="Planned visits"
+        items={planned}
+        empty="Nothing is planned. You can propose a visit."
+      >
+        {(visit) => <PlannedVisitCard key={visit.id} visit={visit} />}
+      </ShortList>
+      <ShortList
+        title="Recent visits"
+        items={begun.filter((visit) => visit !== live)}
+        empty={`Visits appear here once ${studentName} has made one.`}
+      >
+        {(visit) => <VisitCard key={visit.id} visit={visit} />}
+      </ShortList>
+      <SentSuggestions link={link} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ suggest: { flexGrow: 1 } });

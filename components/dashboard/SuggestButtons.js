@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import CollegePicker from '@/components/explore/CollegePicker';
+import Button from '@/components/ui/Button';
+import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
+import { useChosenLink } from '@/hooks/useLinks';
+import { proposeVisit, recommendCollege } from '@/stores/familyActions';
+import { showToast } from '@/stores/messages';
+import RecommendSheet from './RecommendSheet';
+
+/**
+ * A parent's Propose and Recommend, for a row of buttons. With no `collegeId`
+ * each first asks for a college. Anyone not following a student gets neither.
+ */
+export default function SuggestButtons({ collegeId: given, ...look }) {
+  const link = useChosenLink();
+  const [{ kind, collegeId }, setStep] = useState({});
+  if (!link) return null;
+
+  const { studentId, studentName } = link;
+  const close = () => setStep({ collegeId });
+  const sheetFor = (sheetKind, send) => ({
+    visible: kind === sheetKind && Boolean(collegeId),
+    collegeId,
+    onClose: close,
+    async onSave(values) {
+      const isSaved = await send({ ...values, studentId, collegeId });
+      if (isSaved) {
+        close();
+        showToast(`${studentName}’s answer will show on your Dashboard`);
+      }
+      return isSaved;
+    },
+  });
+
+  return (
+    <>
+      <Button
+        {...look}
+        icon="event"
+        onPress={() => setStep({ kind: 'proposal', collegeId: given })}
+      >
+        Propose visit
+      </Button>
+      <Button
+        {...look}
+        icon="recommend"
+        onPress={() => setStep({ kind: 'recommendation', collegeId: given })}
+      >
+        Recommend
+      </Button>
+      <CollegePicker
+        visible={Boolean(kind) && !collegeId}
+        title="Which college?"
+        onPick={({ id }) => setStep({ kind, collegeId: id })}
+        onClose={close}
+      />
+      <PlanVisitSheet
+        {...sheetFor('proposal', proposeVisit)}
+        title={`Propose a visit to ${studentName}`}
+        saveLabel="Send proposal"
+      />
+      <RecommendSheet
+        {...sheetFor('recommendation', recommendCollege)}
+        title={`Recommend to ${studentName}`}
+      />
+    </>
+  );
+}

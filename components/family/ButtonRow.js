@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/Layout';
+
+export default function ButtonRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+});

@@ -1,0 +1,37 @@
+import Screen from '@/components/navigation/Screen';
+import Page from '@/components/ui/Page';
+import Section from '@/components/ui/Section';
+import { useLinks } from '@/hooks/useLinks';
+import InviteSection from './InviteSection';
+import LinkedParent from './LinkedParent';
+import LinkRequest from './LinkRequest';
+import LinksPlaceholder from './LinksPlaceholder';
+import Recommendations from './Recommendations';
+import WhatParentsSee from './WhatParentsSee';
+
+export default function FamilyScreen() {
+  const { isLoaded, pending, active } = useLinks();
+  return (
+    <Screen title="Family" isTab>
+      <Page>
+        {pending.map((link) => (
+          <LinkRequest key={link.id} link={link} />
+        ))}
+        <Recommendations />
+        {active.length > 0 && (
+          <Section title="Following you">
+            {active.map((link) => (
+              <LinkedParent key={link.id} link={link} />
+            ))}
+          </Section>
+        )}
+        {isLoaded ? <InviteSection /> : <LinksPlaceholder />}
+        {pending.length === 0 && (
+          <Section title="What a parent sees">
+            <WhatParentsSee />
+          </Section>
+        )}
+      </Page>
+    </Screen>
+  );
+}

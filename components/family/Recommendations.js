@@ -1,0 +1,45 @@
+import Button from '@/components/ui/Button';
+import Section from '@/components/ui/Section';
+import { isNewRecommendation } from '@/core/family';
+import { byCreation } from '@/core/order';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { answerRecommendation } from '@/stores/familyActions';
+import { showToast } from '@/stores/messages';
+import SuggestionCard from './SuggestionCard';
+
+async function save(recommendation) {
+  if (await answerRecommendation(recommendation, 'saved')) {
+    showToast('Saved to your list');
+  }
+}
+
+/** The recommendations that the student has yet to answer. With none it shows nothing. */
+export default function Recommendations() {
+  const waiting = useRecordsOf('recommendation')
+    .filter(isNewRecommendation)
+    .sort(byCreation);
+  if (waiting.length === 0) return null;
+  return (
+    <Section title="Recommended for you">
+      {waiting.map((recommendation) => (
+        <SuggestionCard
+          key={recommendation.id}
+          collegeId={recommendation.collegeId}
+          detail={`From ${recommendation.parentName}`}
+          note={recommendation.note}
+        >
+          <Button compact onPress={() => save(recommendation)}>
+            Save to list
+          </Button>
+          <Button
+            mode="outlined"
+            compact
+            onPress={() => answerRecommendation(recommendation, 'dismissed')}
+          >
+            Dismiss
+          </Button>
+        </SuggestionCard>
+      ))}
+    </Section>
+  );
+}

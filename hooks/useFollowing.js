@@ -1,0 +1,66 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useLayoutEffect } from 'react';
+import { keep, useRecords, workspace } from '@/stores/records';
+import { useKeptState } from './useKeptState';
+import { useChosenLink, useLinks } from './useLinks';
+import { useLiveVisit } from './useLiveVisit';
+
+const JOINED = 'joinedVisit';
+
+/** `{studentId, isLoaded, failure}` of the student whose records are in the store. */
+export const useFollowed = () => useRecords((state) => state.followed);
+
+/** Keeps the chosen student's records in the store, and no unlinked student's. */
+export function useFollowChosenStudent() {
+  const link = useChosenLink();
+  const [linkId, studentId] = [link?.id, link?.studentId ?? null];
+  const linkedIds = useLinks()
+    .active.map((each) => each.studentId)
+    .join();
+
+  // Before the paint, so that one student's name never tops another's records.
+  useLayoutEffect(() => {
+    const opened = workspace();
+    opened?.following.keepOnly(linkedIds.split(','));
+    opened?.following.follow(studentId);
+    opened?.pull();
+  }, [linkId, studentId, linkedIds]);
+}
+
+/** Whether the store holds all that there is for a parent to see. */
+export function useHasCaughtUp() {
+  const { isLoaded, active } = useLinks();
+  return useFollowed().isLoaded || (isLoaded && active.length === 0);
+}
+
+/** Keeps the id and college of the live visit that a parent opens, while it runs. */
+export function useRememberJoinedVisit() {
+  const [joined] = useKeptState(JOINED);
+  const { id, collegeId } = useLiveVisit() ?? {};
+  const isOpen = usePathname() === `/visit/${id}`;
+  const hasCaughtUp = useHasCaughtUp();
+
+  useEffect(() => {
+    if (!hasCaughtUp || joined?.id === id) return;
+    if (isOpen) keep(JOINED, { id, collegeId });
+    else if (joined) keep(JOINED, undefined);
+  }, [hasCaughtUp, joined, id, collegeId, isOpen]);
+
+  // Its student was unlinked, or turned away from.
+  useEffect(
+    () =>
+      useRecords.subscribe(({ followed }, { followed: before }) => {
+        if (before.studentId && followed.studentId !== before.studentId) {
+          keep(JOINED, undefined);
+        }
+      }),
+    []
+  );
+}
+
+/** After a restart with no signal, what is known of the visit that was joined. */
+export function useJoinedVisit() {
+  const [joined] = useKeptState(JOINED);
+  if (useHasCaughtUp() || !joined) return undefined;
+  return { ...joined, state: 'live', startedAt: null, endedAt: null };
+}
