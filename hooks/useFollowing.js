@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { showToast } from '@/stores/messages';
 import { keep, useRecords, workspace } from '@/stores/records';
 import { useKeptState } from './useKeptState';
 import { useChosenLink, useLinks } from './useLinks';
@@ -25,6 +26,23 @@ export function useFollowChosenStudent() {
     opened?.following.follow(studentId);
     opened?.pull();
   }, [linkId, studentId, linkedIds]);
+}
+
+/** Says why a student, or a request, has gone from a parent's screens. */
+export function useAnnounceEndedLinks() {
+  const { active, pending } = useLinks();
+  const before = useRef({ active, pending });
+
+  useEffect(() => {
+    const hasGone = ({ id }) =>
+      ![...active, ...pending].some((link) => link.id === id);
+    if (before.current.active.some(hasGone)) {
+      showToast('A link has ended, so that student is no longer shown.');
+    } else if (before.current.pending.some(hasGone)) {
+      showToast('A request was not approved. Asking again takes a new code.');
+    }
+    before.current = { active, pending };
+  }, [active, pending]);
 }
 
 /** Whether the store holds all that there is for a parent to see. */

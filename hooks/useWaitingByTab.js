@@ -5,7 +5,8 @@ import { useRecordsOf } from './useRecordsOf';
 /** How many things from a parent await the student's answer, by tab. */
 export function useWaitingByTab() {
   const { pending } = useLinks();
-  const recommended = useRecordsOf('recommendation').filter(isNewRecommendation);
+  const recommended =
+    useRecordsOf('recommendation').filter(isNewRecommendation);
   const proposed = useRecordsOf('visit').filter(isOpenProposal);
   return {
     family: pending.length + recommended.length,

@@ -4,16 +4,22 @@ import { SERVER_URL } from '@/lib/api/serverUrl';
 import { openDatabase } from '@/lib/device/database';
 import { newId } from '@/lib/device/newId';
 import { openPhotoFiles } from '@/lib/device/photoFiles';
+import { NOBODY } from '@/lib/family/following';
 import { openWorkspace } from '@/lib/sync/workspace';
 import { onReconnect, useConnection } from './connection';
 import { reportUnsaved } from './messages';
 
-const CLOSED = { records: indexRecords(), items: [], kept: {} };
+const CLOSED = {
+  records: indexRecords(),
+  items: [],
+  kept: {},
+  followed: NOBODY,
+};
 
 /**
  * `records` are the student's, by type and then id; on a parent's device, those
- * of the student being followed. `items` is the outbox. `kept` holds drafts and
- * other values that never leave this device.
+ * of the student who is `followed`. `items` is the outbox. `kept` holds drafts
+ * and other values that never leave this device.
  */
 export const useRecords = create(() => CLOSED);
 
@@ -35,7 +41,11 @@ export async function openRecords({ user, token }, listeners) {
       user,
       token,
       device: { database, files, newId, isOnline, serverUrl: SERVER_URL },
-      listeners: { ...listeners, onChange: useRecords.setState },
+      listeners: {
+        ...listeners,
+        onChange: useRecords.setState,
+        onFollowed: (followed) => useRecords.setState({ followed }),
+      },
     }),
   ]);
   useRecords.setState({ kept });

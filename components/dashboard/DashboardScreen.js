@@ -26,7 +26,11 @@ export default function DashboardScreen() {
         ))}
         {link && <StudentOverview link={link} />}
         {isLoaded && !link && (
-          <Section title={pending.length > 0 ? 'Link another student' : 'Link a student'}>
+          <Section
+            title={
+              pending.length > 0 ? 'Link another student' : 'Link a student'
+            }
+          >
             <CodeForm key={pending.length} />
           </Section>
         )}

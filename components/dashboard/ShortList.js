@@ -6,7 +6,13 @@ import Text from '@/components/ui/Text';
 const MORE_AT_A_TIME = 10;
 
 /** A section that shows its first few items, and more on request. */
-export default function ShortList({ title, items, first = 3, empty, children }) {
+export default function ShortList({
+  title,
+  items,
+  first = 3,
+  empty,
+  children,
+}) {
   const [count, setCount] = useState(first);
   return (
     <Section title={title}>

@@ -1,4 +1,5 @@
 import {
+  useAnnounceEndedLinks,
   useFollowChosenStudent,
   useRememberJoinedVisit,
 } from '@/hooks/useFollowing';
@@ -8,6 +9,7 @@ import { useCanEdit } from '@/hooks/useUser';
 function Following() {
   useFollowChosenStudent();
   useRememberJoinedVisit();
+  useAnnounceEndedLinks();
   return null;
 }
 

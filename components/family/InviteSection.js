@@ -57,7 +57,11 @@ export default function InviteSection() {
         enter it, and then you approve them here.
       </Text>
       {invite && <InviteCard {...invite} />}
-      <SubmitButton form={creation} mode={invite ? 'text' : 'filled'} icon="add">
+      <SubmitButton
+        form={creation}
+        mode={invite ? 'text' : 'filled'}
+        icon="add"
+      >
         {invite ? 'Create another code' : 'Create invite code'}
       </SubmitButton>
     </Section>

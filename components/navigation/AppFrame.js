@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { queryClient } from '@/lib/family/queries';
 
 function routerTheme({ dark, colors }) {
   const base = dark ? DarkTheme : DefaultTheme;
@@ -42,7 +44,9 @@ export default function AppFrame({ children }) {
       style={[styles.frame, { backgroundColor: background }]}
     >
       <ThemeProvider value={routerTheme(theme)}>
-        <PaperProvider theme={theme}>{children}</PaperProvider>
+        <QueryClientProvider client={queryClient}>
+          <PaperProvider theme={theme}>{children}</PaperProvider>
+        </QueryClientProvider>
       </ThemeProvider>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
     </GestureHandlerRootView>

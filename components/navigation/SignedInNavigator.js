@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import FamilyConnection from '@/components/family/FamilyConnection';
 import PlanHost from '@/components/premium/PlanHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
@@ -10,6 +11,7 @@ export default function SignedInNavigator() {
   return (
     <SignedInGate>
       <Stack screenOptions={STACK_OPTIONS} />
+      <FamilyConnection />
       <PlanHost />
     </SignedInGate>
   );

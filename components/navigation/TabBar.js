@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Badge, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
@@ -7,6 +7,7 @@ import Text from '@/components/ui/Text';
 import LiveVisitBar from '@/components/visits/LiveVisitBar';
 import { RADIUS, READABLE_WIDTH } from '@/constants/Layout';
 import { useTextScale } from '@/hooks/useTextScale';
+import { useWaitingByTab } from '@/hooks/useWaitingByTab';
 
 // Five labels must share a phone's width, so they alone stop growing.
 const LABEL = { fontSize: 12, lineHeight: 16 };
@@ -15,6 +16,7 @@ const LARGEST_LABEL_SCALE = 1.35;
 export default function TabBar({ tabs, current, onSelect }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const waiting = useWaitingByTab();
   const scale = Math.min(useTextScale(), LARGEST_LABEL_SCALE);
   const labelSize = {
     fontSize: LABEL.fontSize * scale,
@@ -39,6 +41,9 @@ export default function TabBar({ tabs, current, onSelect }) {
                 key={name}
                 role="tab"
                 aria-selected={isCurrent}
+                accessibilityHint={
+                  waiting[name] ? `${waiting[name]} to answer` : undefined
+                }
                 onPress={() => onSelect(name)}
                 style={styles.tab}
               >
@@ -49,6 +54,11 @@ export default function TabBar({ tabs, current, onSelect }) {
                   ]}
                 >
                   <Icon name={icon} size={24} tone={tone} />
+                  {waiting[name] > 0 && (
+                    <Badge aria-hidden size={18} style={styles.badge}>
+                      {waiting[name]}
+                    </Badge>
+                  )}
                 </View>
                 <Text
                   variant="labelSmall"
@@ -71,6 +81,7 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { ...READABLE_WIDTH, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  badge: { position: 'absolute', top: -2, right: 2 },
   pill: {
     width: 56,
     alignItems: 'center',

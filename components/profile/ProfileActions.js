@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import SuggestButtons from '@/components/dashboard/SuggestButtons';
 import { SPACE } from '@/constants/Layout';
 
 /** The header's secondary actions on a college, in a row that wraps. */
 export default function ProfileActions({ college }) {
-  return <View style={styles.row}></View>;
+  return (
+    <View style={styles.row}>
+      <SuggestButtons collegeId={college.id} mode="text" compact />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -81,8 +81,9 @@ export function createOutbox({
       // One that a restore has put back in the queue is no longer the same item.
       const current = new Set(replica.items());
       const sent = sentBeforePull.filter((item) => current.has(item));
-      await replica.remove(sent);
+      // Files go first, or a screen could be handed one that is about to go.
       if (!keepsRecords) await removePhotosOf(sent);
+      await replica.remove(sent);
     },
   };
 }

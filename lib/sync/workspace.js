@@ -1,4 +1,5 @@
 import { createApi } from '@/lib/api/createApi';
+import { createFollowing } from '@/lib/family/following';
 import { openClock } from './clock';
 import { createOutbox } from './outbox';
 import { createPhotoFetcher } from './photoFetcher';
@@ -34,13 +35,17 @@ export async function openWorkspace({ user, token, device, listeners }) {
   const mayContinue = () => isOpen && isOnline();
   const parts = { api, database, replica, photos, clock, newId, mayContinue };
 
+  const following = createFollowing(
+    parts,
+    (followed) => isOpen && listeners.onFollowed?.(followed)
+  );
   const photoLoop = createRetryLoop(createPhotoFetcher(parts));
 
   const pullLoop = createRetryLoop(async () => {
     if (!mayContinue()) return;
     // Only a pull that begins after an upload is sure to include it.
     const sent = replica.items().filter(({ status }) => status === 'sent');
-    await (keepsRecords ? pullOwnRecords(parts) : listeners.pullFollowed?.());
+    await (keepsRecords ? pullOwnRecords(parts) : following.pull());
     await outbox.retire(sent);
     if (keepsRecords) photoLoop.run();
     if (!hasPulled) pushLoop.run();
@@ -67,6 +72,7 @@ export async function openWorkspace({ user, token, device, listeners }) {
   return {
     ...parts,
     outbox,
+    following,
     pull: pullLoop.run,
     /** Tries both directions now. Resolves when they have finished or failed. */
     async sync() {
