@@ -14,18 +14,29 @@ export default function DashboardScreen() {
   const { isLoaded, pending } = useLinks();
   const link = useChosenLink();
   const joined = useJoinedVisit();
-  const title = link ? <StudentSwitcher link={link} /> : 'Dashboard';
+  const notices = (
+    <>
+      {joined && <JoinBanner visit={joined} />}
+      {pending.map((request) => (
+        <PendingRequest key={request.id} link={request} />
+      ))}
+    </>
+  );
 
+  if (link) {
+    return (
+      <Screen title={<StudentSwitcher link={link} />} isTab>
+        <StudentOverview key={link.id} link={link}>
+          {notices}
+        </StudentOverview>
+      </Screen>
+    );
+  }
   return (
-    <Screen title={title} isTab>
-      <Page key={link?.id}>
-        {joined && <JoinBanner visit={joined} />}
-        {!isLoaded && <LinksPlaceholder />}
-        {pending.map((request) => (
-          <PendingRequest key={request.id} link={request} />
-        ))}
-        {link && <StudentOverview link={link} />}
-        {isLoaded && !link && (
+    <Screen title="Dashboard" isTab>
+      <Page>
+        {notices}
+        {isLoaded ? (
           <Section
             title={
               pending.length > 0 ? 'Link another student' : 'Link a student'
@@ -33,6 +44,8 @@ export default function DashboardScreen() {
           >
             <CodeForm key={pending.length} />
           </Section>
+        ) : (
+          <LinksPlaceholder />
         )}
       </Page>
     </Screen>

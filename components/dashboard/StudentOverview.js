@@ -1,9 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ButtonRow from '@/components/family/ButtonRow';
+import RankingList from '@/components/rank/RankingList';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
+import Page from '@/components/ui/Page';
+import Section from '@/components/ui/Section';
 import PlannedVisitCard from '@/components/visits/PlannedVisitCard';
 import VisitCard from '@/components/visits/VisitCard';
+import { SPACE } from '@/constants/Layout';
 import { arrangeVisits } from '@/core/visits/states';
 import { useFollowed } from '@/hooks/useFollowing';
 import { useLiveVisit } from '@/hooks/useLiveVisit';
@@ -15,26 +19,34 @@ import SentSuggestions from './SentSuggestions';
 import ShortList from './ShortList';
 import SuggestButtons from './SuggestButtons';
 
-export default function StudentOverview({ link }) {
+/** One student's visits and ranking, beneath `children`. */
+export default function StudentOverview({ link, children }) {
   const { studentName } = link;
   const { isLoaded, failure } = useFollowed();
   const isOnline = useConnection((state) => state.isOnline);
   const live = useLiveVisit();
   const { planned, begun } = arrangeVisits(useRecordsOf('visit'));
 
-  if (!isLoaded && isOnline && !failure) return <LoadingState />;
   if (!isLoaded) {
     return (
-      <ErrorState
-        title={`Can’t load ${studentName}’s visits`}
-        message={failure ?? 'They will appear when you are back online.'}
-        onRetry={() => workspace().pull()}
-      />
+      <Page>
+        {children}
+        {isOnline && !failure ? (
+          <LoadingState />
+        ) : (
+          <ErrorState
+            title={`Can’t load ${studentName}’s visits`}
+            message={failure ?? 'They will appear when you are back online.'}
+            onRetry={() => workspace().pull()}
+          />
+        )}
+      </Page>
     );
   }
 
-  return (
-    <>
+  const aboveRanking = (
+    <View style={styles.sections}>
+      {children}
       {live && <JoinBanner visit={live} studentName={studentName} />}
       <ButtonRow>
         <SuggestButtons mode="outlined" compact style={styles.suggest} />
@@ -54,8 +66,13 @@ export default function StudentOverview({ link }) {
         {(visit) => <VisitCard key={visit.id} visit={visit} />}
       </ShortList>
       <SentSuggestions link={link} />
-    </>
+      <Section title="Ranking" />
+    </View>
   );
+  return <RankingList header={aboveRanking} />;
 }
 
-const styles = StyleSheet.create({ suggest: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  sections: { gap: SPACE.section },
+  suggest: { flexGrow: 1 },
+});
