@@ -10,6 +10,7 @@ import { likelyEnd } from '@/core/visits/times';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
 import { useCatalogue } from './catalogue';
+import { saveLeftovers } from './composer';
 import { askToConfirm } from './messages';
 import { currentTime, useRecords, write } from './records';
 
@@ -26,7 +27,8 @@ async function create(fields) {
 }
 
 /** A visit left running for hours ends when it most likely did, unless told when. */
-export function endVisit(visit, endedAt) {
+export async function endVisit(visit, endedAt) {
+  await saveLeftovers(visit.id);
   const now = currentTime();
   const fallback = isOverlong(visit, now)
     ? likelyEnd(visit, entriesOf(records(), visit.id), now)

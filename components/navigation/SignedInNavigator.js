@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import FamilyConnection from '@/components/family/FamilyConnection';
+import OverlongPrompt from '@/components/live/OverlongPrompt';
 import PlanHost from '@/components/premium/PlanHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
@@ -12,6 +13,7 @@ export default function SignedInNavigator() {
     <SignedInGate>
       <Stack screenOptions={STACK_OPTIONS} />
       <FamilyConnection />
+      <OverlongPrompt />
       <PlanHost />
     </SignedInGate>
   );

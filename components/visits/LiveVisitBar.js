@@ -1,3 +1,61 @@
-export default function LiveVisitBar() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import VisitTimer from '@/components/live/VisitTimer';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useLiveVisit } from '@/hooks/useLiveVisit';
+import { openVisit } from './openVisit';
+
+function Bar({ visit }) {
+  const { colors } = useTheme();
+  const name = useCollegeName(visit.collegeId);
+  return (
+    <Tappable
+      aria-label={`Open the live visit at ${name}`}
+      onPress={() => openVisit(visit.id)}
+      style={[styles.bar, { backgroundColor: colors.primary }]}
+    >
+      <View style={styles.content}>
+        <Icon name="sensors" tone="onFill" />
+        <Text
+          variant="labelMedium"
+          tone="onFill"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          Live at {name}
+        </Text>
+        <VisitTimer
+          startedAt={visit.startedAt}
+          variant="labelMedium"
+          tone="onFill"
+        />
+        <Icon name="chevron-right" tone="onFill" />
+      </View>
+    </Tappable>
+  );
 }
+
+/** The way back to a running visit. It gives its room to the keyboard. */
+export default function LiveVisitBar() {
+  const visit = useLiveVisit();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  return visit && !isKeyboardOpen ? <Bar visit={visit} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'center' },
+  content: {
+    ...READABLE_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.gap,
+  },
+  name: { flex: 1 },
+});

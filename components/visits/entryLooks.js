@@ -1,10 +1,19 @@
-/** Each sort of entry has a word and an icon, so that color never stands alone. */
+/** Each sort of writing has a word and an icon, so that color never stands alone. */
 export const ENTRY_LOOKS = {
   pro: { label: 'Pro', icon: 'thumb-up', tone: 'pro' },
   con: { label: 'Con', icon: 'thumb-down', tone: 'con' },
   neutral: { label: 'Neutral', icon: 'notes', tone: 'muted' },
   impression: { label: 'Impression', icon: 'format-quote', tone: 'primary' },
   photo: { label: 'Photo', icon: 'photo-camera', tone: 'muted' },
+  reflection: { label: 'Reflection', icon: 'lightbulb', tone: 'muted' },
+  plan: { label: 'Plan', icon: 'event', tone: 'muted' },
+};
+
+/** What the text of each kind of entry is called. */
+export const TEXT_LABELS = {
+  note: 'Note',
+  impression: 'Impression',
+  photo: 'Caption',
 };
 
 export const lookOf = ({ kind, tag }) =>

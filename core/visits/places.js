@@ -17,10 +17,10 @@ const PLACE_BY_NAME = new Map(PLACES.map((place) => [place.name, place]));
 export const isBarePlace = (text) => PLACE_BY_NAME.has(text);
 
 /** The text and category of a note from a place, typed words, or both. */
-export function noteAbout(placeName, typed) {
+export function noteFrom({ place: placeName, note, category }) {
   const place = PLACE_BY_NAME.get(placeName);
   return {
-    text: [place?.name, typed.trim()].filter(Boolean).join(': '),
-    category: place?.category ?? null,
+    text: [place?.name, note.trim()].filter(Boolean).join(': '),
+    category: place?.category ?? category ?? null,
   };
 }

@@ -12,3 +12,6 @@ export const REFLECTION_QUESTIONS = [
   { id: 'worry', text: 'What worried you, even a little?' },
   { id: 'still_to_learn', text: 'What do you still need to find out?' },
 ];
+
+export const questionText = (questionId) =>
+  REFLECTION_QUESTIONS.find(({ id }) => id === questionId).text;

@@ -76,6 +76,10 @@ export const isOverlong = (visit, nowMs) =>
   visit.state === 'live' &&
   nowMs - Date.parse(visit.startedAt) > OVERLONG_AFTER_MS;
 
+/** An overnight guest who says "still here" is left alone for as long again. */
+export const mayAskAgain = (putOffAtMs, nowMs) =>
+  nowMs - putOffAtMs > OVERLONG_AFTER_MS;
+
 /** A whole visit record, from the fields given when it is created. */
 export function newVisit(fields, { studentId, at }) {
   const startedAt = hasBegun(fields) ? (fields.startedAt ?? at) : null;

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Text from '@/components/ui/Text';
+import { RADIUS } from '@/constants/Layout';
+import { initialsOf } from '@/core/words';
+import { useTextScale } from '@/hooks/useTextScale';
+
+const SIZE = 28;
+
+/** Who wrote an entry: their initials, on the color of their role. */
+export default function AuthorBadge({ entry: { authorName, authorRole } }) {
+  const { colors } = useTheme();
+  const size = SIZE * Math.max(1, useTextScale() * 0.85);
+  const look = {
+    minWidth: size,
+    minHeight: size,
+    backgroundColor: colors[authorRole],
+  };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`By ${authorName}`}
+      style={[styles.badge, look]}
+    >
+      <Text variant="labelSmall" tone="onFill">
+        {initialsOf(authorName)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.pill,
+  },
+});

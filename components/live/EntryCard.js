@@ -1,0 +1,121 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Card from '@/components/ui/Card';
+import Icon from '@/components/ui/Icon';
+import IconButton from '@/components/ui/IconButton';
+import Photo from '@/components/ui/Photo';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { lookOf } from '@/components/visits/entryLooks';
+import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
+import { CATEGORY_BY_ID } from '@/core/categories';
+import { entryTimeText } from '@/core/visits/times';
+import { useCanEdit, useUser } from '@/hooks/useUser';
+import { deleteEntry } from '@/stores/entryActions';
+import AuthorBadge from './AuthorBadge';
+
+const SYNC_LOOKS = {
+  pending: { icon: 'cloud-upload', label: 'Waiting to sync', tone: 'muted' },
+  failed: { icon: 'sync-problem', label: 'Could not sync', tone: 'error' },
+};
+
+function Mark({ icon, tone, label, variant }) {
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Text variant={variant} tone={tone} style={styles.markLabel}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Only its author edits an entry, but the student can delete any in their visit. */
+function EntryAction({ entry, onEdit }) {
+  const isOwn = useUser()?.id === entry.authorId;
+  const canEdit = useCanEdit();
+  if (!isOwn && !canEdit) return null;
+  return (
+    <IconButton
+      icon={isOwn ? 'edit' : 'delete-outline'}
+      label={`${isOwn ? 'Edit' : 'Delete'} ${entry.kind}`}
+      tone="muted"
+      size={20}
+      onPress={() => (isOwn ? onEdit(entry.id) : deleteEntry(entry))}
+    />
+  );
+}
+
+export default function EntryCard({ entry, endedAt, onEdit, onView }) {
+  const { colors } = useTheme();
+  const { kind, text, category, syncState, authorRole } = entry;
+  const details = [
+    CATEGORY_BY_ID[category]?.label,
+    entryTimeText(entry, endedAt),
+  ];
+
+  return (
+    <Card
+      testID="entry"
+      style={[styles.card, { borderLeftColor: colors[authorRole] }]}
+    >
+      <View style={styles.head}>
+        <AuthorBadge entry={entry} />
+        <View style={styles.marks}>
+          <Mark variant="labelMedium" {...lookOf(entry)} />
+          <Text variant="bodySmall" tone="muted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <EntryAction entry={entry} onEdit={onEdit} />
+      </View>
+      <View style={styles.body}>
+        {kind === 'photo' && (
+          <Tappable aria-label="Open photo" onPress={() => onView(entry.id)}>
+            <Photo
+              record={entry}
+              label={text ?? 'Photo'}
+              style={styles.photo}
+            />
+          </Tappable>
+        )}
+        {text ? (
+          <Text selectable style={kind === 'impression' && styles.impression}>
+            {text}
+          </Text>
+        ) : null}
+        {syncState in SYNC_LOOKS && (
+          <Mark variant="bodySmall" {...SYNC_LOOKS[syncState]} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingLeft: SPACE.wide, borderLeftWidth: 4 },
+  head: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+  },
+  marks: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.gap,
+    paddingVertical: SPACE.tight,
+  },
+  mark: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+  },
+  markLabel: { flexShrink: 1 },
+  body: { gap: 6, paddingRight: SPACE.wide, paddingBottom: SPACE.wide },
+  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.dense },
+  impression: { fontStyle: 'italic' },
+});

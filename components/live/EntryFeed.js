@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { isPhoto } from '@/core/visits/digest';
+import EntryCard from './EntryCard';
+import EntrySheet from './EntrySheet';
+import PhotoViewer from './PhotoViewer';
+
+const keyOf = ({ id }) => id;
+const kindOf = ({ kind }) => kind;
+// Otherwise a new entry would arrive above the top of the view, unseen.
+const KEEP_POSITION = { disabled: true };
+
+/** A visit's `entries` in the order given, with their editor and the photo viewer. */
+export default function EntryFeed({
+  listRef,
+  visit,
+  entries,
+  header,
+  empty,
+  footer,
+  onLoad,
+}) {
+  const [editedId, setEditedId] = useState(null);
+  const [viewedId, setViewedId] = useState(null);
+  const edited = editedId && entries.find(({ id }) => id === editedId);
+  const { endedAt } = visit;
+
+  const renderEntry = ({ item }) => (
+    <View style={styles.row}>
+      <EntryCard
+        entry={item}
+        endedAt={endedAt}
+        onEdit={setEditedId}
+        onView={setViewedId}
+      />
+    </View>
+  );
+
+  return (
+    <View testID="feed" style={styles.feed}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={renderEntry}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onLoad={onLoad}
+        ListHeaderComponent={<View style={styles.column}>{header}</View>}
+        ListEmptyComponent={empty}
+        ListFooterComponent={<View style={styles.row}>{footer}</View>}
+      />
+      {edited && (
+        <EntrySheet entry={edited} onClose={() => setEditedId(null)} />
+      )}
+      {viewedId && (
+        <PhotoViewer
+          photos={entries.filter(isPhoto)}
+          photoId={viewedId}
+          onShow={setViewedId}
+        />
+      )}
+    </View>
+  );
+}
+
+const column = { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter };
+
+const styles = StyleSheet.create({
+  feed: { flex: 1 },
+  column,
+  row: { ...column, paddingBottom: SPACE.gap },
+});

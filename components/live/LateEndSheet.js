@@ -1,0 +1,48 @@
+import { format } from 'date-fns/format';
+import Button from '@/components/ui/Button';
+import DateField from '@/components/ui/DateField';
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import Text from '@/components/ui/Text';
+import { lateEndForm } from '@/core/schemas/visitForms';
+import { dayOf, likelyEnd, timeOfDay } from '@/core/visits/times';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useForm } from '@/hooks/useForm';
+import { useVisitEntries } from '@/hooks/useVisitParts';
+import { currentTime } from '@/stores/records';
+
+/** Asks when a visit that was left running really ended. `onEnd` gets the instant. */
+export default function LateEndSheet({ visit, now, onEnd, onClose }) {
+  const name = useCollegeName(visit.collegeId);
+  const suggested = likelyEnd(visit, useVisitEntries(visit.id), now);
+  const form = useForm(
+    lateEndForm(visit.startedAt, currentTime),
+    { day: dayOf(suggested), time: timeOfDay(suggested) },
+    onEnd
+  );
+
+  return (
+    <Sheet
+      visible
+      title="When did this visit end?"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>End and reflect</SubmitButton>}
+    >
+      <Text>
+        Your visit to {name} has been running since{' '}
+        {format(visit.startedAt, "EEEE, MMM d 'at' p")}. This is our best guess
+        at when you left.
+      </Text>
+      <DateField
+        label="Date"
+        min={dayOf(visit.startedAt)}
+        max={dayOf(now)}
+        {...form.field('day')}
+      />
+      <DateField label="Time" mode="time" {...form.field('time')} />
+      <Button mode="text" onPress={onClose}>
+        I’m still on campus
+      </Button>
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Screen from '@/components/navigation/Screen';
+import EmptyState from '@/components/ui/EmptyState';
+import Text from '@/components/ui/Text';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import { useCanEdit } from '@/hooks/useUser';
+import { useVisitEntries } from '@/hooks/useVisitParts';
+import Composer from './Composer';
+import EntryFeed from './EntryFeed';
+import { finishVisit } from './finishVisit';
+import PlanNotes from './PlanNotes';
+import TimerRow from './TimerRow';
+
+/** A running visit: the timer above, the newest entry first, and the composer under the thumb. */
+export default function LiveVisitScreen({ visit }) {
+  const name = useCollegeName(visit.collegeId);
+  const entries = useVisitEntries(visit.id);
+  const canEdit = useCanEdit();
+  const hasLargeText = useHasLargeText();
+  const isCramped = useIsKeyboardOpen() || hasLargeText;
+  const feed = useRef(null);
+
+  const timer = (
+    <TimerRow visit={visit} onEnd={canEdit ? () => finishVisit(visit) : null} />
+  );
+  const title = (
+    <Text
+      variant="titleLarge"
+      tone="primary"
+      heading={1}
+      numberOfLines={isCramped ? 1 : 2}
+    >
+      {name}
+    </Text>
+  );
+
+  return (
+    <Screen title={title} showsLiveVisit={false}>
+      {!isCramped && <View style={styles.pinned}>{timer}</View>}
+      <EntryFeed
+        listRef={feed}
+        visit={visit}
+        entries={[...entries].reverse()}
+        header={isCramped ? timer : null}
+        empty={
+          <EmptyState
+            icon="edit-note"
+            title="What do you notice?"
+            message="Tap a place below, then Pro or Con. Or write a note, or take a photo. It all saves without signal."
+          />
+        }
+        footer={<PlanNotes visit={visit} />}
+      />
+      <Composer
+        visit={visit}
+        onAdded={() => feed.current?.scrollToOffset({ offset: 0 })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import Row from '@/components/ui/Row';
+import Sheet from '@/components/ui/Sheet';
+import Text from '@/components/ui/Text';
+import { useTourQuestions } from '@/hooks/useTourQuestions';
+import { useVisitEntries } from '@/hooks/useVisitParts';
+import DockButton from './DockButton';
+
+function QuestionRows({ visitId, questions, onAsk }) {
+  const entries = useVisitEntries(visitId);
+  return questions.map((question) => {
+    const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
+    return (
+      <Row
+        key={question.id}
+        icon={isAsked ? 'check-circle' : 'help-outline'}
+        title={question.text}
+        detail={isAsked ? 'Asked' : question.reason}
+        onPress={() => onAsk(question)}
+      />
+    );
+  });
+}
+
+/** Opens the questions worth asking on this college's tour. `onAsk` gets the one tapped. */
+export default function QuestionsButton({ visit, onAsk }) {
+  const questions = useTourQuestions(visit.collegeId);
+  const [isOpen, setIsOpen] = useState(false);
+  if (questions.length === 0) return null;
+
+  function ask(question) {
+    setIsOpen(false);
+    onAsk(question);
+  }
+
+  return (
+    <>
+      <DockButton
+        icon="help-outline"
+        label="Ask"
+        aria-label="Ask on the tour"
+        keepsIcon
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title="Ask on the tour"
+        onClose={() => setIsOpen(false)}
+      >
+        <Text variant="bodyMedium" tone="muted">
+          Tap a question to note the answer.
+        </Text>
+        <QuestionRows visitId={visit.id} questions={questions} onAsk={ask} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Icon from '@/components/ui/Icon';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import VisitTimer from './VisitTimer';
+
+/** The running timer and, with `onEnd`, the way to stop it. */
+export default function TimerRow({ visit, onEnd, style }) {
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.timer}>
+        <Icon name="sensors" size={22} tone="primary" />
+        <VisitTimer startedAt={visit.startedAt} variant="headlineSmall" />
+      </View>
+      {onEnd ? (
+        <Button mode="outlined" compact onPress={onEnd}>
+          End visit
+        </Button>
+      ) : (
+        <Text variant="labelMedium" tone="primary">
+          Live
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.gap,
+    paddingBottom: SPACE.gap,
+  },
+  timer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '@/components/ui/Button';
+import ChipGroup from '@/components/ui/ChipGroup';
+import DateField from '@/components/ui/DateField';
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import Text from '@/components/ui/Text';
+import { pastVisitForm } from '@/core/schemas/visitForms';
+import { dayOf, lengthText, MINUTE_MS } from '@/core/visits/times';
+import { countOf } from '@/core/words';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
+import { choosePhotos } from '@/hooks/usePhotoCapture';
+import { addPhotos } from '@/stores/entryActions';
+import { currentTime } from '@/stores/records';
+import { logPastVisit } from '@/stores/visitActions';
+import { openVisit } from './openVisit';
+
+const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
+  id: minutes,
+  label: lengthText(minutes * MINUTE_MS),
+}));
+
+/** Logs a visit that already happened, with photos from the library, and opens its recap. */
+export default function LogVisitSheet({ collegeId, onClose }) {
+  const name = useCollegeName(collegeId);
+  const today = dayOf(useNow(MINUTE_MS));
+  const [uris, setUris] = useState([]);
+
+  async function save(times) {
+    const visitId = await logPastVisit(collegeId, times);
+    if (!visitId) return;
+    onClose();
+    openVisit(visitId);
+    await addPhotos(visitId, uris);
+  }
+
+  async function choose() {
+    const chosen = await choosePhotos();
+    if (chosen.length > 0) setUris(chosen);
+  }
+
+  const form = useForm(
+    pastVisitForm(currentTime),
+    { day: '', time: '10:00', minutes: 120 },
+    save
+  );
+
+  return (
+    <Sheet
+      visible
+      title="Log a past visit"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Save visit</SubmitButton>}
+    >
+      <Text variant="titleSmall">{name}</Text>
+      <DateField label="Date" max={today} {...form.field('day')} />
+      <DateField label="Arrived at" mode="time" {...form.field('time')} />
+      <View>
+        <Text variant="labelMedium" aria-hidden>
+          Stayed about
+        </Text>
+        <ChipGroup
+          label="Stayed about"
+          options={LENGTHS}
+          value={form.values.minutes}
+          onChange={(minutes) => form.setValue('minutes', minutes)}
+        />
+      </View>
+      <Button mode="outlined" icon="photo-library" onPress={choose}>
+        {uris.length > 0
+          ? `${countOf(uris.length, 'photo')} chosen`
+          : 'Add photos'}
+      </Button>
+    </Sheet>
+  );
+}

@@ -1,0 +1,139 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CollegePicker from '@/components/explore/CollegePicker';
+import SearchField from '@/components/explore/SearchField';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import Text from '@/components/ui/Text';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { searchNotes } from '@/core/visits/noteSearch';
+import { arrangeVisits } from '@/core/visits/states';
+import { countOf } from '@/core/words';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useCatalogue } from '@/stores/catalogue';
+import { useRecords } from '@/stores/records';
+import FoundNote from './FoundNote';
+import LogVisitSheet from './LogVisitSheet';
+import VisitCard from './VisitCard';
+
+const KEEP_POSITION = { disabled: true };
+
+/** What a query finds, or null while there is none. */
+function useFoundNotes(query) {
+  const records = useRecords((state) => (query ? state.records : null));
+  const byId = useCatalogue((state) => state.byId);
+  return records && searchNotes(records, query, (id) => byId[id]);
+}
+
+export default function PastScreen() {
+  const visits = useRecordsOf('visit');
+  const past = arrangeVisits(visits).begun.filter(({ endedAt }) => endedAt);
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  const found = useFoundNotes(query);
+  const [isPicking, setIsPicking] = useState(false);
+  const [loggingId, setLoggingId] = useState(null);
+
+  function pick({ id }) {
+    setIsPicking(false);
+    setLoggingId(id);
+  }
+
+  const logButton = (
+    <Button
+      mode={past.length > 0 ? 'text' : 'filled'}
+      compact={past.length > 0}
+      icon="add"
+      onPress={() => setIsPicking(true)}
+    >
+      Log a past visit
+    </Button>
+  );
+  const summary = (found ?? past).length > 0 && (
+    <View style={styles.summary}>
+      <Text variant="bodyMedium" tone="muted" role="status">
+        {found
+          ? countOf(found.length, 'match', 'matches')
+          : countOf(past.length, 'visit')}
+      </Text>
+      {!found && logButton}
+    </View>
+  );
+  const empty = found ? (
+    <EmptyState
+      icon="search-off"
+      title="No notes match"
+      message="Try fewer words, a college’s name, or “pro” or “con”."
+    />
+  ) : (
+    <EmptyState
+      icon="auto-stories"
+      title="No past visits yet"
+      message="Each visit that you end is kept here, with its photos and notes. Been to a campus already?"
+    >
+      {logButton}
+    </EmptyState>
+  );
+
+  return (
+    <View style={styles.screen}>
+      {(visits.length > 0 || text !== '') && (
+        <View style={styles.search}>
+          <SearchField
+            label="Search your notes"
+            placeholder="Search your notes"
+            value={text}
+            onChangeText={setText}
+          />
+        </View>
+      )}
+      <FlashList
+        key={query}
+        data={found ?? past}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            {found ? (
+              <FoundNote found={item} query={query} />
+            ) : (
+              <VisitCard visit={item} />
+            )}
+          </View>
+        )}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={summary || null}
+        ListEmptyComponent={empty}
+      />
+      <CollegePicker
+        visible={isPicking}
+        title="Where did you go?"
+        onPick={pick}
+        onClose={() => setIsPicking(false)}
+      />
+      {loggingId && (
+        <LogVisitSheet
+          collegeId={loggingId}
+          onClose={() => setLoggingId(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const column = { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter };
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  search: { ...column, paddingTop: SPACE.wide, paddingBottom: SPACE.tight },
+  summary: {
+    ...column,
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  row: { ...column, paddingBottom: SPACE.wide },
+});

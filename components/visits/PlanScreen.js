@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import PlanNotes from '@/components/live/PlanNotes';
+import Screen from '@/components/navigation/Screen';
+import Button from '@/components/ui/Button';
+import Page from '@/components/ui/Page';
+import Row from '@/components/ui/Row';
+import { isPlanned } from '@/core/visits/states';
+import { MINUTE_MS, planDayText } from '@/core/visits/times';
+import { useNow } from '@/hooks/useNow';
+import { useCanEdit } from '@/hooks/useUser';
+import { cancelPlan, editVisit, startVisit } from '@/stores/visitActions';
+import PlanVisitSheet from './PlanVisitSheet';
+import VisitHeading from './VisitHeading';
+import VisitLinks from './VisitLinks';
+
+function titleOf(visit) {
+  if (visit.state === 'cancelled') return 'Canceled visit';
+  return isPlanned(visit) ? 'Planned visit' : 'Proposed visit';
+}
+
+/** A visit that has not begun. */
+export default function PlanScreen({ visit }) {
+  const now = useNow(MINUTE_MS);
+  const isOpenToChange = useCanEdit() && isPlanned(visit);
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Screen title={titleOf(visit)}>
+      <Page>
+        <VisitHeading visit={visit} when={planDayText(visit, now)} />
+        <PlanNotes visit={visit} />
+        {isOpenToChange && (
+          <Button
+            icon="play-arrow"
+            onPress={() => startVisit(visit.collegeId, visit.id)}
+          >
+            Start Live Visit
+          </Button>
+        )}
+        <VisitLinks visit={visit}>
+          {isOpenToChange && (
+            <>
+              <Row
+                icon="edit"
+                title="Edit date and notes"
+                onPress={() => setIsEditing(true)}
+              />
+              <Row
+                icon="event-busy"
+                title="Cancel this visit"
+                trailing={null}
+                onPress={() => cancelPlan(visit)}
+              />
+            </>
+          )}
+        </VisitLinks>
+      </Page>
+      <PlanVisitSheet
+        visible={isEditing}
+        title="Edit plan"
+        collegeId={visit.collegeId}
+        plan={visit}
+        onSave={(values) => editVisit(visit, values)}
+        onClose={() => setIsEditing(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CollegePicker from '@/components/explore/CollegePicker';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import GroupHeading from '@/components/ui/GroupHeading';
+import Page from '@/components/ui/Page';
+import { SPACE } from '@/constants/Layout';
+import { arrangeVisits } from '@/core/visits/states';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { openLiveVisit } from './openVisit';
+import PlannedVisitCard from './PlannedVisitCard';
+import PlanVisitSheet from './PlanVisitSheet';
+
+const cardsOf = (visits) =>
+  visits.map((visit) => <PlannedVisitCard key={visit.id} visit={visit} />);
+
+export default function PlannedScreen() {
+  const { planned, cancelled } = arrangeVisits(useRecordsOf('visit'));
+  const [pickingTo, setPickingTo] = useState(null);
+  const [planningId, setPlanningId] = useState(null);
+
+  function pick({ id }) {
+    setPickingTo(null);
+    if (pickingTo === 'plan') setPlanningId(id);
+    else openLiveVisit(id);
+  }
+
+  return (
+    <Page style={styles.page}>
+      <View style={styles.buttons}>
+        <Button
+          icon="play-arrow"
+          onPress={() => setPickingTo('start')}
+          style={styles.button}
+        >
+          Start a visit
+        </Button>
+        <Button
+          mode="outlined"
+          icon="event"
+          onPress={() => setPickingTo('plan')}
+          style={styles.button}
+        >
+          Plan a visit
+        </Button>
+      </View>
+      {cardsOf(planned)}
+      {planned.length === 0 && (
+        <EmptyState
+          icon="event"
+          title="No visits planned"
+          message="Plan one with a date and notes. If you’re on campus now, start a visit."
+        />
+      )}
+      {cancelled.length > 0 && (
+        <GroupHeading title="Canceled" count={cancelled.length} />
+      )}
+      {cardsOf(cancelled)}
+      <CollegePicker
+        visible={pickingTo !== null}
+        title={pickingTo === 'plan' ? 'Plan a visit to…' : 'Where are you?'}
+        onPick={pick}
+        onClose={() => setPickingTo(null)}
+      />
+      <PlanVisitSheet
+        key={planningId}
+        visible={planningId !== null}
+        collegeId={planningId}
+        onClose={() => setPlanningId(null)}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACE.wide },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

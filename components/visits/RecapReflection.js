@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import Icon from '@/components/ui/Icon';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { CATEGORY_BY_ID, MAX_STARS } from '@/core/categories';
+import { questionText } from '@/core/visits/questions';
+import { useCanEdit } from '@/hooks/useUser';
+import { useVisitAnswers, useVisitRatings } from '@/hooks/useVisitParts';
+
+function RatingRow({ category, stars }) {
+  return (
+    <View style={styles.rating}>
+      <Text>{CATEGORY_BY_ID[category].label}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={`${stars} of ${MAX_STARS} stars`}
+        style={styles.stars}
+      >
+        {Array.from({ length: MAX_STARS }, (_, index) => (
+          <Icon
+            key={index}
+            name={index < stars ? 'star' : 'star-outline'}
+            tone={index < stars ? 'primary' : 'muted'}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** A visit's stars and answers, and the student's way to Reflect. */
+export default function RecapReflection({ visit }) {
+  const ratings = useVisitRatings(visit.id);
+  const answers = useVisitAnswers(visit.id);
+  const canEdit = useCanEdit();
+  const reflect = () => router.push(`/reflect/${visit.id}`);
+  const change = canEdit && (
+    <Button mode="text" compact aria-label="Change ratings" onPress={reflect}>
+      Change
+    </Button>
+  );
+
+  return (
+    <>
+      {ratings.length > 0 ? (
+        <Section title="Ratings" action={change}>
+          {ratings.map((rating) => (
+            <RatingRow key={rating.category} {...rating} />
+          ))}
+        </Section>
+      ) : (
+        <Card>
+          <Text variant="titleSmall">Not rated yet</Text>
+          <Text variant="bodyMedium" tone="muted">
+            This visit counts toward the Fit Score once it has stars.
+          </Text>
+          {canEdit && (
+            <Button compact icon="star" onPress={reflect}>
+              Rate this visit
+            </Button>
+          )}
+        </Card>
+      )}
+      {answers.length > 0 && (
+        <Section title="Reflection">
+          {answers.map(({ questionId, answer }) => (
+            <View key={questionId}>
+              <Text variant="labelMedium" tone="muted">
+                {questionText(questionId)}
+              </Text>
+              <Text selectable>{answer}</Text>
+            </View>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rating: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.gap,
+  },
+  stars: { flexDirection: 'row' },
+});

@@ -1,0 +1,115 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Composer from '@/components/live/Composer';
+import EntryFeed from '@/components/live/EntryFeed';
+import PlanNotes from '@/components/live/PlanNotes';
+import Screen from '@/components/navigation/Screen';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import Notice from '@/components/ui/Notice';
+import Photo from '@/components/ui/Photo';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { contentsText, isPhoto } from '@/core/visits/digest';
+import { recapAsText } from '@/core/visits/recap';
+import { whenText } from '@/core/visits/times';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import { useCanEdit } from '@/hooks/useUser';
+import { useVisitEntries } from '@/hooks/useVisitParts';
+import { shareText } from '@/lib/device/shareText';
+import { selectDraft, unsavedWords } from '@/stores/composer';
+import { showToast } from '@/stores/messages';
+import { useRecords } from '@/stores/records';
+import RecapReflection from './RecapReflection';
+import VisitHeading from './VisitHeading';
+import VisitLinks from './VisitLinks';
+
+async function share(visit, name) {
+  const text = recapAsText(useRecords.getState().records, visit, name);
+  const outcome = await shareText(text).catch(() => 'failed');
+  if (outcome === 'copied') showToast('Recap copied. Paste it anywhere.');
+  if (outcome === 'failed') showToast('That couldn’t be shared. Try again.');
+}
+
+/** A past visit to reread, add to and share. `?entry=` opens it at that entry. */
+export default function RecapScreen({ visit }) {
+  const { entry: wantedId } = useLocalSearchParams();
+  const name = useCollegeName(visit.collegeId);
+  const entries = useVisitEntries(visit.id);
+  const canEdit = useCanEdit();
+  const unsaved = useRecords((state) =>
+    unsavedWords(selectDraft(state, visit.id)).join('\n')
+  );
+  const [isAdding, setIsAdding] = useState(canEdit && unsaved !== '');
+  const feed = useRef(null);
+  const cover = entries.find(isPhoto);
+
+  function showWanted() {
+    const index = entries.findIndex(({ id }) => id === wantedId);
+    if (index >= 0) feed.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  }
+
+  const addButton = canEdit && (
+    <Button
+      mode="text"
+      compact
+      icon={isAdding ? 'check' : 'add'}
+      onPress={() => setIsAdding(!isAdding)}
+    >
+      {isAdding ? 'Done' : 'Add'}
+    </Button>
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {cover && (
+        <Photo record={cover} label="Cover photo" style={styles.cover} />
+      )}
+      <VisitHeading visit={visit} when={whenText(visit)} />
+      {!canEdit && unsaved !== '' && (
+        <Notice>The visit ended before you saved this: {unsaved}</Notice>
+      )}
+      <RecapReflection visit={visit} />
+      <PlanNotes visit={visit} />
+      <Section title="Notes and photos" action={addButton} style={styles.last}>
+        <Text variant="bodyMedium" tone="muted">
+          {contentsText(entries) || 'Nothing was captured on this visit.'}
+        </Text>
+      </Section>
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Recap"
+      showsLiveVisit={!isAdding}
+      actions={
+        <IconButton
+          icon="share"
+          label="Share recap"
+          onPress={() => share(visit, name)}
+        />
+      }
+    >
+      <EntryFeed
+        listRef={feed}
+        visit={visit}
+        entries={entries}
+        header={header}
+        footer={<VisitLinks visit={visit} />}
+        onLoad={showWanted}
+      />
+      {isAdding && (
+        <Composer visit={visit} onAdded={() => feed.current?.scrollToEnd()} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.gutter, paddingVertical: SPACE.gap },
+  cover: { width: '100%', aspectRatio: 2, borderRadius: RADIUS.card },
+  last: { gap: 0 },
+});

@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import CatalogueGate from '@/components/explore/CatalogueGate';
+import { goBack } from '@/components/navigation/goBack';
+import NotFoundScreen from '@/components/navigation/NotFoundScreen';
+import Screen from '@/components/navigation/Screen';
+import LoadingState from '@/components/ui/LoadingState';
+import { useCollege } from '@/hooks/useCollege';
+import { useCanEdit } from '@/hooks/useUser';
+import { useCatalogue } from '@/stores/catalogue';
+import { startVisit } from '@/stores/visitActions';
+
+function Starter({ collegeId }) {
+  const hasAsked = useRef(false);
+
+  useEffect(() => {
+    if (hasAsked.current) return;
+    hasAsked.current = true;
+    startVisit(collegeId).then((visitId) =>
+      visitId ? router.replace(`/visit/${visitId}`) : goBack()
+    );
+  }, [collegeId]);
+
+  return <LoadingState label="Starting your visit…" />;
+}
+
+/** Where the nearby prompt leads: starts a visit, and gives way to it. */
+export default function StartScreen() {
+  const { collegeId } = useLocalSearchParams();
+  const college = useCollege(collegeId);
+  const isKnown = useCatalogue((state) => state.status === 'ready');
+  const canEdit = useCanEdit();
+
+  if (!canEdit) return <NotFoundScreen title="Only students start visits" />;
+  if (isKnown && !college) {
+    return <NotFoundScreen title="We can’t find that college" />;
+  }
+  return (
+    <Screen title="Live Visit" showsLiveVisit={false}>
+      <CatalogueGate>
+        <Starter key={collegeId} collegeId={collegeId} />
+      </CatalogueGate>
+    </Screen>
+  );
+}

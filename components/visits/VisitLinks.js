@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { goBack } from '@/components/navigation/goBack';
+import Row from '@/components/ui/Row';
+import { useCanEdit } from '@/hooks/useUser';
+import { deleteVisit } from '@/stores/visitActions';
+
+/** The rows that close a plan or a recap. `children` are further rows. */
+export default function VisitLinks({ visit, children }) {
+  const canEdit = useCanEdit();
+  return (
+    <View>
+      <Row
+        icon="school"
+        title="College profile"
+        onPress={() => router.push(`/college/${visit.collegeId}`)}
+      />
+      {children}
+      {canEdit && (
+        <Row
+          icon="delete-outline"
+          title="Delete this visit"
+          destructive
+          trailing={null}
+          onPress={() => deleteVisit(visit, goBack)}
+        />
+      )}
+    </View>
+  );
+}
