@@ -11,9 +11,15 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+  },
   android: {
     package: APP_ID,
+    // Google's sign-in returns to the app by this scheme.
+    scheme: APP_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -23,6 +29,7 @@ export default {
   web: { output: 'single', favicon: './assets/mark.png' },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
     'expo-sqlite',
     'expo-font',
     'expo-image',

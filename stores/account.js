@@ -27,17 +27,29 @@ async function enter({ user, token, recoveryCode = null }) {
 }
 
 /** Signs out on this device. The outbox stays, for the same account's return. */
-export async function leave(options) {
+export async function leave({ erase = false } = {}) {
+  const isDemo = useAccount.getState().user?.isDemo;
   useAccount.setState({ user: null, recoveryCode: null });
   await Promise.all([
-    closeRecords(options),
+    closeRecords({ erase: erase || isDemo }),
     writeSecret('token', null),
     writeSecret('recoveryCode', null),
     storeUser(undefined),
   ]);
 }
 
-function expire() {
+let deletion = null;
+
+/** Erases the account from this device once the server has deleted it. */
+export async function eraseAfter(request) {
+  deletion = request.then(() => leave({ erase: true }));
+  await deletion.finally(() => (deletion = null));
+}
+
+async function expire() {
+  // The token dies before a deletion is answered. Leaving now would erase nothing.
+  await deletion?.catch(() => {});
+  if (!workspace()) return;
   showToast(
     'You were signed out. Sign in again to pick up where you left off.'
   );

@@ -26,10 +26,15 @@ async function readPlan() {
   const opened = workspace();
   if (!opened?.mayContinue()) return false;
   const before = { ...useRecords.getState(), ...useAccount.getState() };
+  const wasPurchasing = billing().isPurchaseUnsent();
   const { usage, displayName, ...user } = await opened.api.get('/me');
   if (workspace() !== opened) return false;
-  // A purchase made meanwhile is newer than this reply.
-  if (useAccount.getState().user !== before.user) return readPlan();
+  // What was bought or uploaded meanwhile may be newer than this reply.
+  const isOutdated =
+    useAccount.getState().user !== before.user ||
+    wasPurchasing !== billing().isPurchaseUnsent() ||
+    (!isDrained(before) && isDrained(useRecords.getState()));
+  if (isOutdated) return readPlan();
 
   const isComplete =
     isDrained(before) &&

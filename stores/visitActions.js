@@ -9,6 +9,7 @@ import {
 import { likelyEnd } from '@/core/visits/times';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
+import { requestAllowance } from './allowance';
 import { useCatalogue } from './catalogue';
 import { saveLeftovers } from './composer';
 import { askToConfirm } from './messages';
@@ -56,6 +57,7 @@ async function offerToSwitch(live, collegeId) {
 export async function startVisit(collegeId, planId) {
   const live = findLiveVisit(visits());
   if (live?.collegeId === collegeId) return live.id;
+  if (!requestAllowance('visitLog')) return null;
   if (live && !(await offerToSwitch(live, collegeId))) return null;
 
   const id = planId ?? findPlannedVisit(visits(), collegeId)?.id;
@@ -65,11 +67,13 @@ export async function startVisit(collegeId, planId) {
 
 /** Resolves to the plan's id, or null. */
 export async function planVisit(collegeId, { plannedDate, notes }) {
+  if (!requestAllowance('visitPlan')) return null;
   return create({ collegeId, state: 'planned', plannedDate, notes });
 }
 
 /** Resolves to the visit's id, or null. */
 export async function logPastVisit(collegeId, { startedAt, endedAt }) {
+  if (!requestAllowance('visitLog')) return null;
   return create({ collegeId, state: 'completed', startedAt, endedAt });
 }
 

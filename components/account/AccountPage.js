@@ -4,9 +4,11 @@ import Screen from '@/components/navigation/Screen';
 import Page from '@/components/ui/Page';
 import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import DemoSignIn from './DemoSignIn';
+import ProviderSignIn from './ProviderSignIn';
 
-/** The frame that the sign-up, sign-in and recovery pages share. */
-export default function AccountPage({ title, lead, children }) {
+/** The frame that the sign-up, sign-in and recovery pages share. An entrance also offers the other ways in. */
+export default function AccountPage({ title, lead, isEntrance, children }) {
   return (
     <Screen showsLiveVisit={false}>
       <Page style={styles.page}>
@@ -26,6 +28,8 @@ export default function AccountPage({ title, lead, children }) {
           </Text>
           {lead && <Text tone="muted">{lead}</Text>}
         </View>
+        {isEntrance && <DemoSignIn />}
+        {isEntrance && <ProviderSignIn />}
         {children}
       </Page>
     </Screen>

@@ -16,7 +16,7 @@ export default function SignInScreen() {
   );
 
   return (
-    <AccountPage title="Welcome back">
+    <AccountPage isEntrance title="Welcome back">
       <EmailField form={form} />
       <PasswordField form={form} />
       <SubmitButton form={form}>Sign in</SubmitButton>

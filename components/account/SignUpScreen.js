@@ -18,6 +18,7 @@ export default function SignUpScreen() {
 
   return (
     <AccountPage
+      isEntrance
       title="Remember every campus"
       lead="Research colleges, log visits with or without signal, and rank them by what matters to you."
     >

@@ -4,12 +4,14 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useUser } from '@/hooks/useUser';
 import { useCatalogue } from '@/stores/catalogue';
 import { useConnection } from '@/stores/connection';
+import { useServerConfig } from '@/stores/serverConfig';
 
 /** What every screen says about the state of the app, beneath its header. */
 export default function StatusStrips() {
   const isOnline = useConnection((state) => state.isOnline);
   const isSample = useCatalogue((state) => state.meta?.sample);
   const user = useUser();
+  const { demo } = useServerConfig();
   return (
     <View style={styles.strips}>
       {!isOnline && (
@@ -17,6 +19,11 @@ export default function StatusStrips() {
           {user
             ? 'Offline. Changes are saved on this device.'
             : 'Offline. Connect to sign in.'}
+        </Notice>
+      )}
+      {demo && (
+        <Notice icon="visibility" style={styles.strip}>
+          Demo: an invented family. Nothing is kept.
         </Notice>
       )}
       {user && isSample && (

@@ -1,17 +1,23 @@
 import Screen from '@/components/navigation/Screen';
 import Page from '@/components/ui/Page';
-import Row from '@/components/ui/Row';
-import Section from '@/components/ui/Section';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useUser } from '@/hooks/useUser';
+import AccountSection from './AccountSection';
+import CreditSection from './CreditSection';
+import DataSection from './DataSection';
+import PremiumSection from './PremiumSection';
+import ThemeSection from './ThemeSection';
 
 export default function SettingsScreen() {
-  const signOut = useSignOut();
+  const user = useUser();
+  if (!user) return null;
   return (
     <Screen title="Settings">
       <Page>
-        <Section title="Account">
-          <Row icon="logout" title="Sign out" onPress={signOut} />
-        </Section>
+        <AccountSection user={user} />
+        <PremiumSection user={user} />
+        <ThemeSection />
+        <DataSection user={user} />
+        <CreditSection />
       </Page>
     </Screen>
   );

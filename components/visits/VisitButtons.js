@@ -5,6 +5,7 @@ import { SPACE } from '@/constants/Layout';
 import { dayText } from '@/core/visits/times';
 import { useLiveVisit } from '@/hooks/useLiveVisit';
 import { useCanEdit } from '@/hooks/useUser';
+import { requestAllowance } from '@/stores/allowance';
 import { showToast } from '@/stores/messages';
 import { planVisit } from '@/stores/visitActions';
 import { openLiveVisit } from './openVisit';
@@ -35,7 +36,7 @@ export default function VisitButtons({ collegeId }) {
       <Button
         mode="outlined"
         icon="event"
-        onPress={() => setIsPlanning(true)}
+        onPress={() => setIsPlanning(requestAllowance('visitPlan'))}
         style={styles.button}
       >
         Plan Visit

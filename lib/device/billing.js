@@ -31,6 +31,7 @@ export function createBilling({ api, outbox, replica, clock }, account) {
 
   return {
     getStatus,
+    isPurchaseUnsent,
     adopt,
     /** Works offline: it goes up ahead of whatever needs it. */
     async purchase() {

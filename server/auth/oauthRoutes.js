@@ -1,6 +1,6 @@
 import { displayName, providerSignIn } from '../../core/schemas/accounts.js';
 import { now } from '../clock.js';
-import { invalid, notPossible, unauthorized } from '../errors.js';
+import { invalid, Refusal, unauthorized } from '../errors.js';
 import { configuredProviders } from './oauthProviders.js';
 import { CLOCK_TOLERANCE_SECONDS, createVerifier } from './oauthTokens.js';
 import { startSession } from './sessions.js';
@@ -32,7 +32,8 @@ const findUser = (db, identity) =>
 /** The account holds no email, so it can never be confused with one that does. */
 async function createUser(db, identity, { role, name }) {
   if (!role) {
-    throw notPossible('Say if you are a student or a parent.', 'role_needed');
+    const message = 'Say if you are a student or a parent.';
+    throw new Refusal(422, 'role_needed', message, { name });
   }
   const user = await insertUser(db, {
     role,

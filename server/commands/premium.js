@@ -1,7 +1,7 @@
 import { calendarDate } from '../../core/schemas/fields.js';
 import { describeUser } from '../auth/users.js';
 import { setPremium } from '../billing/premium.js';
-import { openServices } from '../services.js';
+import { requireInstallation, withServices } from '../services.js';
 
 const USAGE = `Usage: college-visit-tracker premium grant <email or account id> [last day]
        college-visit-tracker premium revoke <email or account id>
@@ -39,14 +39,12 @@ export async function run(config, args) {
   if (!name || !(args.length <= MOST_ARGUMENTS[action])) throw new Error(USAGE);
   const until = lastDay ? endOf(lastDay) : null;
 
-  const services = await openServices(config);
-  try {
+  requireInstallation(config);
+  await withServices(config, async (services) => {
     let user = await findAccount(services.db, name);
     if (action !== 'show') {
       user = await setPremium(services, user.id, action === 'grant', until);
     }
     console.log(standing(describeUser(user)));
-  } finally {
-    await services.close();
-  }
+  });
 }

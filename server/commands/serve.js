@@ -20,7 +20,7 @@ function printAddresses(host, port) {
 }
 
 /** Listens until a signal, then finishes the requests in flight and stops. */
-export async function listen(app) {
+export async function listenUntilSignal(app) {
   const { HOST: host, PORT: port } = app.config;
   try {
     await app.listen({ host, port });
@@ -29,14 +29,15 @@ export async function listen(app) {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${port} is in use. Set PORT to another.`);
   }
-  printAddresses(host, app.server.address().port);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close());
   }
+  return app.server.address().port;
 }
 
 export async function run(config) {
   const services = await openServices(config);
   await loadAtStart(services.db, config);
-  await listen(await buildApp(services));
+  const port = await listenUntilSignal(await buildApp(services));
+  printAddresses(config.HOST, port);
 }

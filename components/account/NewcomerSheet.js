@@ -1,0 +1,37 @@
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import TextField from '@/components/ui/TextField';
+import { registration } from '@/core/schemas/accounts';
+import { useForm } from '@/hooks/useForm';
+import RoleChoice from './RoleChoice';
+
+const profile = registration.pick({ role: true, displayName: true });
+
+/** Asks what a provider can't tell us, the first time that someone signs in. */
+export default function NewcomerSheet({ name = '', onCreate, onClose }) {
+  const form = useForm(
+    profile,
+    { role: 'student', displayName: name },
+    onCreate
+  );
+  return (
+    <Sheet
+      visible
+      title="Finish your account"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Create account</SubmitButton>}
+    >
+      <RoleChoice
+        value={form.values.role}
+        onChange={(role) => form.setValue('role', role)}
+      />
+      <TextField
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+        {...form.field('displayName')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import Button from '@/components/ui/Button';
+
+export default function ProviderButton({ provider, ...props }) {
+  return (
+    <Button mode="outlined" {...props}>
+      {`Continue with ${provider.name}`}
+    </Button>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import AboutMeSheet from '@/components/profile/AboutMeSheet';
+import Row from '@/components/ui/Row';
+import Section from '@/components/ui/Section';
+import { useSignOut } from '@/hooks/useSignOut';
+import NameSheet from './NameSheet';
+
+const ROLE_NAMES = { student: 'Student', parent: 'Parent' };
+
+export default function AccountSection({ user }) {
+  const [sheet, setSheet] = useState(null);
+  const signOut = useSignOut();
+  const close = () => setSheet(null);
+
+  return (
+    <Section title="Account">
+      <View>
+        <Row
+          icon="account-circle"
+          title={user.displayName}
+          detail={[ROLE_NAMES[user.role], user.email]
+            .filter(Boolean)
+            .join(' · ')}
+          accessibilityHint="Changes your name"
+          onPress={() => setSheet('name')}
+        />
+        <Row
+          icon="badge"
+          title="About me"
+          detail="Home state, income and test scores"
+          onPress={() => setSheet('aboutMe')}
+        />
+        <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
+      </View>
+      <NameSheet
+        visible={sheet === 'name'}
+        displayName={user.displayName}
+        onClose={close}
+      />
+      <AboutMeSheet visible={sheet === 'aboutMe'} onClose={close} />
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { useCatalogue } from '@/stores/catalogue';
+
+/** Credits whichever sources the server's catalogue was built from. */
+export default function CreditSection() {
+  const meta = useCatalogue((state) => state.meta);
+  const groups = meta && !meta.sample ? Object.values(meta.sources) : [];
+  const sources = [...new Set(groups.map(({ source }) => source))].sort();
+
+  return (
+    <Section title="About">
+      {sources.length > 0 && (
+        <Text variant="bodyMedium" tone="muted">
+          College figures are public data of the US Department of Education:{' '}
+          {sources.join('; ')}.
+        </Text>
+      )}
+      <Text variant="bodyMedium" tone="muted">
+        College Visit Tracker {Constants.expoConfig?.version} has no ads,
+        analytics or trackers.
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import ChipGroup from '@/components/ui/ChipGroup';
+import Section from '@/components/ui/Section';
+import { setPreference, usePreferences } from '@/stores/preferences';
+
+const THEMES = [
+  { id: 'system', label: 'Automatic' },
+  { id: 'light', label: 'Light' },
+  { id: 'dark', label: 'Dark' },
+];
+
+export default function ThemeSection() {
+  const theme = usePreferences((state) => state.theme);
+  return (
+    <Section title="Theme">
+      <ChipGroup
+        label="Theme"
+        options={THEMES}
+        value={theme}
+        onChange={(id) => setPreference('theme', id)}
+      />
+    </Section>
+  );
+}
