@@ -2,6 +2,8 @@ const BLUE = '#1456B8';
 const APP_ID = 'org.collegevisittracker.app';
 
 const CAMERA_USE = 'Take photos on campus visits and scan counselors’ cards.';
+const LOCATION_USE =
+  'Offer to start a visit when you reach a college that you saved.';
 
 export default {
   name: 'College Visit Tracker',
@@ -52,6 +54,27 @@ export default {
         photosPermission: 'Add photos from your library to a campus visit.',
         cameraPermission: CAMERA_USE,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Show where you are on the map, and notice when you reach a college.',
+        locationAlwaysAndWhenInUsePermission: LOCATION_USE,
+        locationAlwaysPermission: LOCATION_USE,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BLUE }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
       },
     ],
     '@react-native-vector-icons/material-icons',

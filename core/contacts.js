@@ -12,7 +12,7 @@ export function newContact(fields, { userId, at }) {
     phone: fields.phone ?? null,
     cardMediaKey: fields.cardMediaKey ?? null,
     // Known before the upload that gives the card its key.
-    hasCard: Boolean(fields.cardMediaKey ?? fields.photo),
+    hasCard: Boolean(fields.cardMediaKey ?? fields.hasCard),
     createdAt: at,
   };
 }
@@ -50,3 +50,11 @@ export function callLink(phone) {
 
 export const emailLink = (email) =>
   `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+
+/** A contact, or what a card said, as the text of a form's fields. */
+export const contactFormValues = ({ name, title, email, phone }) => ({
+  name: name ?? '',
+  title: title ?? '',
+  email: email ?? '',
+  phone: formatPhone(phone ?? ''),
+});

@@ -7,6 +7,8 @@ import { notFound, replyWithError } from './errors.js';
 
 const CONTENT_SECURITY = {
   defaultSrc: ["'self'"],
+  // The card reader is WebAssembly.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   baseUri: ["'none'"],
   objectSrc: ["'none'"],
   frameAncestors: ["'none'"],

@@ -7,6 +7,8 @@ export const usePreferences = create(() => ({
   theme: 'system',
   lastTab: null,
   hasSignedIn: false,
+  nearbyPrompts: false,
+  notifications: false,
 }));
 
 export async function loadPreferences() {

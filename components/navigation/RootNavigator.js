@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import ErrorState from '@/components/ui/ErrorState';
 import MessageHost from '@/components/ui/MessageHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
+import { useCampusPresence } from '@/hooks/useCampusPresence';
 import { launch, useLaunch } from '@/stores/launch';
 import { watchServerConfig } from '@/stores/serverConfig';
 import AppFrame from './AppFrame';
@@ -17,6 +18,7 @@ export default function RootNavigator() {
     if (!isReady) launch().then(SplashScreen.hideAsync);
   }, [isReady]);
   useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
+  useCampusPresence(isReady);
 
   return (
     <AppFrame>

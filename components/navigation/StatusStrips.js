@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import NearbyPrompt from '@/components/nearby/NearbyPrompt';
 import Notice from '@/components/ui/Notice';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useUser } from '@/hooks/useUser';
@@ -31,6 +32,7 @@ export default function StatusStrips() {
           Sample data: these colleges are invented.
         </Notice>
       )}
+      <NearbyPrompt style={styles.strip} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import ScanCardButton from '@/components/contacts/ScanCardButton';
 import SuggestButtons from '@/components/dashboard/SuggestButtons';
 import { SPACE } from '@/constants/Layout';
 
@@ -7,6 +8,7 @@ export default function ProfileActions({ college }) {
   return (
     <View style={styles.row}>
       <SuggestButtons collegeId={college.id} mode="text" compact />
+      <ScanCardButton collegeId={college.id} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { inTurns } from '@/lib/inTurns';
 
 const SET_UP = `
   PRAGMA journal_mode = WAL;
@@ -32,12 +33,7 @@ export async function openDatabase(name) {
         ]);
 
   // One connection holds one transaction at a time, so everything takes turns.
-  let turn = Promise.resolve();
-  function inTurn(work) {
-    const result = turn.then(work);
-    turn = result.catch(() => {});
-    return result;
-  }
+  const inTurn = inTurns();
 
   return {
     read: (collection, key) =>

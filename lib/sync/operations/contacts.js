@@ -5,7 +5,7 @@ const aboutContact = (id, records) => ({
   collegeId: records.contact[id]?.collegeId,
 });
 
-/** Takes `{id, collegeId, name, title?, email?, phone?, photo?}`. With a photo it is a scan. */
+/** Takes `{id, collegeId, name, title?, email?, phone?, hasCard?}`. A card is already kept under the id. */
 export function addContact(fields, { user, at }) {
   const contact = newContact(fields, { userId: user.id, at });
   const { id, collegeId, name, title, email, phone, hasCard } = contact;

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import CameraCapture from '@/components/camera/CameraCapture';
+import { goBack } from '@/components/navigation/goBack';
+import Button from '@/components/ui/Button';
+import LoadingState from '@/components/ui/LoadingState';
+import { useKeptState } from '@/hooks/useKeptState';
+import { requestAllowance } from '@/stores/allowance';
+import { draftKeyFor, scanIntoDraft } from '@/stores/contactActions';
+import NewContactForm from './NewContactForm';
+
+/** Camera, reading, then the form. It opens on the form `byHand`, or to resume a draft. */
+export default function CardScanner({ college, byHand }) {
+  const [draft] = useKeptState(draftKeyFor(college.id));
+  const [step, setStep] = useState(byHand || draft ? 'form' : 'camera');
+  const [outcome, setOutcome] = useState(null);
+
+  async function read(uri) {
+    // Asked again here, since a link can open the camera directly.
+    if (requestAllowance('cardScan')) {
+      setStep('reading');
+      setOutcome(await scanIntoDraft(college, uri));
+    }
+    setStep('form');
+  }
+
+  if (step === 'reading') return <LoadingState label="Reading the card…" />;
+  if (step === 'form') {
+    return (
+      <NewContactForm
+        college={college}
+        outcome={outcome}
+        onScan={() => requestAllowance('cardScan') && setStep('camera')}
+      />
+    );
+  }
+
+  const showForm = () => setStep('form');
+  return (
+    <CameraCapture
+      hint="Fill the frame with the card."
+      fallback={
+        <Button icon="edit" onPress={showForm}>
+          Enter details by hand
+        </Button>
+      }
+      onCapture={read}
+      onClose={byHand || draft || outcome ? showForm : goBack}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import Card from '@/components/ui/Card';
+import Icon from '@/components/ui/Icon';
+import IconButton from '@/components/ui/IconButton';
+import Photo from '@/components/ui/Photo';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { callLink, emailLink, formatPhone } from '@/core/contacts';
+import { useHasLargeText } from '@/hooks/useTextScale';
+import { showToast } from '@/stores/messages';
+import EditContactSheet from './EditContactSheet';
+
+function ContactLink({ icon, verb, text, url }) {
+  const open = () =>
+    Linking.openURL(url).catch(() =>
+      showToast(`No app on this device can ${verb.toLowerCase()} ${text}.`)
+    );
+  return (
+    <Tappable
+      role="link"
+      aria-label={`${verb} ${text}`}
+      onPress={open}
+      style={styles.line}
+    >
+      <Icon name={icon} tone="primary" />
+      <Text tone="primary" style={styles.words}>
+        {text}
+      </Text>
+    </Tappable>
+  );
+}
+
+export default function ContactCard({ contact, style }) {
+  const { id, name, title, email, phone, hasCard, syncState } = contact;
+  const hasLargeText = useHasLargeText();
+  // An id, since a list recycles this component for other contacts.
+  const [editingId, setEditingId] = useState(null);
+
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.line}>
+        {hasCard && !hasLargeText && (
+          <Photo
+            record={contact}
+            label={`Card of ${name}`}
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.words}>
+          <Text variant="titleSmall">{name}</Text>
+          {title && (
+            <Text variant="bodyMedium" tone="muted">
+              {title}
+            </Text>
+          )}
+          {syncState === 'failed' && (
+            <Text variant="bodySmall" tone="error">
+              Not uploaded. See the sync list.
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="edit"
+          label={`Edit ${name}`}
+          onPress={() => setEditingId(id)}
+        />
+      </View>
+      {phone && (
+        <ContactLink
+          icon="call"
+          verb="Call"
+          text={formatPhone(phone)}
+          url={callLink(phone)}
+        />
+      )}
+      {email && (
+        <ContactLink
+          icon="mail-outline"
+          verb="Email"
+          text={email}
+          url={emailLink(email)}
+        />
+      )}
+      <EditContactSheet
+        key={id}
+        contact={contact}
+        visible={editingId === id}
+        onClose={() => setEditingId(null)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.gap },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.wide },
+  words: { flex: 1, minWidth: 0 },
+  thumbnail: { width: 66, height: 44, borderRadius: RADIUS.dense },
+});

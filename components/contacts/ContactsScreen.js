@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CollegePicker from '@/components/explore/CollegePicker';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import GroupHeading from '@/components/ui/GroupHeading';
+import Page from '@/components/ui/Page';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { groupContacts } from '@/core/contacts';
+import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useCatalogue } from '@/stores/catalogue';
+import ContactCard from './ContactCard';
+import { openContactForm, openScanner } from './openScanner';
+
+const renderRow = ({ item: { group, contact } }) =>
+  group ? (
+    <GroupHeading
+      title={group.name}
+      count={group.contacts.length}
+      style={styles.row}
+    />
+  ) : (
+    <ContactCard contact={contact} style={styles.row} />
+  );
+
+export default function ContactsScreen() {
+  const byId = useCatalogue((state) => state.byId);
+  const groups = groupContacts(
+    useRecordsOf('contact'),
+    (collegeId) => byId[collegeId]?.name ?? 'College'
+  );
+  const rows = groups.flatMap((group) => [
+    { key: group.collegeId, group },
+    ...group.contacts.map((contact) => ({ key: contact.id, contact })),
+  ]);
+  const [adding, setAdding] = useState(null);
+
+  function openFor(college) {
+    setAdding(null);
+    (adding === 'card' ? openScanner : openContactForm)(college.id);
+  }
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        icon="document-scanner"
+        onPress={() => setAdding('card')}
+        style={styles.button}
+      >
+        Scan Card
+      </Button>
+      <Button
+        mode="outlined"
+        icon="add"
+        onPress={() => setAdding('typed')}
+        style={styles.button}
+      >
+        Add contact
+      </Button>
+    </View>
+  );
+
+  return (
+    <View style={styles.screen}>
+      {rows.length === 0 ? (
+        <Page>
+          <EmptyState
+            icon="contacts"
+            title="No contacts yet"
+            message="Scan an admissions counselor’s card, and their details stay with that college."
+          >
+            {buttons}
+          </EmptyState>
+        </Page>
+      ) : (
+        <FlashList
+          data={rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ group }) => (group ? 'heading' : 'contact')}
+          renderItem={renderRow}
+          ListHeaderComponent={buttons}
+          contentContainerStyle={styles.list}
+        />
+      )}
+      <CollegePicker
+        visible={Boolean(adding)}
+        title="Which college?"
+        onPick={openFor}
+        onClose={() => setAdding(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { ...READABLE_WIDTH, flex: 1 },
+  list: { padding: SPACE.gutter },
+  row: { marginTop: SPACE.wide },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  button: { flexGrow: 1 },
+});

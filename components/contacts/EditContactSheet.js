@@ -1,0 +1,49 @@
+import Button from '@/components/ui/Button';
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import { contactFormValues } from '@/core/contacts';
+import { contactDetails } from '@/core/schemas/contacts';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { deleteContact, editContact } from '@/stores/contactActions';
+import CardImage from './CardImage';
+import ContactFields from './ContactFields';
+
+export default function EditContactSheet({ contact, visible, onClose }) {
+  const form = useDraftForm(
+    `contact:${contact.id}`,
+    contactDetails,
+    contactFormValues(contact),
+    save
+  );
+
+  async function save(details) {
+    const isSaved = await editContact(contact, details);
+    if (isSaved) onClose();
+    return isSaved;
+  }
+
+  async function remove() {
+    onClose();
+    if (await deleteContact(contact)) form.discardDraft();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title="Edit contact"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Save changes</SubmitButton>}
+    >
+      {contact.hasCard && <CardImage record={contact} />}
+      <ContactFields form={form} />
+      {form.hasDraft && (
+        <Button mode="text" onPress={form.discardDraft}>
+          Undo changes
+        </Button>
+      )}
+      <Button mode="text" destructive icon="delete" onPress={remove}>
+        Delete
+      </Button>
+    </Sheet>
+  );
+}

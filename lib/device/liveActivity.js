@@ -1,0 +1,2 @@
+/** Only iOS has Live Activities: see liveActivity.ios.js. */
+export async function showOnLockScreen() {}

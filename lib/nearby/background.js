@@ -1,0 +1,3 @@
+import { listenForArrivals } from './watcher';
+
+listenForArrivals();
