@@ -1,9 +1,5 @@
-import { byCreation } from '@/core/order';
-import { useRecordsOf } from './useRecordsOf';
+import { useVisitEntries } from './useVisitParts';
 
-/** A visit's entries in one category, or with null in none, oldest first. */
-export function useCategoryEntries(visitId, category) {
-  return useRecordsOf('entry')
-    .filter((entry) => entry.visitId === visitId && entry.category === category)
-    .sort(byCreation);
-}
+/** A visit's entries in one category, or with null in none. */
+export const useCategoryEntries = (visitId, category) =>
+  useVisitEntries(visitId).filter((entry) => entry.category === category);

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { findMismatches } from '@/core/ranking/insights';
 import { rankColleges, sortByCategory } from '@/core/ranking/rank';
 import { useRanking } from './useRanking';
+import { useCanEdit } from './useUser';
 
 /** The ranking as the list shows it: sorted by score or by one category, with or without Not Interested. */
 export function useRankingView() {
   const ranking = useRanking();
+  const canEdit = useCanEdit();
   const { colleges, weights } = ranking;
   const [chosenCategory, sortBy] = useState(null);
   const [showsRuledOut, setShowsRuledOut] = useState(false);
@@ -14,7 +16,8 @@ export function useRankingView() {
   const categories = weights
     .filter(({ enabled }) => enabled)
     .map(({ category }) => category);
-  const category = categories.includes(chosenCategory) ? chosenCategory : null;
+  const canSort = !ranking.needsWeights && categories.includes(chosenCategory);
+  const category = canSort ? chosenCategory : null;
 
   return {
     needsWeights: ranking.needsWeights,
@@ -22,7 +25,8 @@ export function useRankingView() {
     weights,
     rows,
     sortedRows: category ? sortByCategory(rows, category) : rows,
-    mismatches: category ? [] : findMismatches(rows),
+    // These speak to the student, so a parent doesn't get them.
+    mismatches: canEdit && !category ? findMismatches(rows) : [],
     categories,
     category,
     sortBy,

@@ -1,34 +1,38 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCanEdit } from '@/hooks/useUser';
 import RankingList from './RankingList';
 import WeightsDock from './weights/WeightsDock';
 import WeightsView from './weights/WeightsView';
 
-export default function RankScreen() {
-  const canEdit = useCanEdit();
-  // Null, or how the weights were opened: at the 'sliders' or at 'priorities'.
-  const [opening, setOpening] = useState(null);
+const showWeights = (weights) => router.setParams({ weights });
 
-  if (opening) {
+/** The ranking; or with `?weights=sliders` or `?weights=priorities`, the weights. */
+export default function RankScreen() {
+  const { weights } = useLocalSearchParams();
+  const [hasClosedWeights, setHasClosedWeights] = useState(false);
+
+  function closeWeights() {
+    setHasClosedWeights(true);
+    showWeights(undefined);
+  }
+
+  if (weights) {
     return (
       <WeightsView
-        startsWithPriorities={opening === 'priorities'}
-        onDone={() => setOpening(null)}
+        startsWithPriorities={weights === 'priorities'}
+        onDone={closeWeights}
       />
     );
   }
   return (
     <View style={styles.screen}>
-      <RankingList
-        onSetWeights={canEdit ? () => setOpening('sliders') : null}
+      <RankingList onSetWeights={() => showWeights('sliders')} />
+      <WeightsDock
+        takesFocus={hasClosedWeights}
+        onOpen={() => showWeights('sliders')}
+        onPickPriorities={() => showWeights('priorities')}
       />
-      {canEdit && (
-        <WeightsDock
-          onOpen={() => setOpening('sliders')}
-          onPickPriorities={() => setOpening('priorities')}
-        />
-      )}
     </View>
   );
 }

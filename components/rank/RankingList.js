@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import GroupHeading from '@/components/ui/GroupHeading';
+import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
 import { categoryLabel } from '@/core/ranking/wording';
@@ -42,6 +43,7 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
   const [explainedId, setExplainedId] = useState(null);
   const [pair, setPair] = useState(null);
   const [gaps, setGaps] = useState(null);
+  const [plannedId, setPlannedId] = useState(null);
   const scored = rows.filter(isScored);
   const scoredIds = scored.map(({ college }) => college.collegeId);
   const items = withUnratedHeading(view);
@@ -80,6 +82,7 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
           mismatch={view.mismatches.find(({ row }) => row === item)}
           onExplain={setExplainedId}
           onRate={setGaps}
+          onPlan={setPlannedId}
         />
       ) : (
         <GroupHeading {...item} style={styles.heading} />
@@ -149,6 +152,11 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
         rows={scored}
         onChange={setPair}
         onClose={() => setPair(null)}
+      />
+      <PlanVisitSheet
+        visible={plannedId !== null}
+        collegeId={plannedId}
+        onClose={() => setPlannedId(null)}
       />
       <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
     </>

@@ -9,6 +9,7 @@ import Section from '@/components/ui/Section';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
+import { dayText } from '@/core/visits/times';
 import { useCollege } from '@/hooks/useCollege';
 import { currentFit, useRanking } from '@/hooks/useRanking';
 import { useReflection } from '@/hooks/useReflection';
@@ -16,7 +17,6 @@ import { askToConfirm, showToast } from '@/stores/messages';
 import CategoryRating from './CategoryRating';
 import GeneralNotes from './GeneralNotes';
 import Questions from './Questions';
-import { visitDay } from './visitDay';
 
 function savedMessage(fit) {
   if (fit.needsWeights) return 'Saved. Set weights in Rank to get a Fit Score.';
@@ -69,7 +69,7 @@ export default function ReflectForm({ visit }) {
             How was {college?.name ?? 'your visit'}?
           </Text>
           <Text variant="bodyMedium" tone="muted">
-            Visited {visitDay(visit)}. Skip anything, and change it later.
+            {dayText(visit.startedAt)}. Skip anything, or change it later.
           </Text>
           {reflection.isResumed && (
             <Notice
@@ -101,7 +101,7 @@ export default function ReflectForm({ visit }) {
         </View>
         <Section title="In your own words">
           <Text variant="bodyMedium" tone="muted">
-            Only you can read these. A linked parent sees just your stars.
+            Only you can read these, not a linked parent.
           </Text>
           <Questions answers={reflection.answers} onChange={reflection.reply} />
         </Section>

@@ -33,6 +33,7 @@ function Anchors({ anchors, stars }) {
 /** One to five stars in a category, with what they mean. "Didn't see" gives null. */
 export default function StarPicker({ title, icon, category, stars, onChange }) {
   const { anchors } = CATEGORY_BY_ID[category];
+  const hasLargeText = useHasLargeText();
   const [wasSkipped, setWasSkipped] = useState(false);
   const isSkipped = stars === null || (wasSkipped && !stars);
 
@@ -45,7 +46,10 @@ export default function StarPicker({ title, icon, category, stars, onChange }) {
     <View role="radiogroup" aria-label={title}>
       <View style={styles.head}>
         {icon && <Icon name={icon} size={24} tone="primary" />}
-        <Text variant="titleSmall" style={styles.title}>
+        <Text
+          variant="titleSmall"
+          style={hasLargeText ? styles.titleAlone : styles.title}
+        >
           {title}
         </Text>
         <Chip
@@ -87,7 +91,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.gap,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
+  titleAlone: { flexGrow: 1, flexShrink: 1 },
   stars: { flexDirection: 'row', justifyContent: 'space-between' },
   star: {
     minWidth: 52,

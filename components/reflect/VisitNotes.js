@@ -2,25 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Photo from '@/components/ui/Photo';
 import Text from '@/components/ui/Text';
+import { lookOf } from '@/components/visits/entryLooks';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { isPhoto } from '@/core/visits/digest';
 import { useCategoryEntries } from '@/hooks/useCategoryEntries';
 
-const TAG_LOOKS = {
-  pro: { icon: 'add-circle', tone: 'pro', word: 'Pro' },
-  con: { icon: 'remove-circle', tone: 'con', word: 'Con' },
-};
-
 function Note({ entry }) {
-  const { icon = 'notes', tone = 'muted', word } = TAG_LOOKS[entry.tag] ?? {};
+  const { icon, tone, label } = lookOf(entry);
   return (
     <View style={styles.note}>
       <Icon name={icon} size={16} tone={tone} style={styles.icon} />
       <Text variant="bodyMedium" style={styles.text}>
-        {word && (
-          <Text variant="labelMedium" tone={tone}>
-            {word}{' '}
-          </Text>
-        )}
+        <Text variant="labelMedium" tone={tone}>
+          {label}
+        </Text>{' '}
         {entry.text}
         {entry.authorRole === 'parent' && (
           <Text variant="bodyMedium" tone="parent">
@@ -37,12 +32,12 @@ function Note({ entry }) {
 export default function VisitNotes({ visitId, category }) {
   const entries = useCategoryEntries(visitId, category);
   if (entries.length === 0) return null;
-  const photos = entries.filter(({ kind }) => kind === 'photo');
+  const photos = entries.filter(isPhoto);
 
   return (
     <View style={styles.notes}>
       {entries
-        .filter(({ kind }) => kind !== 'photo')
+        .filter((entry) => !isPhoto(entry))
         .map((entry) => (
           <Note key={entry.id} entry={entry} />
         ))}

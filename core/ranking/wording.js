@@ -35,29 +35,30 @@ export function swapOutcomeText({ leader, rival }) {
     : `${rival.college.name} would lead, ${rival.score} to ${leader.score}.`;
 }
 
-const edgesInWords = (edges) =>
-  listInWords(
-    edges
-      .slice(0, REASONS_NAMED)
-      .map(
-        ({ category, points }) =>
-          `${categoryLabel(category)} (+${Math.abs(points)})`
-      )
-  );
+/** The categories that count most in one direction: 1 for the leader, -1 against. */
+function mainEdges(edges, direction) {
+  const labels = edges
+    .filter(({ points }) => Math.sign(points) === direction)
+    .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
+    .map(({ category }) => categoryLabel(category));
+  const mainly = labels.length > REASONS_NAMED ? 'mainly ' : '';
+  const side = direction > 0 ? 'ahead' : 'behind';
+  return labels.length > 0
+    ? [`${side} ${mainly}on ${listInWords(labels.slice(0, REASONS_NAMED))}`]
+    : [];
+}
 
 /** Why the first is first, from `judgeFirstPlace`. */
 export function leadText({ leader, runnerUp, gap, edges }) {
   const [first, second] = [leader.college.name, runnerUp.college.name];
-  const ahead = edges.filter(({ points }) => points > 0);
-  const behind = edges.filter(({ points }) => points < 0).reverse();
-  if (gap > 0) {
-    const mostly = ahead.length > REASONS_NAMED ? 'mostly ' : '';
-    return `${first} leads ${second} by ${countOf(gap, 'point')}, ${mostly}on ${edgesInWords(ahead)}.`;
-  }
-  const tie = `${first} and ${second} both score ${leader.score}.`;
-  return ahead.length === 0
-    ? tie
-    : `${tie} The first wins on ${edgesInWords(ahead)}, the second on ${edgesInWords(behind)}.`;
+  const standing =
+    gap > 0
+      ? `${first} leads ${second} by ${countOf(gap, 'point')}`
+      : `${first} is level with ${second} at ${leader.score}`;
+  const reasons = [...mainEdges(edges, 1), ...mainEdges(edges, -1)];
+  return reasons.length > 0
+    ? `${standing}: ${reasons.join(', ')}.`
+    : `${standing}.`;
 }
 
 /** What could, or could not, change first place. */
@@ -76,8 +77,8 @@ export function firmnessText({ verdict, swap, unsettled }) {
 
 export function mismatchText({ kind, row }) {
   return kind === 'likeRanksFirst'
-    ? 'You marked this Like, and it fits you best. Worth a second look?'
-    : `You love this one, and it ranks ${ordinal(row.place)}. Your weights may be missing what you love about it.`;
+    ? 'Only a Like, yet it fits you best. Worth a second look?'
+    : `You love it, yet it ranks ${ordinal(row.place)}. Your weights may be missing what you saw in it.`;
 }
 
 /** "2nd of 6", or null for a college with no place or no rival. */

@@ -32,7 +32,7 @@ test('a clear lead is safe, and says where it comes from', () => {
   assert.equal(first.verdict, 'safe');
   assert.equal(
     leadText(first),
-    'Aspen leads Birch by 20 points, on Academics (+27).'
+    'Aspen leads Birch by 20 points: ahead on Academics, behind on Dining.'
   );
 });
 
@@ -59,7 +59,10 @@ test('a lead that rests on one five-star rating is not called safe', () => {
 test('equal scores are tied', () => {
   const first = judge({ academics: 4, dining: 3 }, { academics: 3, dining: 5 });
   assert.equal(first.verdict, 'tied');
-  assert.match(leadText(first), /both score 73\..*Academics.*Dining/);
+  assert.equal(
+    leadText(first),
+    'Aspen is level with Birch at 73: ahead on Academics, behind on Dining.'
+  );
 });
 
 test('points out a Like on top and a Love in the lower half', () => {

@@ -37,7 +37,10 @@ export default function FirstPlaceCard({ rows, weights, onOpen }) {
         <Icon name="chevron-right" tone={TONE} />
       </View>
       <Text variant="bodyMedium" tone={TONE}>
-        {leadText(first)} {firmnessText(first)}
+        {leadText(first)}
+      </Text>
+      <Text variant="bodySmall" tone={TONE} style={styles.firmness}>
+        {firmnessText(first)}
       </Text>
     </Tappable>
   );
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   title: { flex: 1 },
+  firmness: { marginTop: 2 },
 });

@@ -13,13 +13,31 @@ import { useCanEdit } from '@/hooks/useUser';
 
 const opens = (href) => () => router.push(href);
 
-function towardFirstScore(college, visits) {
+function Step({ name, status, action, onPress }) {
+  const canEdit = useCanEdit();
+  return (
+    <View style={[styles.step, !canEdit && styles.readOnly]}>
+      <Text variant="bodySmall" style={styles.status}>
+        {status}
+      </Text>
+      {canEdit && (
+        <Button
+          mode="text"
+          compact
+          aria-label={`${action}: ${name}`}
+          onPress={onPress}
+          style={styles.button}
+        >
+          {action}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+function visitStep(college, visits, onPlan) {
   const { collegeId } = college;
   const completed = latestVisit(college);
-  const live = findLiveVisit(
-    visits.filter((visit) => visit.collegeId === collegeId)
-  );
-  const planned = findPlannedVisit(visits, collegeId);
   if (completed) {
     return {
       status: 'Visited',
@@ -27,6 +45,9 @@ function towardFirstScore(college, visits) {
       onPress: opens(`/reflect/${completed.id}`),
     };
   }
+  const live = findLiveVisit(
+    visits.filter((visit) => visit.collegeId === collegeId)
+  );
   if (live) {
     return {
       status: 'Visiting now',
@@ -34,6 +55,7 @@ function towardFirstScore(college, visits) {
       onPress: opens(`/visit/${live.id}`),
     };
   }
+  const planned = findPlannedVisit(visits, collegeId);
   if (planned) {
     return {
       status: 'Visit planned',
@@ -44,48 +66,31 @@ function towardFirstScore(college, visits) {
   return {
     status: 'Not visited yet',
     action: 'Plan a visit',
-    onPress: opens(`/college/${collegeId}`),
+    onPress: () => onPlan(collegeId),
   };
 }
 
-function towardFullScore(row, counted, onRate) {
-  const missing = unratedCategories(row.college, counted);
-  if (missing.length === 0) return null;
-  const { low, high } = scoreRange(row, counted);
-  return {
-    status: `Could land ${low}–${high}`,
-    action: `Rate ${missing.length === 1 ? categoryLabel(missing[0]) : `${missing.length} more`}`,
-    onPress: () => onRate(ratingGaps([row.college], missing)),
-  };
+function TowardFirstScore({ college, onPlan }) {
+  const visits = useRecordsOf('visit');
+  return <Step name={college.name} {...visitStep(college, visits, onPlan)} />;
 }
 
 /** What stands between a college and a complete score, and the button that gets there. */
-export default function NextStep({ row, counted, onRate }) {
-  const canEdit = useCanEdit();
-  const visits = useRecordsOf('visit');
-  const step =
-    row.score === null
-      ? towardFirstScore(row.college, visits)
-      : towardFullScore(row, counted, onRate);
-  if (!step) return null;
+export default function NextStep({ row, counted, onRate, onPlan }) {
+  const { college, score } = row;
+  if (score === null)
+    return <TowardFirstScore college={college} onPlan={onPlan} />;
 
+  const missing = unratedCategories(college, counted);
+  if (missing.length === 0) return null;
+  const { low, high } = scoreRange(row, counted);
   return (
-    <View style={[styles.step, !canEdit && styles.readOnly]}>
-      <Text variant="bodySmall" style={styles.status}>
-        {step.status}
-      </Text>
-      {canEdit && (
-        <Button
-          mode="text"
-          compact
-          aria-label={`${step.action}: ${row.college.name}`}
-          onPress={step.onPress}
-          style={styles.button}
-        >
-          {step.action}
-        </Button>
-      )}
-    </View>
+    <Step
+      name={college.name}
+      status={`Could land ${low}–${high}`}
+      action={`Rate ${missing.length === 1 ? categoryLabel(missing[0]) : `${missing.length} more`}`}
+      onPress={() => onRate(ratingGaps([college], missing))}
+    />
   );
 }
 

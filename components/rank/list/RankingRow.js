@@ -42,6 +42,7 @@ export default function RankingRow({
   mismatch,
   onExplain,
   onRate,
+  onPlan,
 }) {
   const { colors } = useTheme();
   const scale = useTextScale();
@@ -116,7 +117,12 @@ export default function RankingRow({
           </View>
         )}
         {!needsWeights && (
-          <NextStep row={row} counted={counted} onRate={onRate} />
+          <NextStep
+            row={row}
+            counted={counted}
+            onRate={onRate}
+            onPlan={onPlan}
+          />
         )}
       </View>
     </View>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import VisitNotes from '@/components/reflect/VisitNotes';
-import { visitDay } from '@/components/reflect/visitDay';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { SPACE, TARGET } from '@/constants/Layout';
 import { visitPartId } from '@/core/records';
 import { byStart } from '@/core/visits/states';
+import { dayText } from '@/core/visits/times';
 import { useRecord } from '@/hooks/useRecordsOf';
 import { useCanEdit } from '@/hooks/useUser';
 import StarFigure from '../StarFigure';
@@ -13,7 +13,7 @@ import StarFigure from '../StarFigure';
 function VisitEvidence({ visit, category, onLeave }) {
   const canEdit = useCanEdit();
   const rating = useRecord('rating', visitPartId(visit.id, category));
-  const day = visitDay(visit);
+  const day = dayText(visit.startedAt);
   return (
     <View>
       <View style={styles.visit}>

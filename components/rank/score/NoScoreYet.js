@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { latestVisit } from '@/core/ranking/tally';
@@ -6,6 +7,12 @@ import { useCanEdit } from '@/hooks/useUser';
 /** Why a college has no score, from `useFitScore`, and the way to get one. */
 export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {
   const canEdit = useCanEdit();
+
+  function openWeights() {
+    if (router.canDismiss()) router.dismissAll();
+    onLeave('/rank?weights=sliders');
+  }
+
   if (needsWeights) {
     return (
       <EmptyState
@@ -13,9 +20,7 @@ export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {
         title="Set weights"
         message="A Fit Score needs at least one category with a weight above 0."
       >
-        {canEdit && (
-          <Button onPress={() => onLeave('/rank')}>Go to Rank</Button>
-        )}
+        {canEdit && <Button onPress={openWeights}>Choose what matters</Button>}
       </EmptyState>
     );
   }

@@ -9,10 +9,10 @@ import { weightsText } from '@/core/ranking/wording';
 import { useRanking } from '@/hooks/useRanking';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
 import { useHasLargeText } from '@/hooks/useTextScale';
-import { panelLook } from './panelLook';
+import { panelLook, takeFocus } from './panel';
 
 /** The weights, folded down to one line. A first-time student is offered a quicker start. */
-export default function WeightsDock({ onOpen, onPickPriorities }) {
+export default function WeightsDock({ takesFocus, onOpen, onPickPriorities }) {
   const { colors } = useTheme();
   const { counted } = useRanking();
   const hasLargeText = useHasLargeText();
@@ -24,6 +24,7 @@ export default function WeightsDock({ onOpen, onPickPriorities }) {
   return (
     <View style={[panelLook(colors), styles.dock]}>
       <Tappable
+        ref={takesFocus ? takeFocus : undefined}
         aria-label="Weights"
         aria-expanded={false}
         onPress={onOpen}

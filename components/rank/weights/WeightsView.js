@@ -17,7 +17,7 @@ import { useHasLargeText } from '@/hooks/useTextScale';
 import { useWeightEditor } from '@/hooks/useWeightEditor';
 import QuickRateSheet from '../QuickRateSheet';
 import LiveRanking from './LiveRanking';
-import { panelLook } from './panelLook';
+import { panelLook, takeFocus } from './panel';
 import PrioritiesSheet from './PrioritiesSheet';
 import WeightRow from './WeightRow';
 
@@ -52,7 +52,11 @@ export default function WeightsView({ startsWithPriorities, onDone }) {
             disabled={!canUndo}
             onPress={undo}
           />
-          <Button mode="text" onPress={onDone}>
+          <Button
+            ref={startsWithPriorities ? undefined : takeFocus}
+            mode="text"
+            onPress={onDone}
+          >
             Done
           </Button>
         </View>

@@ -10,3 +10,8 @@ export const panelLook = (colors) => ({
   borderTopRightRadius: RADIUS.sheet,
   boxShadow: '0 -4px 10px rgba(0, 0, 0, 0.08)',
 });
+
+/** A ref. Opening or folding the panel removes the button that had the keyboard's focus. */
+export function takeFocus(button) {
+  button?.focus();
+}

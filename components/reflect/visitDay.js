@@ -1,3 +1,0 @@
-import { format } from 'date-fns/format';
-
-export const visitDay = ({ startedAt }) => format(startedAt, 'MMM d, yyyy');
