@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { setPremium } from '../../server/billing/premium.js';
+import { linkFamily, propose } from '../support/family.js';
 import { startServer } from '../support/server.js';
 import {
   addNote,
@@ -155,4 +156,39 @@ test('when Premium lapses, what exists stays open and only new things are refuse
   assert.equal((await user.post('/billing/restore')).body.premium, false);
   assert.equal((await user.post('/billing/purchase')).body.premium, true);
   await addVisit(user);
+});
+
+test('two card scans, deleted or not; a contact typed by hand is free', async () => {
+  const user = await freeUser();
+  const post = (fields) =>
+    user.post('/contacts', {
+      id: randomUUID(),
+      collegeId: COLLEGE_ID,
+      name: 'A Counselor',
+      ...fields,
+    });
+  const scan = async () =>
+    post({ cardMediaKey: (await user.upload()).body.mediaKey });
+
+  const saved = (await times(5, scan)).filter(({ status }) => status === 201);
+  assert.equal(saved.length, 2);
+  await succeeded(user.delete(`/contacts/${saved[0].body.id}`));
+  await assertLimited(scan(), 'cardScan');
+  await succeeded(post());
+});
+
+test('a proposal counts when accepted, against the student whatever the parent has', async () => {
+  const student = await freeUser();
+  const parent = await server.signUp({ role: 'parent' });
+  await linkFamily(parent, student);
+  const [first, second] = await times(2, () =>
+    succeeded(propose(parent, student))
+  );
+  const answer = ({ id }, proposalState) =>
+    student.patch(`/visits/${id}`, { proposalState });
+
+  await succeeded(answer(first, 'accepted'));
+  await succeeded(answer(first, 'accepted'));
+  await assertLimited(answer(second, 'accepted'), 'visitPlan');
+  await succeeded(answer(second, 'declined'));
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import UsesLeft from '@/components/premium/UsesLeft';
 import Notice from '@/components/ui/Notice';
 import Tag from '@/components/ui/Tag';
 import Text from '@/components/ui/Text';
@@ -45,6 +46,7 @@ export default function ProfileHeader({ college, onLayout }) {
       <InterestButtons collegeId={college.id} />
       {!college.closed && <VisitButtons collegeId={college.id} />}
       <ProfileActions college={college} />
+      <UsesLeft limit="profileView" />
     </View>
   );
 }

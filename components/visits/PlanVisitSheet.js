@@ -1,4 +1,5 @@
 import Button from '@/components/ui/Button';
+import UsesLeft from '@/components/premium/UsesLeft';
 import DateField from '@/components/ui/DateField';
 import Sheet from '@/components/ui/Sheet';
 import SubmitButton from '@/components/ui/SubmitButton';
@@ -9,6 +10,7 @@ import { dayOf, MINUTE_MS } from '@/core/visits/times';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useNow } from '@/hooks/useNow';
+import { useCanEdit } from '@/hooks/useUser';
 import { planVisit } from '@/stores/visitActions';
 
 /**
@@ -26,6 +28,7 @@ export default function PlanVisitSheet({
   onClose,
 }) {
   const name = useCollegeName(collegeId);
+  const canEdit = useCanEdit();
   const today = dayOf(useNow(MINUTE_MS));
 
   async function save(values) {
@@ -56,6 +59,7 @@ export default function PlanVisitSheet({
         multiline
         {...form.field('notes')}
       />
+      {!plan && canEdit && <UsesLeft limit="visitPlan" />}
       {plan && form.hasDraft && (
         <Button mode="text" compact onPress={form.discardDraft}>
           Undo changes

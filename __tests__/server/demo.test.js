@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { FAMILY, VISITS } from '../../server/demo/family.js';
+import { buildDemo } from '../../server/demo/index.js';
+import { clientFor, startServer } from '../support/server.js';
+import { succeeded } from '../support/visits.js';
+
+const real = await startServer();
+const files = await readdir(real.dataDir);
+const demo = await buildDemo({
+  ...real.app.config,
+  HOST: '0.0.0.0',
+  PORT: '0',
+});
+const url = await demo.listen({ host: '127.0.0.1', port: 0 });
+after(() => Promise.all([demo.close(), real.stop()]));
+
+async function signIn(email) {
+  const { token, user } = await succeeded(
+    clientFor(url).post('/auth/login', { email, password: 'anything' })
+  );
+  return { ...clientFor(url, token), user };
+}
+
+test('any password opens the sample student, whose visits are ranked', async () => {
+  const { user, get } = await signIn('anyone@example.com');
+  assert.deepEqual([user.email, user.isDemo], [FAMILY.student.email, true]);
+  const { items } = await succeeded(get(`/students/${user.id}/ranking`));
+  assert.equal(items.filter(({ score }) => score > 0).length, VISITS.length);
+});
+
+test('the sample parent follows the student', async () => {
+  const parent = await signIn(FAMILY.parent.email);
+  const [link] = (await succeeded(parent.get('/links'))).items;
+  assert.equal(link.studentName, FAMILY.student.displayName);
+});
+
+test('given a real server’s settings, the demo stays on loopback and out of its data', async () => {
+  assert.equal(demo.config.HOST, '127.0.0.1');
+  assert.deepEqual(await readdir(real.dataDir), files);
+  assert.deepEqual(
+    await real.app.db.selectFrom('users').select('id').execute(),
+    []
+  );
+  assert.equal((await real.anonymous.get('/config')).body.demo, null);
+});
