@@ -18,9 +18,13 @@ export const formatMoney = orNotReported(
   (amount) => `${signOf(amount)}$${withCommas(amount)}`
 );
 
+// 0.285 × 100 is just under 28.5 in floating point.
+export const wholePercent = (share) =>
+  Math.round(Number((share * 100).toFixed(2)));
+
 /** A share from 0 to 1. Only none reads 0%, and only all reads 100%. */
 export const formatPercent = orNotReported((share) => {
-  const percent = Math.round(Number((share * 100).toFixed(2)));
+  const percent = wholePercent(share);
   if (percent === 0 && share > 0) return '<1%';
   if (percent === 100 && share < 1) return '>99%';
   return `${percent}%`;

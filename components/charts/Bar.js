@@ -9,16 +9,14 @@ const SHAPE = { y: (HEIGHT - THICKNESS) / 2, height: THICKNESS, rx: 3 };
 // Keeps a small share visible, and a tick inside the canvas.
 const SLIVER = 0.008;
 
-/** A bar filled to `share`, 0 to 1, with an upright `tick` to compare it with. `hasTrack` shows the whole. */
-export default function Bar({ share, tick = null, isMuted, hasTrack = true }) {
+/** A bar filled to `share`, 0 to 1, with an upright `tick` to compare it with.  */
+export default function Bar({ share, tick = null, isMuted }) {
   const { colors } = useTheme();
   const x = percentOf(Math.min(1 - SLIVER, Math.max(SLIVER, tick)));
   const upright = { x1: x, x2: x, y1: 0, y2: HEIGHT };
   return (
     <Drawing height={HEIGHT}>
-      {hasTrack && (
-        <Rect {...SHAPE} width="100%" fill={colors.surfaceVariant} />
-      )}
+      <Rect {...SHAPE} width="100%" fill={colors.surfaceVariant} />
       {share > 0 && (
         <Rect
           {...SHAPE}

@@ -2,7 +2,7 @@
 export const shadeOf = (index, colors) =>
   [
     { fill: colors.primary },
-    { fill: colors.primary, fillOpacity: 0.4 },
+    { fill: colors.primary, fillOpacity: 0.5 },
     { fill: colors.onSurface },
-    { fill: colors.outline, fillOpacity: 0.7 },
+    { fill: colors.outlineVariant },
   ][index];

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
-import { buildSection, SECTIONS } from '@/core/profile/sections';
+import { buildSection, digestOf, SECTIONS } from '@/core/profile/sections';
 import { useAboutMe } from '@/hooks/useAboutMe';
 import { useCatalogue } from '@/stores/catalogue';
 import Block from './blocks/Block';
 import PersonalOverview from './PersonalOverview';
+import SectionDigest from './SectionDigest';
 import TourQuestions from './TourQuestions';
 
 function Footnotes({ unreported, similar, sources }) {
@@ -14,7 +15,7 @@ function Footnotes({ unreported, similar, sources }) {
     unreported.length > 0 && `Not reported: ${unreported.join('; ')}.`,
     similar,
     sources.length > 0 &&
-      `Tap any figure for what it means. From ${sources.join(', ')}.`,
+      `Tap any figure for its meaning and year. Sources: ${sources.join('; ')}.`,
   ].filter(Boolean);
   return notes.length > 0 ? (
     <View style={styles.notes}>
@@ -55,10 +56,14 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
         <View style={styles.personal}>
           <PersonalOverview college={college} />
           <TourQuestions college={college} />
+          <SectionDigest
+            entries={digestOf(college, meta, aboutMe)}
+            onOpen={onOpen}
+          />
         </View>
       )}
       <Footnotes {...section} />
-      {next && (
+      {next && !isOverview && (
         <Button
           mode="text"
           icon="arrow-forward"

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.wide,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderColor: 'transparent',

@@ -18,6 +18,12 @@ const LEVELS = {
 export const kindOf = ({ type, level }) =>
   [TYPES[type], LEVELS[level] ?? 'college'].filter(Boolean).join(' ');
 
+/** A sentence about debt or earnings, which a branch shares with its whole college. */
+export const acrossCampuses = ({ campus }, sentence) =>
+  campus.mainCampusId
+    ? `Across all campuses, ${sentence}`
+    : capitalize(sentence);
+
 export const stateOf = ({ state }) => STATE_NAMES[state] ?? 'in-state';
 
 /** Such as "Ann Arbor, Michigan". */
@@ -28,7 +34,8 @@ export const placeOf = ({ city, state }) =>
 export function identityOf(college) {
   const { campus, academics, type } = college;
   let kind = kindOf(college);
-  if (campus?.serviceAcademy) kind = 'US service academy';
+  if (campus?.serviceAcademy && college.level === 'four_year')
+    kind = 'US service academy';
   if (campus?.mainCampusId)
     kind = [TYPES[type], 'branch campus'].filter(Boolean).join(' ');
   return {

@@ -1,3 +1,5 @@
+import { wholePercent } from '../format.js';
+
 export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** "a", "a and b", "a, b and c". */
@@ -21,7 +23,7 @@ export function simpleFraction(share) {
   if (share < 0.095) return [1, Math.round(1 / share)];
   const error = ([part, whole]) => Math.abs(part / whole - share);
   const best = FRACTIONS.reduce((a, b) => (error(b) < error(a) ? b : a));
-  return error(best) <= NEAR_ENOUGH ? best : [Math.round(share * 100), 100];
+  return error(best) <= NEAR_ENOUGH ? best : [wholePercent(share), 100];
 }
 
 /** Such as "About 1 in 4 applicants gets in", from `['gets in', 'get in']`. */

@@ -1,7 +1,7 @@
 // Questions that a college's own figures raise. Each rule gives a strength, where
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
-import { formatMoney } from '../format.js';
-import { netPriceApplies } from './familyPrice.js';
+import { formatMoney, formatNumber } from '../format.js';
+import { familyPrice, netPriceApplies } from './familyPrice.js';
 import { FEW_STUDENTS } from './figures/admissions.js';
 import { readFigure } from './figures/index.js';
 import { shareInWords } from './phrases.js';
@@ -69,7 +69,7 @@ const RULES = [
     figure: 'netPrice',
     category: 'value',
     strength: (figure, college, aboutMe) =>
-      netPriceApplies(college, aboutMe) &&
+      familyPrice(college, aboutMe).kind === 'average' &&
       above(figure, figure.median?.value * 0.3),
     text: ({ text, qualifier }) =>
       `The average ${qualifier ? 'in-state ' : ''}price after grants is ${text}. Which scholarships could lower it?`,
@@ -111,7 +111,7 @@ const RULES = [
     text: () =>
       'Most undergraduates can’t live on campus. For how many years is housing guaranteed?',
     reason: ({ text }, { size }) =>
-      `${text} beds for ${size.toLocaleString('en-US')} undergraduates`,
+      `${text} beds for ${formatNumber(size)} undergraduates`,
   },
   {
     figure: 'athleteShare',

@@ -4,7 +4,7 @@ import { standouts } from './standouts.js';
 const MOST_QUESTIONS = 5;
 const MOST_FROM_FIGURES = 3;
 
-const hasHousing = ({ housing }) => housing.offered !== false;
+const hasHousing = ({ housing }) => housing.offered === true;
 
 /** For each ranking category, what to ask. Among equal weights, the earlier one is asked. */
 const BY_CATEGORY = {
@@ -23,7 +23,7 @@ const BY_CATEGORY = {
       ? 'Can we see a typical first-year room, and where do people live after that?'
       : 'Where do students live, and how long is their commute?',
   dining: ({ housing }) =>
-    housing.mealPlan === false
+    !housing.mealPlan
       ? 'Where do students eat between classes?'
       : 'Which dining hall do you avoid, and what is open late?',
 
@@ -79,7 +79,11 @@ export function tourQuestions(college, meta, weights, aboutMe) {
     0,
     MOST_FROM_FIGURES
   );
-  return [...fromFigures, ...fromWeights(college, weights)].slice(
+  // One question about rooms is enough.
+  const isNew = ({ category }) =>
+    category !== 'housing' ||
+    fromFigures.every((question) => question.category !== category);
+  return [...fromFigures, ...fromWeights(college, weights).filter(isNew)].slice(
     0,
     MOST_QUESTIONS
   );

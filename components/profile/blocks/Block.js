@@ -9,6 +9,7 @@ import LinksBlock from './LinksBlock';
 import MetersBlock from './MetersBlock';
 import NearbyBlock from './NearbyBlock';
 import RangesBlock from './RangesBlock';
+import RingsBlock from './RingsBlock';
 import SharesBlock from './SharesBlock';
 import SplitBlock from './SplitBlock';
 import StickerBlock from './StickerBlock';
@@ -29,6 +30,7 @@ const COMPONENTS = {
   nearby: NearbyBlock,
   note: NoteBlock,
   ranges: RangesBlock,
+  rings: RingsBlock,
   shares: SharesBlock,
   split: SplitBlock,
   sticker: StickerBlock,

@@ -23,8 +23,7 @@ export default function MetersBlock({ title, caption, figures, sharesScale }) {
           <LabeledValue {...figure} variant="headlineSmall" />
           {hasBar(figure) && (
             <Bar
-              {...barOf(figure, fullScale(sharesScale ? figures : [figure]))}
-              hasTrack
+              {...barOf(figure, fullScale(sharesScale ? figures : [figure], 2))}
             />
           )}
           {figure.median && (

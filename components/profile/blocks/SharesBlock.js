@@ -18,7 +18,7 @@ export default function SharesBlock({
       {rows.slice(0, showsAll ? rows.length : shownAtFirst).map((row) => (
         <View key={row.label} accessible>
           <LabeledValue {...row} />
-          <Bar share={row.value / rows[0].value} hasTrack={false} />
+          <Bar share={row.value} />
         </View>
       ))}
       {rows.length > shownAtFirst && (

@@ -39,10 +39,8 @@ export default function StickerBlock({ title, prices, residency }) {
 
   return (
     <BlockCard title={title}>
-      <View style={styles.choices}>
-        {choice('residency', 'Residency')}
-        {choice('living', 'Where you would live')}
-      </View>
+      {choice('residency', 'Residency')}
+      {choice('living', 'Where you would live')}
       <FigureButton figure={price.total} aria-live="polite">
         <Text variant="displaySmall">{price.total.text}</Text>
         <Text variant="bodyMedium" tone="muted">
@@ -65,7 +63,6 @@ export default function StickerBlock({ title, prices, residency }) {
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: SPACE.gap },
   parts: { marginVertical: -SPACE.gap },
   part: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   words: { flex: 1 },

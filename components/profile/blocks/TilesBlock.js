@@ -34,7 +34,7 @@ export default function TilesBlock({ figures }) {
           ) : null}
           {figure.median && (
             <Text variant="bodySmall" tone="muted">
-              Similar colleges: {figure.median.text}
+              Similar: {figure.median.text}
             </Text>
           )}
         </FigureButton>

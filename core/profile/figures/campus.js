@@ -82,12 +82,15 @@ export const CAMPUS_FIGURES = [
     'The federal classification of the campus’s address, by population and distance from a city.',
     'This campus.'
   ),
-  place(
-    'campus.religion',
-    'Religious affiliation',
-    'text',
-    'The faith that the college says it is tied to. How much it shapes daily life varies widely.'
-  ),
+  {
+    ...place(
+      'campus.religion',
+      'Religious affiliation',
+      'text',
+      'The faith that the college says it is tied to. How much it shapes daily life varies widely.'
+    ),
+    absent: () => 'None reported',
+  },
   offering(
     'campus.services',
     'Student services',

@@ -1,11 +1,12 @@
 import { formatMoney, formatPercent } from '../../format.js';
+import { acrossCampuses } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import {
   bars,
   checks,
   isReported,
   links,
-  meters,
+  rings,
   tiles,
   webLink,
 } from './blocks.js';
@@ -44,7 +45,10 @@ export function aid({ college, read }) {
 
   const owed =
     medianDebt !== null &&
-    `Graduates who borrow typically leave owing ${formatMoney(medianDebt)} in federal loans.`;
+    acrossCampuses(
+      college,
+      `graduates who borrow typically leave owing ${formatMoney(medianDebt)} in federal loans.`
+    );
   const borrowing =
     loanShare !== null &&
     `${shareInWords(loanShare, 'undergraduates', ['takes', 'take'])} a federal loan in a given year.`;
@@ -59,7 +63,7 @@ export function aid({ college, read }) {
         medianDebt !== null && read('monthlyPayment'),
       ]),
       debtAgainstEarnings(read),
-      meters('Who gets federal aid', [
+      rings('Who gets federal aid', [
         read('aidStats.pellShare'),
         read('aidStats.loanShare'),
       ]),

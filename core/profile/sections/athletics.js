@@ -2,8 +2,8 @@ import { listInWords, sentences, shareInWords } from '../phrases.js';
 import {
   breakdown,
   facts,
+  hundred,
   isReported,
-  meters,
   split,
   tiles,
 } from './blocks.js';
@@ -48,19 +48,23 @@ export function athletics({ college, read }) {
     lead: level ?? (playing || 'It has varsity teams.'),
     detail: sentences(level && playing),
     blocks: [
-      meters(null, [share]),
-      split(isReported(athletes) ? `${athletes.text} varsity athletes` : null, [
+      share.value >= 0.01 &&
+        hundred('Of 100 full-time undergraduates', share, [
+          { mark: 'full', share: share.value, label: 'on a varsity team' },
+          { mark: 'empty', label: 'not on one' },
+        ]),
+      split(`${athletes.text} varsity athletes`, [
         read('athletics.women'),
         read('athletics.men'),
       ]),
-      tiles(null, [read('athletics.aid')]),
-      facts(null, [read('athletics.division'), read('athletics.associations')]),
       breakdown('groups', conferences, (all) => ({
         ...byConference(all),
         caption:
           conferences.year &&
           `As of ${conferences.year}. Colleges change conferences.`,
       })),
+      facts(null, [read('athletics.division'), read('athletics.associations')]),
+      tiles(null, [read('athletics.aid')]),
     ],
   };
 }

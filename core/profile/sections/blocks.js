@@ -3,7 +3,7 @@
  * components/profile/blocks. A block with nothing to show becomes a gap, and a
  * section's gaps are named together in one line.
  */
-import { NOT_REPORTED } from '../../format.js';
+import { NOT_REPORTED, wholePercent } from '../../format.js';
 
 export const isReported = (figure) => figure.value !== null;
 
@@ -25,6 +25,13 @@ const ofFigures = (type) => (title, figures, more) => {
 export const meters = ofFigures('meters');
 /** Figures as bars on one scale. */
 export const bars = ofFigures('bars');
+/** Shares as rings, two to a row. Those not reported are left to the gaps. */
+export const rings = (title, figures) => [
+  ofFigures('rings')(title, figures.filter(isReported)),
+  gap(
+    ...figures.filter((figure) => !isReported(figure)).map(({ label }) => label)
+  ),
+];
 /** Figures side by side. */
 export const tiles = ofFigures('tiles');
 /** Two figures that make a whole. */
@@ -41,6 +48,23 @@ export const breakdown = (type, figure, describe) =>
   isReported(figure)
     ? { type, title: figure.label, figure, ...describe(figure.value) }
     : gap(figure.label);
+
+/** A hundred people as dots. `groups` are `{mark, share, label}`; the last takes the rest. */
+export function hundred(title, figure, groups) {
+  let left = 100;
+  const counted = groups.map(({ share, ...group }) => {
+    const count =
+      share === undefined ? left : Math.min(left, wholePercent(share));
+    left -= count;
+    return { ...group, count };
+  });
+  return {
+    type: 'dots',
+    title,
+    figure,
+    groups: counted.filter(({ count }) => count > 0),
+  };
+}
 
 export const note = (text) => ({ type: 'note', text });
 

@@ -5,6 +5,8 @@ import { bars, checks, isReported, meters, tiles } from './blocks.js';
 function livingInWords({ roomBoard, housing, costs }) {
   if (roomBoard !== null)
     return `A room and meals on campus cost ${formatMoney(roomBoard)} a year.`;
+  if (housing.room === 0 && housing.board === 0)
+    return 'It charges nothing for a room or meals on campus.';
   if (housing.offered)
     return 'It has campus housing, but reports no full price for room and board.';
   if (housing.offered === null) return null;

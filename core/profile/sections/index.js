@@ -30,6 +30,13 @@ const BUILDERS = {
   campus,
 };
 
+const draft = (id, college, meta, aboutMe) =>
+  BUILDERS[id]({
+    college,
+    aboutMe,
+    read: (figureId) => readFigure(figureId, college, meta),
+  });
+
 export const SECTIONS = [
   { id: 'overview', label: 'Overview' },
   ...FIGURE_GROUPS.map(({ id, label }) => ({ id, label })),
@@ -49,10 +56,17 @@ export const figuresOf = ({
 ];
 
 function sourcesOf(figures) {
-  const cited = figures
-    .filter(({ value, source }) => value !== null && source)
-    .map(({ source, year }) => (year ? `${source} (${year})` : source));
-  return [...new Set(cited)];
+  const years = new Map();
+  for (const { value, source, year } of figures) {
+    if (value !== null && source)
+      years.set(source, [...(years.get(source) ?? []), year]);
+  }
+  // Where years differ, each figure's explanation gives its own.
+  return [...years].map(([source, [year, ...others]]) =>
+    year && others.every((other) => other === year)
+      ? `${source}, ${year}`
+      : source
+  );
 }
 
 const nothingInWords = ({ campus: { mainCampusId } }, what) =>
@@ -65,9 +79,8 @@ const nothingInWords = ({ campus: { mainCampusId } }, what) =>
  * sources}`. `lead` is its opening sentence, and blocks.js describes the blocks.
  */
 export function buildSection(id, college, meta, aboutMe) {
-  const read = (figureId) => readFigure(figureId, college, meta);
-  const built = BUILDERS[id]({ college, aboutMe, read });
-  const all = built.blocks.filter(Boolean);
+  const built = draft(id, college, meta, aboutMe);
+  const all = built.blocks.flat().filter(Boolean);
   const blocks = all.filter(({ type }) => type !== 'gap');
   const figures = blocks.flatMap(figuresOf);
 
@@ -94,3 +107,13 @@ export function buildSection(id, college, meta, aboutMe) {
     sources: sourcesOf(figures),
   };
 }
+
+/** `{id, label, lead}` for each tab after Overview that has something to say. */
+export const digestOf = (college, meta, aboutMe) =>
+  FIGURE_GROUPS.flatMap(({ id, label }) => {
+    const { lead } = draft(id, college, meta, aboutMe);
+    return lead ? [{ id, label, lead }] : [];
+  }).filter(
+    ({ lead }, index, all) =>
+      all.findIndex((entry) => entry.lead === lead) === index
+  );

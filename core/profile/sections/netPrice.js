@@ -3,16 +3,7 @@ import { INCOMES } from '../aboutMe.js';
 import { familyPrice, netPriceApplies } from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
-import {
-  ask,
-  bars,
-  isReported,
-  links,
-  meters,
-  note,
-  tiles,
-  webLink,
-} from './blocks.js';
+import { ask, bars, isReported, links, meters, note, tiles } from './blocks.js';
 import { academyTerms } from './costs.js';
 
 const DEGREE_YEARS = {
@@ -23,7 +14,7 @@ const DEGREE_YEARS = {
 /** `familyPrice` as a figure that can be explained. */
 export function familyPriceFigure({ college, read, aboutMe }) {
   const { kind, label } = familyPrice(college, aboutMe);
-  if (kind === 'sticker') return { ...read('stickerOut'), label };
+  if (kind === 'sticker') return read('stickerOut');
   const id =
     kind === 'bracket'
       ? `netPriceByIncome.${aboutMe.incomeBracket}`
@@ -71,11 +62,12 @@ function wholeDegree(college, price) {
   if (!years || college.costs.program || !(price.value > 0)) return null;
   const total = price.value * years;
   const arithmetic = `${price.text} × ${years}`;
-  const isInState = college.type === 'public' && price.id !== 'stickerOut';
+  let which = college.type === 'public' ? 'that in-state price' : 'that price';
+  if (price.id === 'stickerOut') which = 'the out-of-state sticker price';
   return tiles(null, [
     {
       ...price,
-      label: `${span} at ${isInState ? 'that in-state price' : price.id === 'stickerOut' ? 'the out-of-state sticker price' : 'that price'}`,
+      label: `${span} at ${which}`,
       value: total,
       text: formatMoney(total),
       qualifier: `${arithmetic}, if prices and aid stay the same`,
@@ -91,10 +83,7 @@ function stickerAgainstNet(read, price) {
   const saved = sticker.value - price.value;
   return bars(
     'Sticker price against net price',
-    [
-      { ...sticker, median: null, isMuted: true },
-      { ...price, median: null },
-    ],
+    [{ ...sticker, median: null, isMuted: true }, price],
     {
       caption:
         saved > 0
@@ -113,12 +102,12 @@ export function netPrice(context) {
     isOwn: applies && id === aboutMe.incomeBracket,
   }));
   const average = read('netPrice');
-  const calculator = links(
-    webLink(
-      'Get your own estimate from its net price calculator',
-      college.costs.calculatorUrl
-    )
-  );
+  const calculator = links({
+    label: 'Net price calculator',
+    detail: 'The college’s own estimate for your family',
+    icon: 'calculate',
+    url: college.costs.calculatorUrl,
+  });
   if (![average, ...brackets].some(isReported)) {
     const terms = academyTerms(college);
     return {
@@ -136,6 +125,7 @@ export function netPrice(context) {
   ].filter(Boolean);
   return {
     ...priceInWords(college, aboutMe),
+    nothing: 'average net price',
     blocks: [
       !applies && wholeDegree(college, price),
       bars('By family income', brackets, {
@@ -150,7 +140,7 @@ export function netPrice(context) {
         ask(`Add your ${wanted.join(' and ')} to see your own price`),
       applies && stickerAgainstNet(read, price),
       applies && wholeDegree(college, price),
-      meters(null, [average]),
+      price.id !== average.id && meters(null, [average]),
       calculator,
     ],
   };

@@ -1,15 +1,14 @@
 import { formatMoney } from '../../format.js';
 import { countOf } from '../../words.js';
 import { FEW_STUDENTS } from '../figures/admissions.js';
+import { acrossCampuses } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
-import { isReported, meters, note } from './blocks.js';
+import { hundred, isReported, meters, note } from './blocks.js';
 
 const TIME_ALLOWED = {
   four_year: 'within six years',
   two_year: 'within three years',
 };
-const timeAllowed = ({ level }) =>
-  TIME_ALLOWED[level] ?? 'within 1½ times the program’s length';
 
 const isFew = ({ outcomes: { cohortSize } }) =>
   cohortSize > 0 && cohortSize < FEW_STUDENTS;
@@ -21,7 +20,7 @@ function graduationInWords(college) {
     const finished = Math.round(gradRate * outcomes.cohortSize);
     return `Its graduation rate rests on only ${countOf(outcomes.cohortSize, 'student')}, of whom ${finished || 'none'} finished.`;
   }
-  return `${shareInWords(gradRate, 'full-time students', ['graduates', 'graduate'])} ${timeAllowed(college)}.`;
+  return `${shareInWords(gradRate, 'full-time students', ['graduates', 'graduate'])} ${TIME_ALLOWED[college.level] ?? 'from the program'}.`;
 }
 
 function hundredStudents(college, read) {
@@ -30,29 +29,20 @@ function hundredStudents(college, read) {
     read('outcomes.transferRate'),
   ];
   if (!isReported(graduation) || isFew(college)) return null;
-  const outOf100 = (share) => Math.round(Number((share * 100).toFixed(2)));
-  const graduated = outOf100(graduation.value);
-  const transferred = Math.min(outOf100(transfer.value ?? 0), 100 - graduated);
-  return {
-    type: 'dots',
-    title: 'Of 100 who start here full-time',
-    figure: graduation,
-    groups: [
-      { mark: 'full', count: graduated, label: 'graduate here' },
-      {
-        mark: 'half',
-        count: transferred,
-        label: 'transfer to another college',
-      },
-      {
-        mark: 'empty',
-        count: 100 - graduated - transferred,
-        label: isReported(transfer)
-          ? 'leave or are still studying'
-          : 'transfer, leave or are still studying',
-      },
-    ].filter(({ count }) => count > 0),
-  };
+  return hundred('Of 100 who start here full-time', graduation, [
+    { mark: 'full', share: graduation.value, label: 'graduate here' },
+    {
+      mark: 'half',
+      share: transfer.value ?? 0,
+      label: 'transfer to another college',
+    },
+    {
+      mark: 'empty',
+      label: isReported(transfer)
+        ? 'leave or are still studying'
+        : 'transfer, leave or are still studying',
+    },
+  ]);
 }
 
 export function outcomes({ college, read }) {
@@ -60,7 +50,10 @@ export function outcomes({ college, read }) {
   const pay = earnings10 ?? earnings6;
   const earned =
     pay !== null &&
-    `${earnings10 === null ? 'Six' : 'Ten'} years after starting, former students typically earn ${formatMoney(pay)} a year.`;
+    acrossCampuses(
+      college,
+      `former students typically earn ${formatMoney(pay)} a year, ${earnings10 === null ? 'six' : 'ten'} years after starting.`
+    );
   const graduated = graduationInWords(college);
   return {
     lead: graduated || earned,
@@ -87,7 +80,7 @@ export function outcomes({ college, read }) {
         'Earning',
         ['outcomes.earnings6', 'outcomes.earnings10'].map(read),
         {
-          caption: 'Years since starting, for students who got federal aid.',
+          caption: 'Counted from the year they started.',
           sharesScale: true,
         }
       ),

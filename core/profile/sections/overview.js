@@ -1,6 +1,7 @@
 import { countOf } from '../../words.js';
 import { describeAboutMe } from '../aboutMe.js';
 import { kindOf } from '../identity.js';
+import { sentences } from '../phrases.js';
 import { ask, isReported, meters } from './blocks.js';
 import { academyTerms } from './costs.js';
 import { familyPriceFigure } from './netPrice.js';
@@ -15,7 +16,11 @@ const SETTINGS = {
 function collegeInWords(college) {
   const { size, setting, campus, academics } = college;
   let kind = kindOf(college);
-  if (campus.serviceAcademy) kind = 'federal service school';
+  if (campus.serviceAcademy)
+    kind =
+      college.level === 'four_year'
+        ? 'federal service academy'
+        : 'military school';
   if (campus.mainCampusId) kind = 'branch campus';
   const where = academics.onlineOnly
     ? 'that teaches online'
@@ -50,7 +55,11 @@ export function overview(context) {
   const price = priceAtAGlance(context);
   return {
     lead: collegeInWords(college),
-    detail: price ? null : academyTerms(college).lead,
+    detail: sentences(
+      !price && academyTerms(college).lead,
+      college.campus.mainCampusId &&
+        'Most of its figures are reported together with its main campus.'
+    ),
     blocks: [
       meters(null, [
         price,

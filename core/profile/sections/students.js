@@ -1,7 +1,7 @@
 import { formatPercent } from '../../format.js';
 import { countOf } from '../../words.js';
 import { sentences, shareInWords } from '../phrases.js';
-import { breakdown, meters, split, tiles } from './blocks.js';
+import { breakdown, rings, split, tiles } from './blocks.js';
 
 /** A row of a chart of shares. */
 export const shareRow = (label, share) => ({
@@ -48,7 +48,7 @@ export function students({ college, read }) {
       hasUndergraduates && split('Women and men', [of('women'), of('men')]),
       hasUndergraduates && breakdown('shares', of('race'), races),
       hasUndergraduates &&
-        meters(
+        rings(
           'Backgrounds',
           ['firstGeneration', 'international', 'partTime', 'over25'].map(of)
         ),

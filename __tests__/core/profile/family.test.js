@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { toSummary } from '../../../core/catalogue/offlineCopy.js';
+import { withDefaultWeights } from '../../../core/categories.js';
+import { aboutMeForm } from '../../../core/profile/aboutMe.js';
+import { familyPrice } from '../../../core/profile/familyPrice.js';
+import { sameTrip } from '../../../core/profile/nearby.js';
+import { tourQuestions } from '../../../core/profile/tourQuestions.js';
+import {
+  colleges,
+  COMMUNITY,
+  meta,
+  PRIVATE,
+  STATE,
+  told,
+} from '../../support/profiles.js';
+
+test('the family’s price comes from a summary, and says what it is', () => {
+  const price = (college, aboutMe) => {
+    const { label, amount } = familyPrice(toSummary(college), told(aboutMe));
+    return [label, amount];
+  };
+  const incomeBracket = '30001-48000';
+  const own = ({ netPriceByIncome }) => netPriceByIncome[incomeBracket];
+  assert.deepEqual(price(STATE), [
+    'Average in-state net price',
+    STATE.netPrice,
+  ]);
+  assert.deepEqual(price(STATE, { incomeBracket }), [
+    'In-state net price at your income',
+    own(STATE),
+  ]);
+  assert.deepEqual(price(STATE, { incomeBracket, homeState: 'OH' }), [
+    'Net price at your income',
+    own(STATE),
+  ]);
+  assert.deepEqual(price(STATE, { incomeBracket, homeState: 'TX' }), [
+    'Out-of-state sticker price',
+    STATE.stickerOut,
+  ]);
+  assert.deepEqual(price(PRIVATE, { incomeBracket, homeState: 'TX' }), [
+    'Net price at your income',
+    own(PRIVATE),
+  ]);
+  const withBracket = (amount) => ({
+    ...PRIVATE,
+    netPriceByIncome: { [incomeBracket]: amount },
+  });
+  assert.deepEqual(price(withBracket(null), { incomeBracket }), [
+    'Average net price',
+    PRIVATE.netPrice,
+  ]);
+  assert.deepEqual(price(withBracket(0), { incomeBracket }), [
+    'Net price at your income',
+    0,
+  ]);
+});
+
+const parse = (typed) =>
+  aboutMeForm.safeParse({
+    homeState: '',
+    incomeBracket: null,
+    sat: '',
+    act: '',
+    ...typed,
+  });
+
+test('About me takes what people type', () => {
+  assert.deepEqual(parse({}).data, told());
+  const states = {
+    ' ohio ': 'OH',
+    oh: 'OH',
+    'N.Y.': 'NY',
+    virginia: 'VA',
+    'west  virginia': 'WV',
+    mass: 'MA',
+    MI: 'MI',
+  };
+  for (const [homeState, id] of Object.entries(states))
+    assert.equal(parse({ homeState }).data.homeState, id);
+  assert.deepEqual(
+    parse({ sat: ' 1,310', act: '29 ' }).data,
+    told({ sat: 1310, act: 29 })
+  );
+});
+
+test('About me names what is wrong', () => {
+  const problem = (typed) => parse(typed).error.issues[0].message;
+  for (const homeState of ['Ontario', 'new', '12'])
+    assert.match(problem({ homeState }), /US state/);
+  for (const sat of ['399', '1601', '13e2', '-500'])
+    assert.match(problem({ sat }), /400 to 1600/);
+  for (const act of ['0', '37', '28.5'])
+    assert.match(problem({ act }), /1 to 36/);
+});
+
+test('tour questions start with what stands out, then what is weighted most', () => {
+  const college = {
+    ...PRIVATE,
+    outcomes: { ...PRIVATE.outcomes, retention: 0.5 },
+  };
+  const weights = withDefaultWeights({
+    dining: { enabled: true, weight: 10 },
+    academics: { enabled: true, weight: 0 },
+    safety: { enabled: false, weight: 10 },
+  });
+  const questions = tourQuestions(college, meta, weights, told());
+  assert.equal(questions.length, 5);
+  assert.equal(
+    questions[0].text,
+    'About half of first-years don’t come back. Why?'
+  );
+  const fromWeights = questions
+    .filter(({ id, category }) => id === category)
+    .map(({ id }) => id);
+  assert.equal(fromWeights[0], 'dining');
+  assert.ok(
+    !fromWeights.includes('academics') && !fromWeights.includes('safety')
+  );
+});
+
+test('no question assumes rooms that aren’t there, and a closed college has no tour', () => {
+  const weights = withDefaultWeights({
+    housing: { enabled: true, weight: 10 },
+  });
+  const housing = tourQuestions(COMMUNITY, meta, weights, told()).find(
+    ({ id }) => id === 'housing'
+  );
+  assert.match(housing.text, /commute/);
+  assert.deepEqual(
+    tourQuestions({ ...STATE, closed: true }, meta, weights, told()),
+    []
+  );
+});
+
+test('the same trip has saved colleges first, then the nearest of the same level', () => {
+  const names = (statuses) =>
+    sameTrip(STATE, colleges, (id) => statuses[id]).map(
+      ({ college }) => college.name
+    );
+  assert.deepEqual(names({}), [
+    "St. Brendan's University",
+    'Wrenfield College',
+  ]);
+  assert.deepEqual(
+    names({ [COMMUNITY.id]: 'like', [PRIVATE.id]: 'not_interested' }),
+    [COMMUNITY.name, "St. Brendan's University"]
+  );
+});

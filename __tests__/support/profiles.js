@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { withDefaultWeights } from '../../core/categories.js';
+import { NOTHING_ABOUT_ME } from '../../core/profile/aboutMe.js';
+import {
+  buildSection,
+  figuresOf,
+  SECTIONS,
+} from '../../core/profile/sections/index.js';
+import { tourQuestions } from '../../core/profile/tourQuestions.js';
+import { buildSample } from '../../server/catalogue/sample/index.js';
+
+export const { meta, colleges } = buildSample();
+const sample = (number) =>
+  colleges.find(({ id }) => id === `sample-0${number}`);
+export const [STATE, PRIVATE, COMMUNITY, BEAUTY, BRANCH, ACADEMY] = [
+  1, 2, 3, 4, 5, 7,
+].map(sample);
+
+export const told = (fields) => ({ ...NOTHING_ABOUT_ME, ...fields });
+
+/** The figures that a section shows, by id. */
+export const shownFigures = ({ blocks }) =>
+  Object.fromEntries(
+    blocks
+      .flatMap(figuresOf)
+      .reverse()
+      .map((figure) => [figure.id, figure])
+  );
+
+const BROKEN = /\b(NaN|undefined|null|false|Infinity)\b|\[object| {2}|\.\./;
+const ABSURD =
+  /Not reported|\b0 in \d|\b(\d+) in \1\b|\b1 (\w+ )?(students|applicants|months)\b|\b\d{3,}%|−/;
+const NOT_SHOWN = ['url', 'college'];
+
+function assertSound(value, where) {
+  if (typeof value === 'string' && BROKEN.test(value))
+    assert.fail(`${where}: ${value}`);
+  if (typeof value === 'number' && !Number.isFinite(value))
+    assert.fail(`${where}: ${value}`);
+  if (value === null || typeof value !== 'object') return;
+  for (const key in value)
+    if (!NOT_SHOWN.includes(key)) assertSound(value[key], where);
+}
+
+function assertSentence(text, where) {
+  assertSound(text, where);
+  if (!/^[A-Z].*[.?]$/.test(text) || ABSURD.test(text))
+    assert.fail(`${where}: ${text}`);
+}
+
+/** Every tab and tour question of a college reads as it should, and every chart adds up. */
+export function assertSoundProfile(college, meta, aboutMe) {
+  for (const { id } of SECTIONS) {
+    const where = `${college.name}, ${id}`;
+    const section = buildSection(id, college, meta, aboutMe);
+    assertSound(section, where);
+    assertSentence(section.lead, where);
+    if (section.detail) assertSentence(section.detail, where);
+    for (const { type, groups, title } of section.blocks) {
+      assert.doesNotMatch(title ?? '', /Not reported/, where);
+      if (type === 'dots')
+        assert.equal(
+          groups.reduce((sum, { count }) => sum + count, 0),
+          100,
+          where
+        );
+    }
+  }
+  const questions = tourQuestions(college, meta, withDefaultWeights(), aboutMe);
+  assert.ok(questions.length <= 5);
+  for (const { text, reason } of questions) {
+    assertSentence(text, college.name);
+    assertSound(reason, college.name);
+  }
+}
