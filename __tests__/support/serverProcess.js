@@ -1,8 +1,10 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { clientFor, PASSWORD } from './server.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
@@ -42,4 +44,20 @@ export async function spawnServer(settings) {
     return { url: `http://127.0.0.1:${port}`, pid: child.pid, stop };
   }
   throw new Error('The server stopped before it was listening.');
+}
+
+/** A new account with Premium, on a server in another process. */
+export async function signUpAt(url, role = 'student') {
+  const credentials = {
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+  };
+  const { body } = await clientFor(url).post('/auth/register', {
+    ...credentials,
+    role,
+    displayName: `Test ${role}`,
+  });
+  const client = clientFor(url, body.token);
+  if (role === 'student') await client.post('/billing/purchase');
+  return { ...client, ...body, id: body.user.id, credentials };
 }

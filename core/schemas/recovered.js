@@ -65,6 +65,7 @@ const SHAPES = {
     title: words,
     email: words,
     phone: words,
+    hasCard: z.boolean(),
     createdAt: instant,
   },
   recommendation: {

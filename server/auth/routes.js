@@ -13,6 +13,7 @@ import {
   passwordMatches,
 } from './secrets.js';
 import { startSession } from './sessions.js';
+import { throttledGuess, throttleSignUp } from './throttles.js';
 import { findUserByEmail, insertUser } from './users.js';
 
 const recoveryDigest = (code) => digest(canonicalCode(code));
@@ -26,69 +27,72 @@ async function newSecrets(password) {
   return { recoveryCode, hashes };
 }
 
+async function register(db, { password, ...profile }) {
+  const { recoveryCode, hashes } = await newSecrets(password);
+  const user = await insertUser(db, { ...profile, ...hashes });
+  if (!user) {
+    throw notPossible(
+      'This email already has an account. Sign in instead.',
+      'email_taken'
+    );
+  }
+  return { ...(await startSession(db, user)), recoveryCode };
+}
+
+async function logIn(db, { email, password }) {
+  const user = await findUserByEmail(db, email);
+  if (!(await passwordMatches(user?.passwordHash, password))) {
+    throw unauthorized('That email and password don’t match.');
+  }
+  return startSession(db, user);
+}
+
+async function recover(app, { email, password, recoveryCode: typed }) {
+  const { recoveryCode, hashes } = await newSecrets(password);
+  const user = await findUserByEmail(app.db, email);
+  const mismatch = unauthorized('That email and recovery code don’t match.');
+  if (!user) throw mismatch;
+
+  return writeAccount(app, user.id, async ({ db, owner }) => {
+    if (owner.recoveryHash !== recoveryDigest(typed)) throw mismatch;
+    await db
+      .updateTable('users')
+      .set(hashes)
+      .where('id', '=', user.id)
+      .execute();
+    await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    return { ...(await startSession(db, owner)), recoveryCode };
+  });
+}
+
+const signInRoute = (summary, body) => ({
+  config: { public: true },
+  schema: { summary, body },
+});
+
 export default async function authRoutes(app) {
   const { db } = app;
-  const signInRoute = (summary, body) => ({
-    config: { public: true },
-    schema: { summary, body },
-  });
 
   app.post(
     '/auth/register',
     signInRoute('Create an account', registration),
-    async ({ body: { password, ...profile } }, reply) => {
-      const { recoveryCode, hashes } = await newSecrets(password);
-      const user = await insertUser(db, { ...profile, ...hashes });
-      if (!user) {
-        throw notPossible(
-          'This email already has an account. Sign in instead.',
-          'email_taken'
-        );
-      }
+    async (request, reply) => {
+      await throttleSignUp(request);
       reply.code(201);
-      return { ...(await startSession(db, user)), recoveryCode };
+      return register(db, request.body);
     }
   );
 
   app.post(
     '/auth/login',
     signInRoute('Sign in with email and password', credentials),
-    async ({ body }) => {
-      const user = await findUserByEmail(db, body.email);
-      if (!(await passwordMatches(user?.passwordHash, body.password))) {
-        throw unauthorized('That email and password don’t match.');
-      }
-      return startSession(db, user);
-    }
+    (request) => throttledGuess(request, () => logIn(db, request.body))
   );
 
   app.post(
     '/auth/recover',
     signInRoute('Set a new password, and sign out everywhere else', recovery),
-    async ({ body }) => {
-      const { recoveryCode, hashes } = await newSecrets(body.password);
-      const user = await findUserByEmail(db, body.email);
-      const mismatch = unauthorized(
-        'That email and recovery code don’t match.'
-      );
-      if (!user) throw mismatch;
-
-      return writeAccount(app, user.id, async ({ db: locked, owner }) => {
-        if (owner.recoveryHash !== recoveryDigest(body.recoveryCode)) {
-          throw mismatch;
-        }
-        await locked
-          .updateTable('users')
-          .set(hashes)
-          .where('id', '=', user.id)
-          .execute();
-        await locked
-          .deleteFrom('sessions')
-          .where('userId', '=', user.id)
-          .execute();
-        return { ...(await startSession(locked, owner)), recoveryCode };
-      });
-    }
+    (request) => throttledGuess(request, () => recover(app, request.body))
   );
 
   app.post(
