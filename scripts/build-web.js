@@ -8,6 +8,7 @@ import {
 } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { listOfflineFiles } from './offline-files.js';
 import { announce, filesUnder, isUpToDate, ROOT, run } from './steps.js';
 
 const SOURCES = [
@@ -36,6 +37,7 @@ if (!isUpToDate(`${BUILD}/index.html`, SOURCES)) {
       join(ROOT, STAGING, 'ocr', basename(file))
     );
   }
+  listOfflineFiles(STAGING);
   for (const file of filesUnder([STAGING])) {
     if (!/\.(js|css|ttf|html)$/.test(file)) continue;
     const path = join(ROOT, file);

@@ -21,10 +21,11 @@ export const limitRates = (app) =>
       Math.ceil(allowance(request) * app.config.RATE_LIMIT_FACTOR),
     keyGenerator: (request) =>
       `${request.user?.id ?? request.ip} ${isUpload(request)}`,
-    errorResponseBuilder: (request, { after }) =>
+    errorResponseBuilder: (request, { after, ttl }) =>
       new Refusal(
         429,
         'throttled',
-        `Too many requests. Try again in ${after}.`
+        `Too many requests. Try again in ${after}.`,
+        { retryAfter: Math.ceil(ttl / 1000) }
       ),
   });

@@ -4,6 +4,7 @@ import ErrorState from '@/components/ui/ErrorState';
 import MessageHost from '@/components/ui/MessageHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCampusPresence } from '@/hooks/useCampusPresence';
+import { prepareToOpenOffline } from '@/lib/device/openOffline';
 import { launch, useLaunch } from '@/stores/launch';
 import { watchServerConfig } from '@/stores/serverConfig';
 import AppFrame from './AppFrame';
@@ -15,7 +16,8 @@ export default function RootNavigator() {
   const { isReady, hasFailed } = useLaunch();
 
   useEffect(() => {
-    if (!isReady) launch().then(SplashScreen.hideAsync);
+    if (!isReady)
+      launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
   }, [isReady]);
   useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
   useCampusPresence(isReady);

@@ -19,4 +19,5 @@ export const PHONE = {
   locale: 'en-US',
   timezoneId: 'America/New_York',
   reducedMotion: 'reduce',
+  serviceWorkers: 'block',
 };

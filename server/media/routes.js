@@ -18,13 +18,14 @@ import { sweepRegularly } from './sweep.js';
 async function readUpload(request) {
   try {
     const part = await request.file();
-    return await part.toBuffer();
+    const bytes = await part.toBuffer();
+    if (!part.file.truncated) return bytes;
   } catch (error) {
     if (error.statusCode !== 413) {
       throw invalid('Send the photo as the multipart field “file”.');
     }
-    throw tooLarge(`A photo can be up to ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
   }
+  throw tooLarge(`A photo can be up to ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
 }
 
 export default async function mediaRoutes(app) {

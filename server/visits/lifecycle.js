@@ -82,8 +82,10 @@ export async function editVisit(account, original, changes) {
 
   const { plannedDate, notes, startedAt, endedAt } = changes;
   const fields = { plannedDate, notes };
-  // A second start of the same plan, from another device, moves no time.
-  if (startedAt && hasBegun(row.record) && changes.state !== 'live') {
+  // Where two devices both start one plan, the earlier start stands.
+  const isLaterStart =
+    changes.state === 'live' && startedAt >= row.record.startedAt;
+  if (startedAt && hasBegun(row.record) && !isLaterStart) {
     fields.startedAt = startedAt;
   }
   if (endedAt && row.record.state === 'completed') fields.endedAt = endedAt;

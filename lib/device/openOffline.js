@@ -1,0 +1,2 @@
+/** A phone app opens with no network as it is. */
+export function prepareToOpenOffline() {}
