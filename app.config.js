@@ -5,6 +5,8 @@ const CAMERA_USE = 'Take photos on campus visits and scan counselors’ cards.';
 const LOCATION_USE =
   'Offer to start a visit when you reach a college that you saved.';
 
+const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+
 export default {
   name: 'College Visit Tracker',
   slug: 'college-visit-tracker',
@@ -77,9 +79,11 @@ export default {
         groupIdentifier: `group.${APP_ID}`,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     '@react-native-vector-icons/material-icons',
     '@react-native-vector-icons/material-design-icons',
   ],
+  extra: { hasMapsKey: Boolean(MAPS_KEY) },
   experiments: {
     reactCompiler: true,
     // Set for the web export only, which the server hosts under /app.

@@ -34,3 +34,9 @@ export const PALETTE = {
     outlineVariant: '#3D464C',
   },
 };
+
+/** One for each college in a comparison. Dashes and markers tell them apart too. */
+export const SERIES_COLORS = {
+  light: ['#1456B8', '#B84A00', '#00756C', '#8E3AA8'],
+  dark: ['#8FBAFF', '#FFA45C', '#5FD4C5', '#E0A6F5'],
+};

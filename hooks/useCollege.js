@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 import { readCollege, useCatalogue } from '@/stores/catalogue';
 
-const LOADING = { status: 'loading', college: null, error: null };
+const LOADING = { status: 'loading', colleges: [], error: null };
 
 /** A college's summary, or undefined while the device doesn't know it. */
 export const useCollege = (id) => useCatalogue((state) => state.byId[id]);
 
 /**
- * `{status, college, error, retry}` for a whole College. `status` is 'loading',
- * 'ready', 'missing' (no such college) or 'error' (not on the device yet, and
- * the server didn't give it).
+ * `{status, colleges, error, retry}` for whole Colleges. `status` is 'loading',
+ * 'ready', 'missing' (one is no college, and null) or 'error' (one is not on
+ * the device yet, and the server didn't give it).
  */
-export function useCollegeDetails(id) {
+export function useDetailsOfColleges(ids) {
+  const key = JSON.stringify(ids);
   const copyVersion = useCatalogue(
     (state) => state.hasDetails && state.version
   );
@@ -21,20 +22,30 @@ export function useCollegeDetails(id) {
   useEffect(() => {
     let isCurrent = true;
     const settle = (outcome) =>
-      isCurrent && setResult({ ...LOADING, id, ...outcome });
-    readCollege(id).then(
-      (college) => settle({ status: college ? 'ready' : 'missing', college }),
+      isCurrent && setResult({ ...LOADING, key, ...outcome });
+    Promise.all(JSON.parse(key).map((id) => readCollege(id))).then(
+      (colleges) =>
+        settle({
+          status: colleges.every(Boolean) ? 'ready' : 'missing',
+          colleges,
+        }),
       (error) => settle({ status: 'error', error })
     );
     return () => {
       isCurrent = false;
     };
-  }, [id, copyVersion, attempt]);
+  }, [key, copyVersion, attempt]);
 
   function retry() {
     setResult(null);
     setAttempt((count) => count + 1);
   }
 
-  return { ...(result?.id === id ? result : LOADING), retry };
+  return { ...(result?.key === key ? result : LOADING), retry };
+}
+
+/** The same for one: `{status, college, error, retry}`. */
+export function useCollegeDetails(id) {
+  const { colleges, ...progress } = useDetailsOfColleges([id]);
+  return { ...progress, college: colleges[0] ?? null };
 }

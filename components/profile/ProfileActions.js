@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import AddToCompareButton from '@/components/compare/AddToCompareButton';
 import ScanCardButton from '@/components/contacts/ScanCardButton';
 import SuggestButtons from '@/components/dashboard/SuggestButtons';
 import { SPACE } from '@/constants/Layout';
@@ -9,6 +10,7 @@ export default function ProfileActions({ college }) {
     <View style={styles.row}>
       <SuggestButtons collegeId={college.id} mode="text" compact />
       <ScanCardButton collegeId={college.id} />
+      <AddToCompareButton collegeId={college.id} mode="text" compact />
     </View>
   );
 }

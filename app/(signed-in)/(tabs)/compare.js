@@ -1,5 +1,1 @@
-import Screen from '@/components/navigation/Screen';
-
-export default function Route() {
-  return <Screen title="Compare" isTab />;
-}
+export { default } from '@/components/compare/CompareTab';

@@ -1,5 +1,1 @@
-import EmptyState from '@/components/ui/EmptyState';
-
-export default function Route() {
-  return <EmptyState title="Map" />;
-}
+export { default } from '@/components/map/MapScreen';

@@ -1,5 +1,1 @@
-import EmptyState from '@/components/ui/EmptyState';
-
-export default function Route() {
-  return <EmptyState title="Compare" />;
-}
+export { default } from '@/components/compare/CompareScreen';

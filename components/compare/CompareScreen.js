@@ -1,0 +1,53 @@
+import CatalogueGate from '@/components/explore/CatalogueGate';
+import ErrorState from '@/components/ui/ErrorState';
+import LoadingState from '@/components/ui/LoadingState';
+import Notice from '@/components/ui/Notice';
+import Page from '@/components/ui/Page';
+import { hasResult } from '@/core/compare/slots';
+import { useDetailsOfColleges } from '@/hooks/useCollege';
+import { useComparison } from '@/hooks/useComparison';
+import Result from './Result';
+import RunButton from './RunButton';
+import Slots from './Slots';
+
+/** The figures are read before the press, so that no free run is spent on an error. */
+function Outcome({ comparison }) {
+  const { status, colleges, retry } = useDetailsOfColleges(
+    comparison.collegeIds
+  );
+
+  if (status === 'error') {
+    return (
+      <ErrorState
+        title="The figures haven’t downloaded yet"
+        message="Connect to the internet once, and Compare will work offline from then on."
+        onRetry={retry}
+      />
+    );
+  }
+  if (status === 'missing') {
+    return (
+      <Notice>
+        Remove the college that is no longer listed to compare the rest.
+      </Notice>
+    );
+  }
+  if (!hasResult(comparison)) {
+    return (
+      <RunButton comparison={comparison} isLoading={status === 'loading'} />
+    );
+  }
+  return status === 'ready' ? <Result colleges={colleges} /> : <LoadingState />;
+}
+
+export default function CompareScreen() {
+  const comparison = useComparison();
+  return (
+    <CatalogueGate>
+      <Page>
+        <Slots collegeIds={comparison.collegeIds} />
+        <Outcome comparison={comparison} />
+      </Page>
+    </CatalogueGate>
+  );
+}

@@ -1,0 +1,42 @@
+import StarFigure from '@/components/rank/StarFigure';
+import Section from '@/components/ui/Section';
+import Text from '@/components/ui/Text';
+import { compareRatings } from '@/core/compare/impressions';
+import { FEWEST_AXES } from '@/core/compare/radar';
+import { spokenStars } from '@/core/ranking/wording';
+import { useRanking } from '@/hooks/useRanking';
+import ComparisonTable from './ComparisonTable';
+import RadarChart from './RadarChart';
+
+const cellOf = (stars) => ({
+  view: <StarFigure stars={stars} />,
+  spoken: spokenStars(stars),
+});
+
+export default function Ratings({ columns, whose }) {
+  const { categories, rated } = compareRatings(columns, useRanking());
+  const title = `${whose} ratings`;
+  const rows = categories.map(({ id, label, icon }, axis) => ({
+    id,
+    label,
+    icon,
+    cells: rated.map(({ stars }) => cellOf(stars[axis])),
+  }));
+
+  return (
+    <Section title={title}>
+      {categories.length >= FEWEST_AXES ? (
+        <RadarChart categories={categories} rated={rated} />
+      ) : (
+        <Text variant="bodyMedium" tone="muted">
+          {rated.length === 0
+            ? 'Once one of these colleges is visited and rated, its stars are charted here.'
+            : `A chart appears once ${FEWEST_AXES} categories are rated.`}
+        </Text>
+      )}
+      {rated.length > 0 && (
+        <ComparisonTable label={title} columns={rated} rows={rows} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import CollegePicker from '@/components/explore/CollegePicker';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import Section from '@/components/ui/Section';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import { MOST_COMPARED } from '@/core/compare/slots';
+import { cityAndState } from '@/core/search/rowFigures';
+import { useCollege } from '@/hooks/useCollege';
+import { useCollegeName } from '@/hooks/useCollegeName';
+import {
+  addToComparison,
+  removeFromComparison,
+  reportFull,
+} from '@/stores/comparison';
+import { showToast } from '@/stores/messages';
+import SeriesKey from './SeriesKey';
+
+function Slot({ collegeId, series }) {
+  const { colors } = useTheme();
+  const college = useCollege(collegeId);
+  const name = useCollegeName(collegeId);
+  return (
+    <View
+      role="listitem"
+      style={[styles.slot, { borderColor: colors.outlineVariant }]}
+    >
+      <SeriesKey series={series} />
+      <Tappable
+        role="link"
+        onPress={() => router.push(`/college/${collegeId}`)}
+        style={styles.college}
+      >
+        <Text variant="titleSmall">{name}</Text>
+        <Text variant="bodyMedium" tone="muted">
+          {college ? cityAndState(college) : 'No longer listed'}
+          {college?.closed && ' · Closed'}
+        </Text>
+      </Tappable>
+      <IconButton
+        icon="close"
+        tone="muted"
+        label={`Remove ${name}`}
+        onPress={() => removeFromComparison(collegeId)}
+      />
+    </View>
+  );
+}
+
+export default function Slots({ collegeIds }) {
+  const [isPicking, setPicking] = useState(false);
+  const count = collegeIds.length;
+
+  function pick({ id, name }) {
+    setPicking(false);
+    if (collegeIds.includes(id)) showToast(`${name} is already here`);
+    else addToComparison(id);
+  }
+
+  return (
+    <Section
+      title="Colleges"
+      action={
+        <Text variant="labelMedium" tone="muted" aria-live="polite">
+          {`${count} of ${MOST_COMPARED}`}
+        </Text>
+      }
+    >
+      {count === 0 ? (
+        <Text tone="muted">
+          Choose up to {MOST_COMPARED} colleges to see their admissions, costs,
+          outcomes and visit ratings side by side.
+        </Text>
+      ) : (
+        <View role="list">
+          {collegeIds.map((id, series) => (
+            <Slot key={id} collegeId={id} series={series} />
+          ))}
+        </View>
+      )}
+      <Button
+        mode="outlined"
+        compact
+        icon="add"
+        onPress={() =>
+          count < MOST_COMPARED ? setPicking(true) : reportFull()
+        }
+      >
+        Add a college
+      </Button>
+      <CollegePicker
+        visible={isPicking}
+        title="Add to Compare"
+        onPick={pick}
+        onClose={() => setPicking(false)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.wide,
+    borderTopWidth: 1,
+  },
+  college: { flex: 1, paddingVertical: SPACE.gap },
+});

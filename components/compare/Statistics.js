@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import FigureSheet from '@/components/profile/FigureSheet';
+import Section from '@/components/ui/Section';
+import { compareStatistics } from '@/core/compare/statistics';
+import { useAboutMe } from '@/hooks/useAboutMe';
+import { useCatalogue } from '@/stores/catalogue';
+import ComparisonTable from './ComparisonTable';
+
+export default function Statistics({ colleges, columns }) {
+  const meta = useCatalogue((state) => state.meta);
+  const [aboutMe] = useAboutMe();
+  const [explained, setExplained] = useState(null);
+
+  return (
+    <>
+      {compareStatistics(colleges, { meta, aboutMe }).map(
+        ({ id, label, rows }) => (
+          <Section key={id} title={label}>
+            <ComparisonTable
+              label={label}
+              columns={columns}
+              rows={rows}
+              onExplain={setExplained}
+            />
+          </Section>
+        )
+      )}
+      <FigureSheet figure={explained} onClose={() => setExplained(null)} />
+    </>
+  );
+}

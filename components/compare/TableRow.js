@@ -1,0 +1,103 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
+import CollegeLabel from './CollegeLabel';
+
+function Label({ row, onExplain }) {
+  const Container = row.explanation ? Tappable : View;
+  const button = row.explanation && {
+    accessibilityHint: 'Explains this figure',
+    onPress: () => onExplain(row.explanation),
+  };
+  return (
+    <View role="rowheader">
+      <Container style={styles.label} {...button}>
+        {row.icon && <Icon name={row.icon} size={18} />}
+        <Text variant="bodyMedium" tone="muted" style={styles.shrinking}>
+          {row.label}
+        </Text>
+        {button && <Icon name="info-outline" size={14} />}
+      </Container>
+    </View>
+  );
+}
+
+function Cell({ cell, column, label, isStacked }) {
+  const { text, note, isMissing, view, spoken = text } = cell;
+  const align = !isStacked && styles.centered;
+  // A phone's screen reader knows nothing of tables, so each cell says what it is.
+  const reading = Platform.OS !== 'web' && {
+    accessible: true,
+    'aria-label': [column.name, label, spoken, note].filter(Boolean).join(', '),
+  };
+
+  return (
+    <View role="cell" style={!isStacked && styles.column} {...reading}>
+      {isStacked && (
+        <CollegeLabel series={column.series} variant="bodySmall">
+          {column.shortName}
+        </CollegeLabel>
+      )}
+      <View style={isStacked ? styles.underName : styles.value}>
+        {view ?? (
+          <Text
+            variant={isMissing ? 'bodySmall' : 'labelMedium'}
+            tone={isMissing ? 'muted' : 'onSurface'}
+            style={align}
+          >
+            {text}
+          </Text>
+        )}
+        {note ? (
+          <Text variant="bodySmall" tone="muted" style={align}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** A row's label is above its cells, which leaves them the whole width. */
+export default function TableRow({ row, columns, isStacked, onExplain }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="row"
+      style={[styles.row, { borderColor: colors.outlineVariant }]}
+    >
+      <Label row={row} onExplain={onExplain} />
+      <View style={isStacked ? styles.stack : styles.cells}>
+        {columns.map((column, at) => (
+          <Cell
+            key={column.id}
+            cell={row.cells[at]}
+            column={column}
+            label={row.label}
+            isStacked={isStacked}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACE.wide, borderBottomWidth: 1 },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: SPACE.gap,
+  },
+  shrinking: { flexShrink: 1 },
+  cells: { flexDirection: 'row' },
+  stack: { gap: SPACE.gap },
+  column: { flex: 1 },
+  value: { alignItems: 'center' },
+  underName: { alignItems: 'flex-start', paddingLeft: 22 },
+  centered: { maxWidth: '100%', textAlign: 'center' },
+});

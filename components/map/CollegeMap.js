@@ -1,0 +1,118 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/Layout';
+import { boundsOf, LOWER_48 } from '@/core/map/frame';
+import { isFiltering, matchText, NO_FILTER } from '@/core/map/ownColleges';
+import { useCollegeMap } from '@/hooks/useCollegeMap';
+import { useUserPosition } from '@/hooks/useUserPosition';
+import FilterResult from './FilterResult';
+import MapButton from './MapButton';
+import MapCanvas from './MapCanvas';
+import MapFilters from './MapFilters';
+import MapLegend from './MapLegend';
+import PreviewCard from './PreviewCard';
+
+// In degrees: enough of the surroundings to tell where a lone pin is.
+const REGION = 3;
+const TOWN = 0.3;
+
+export default function CollegeMap() {
+  const {
+    spots,
+    ownById,
+    filter,
+    setFilter,
+    isFiltered,
+    matching,
+    pins,
+    pinsFor,
+  } = useCollegeMap();
+  const { position, locate } = useUserPosition();
+  const canvas = useRef(null);
+  const [selected, setSelected] = useState(null);
+
+  function changeFilter(next) {
+    setFilter(next);
+    const found = isFiltering(next) ? pinsFor(next) : [];
+    if (found.length > 0) canvas.current?.frame(boundsOf(found, REGION));
+  }
+
+  function pressMark(mark) {
+    if (mark.spots.length > 1) {
+      setSelected(null);
+      canvas.current.frame(boundsOf(mark.spots));
+    } else {
+      setSelected(mark);
+      canvas.current.center(mark);
+    }
+  }
+
+  async function showUser() {
+    const found = await locate();
+    if (found) canvas.current?.frame(boundsOf([found], TOWN));
+  }
+
+  const isShown = ({ id }) => !isFiltered || pins.some((pin) => pin.id === id);
+  const atSelection =
+    selected?.kind === 'cluster' ? selected.spots[0] : selected;
+  const previewed = atSelection?.colleges.filter(isShown) ?? [];
+
+  return (
+    <>
+      <MapFilters filter={filter} onChange={changeFilter} />
+      <View style={styles.map}>
+        <MapCanvas
+          ref={canvas}
+          spots={spots}
+          scene={{
+            pins,
+            ownIds: ownById,
+            showsOthers: !isFiltered,
+            selectedId: selected?.id,
+            onPressMark: pressMark,
+          }}
+          user={position}
+          onPressMap={() => setSelected(null)}
+        />
+        <View style={styles.buttons}>
+          <MapButton
+            icon="zoom-out-map"
+            label="Zoom out to the country"
+            onPress={() => canvas.current?.frame(LOWER_48, { isSnug: true })}
+          />
+          <MapButton
+            icon="near-me"
+            label="Show my location"
+            onPress={showUser}
+          />
+        </View>
+        {isFiltered && (
+          <FilterResult
+            text={matchText(matching.length, pins.length)}
+            onClear={() => setFilter(NO_FILTER)}
+          />
+        )}
+        {previewed.length > 0 && (
+          <PreviewCard
+            key={selected.id}
+            colleges={previewed}
+            ownById={ownById}
+            onClose={() => setSelected(null)}
+          />
+        )}
+      </View>
+      <MapLegend />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  buttons: {
+    position: 'absolute',
+    top: SPACE.gap,
+    right: SPACE.gap,
+    flexDirection: 'row',
+    gap: SPACE.gap,
+  },
+});

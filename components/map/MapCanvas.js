@@ -1,0 +1,102 @@
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import ClusteredMapView from 'react-native-map-clustering';
+import { useTheme } from 'react-native-paper';
+import { LOWER_48, regionOf } from '@/core/map/frame';
+import { CLUSTERING, markOfSpots, spotsIn } from '@/core/map/marks';
+import NativeMarker from './NativeMarker';
+
+const OPENING_REGION = regionOf(LOWER_48);
+const ROOM_FOR_PINS = 1.5;
+
+// The clustering library rebuilds its index whenever its children change. They
+// stay the same, and learn of filters, saves and the selection through this.
+const Scene = createContext(null);
+
+function SceneMarker({ mark }) {
+  const { selectedId, onPressMark } = use(Scene);
+  return (
+    <NativeMarker
+      mark={mark}
+      isSelected={mark.id === selectedId}
+      onPress={onPressMark}
+    />
+  );
+}
+
+/** A spot or a cluster. The library reads `coordinate` from its props. */
+function OtherColleges({ index, ...properties }) {
+  const { ownIds, showsOthers } = use(Scene);
+  const mark =
+    showsOthers && markOfSpots(spotsIn(index?.current, { properties }), ownIds);
+  return mark ? <SceneMarker mark={mark} /> : null;
+}
+
+function OwnPins() {
+  return use(Scene).pins.map((pin) => <SceneMarker key={pin.id} mark={pin} />);
+}
+
+const markersFor = (spots) => [
+  <OwnPins key="own" />,
+  ...spots.map((spot) => (
+    <OtherColleges
+      key={spot.id}
+      spot={spot}
+      coordinate={{ latitude: spot.lat, longitude: spot.lon }}
+    />
+  )),
+];
+
+/**
+ * Apple's or Google's map. `ref` gets `frame(bounds, {isSnug})` and `center({lat, lon})`.
+ * `scene` is `{pins, ownIds, showsOthers, selectedId, onPressMark}`.
+ */
+export default function MapCanvas({ ref, spots, scene, user, onPressMap }) {
+  const { dark } = useTheme();
+  const map = useRef(null);
+  const [index] = useState(() => ({ current: null }));
+  const markers = useMemo(() => markersFor(spots), [spots]);
+
+  useImperativeHandle(ref, () => ({
+    frame: (bounds, { isSnug } = {}) =>
+      map.current.animateToRegion(regionOf(bounds, isSnug ? 1 : ROOM_FOR_PINS)),
+    center: ({ lat, lon }) =>
+      map.current.animateCamera({ center: { latitude: lat, longitude: lon } }),
+  }));
+
+  return (
+    <Scene value={scene}>
+      <ClusteredMapView
+        {...CLUSTERING}
+        ref={map}
+        superClusterRef={index}
+        renderCluster={({ id }) => (
+          <OtherColleges key={id} index={index} cluster_id={id} />
+        )}
+        spiralEnabled={false}
+        animationEnabled={false}
+        initialRegion={OPENING_REGION}
+        userInterfaceStyle={dark ? 'dark' : 'light'}
+        showsUserLocation={user !== null}
+        showsMyLocationButton={false}
+        moveOnMarkerPress={false}
+        toolbarEnabled={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onPress={({ nativeEvent }) =>
+          nativeEvent.action !== 'marker-press' && onPressMap()
+        }
+        style={StyleSheet.absoluteFill}
+      >
+        {markers}
+      </ClusteredMapView>
+    </Scene>
+  );
+}

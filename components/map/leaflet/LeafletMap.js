@@ -1,0 +1,124 @@
+import 'leaflet/dist/leaflet.css';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import Supercluster from 'supercluster';
+import { SPACE, TARGET } from '@/constants/Layout';
+import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
+import MapButton from '../MapButton';
+import Mark from '../Mark';
+import { createMap, latLngBoundsOf, latLngOf, SNUG, viewOf } from './createMap';
+import LeafletMarker from './LeafletMarker';
+import PlaceName from './PlaceName';
+import UserDot from './UserDot';
+
+// Closer than this no border is in view, so names say where you are.
+const NAMED_FROM_ZOOM = 6;
+
+const ROOM_FOR_PINS = [TARGET, 2 * TARGET];
+
+const otherMarks = (index, { box, zoom }, ownIds) =>
+  index
+    .getClusters(box, zoom)
+    .map((feature) => markOfSpots(spotsIn(index, feature), ownIds))
+    .filter(Boolean);
+
+/** The browser's map. It takes what the phone's MapCanvas does. */
+export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
+  const { colors } = useTheme();
+  const isStill = useReducedMotion();
+  const element = useRef(null);
+  const [drawn, setDrawn] = useState(null);
+  const [view, setView] = useState(null);
+  const pressMap = useEffectEvent(() => onPressMap());
+  const index = useMemo(
+    () => new Supercluster(CLUSTERING).load(spots.map(featureOf)),
+    [spots]
+  );
+
+  useEffect(() => {
+    const created = createMap(element.current, { isStill });
+    const look = () => setView(viewOf(created.map));
+    created.map.on({ moveend: look, click: () => pressMap() }).whenReady(() => {
+      setDrawn(created);
+      look();
+    });
+    return created.remove;
+  }, [isStill]);
+
+  useEffect(() => {
+    drawn?.paint(colors);
+  }, [drawn, colors]);
+
+  const map = drawn?.map;
+  const motion = isStill ? { animate: false } : {};
+  useImperativeHandle(ref, () => ({
+    frame: (bounds, { isSnug } = {}) =>
+      map?.fitBounds(latLngBoundsOf(bounds), {
+        ...motion,
+        padding: isSnug ? SNUG : ROOM_FOR_PINS,
+      }),
+    center: (place) => map?.panTo(latLngOf(place), motion),
+  }));
+
+  const { pins, ownIds, showsOthers, selectedId, onPressMark } = scene;
+  const others = view && showsOthers ? otherMarks(index, view, ownIds) : [];
+
+  return (
+    <>
+      <div
+        ref={element}
+        role="group"
+        aria-label="Map of colleges. Arrow keys move it, and plus and minus zoom."
+        style={{ ...CANVAS, background: colors.surfaceVariant }}
+      />
+      {map &&
+        [...pins, ...others].map((mark) => (
+          <LeafletMarker
+            key={mark.id}
+            map={map}
+            mark={mark}
+            isSelected={mark.id === selectedId}
+            onPress={onPressMark}
+          >
+            <Mark mark={mark} isSelected={mark.id === selectedId} />
+            {view.zoom >= NAMED_FROM_ZOOM && <PlaceName mark={mark} />}
+          </LeafletMarker>
+        ))}
+      {map && user && <UserDot map={map} position={user} />}
+      <View style={styles.zoom}>
+        <MapButton
+          icon="add"
+          label="Zoom in"
+          onPress={() => map.zoomIn(1, motion)}
+        />
+        <MapButton
+          icon="remove"
+          label="Zoom out"
+          onPress={() => map.zoomOut(1, motion)}
+        />
+      </View>
+    </>
+  );
+}
+
+// Its own stacking context keeps Leaflet's layers under the buttons and the card.
+const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2 };
+
+const styles = StyleSheet.create({
+  zoom: {
+    position: 'absolute',
+    top: SPACE.gap,
+    left: SPACE.gap,
+    flexDirection: 'row',
+    gap: SPACE.gap,
+  },
+});

@@ -1,0 +1,99 @@
+import { cityAndState } from '../search/rowFigures.js';
+import { countOf } from '../words.js';
+import { spokenOwn } from './ownColleges.js';
+
+/*
+ * A mark is one thing drawn on the map: `{id, kind, lat, lon, label, town,
+ * spots, colleges}`. `kind` is 'cluster', 'college' or one of PIN_KINDS. A student's
+ * own pin also has `interest` and `shift`, in pin widths to the right.
+ */
+
+/** For supercluster, on both platforms. Each further zoom level slows the build. */
+export const CLUSTERING = { radius: 60, extent: 512, minZoom: 2, maxZoom: 13 };
+
+/** A spot as a point of the cluster index. */
+export const featureOf = (spot) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [spot.lon, spot.lat] },
+  properties: { spot },
+});
+
+const spotsByIndex = new WeakMap();
+
+/** The spots under a point or cluster of the index. Each cluster is walked once. */
+export function spotsIn(index, { properties: { spot, cluster_id: id } }) {
+  if (spot) return [spot];
+  if (!spotsByIndex.has(index)) spotsByIndex.set(index, new Map());
+  const known = spotsByIndex.get(index);
+  if (!known.has(id)) {
+    const children = index.getChildren(id);
+    known.set(
+      id,
+      children.flatMap((child) => spotsIn(index, child))
+    );
+  }
+  return known.get(id);
+}
+
+/**
+ * The mark for some spots, or null if all their colleges have pins of their own.
+ * The index holds every college and `ownIds` are taken out here, so that saving
+ * a college never rebuilds it.
+ */
+export function markOfSpots(allSpots, ownIds) {
+  const spots = [];
+  const colleges = [];
+  const sum = { lat: 0, lon: 0 };
+  for (const spot of allSpots) {
+    const before = colleges.length;
+    for (const college of spot.colleges) {
+      if (!ownIds.has(college.id)) colleges.push(college);
+    }
+    if (colleges.length === before) continue;
+    spots.push(spot);
+    sum.lat += spot.lat;
+    sum.lon += spot.lon;
+  }
+  if (colleges.length === 0) return null;
+
+  // A cluster is named for where its largest college is.
+  const { id, name, ...largest } = colleges.reduce((most, college) =>
+    college.size > most.size ? college : most
+  );
+  const isCluster = colleges.length > 1;
+  return {
+    id: `${id}+${colleges.length}`,
+    kind: isCluster ? 'cluster' : 'college',
+    lat: sum.lat / spots.length,
+    lon: sum.lon / spots.length,
+    label: isCluster
+      ? `${countOf(colleges.length, 'college')} around ${cityAndState(largest)}`
+      : name,
+    town: largest.city,
+    spots,
+    colleges,
+  };
+}
+
+/** A pin for each of `ownColleges` with a location. Those at one spot stand in a row. */
+export function ownMarks(own, spotByCollege) {
+  const rows = new Map();
+  for (const item of own) {
+    const spot = spotByCollege.get(item.college.id);
+    if (spot) rows.set(spot, [...(rows.get(spot) ?? []), item]);
+  }
+  return [...rows].flatMap(([spot, row]) =>
+    row.map((item, place) => ({
+      id: item.college.id,
+      kind: item.kind,
+      interest: item.interest,
+      lat: spot.lat,
+      lon: spot.lon,
+      shift: place - (row.length - 1) / 2,
+      label: spokenOwn(item),
+      town: item.college.city,
+      spots: [spot],
+      colleges: [item.college],
+    }))
+  );
+}
