@@ -33,10 +33,9 @@ function ContactLink({ icon, verb, text, url }) {
 }
 
 export default function ContactCard({ contact, style }) {
-  const { id, name, title, email, phone, hasCard, syncState } = contact;
+  const { name, title, email, phone, hasCard, syncState } = contact;
   const hasLargeText = useHasLargeText();
-  // An id, since a list recycles this component for other contacts.
-  const [editingId, setEditingId] = useState(null);
+  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card style={[styles.card, style]}>
@@ -64,7 +63,7 @@ export default function ContactCard({ contact, style }) {
         <IconButton
           icon="edit"
           label={`Edit ${name}`}
-          onPress={() => setEditingId(id)}
+          onPress={() => setIsEditing(true)}
         />
       </View>
       {phone && (
@@ -84,10 +83,9 @@ export default function ContactCard({ contact, style }) {
         />
       )}
       <EditContactSheet
-        key={id}
         contact={contact}
-        visible={editingId === id}
-        onClose={() => setEditingId(null)}
+        visible={isEditing}
+        onClose={() => setIsEditing(false)}
       />
     </Card>
   );

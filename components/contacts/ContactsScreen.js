@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import CollegePicker from '@/components/explore/CollegePicker';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
@@ -13,16 +12,13 @@ import { useCatalogue } from '@/stores/catalogue';
 import ContactCard from './ContactCard';
 import { openContactForm, openScanner } from './openScanner';
 
-const renderRow = ({ item: { group, contact } }) =>
-  group ? (
-    <GroupHeading
-      title={group.name}
-      count={group.contacts.length}
-      style={styles.row}
-    />
-  ) : (
-    <ContactCard contact={contact} style={styles.row} />
-  );
+const renderHeading = ({ section: { name, data } }) => (
+  <GroupHeading title={name} count={data.length} style={styles.row} />
+);
+
+const renderContact = ({ item }) => (
+  <ContactCard contact={item} style={styles.row} />
+);
 
 export default function ContactsScreen() {
   const byId = useCatalogue((state) => state.byId);
@@ -30,10 +26,11 @@ export default function ContactsScreen() {
     useRecordsOf('contact'),
     (collegeId) => byId[collegeId]?.name ?? 'College'
   );
-  const rows = groups.flatMap((group) => [
-    { key: group.collegeId, group },
-    ...group.contacts.map((contact) => ({ key: contact.id, contact })),
-  ]);
+  const sections = groups.map(({ collegeId, name, contacts }) => ({
+    key: collegeId,
+    name,
+    data: contacts,
+  }));
   const [adding, setAdding] = useState(null);
 
   function openFor(college) {
@@ -63,7 +60,7 @@ export default function ContactsScreen() {
 
   return (
     <View style={styles.screen}>
-      {rows.length === 0 ? (
+      {sections.length === 0 ? (
         <Page>
           <EmptyState
             icon="contacts"
@@ -74,11 +71,12 @@ export default function ContactsScreen() {
           </EmptyState>
         </Page>
       ) : (
-        <FlashList
-          data={rows}
-          keyExtractor={({ key }) => key}
-          getItemType={({ group }) => (group ? 'heading' : 'contact')}
-          renderItem={renderRow}
+        <SectionList
+          sections={sections}
+          renderSectionHeader={renderHeading}
+          renderItem={renderContact}
+          stickySectionHeadersEnabled={false}
+          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={buttons}
           contentContainerStyle={styles.list}
         />

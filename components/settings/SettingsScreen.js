@@ -1,4 +1,5 @@
 import Screen from '@/components/navigation/Screen';
+import NearbySettings from '@/components/nearby/NearbySettings';
 import Page from '@/components/ui/Page';
 import { useUser } from '@/hooks/useUser';
 import AccountSection from './AccountSection';
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
       <Page>
         <AccountSection user={user} />
         <PremiumSection user={user} />
+        <NearbySettings />
         <ThemeSection />
         <DataSection user={user} />
         <CreditSection />

@@ -25,16 +25,23 @@ const LABELS = [
   ['office', /\b(?:o|p|t|w|ph|tel|telephone|phone|office|work|voice|call)\b/i],
 ];
 
-const SEPARATOR = /[|•·∙;]/;
-const kindOf = (label) => LABELS.find(([, words]) => words.test(label))?.[0];
+const SEPARATOR = /[|•·∙;,]| [/–-] |(?<=\))/;
+const LABEL_WORDS = 3;
+
+function kindOf(words) {
+  const label = words.join(' ');
+  return LABELS.find(([, pattern]) => pattern.test(label))?.[0];
+}
 
 const wordsIn = (text = '') => text.split(' ').filter(Boolean);
-const lastWords = (text) =>
-  wordsIn(text.split(SEPARATOR).findLast((part) => part.trim()))
-    .slice(-3)
-    .join(' ');
-const firstWords = (text) =>
-  wordsIn(text.split(SEPARATOR)[0]).slice(0, 3).join(' ');
+
+const kindAtStart = (text) =>
+  kindOf(wordsIn(text.split(SEPARATOR)[0]).slice(0, LABEL_WORDS));
+
+function kindAtEnd(text) {
+  const part = text.split(SEPARATOR).findLast((words) => words.trim());
+  return kindOf(wordsIn(part).slice(-LABEL_WORDS));
+}
 
 function digitsOf(number) {
   const digits = number
@@ -45,29 +52,25 @@ function digitsOf(number) {
 }
 
 /**
- * A line labels its numbers before ("Fax 555…") or after ("555… fax"). Between
- * two numbers, a label goes the way that the start of the line shows.
+ * The kind of each number, from the `texts` around them. A line labels its
+ * numbers before ("Fax 555…") or after ("555… fax"), and its two ends show which.
  */
-function labelNumbers(texts, numbers, lineAbove) {
-  const labelsLead = Boolean(kindOf(lastWords(texts[0])));
-  let isTaken = false;
-  return numbers.map((number, index) => {
-    const [before, after] = [texts[index], texts[index + 1]];
-    const isLast = index === numbers.length - 1;
-    const leading = isTaken ? undefined : kindOf(lastWords(before));
-    const mayTrail =
-      /^ ?\(/.test(after) ||
-      (!leading && (isLast || !(labelsLead || /: ?$|^ ?[,/]/.test(after))));
-    const trailing = mayTrail ? kindOf(firstWords(after)) : undefined;
-    isTaken = Boolean(trailing) && !SEPARATOR.test(after);
+function kindsOf(texts) {
+  const labelsLead = Boolean(kindAtEnd(texts[0]));
+  const labelsTrail = !labelsLead && Boolean(kindAtStart(texts.at(-1)));
 
-    const above =
-      index === 0 && /^[a-z]+:?$/i.test(lineAbove) && kindOf(lineAbove);
-    const kind = trailing ?? leading ?? (above || 'office');
-    const digits = digitsOf(number);
-    const isTollFree = kind !== 'fax' && TOLL_FREE.test(digits);
-    return { digits, kind: isTollFree ? 'tollFree' : kind };
+  const sides = texts.map((text, index) => {
+    const trails =
+      index === texts.length - 1 ||
+      labelsTrail ||
+      (!labelsLead && SEPARATOR.test(text));
+    if (index === 0 || !trails) return { ofNext: kindAtEnd(text) };
+    const rest = text.split(SEPARATOR).slice(1).join('|');
+    return { ofPrevious: kindAtStart(text), ofNext: kindAtEnd(rest) };
   });
+  return sides
+    .slice(1)
+    .map(({ ofPrevious }, index) => sides[index].ofNext ?? ofPrevious);
 }
 
 /** The numbers in the lines as `{digits, kind}`, and the lines without them. */
@@ -76,8 +79,15 @@ export function takePhones(lines) {
   const rest = lines.map((line, index) => {
     const parts = line.split(NUMBER);
     const texts = parts.filter((part, at) => at % 2 === 0);
-    const numbers = parts.filter((part, at) => at % 2 === 1);
-    phones.push(...labelNumbers(texts, numbers, lines[index - 1] ?? ''));
+    const above = lines[index - 1] ?? '';
+    const heading = /^[a-z]+:?$/i.test(above) ? kindOf([above]) : undefined;
+
+    kindsOf(texts).forEach((labeled, at) => {
+      const digits = digitsOf(parts[2 * at + 1]);
+      const kind = labeled ?? heading ?? 'office';
+      const isTollFree = kind !== 'fax' && TOLL_FREE.test(digits);
+      phones.push({ digits, kind: isTollFree ? 'tollFree' : kind });
+    });
     return texts.join(GAP);
   });
   return { phones, rest };

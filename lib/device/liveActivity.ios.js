@@ -11,7 +11,7 @@ const inTurn = inTurns();
 
 function propsOf({ visitId, collegeName, startedAt }) {
   const link = (compose) =>
-    createURL(`/visit/${visitId}`, { queryParams: { compose } });
+    createURL(`visit/${visitId}`, { queryParams: { compose } });
   return {
     collegeName: collegeName ?? 'Campus visit',
     startedAt,
@@ -44,7 +44,7 @@ async function reconcile(visit) {
     const { visitId } = visit;
     const started = visitActivity.start(
       propsOf(visit),
-      createURL(`/visit/${visitId}`)
+      createURL(`visit/${visitId}`)
     );
     const value = { id: started.getId(), visitId, shownAt: Date.now() };
     await database.commit([{ ...STORED, value }]);

@@ -9,3 +9,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
+jest.mock('expo-location', () => require('./location'));
+jest.mock('expo-task-manager', () => require('./taskManager'));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-widgets', () => require('./widgets'));

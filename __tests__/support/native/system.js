@@ -1,0 +1,27 @@
+const factoryState = () => ({
+  /** How the user answers each request, and what has been granted so far. */
+  answers: { location: true, background: true, notifications: true },
+  granted: { location: false, background: false, notifications: false },
+  coords: null,
+  /** The options of each registered task, by name. */
+  tasks: new Map(),
+  notifications: [],
+  lastTap: null,
+  activities: [],
+  allowsActivities: true,
+});
+
+/** What the stand-in phone's system holds. It outlives jest.resetModules, as it would the app. */
+export const system = (globalThis.standInSystem ??= factoryState());
+
+export const resetSystem = () => Object.assign(system, factoryState());
+
+export async function readPermission(name) {
+  const granted = system.granted[name];
+  return { granted, status: granted ? 'granted' : 'denied' };
+}
+
+export function requestPermission(name) {
+  system.granted[name] = system.answers[name];
+  return readPermission(name);
+}
