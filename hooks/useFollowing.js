@@ -1,10 +1,12 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useConnection } from '@/stores/connection';
 import { showToast } from '@/stores/messages';
 import { keep, useRecords, workspace } from '@/stores/records';
 import { useKeptState } from './useKeptState';
 import { useChosenLink, useLinks } from './useLinks';
 import { useLiveVisit } from './useLiveVisit';
+import { useCanEdit } from './useUser';
 
 const JOINED = 'joinedVisit';
 
@@ -46,9 +48,17 @@ export function useAnnounceEndedLinks() {
 }
 
 /** Whether the store holds all that there is for a parent to see. */
-export function useHasCaughtUp() {
+function useHasCaughtUp() {
   const { isLoaded, active } = useLinks();
   return useFollowed().isLoaded || (isLoaded && active.length === 0);
+}
+
+/** Whether a parent's screens are empty only because the server has yet to answer. */
+export function useIsAwaitingStudent() {
+  const isOnline = useConnection((state) => state.isOnline);
+  const failures = [useLinks().failure, useFollowed().failure];
+  const hasCaughtUp = useHasCaughtUp();
+  return !useCanEdit() && !hasCaughtUp && isOnline && !failures.some(Boolean);
 }
 
 /** Keeps the id and college of the live visit that a parent opens, while it runs. */

@@ -65,7 +65,10 @@ function logRequest(request, reply, done) {
 }
 
 /** The HTTP server, on the services of services.js. Closing it closes them. */
-export async function buildApp({ close, ...services }, { logStream } = {}) {
+export async function buildApp(
+  { close, ...services },
+  { logStream, onRoute } = {}
+) {
   const app = Fastify({
     logger: { level: services.config.LOG_LEVEL, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
@@ -78,6 +81,7 @@ export async function buildApp({ close, ...services }, { logStream } = {}) {
   }
   app.decorateRequest('user', null);
 
+  if (onRoute) app.addHook('onRoute', onRoute);
   app.addHook('onClose', close);
   await configureHttp(app);
   await acceptSockets(app);

@@ -2,6 +2,7 @@
 import { newId } from '@/lib/device/newId';
 import { queryClient, refreshQueries } from '@/lib/family/queries';
 import * as operations from '@/lib/sync/operations/family';
+import { requestAllowance } from './allowance';
 import { askToConfirm, showToast } from './messages';
 import { keep, workspace, write } from './records';
 
@@ -60,8 +61,14 @@ export const proposeVisit = (fields) =>
 export const recommendCollege = (fields) =>
   write(operations.recommendCollege, { id: newId(), ...fields });
 
-export const answerProposal = ({ id }, proposalState) =>
+const answerProposal = ({ id }, proposalState) =>
   write(operations.answerProposal, { id, proposalState });
+
+/** An accepted proposal counts as the student's own plan. */
+export const acceptProposal = (visit) =>
+  requestAllowance('visitPlan') && answerProposal(visit, 'accepted');
+
+export const declineProposal = (visit) => answerProposal(visit, 'declined');
 
 export const answerRecommendation = ({ id }, state) =>
   write(operations.answerRecommendation, { id, state });

@@ -115,7 +115,7 @@ test('every route is in the table, and only the listed ones are public', () => {
     .flatMap((route) =>
       [route.method].flat().map((method) => ({ ...route, method }))
     )
-    .filter(({ method }) => method !== 'HEAD');
+    .filter(({ method }) => !['HEAD', 'OPTIONS'].includes(method));
   const namesOf = (some) =>
     new Set(some.map(({ method, url }) => `${method} ${url}`));
   const tabled = [...ACCESS_TABLE, ...DESTRUCTIVE_TABLE].map(

@@ -57,6 +57,7 @@ export const ACCESS_TABLE = [
   ['GET /me', SIGNED_IN],
   ['GET /me/export', SIGNED_IN],
   ['GET /sync', SIGNED_IN],
+  ['GET /openapi.json', SIGNED_IN],
   ['GET /catalogue', SIGNED_IN],
   ['GET /catalogue/details', SIGNED_IN],
   ['GET /colleges', SIGNED_IN],

@@ -64,9 +64,9 @@ export async function startServer(settings = {}, appOptions) {
   });
   const services = await openServices(config);
   await loadAtStart(services.db, config, { say() {} });
-  const app = await buildApp(services, appOptions);
   const routes = [];
-  app.addHook('onRoute', (route) => routes.push(route));
+  const onRoute = (route) => routes.push(route);
+  const app = await buildApp(services, { ...appOptions, onRoute });
   const url = await app.listen({ host: '127.0.0.1', port: config.PORT });
   const anonymous = clientFor(url);
 

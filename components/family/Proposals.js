@@ -1,20 +1,22 @@
+import { StyleSheet } from 'react-native';
 import Button from '@/components/ui/Button';
 import Section from '@/components/ui/Section';
+import { SPACE } from '@/constants/Layout';
 import { isOpenProposal } from '@/core/family';
 import { byCreation } from '@/core/order';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
 import { useNow } from '@/hooks/useNow';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { answerProposal } from '@/stores/familyActions';
+import { acceptProposal, declineProposal } from '@/stores/familyActions';
 import SuggestionCard from './SuggestionCard';
 
 /** The proposals that the student has yet to answer. With none it shows nothing. */
-export default function Proposals({ style }) {
+export default function Proposals() {
   const now = useNow(MINUTE_MS);
   const waiting = useRecordsOf('visit').filter(isOpenProposal).sort(byCreation);
   if (waiting.length === 0) return null;
   return (
-    <Section title="Proposed to you" style={style}>
+    <Section title="Proposed to you" style={styles.section}>
       {waiting.map((visit) => (
         <SuggestionCard
           key={visit.id}
@@ -22,13 +24,13 @@ export default function Proposals({ style }) {
           detail={`${planDayText(visit, now)}\nFrom ${visit.proposedByName}`}
           note={visit.notes}
         >
-          <Button compact onPress={() => answerProposal(visit, 'accepted')}>
+          <Button compact onPress={() => acceptProposal(visit)}>
             Accept
           </Button>
           <Button
             mode="outlined"
             compact
-            onPress={() => answerProposal(visit, 'declined')}
+            onPress={() => declineProposal(visit)}
           >
             Decline
           </Button>
@@ -37,3 +39,5 @@ export default function Proposals({ style }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginVertical: SPACE.gap } });

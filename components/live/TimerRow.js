@@ -11,7 +11,10 @@ export default function TimerRow({ visit, onEnd, style }) {
     <View style={[styles.row, style]}>
       <View style={styles.timer}>
         <Icon name="sensors" size={22} tone="primary" />
-        <VisitTimer startedAt={visit.startedAt} variant="headlineSmall" />
+        {/* A parent who restarts with no signal has no start time. */}
+        {visit.startedAt && (
+          <VisitTimer startedAt={visit.startedAt} variant="headlineSmall" />
+        )}
       </View>
       {onEnd ? (
         <Button mode="outlined" compact onPress={onEnd}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CollegePicker from '@/components/explore/CollegePicker';
+import Proposals from '@/components/family/Proposals';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import GroupHeading from '@/components/ui/GroupHeading';
@@ -45,6 +46,7 @@ export default function PlannedScreen() {
           Plan a visit
         </Button>
       </View>
+      <Proposals />
       {cardsOf(planned)}
       {planned.length === 0 && (
         <EmptyState

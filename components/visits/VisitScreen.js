@@ -1,6 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import LiveVisitScreen from '@/components/live/LiveVisitScreen';
 import NotFoundScreen from '@/components/navigation/NotFoundScreen';
+import Screen from '@/components/navigation/Screen';
+import LoadingState from '@/components/ui/LoadingState';
+import { useIsAwaitingStudent, useJoinedVisit } from '@/hooks/useFollowing';
 import { useRecord } from '@/hooks/useRecordsOf';
 import PlanScreen from './PlanScreen';
 import RecapScreen from './RecapScreen';
@@ -13,14 +16,25 @@ const SCREEN_BY_STATE = {
 };
 
 export default function VisitScreen() {
-  const visit = useRecord('visit', useLocalSearchParams().id);
+  const { id } = useLocalSearchParams();
+  const joined = useJoinedVisit();
+  const visit = useRecord('visit', id) ?? (joined?.id === id ? joined : null);
+  const isAwaited = useIsAwaitingStudent();
+  if (!visit && isAwaited) {
+    return (
+      <Screen title="Visit">
+        <LoadingState />
+      </Screen>
+    );
+  }
+
   const StateScreen = SCREEN_BY_STATE[visit?.state];
   return StateScreen ? (
     <StateScreen key={visit.id} visit={visit} />
   ) : (
     <NotFoundScreen
       title="This visit isn’t here"
-      message="It may have been deleted, or it hasn’t reached this device yet."
+      message="It may have been deleted or stopped being shared, or it hasn’t reached this device yet."
     />
   );
 }

@@ -7,6 +7,7 @@ import Sheet from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { categoryLabel } from '@/core/ranking/wording';
+import { useCanEdit } from '@/hooks/useUser';
 import ShareRankingSheet from './ShareRankingSheet';
 
 const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };
@@ -14,6 +15,7 @@ const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };
 /** Sort, head to head and share, for a `view` from useRankingView. */
 export default function RankingTools({ view, onHeadToHead }) {
   const { category, categories, sortBy } = view;
+  const canEdit = useCanEdit();
   const [openSheet, setOpenSheet] = useState(null);
   const close = () => setOpenSheet(null);
   const order = category ? `Best ${categoryLabel(category)}` : 'Best fit';
@@ -35,12 +37,14 @@ export default function RankingTools({ view, onHeadToHead }) {
           onPress={onHeadToHead}
         />
       )}
-      <IconButton
-        icon="ios-share"
-        label="Share ranking"
-        onPress={() => setOpenSheet('share')}
-        style={styles.share}
-      />
+      {canEdit && (
+        <IconButton
+          icon="ios-share"
+          label="Share ranking"
+          onPress={() => setOpenSheet('share')}
+          style={styles.share}
+        />
+      )}
       <Sheet visible={openSheet === 'sort'} title="Sort by" onClose={close}>
         <ChipGroup
           label="Sort by"

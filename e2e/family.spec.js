@@ -1,0 +1,173 @@
+import { followStudents, newCode } from '../__tests__/support/family.js';
+import { photoBytes } from '../__tests__/support/server.js';
+import { addNote, addVisit, succeeded } from '../__tests__/support/visits.js';
+import {
+  button,
+  expectAccessible,
+  shown,
+  syncBadge,
+  tab,
+} from './support/app.js';
+import {
+  addLibraryPhoto,
+  addProNote,
+  entries,
+  NAMES,
+  openSharedVisit,
+  switcher,
+} from './support/family.js';
+import { expect, test } from './support/fixtures.js';
+
+const PARENT_AMBER = 'rgb(138, 75, 0)';
+
+async function enterCode(page, code) {
+  await page.getByLabel('Invite code').fill(code);
+  await button(page, 'Ask to follow').click();
+}
+
+async function pickCollege(page, name) {
+  const picker = page.getByRole('dialog', { name: 'Which college?' });
+  await picker.locator('input').fill(name);
+  await picker.getByRole('button', { name }).first().click();
+}
+
+test('Acceptance 5: Invite code, then a proposal and a recommendation', async ({
+  server,
+  openDevice,
+}) => {
+  const [student, parent] = await Promise.all(
+    Object.entries(NAMES).map(async ([role, displayName]) =>
+      openDevice(await server.signUp({ role, displayName }))
+    )
+  );
+  await tab(student, 'Family').click();
+  await button(student, 'Create invite code').click();
+  const code = await student.getByTestId('invite-code').innerText();
+
+  await tab(parent, 'Dashboard').click();
+  await enterCode(parent, '000000');
+  await expect(shown(parent, /Check it and try again/)).toBeVisible();
+  await enterCode(parent, `${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
+  await expect(shown(parent, /Waiting for your student/)).toBeVisible();
+
+  await expect(
+    shown(student, 'Pat Guardian wants to follow you')
+  ).toBeVisible();
+  await expect(
+    shown(student, /reflection answers and your contacts/)
+  ).toBeVisible();
+  await expectAccessible(student);
+  await button(student, 'Approve').click();
+  await expect(switcher(parent)).toBeVisible();
+
+  await button(parent, 'Propose visit').click();
+  await pickCollege(parent, 'Wrenfield College');
+  await parent.getByLabel('Date', { exact: true }).fill('2099-04-10');
+  await button(parent, 'Send proposal').click();
+  await button(parent, 'Recommend').click();
+  await pickCollege(parent, 'Alderbrook State University');
+  await parent
+    .getByRole('textbox', { name: 'Note', exact: true })
+    .fill('Close to home');
+  await button(parent, 'Send recommendation').click();
+  await expect(shown(parent, 'No answer yet')).toHaveCount(2);
+
+  await expect(shown(student, 'Close to home')).toBeVisible();
+  await button(student, 'Save to list').click();
+  await tab(student, 'Visits').click();
+  await button(student, 'Accept').click();
+  await expect(shown(parent, 'Saved to list')).toBeVisible();
+  await expect(shown(parent, 'Accepted')).toBeVisible();
+  await expect(parent.getByTestId('ranking-row')).toContainText('Alderbrook');
+  await expectAccessible(parent);
+});
+
+test('Acceptance 6: Parent link limit, and the switcher', async ({
+  server,
+  openDevice,
+}) => {
+  const account = await server.signUp({ role: 'parent' });
+  const students = await followStudents(server, account, 5);
+  const visit = await addVisit(students[4], { state: 'completed' });
+  await addNote(students[4], visit, { tag: 'pro', text: 'Fifth’s note' });
+  const parent = await openDevice(account);
+  await tab(parent, 'Dashboard').click();
+
+  await expect(shown(parent, /once Student 1 has made one/)).toBeVisible();
+  await switcher(parent, 'Student 1').click();
+  await parent.getByRole('radio', { name: 'Student 5' }).click();
+  await expect(shown(parent, /Fifth’s note/)).toBeVisible();
+
+  await switcher(parent, 'Student 5').click();
+  await parent.getByRole('button', { name: /^Link a student/ }).click();
+  await enterCode(parent, await newCode(await server.signUp()));
+  await expect(shown(parent, 'Limit of 5 students')).toBeVisible();
+});
+
+test('Acceptance 7: Shared live visit, through a restart with no signal', async ({
+  server,
+  openDevice,
+}) => {
+  const { student, visit, studentPage, parentPage } = await openSharedVisit(
+    server,
+    openDevice
+  );
+  await addLibraryPhoto(parentPage, await photoBytes());
+  const photo = entries(studentPage).first();
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 64, {
+    timeout: 5000,
+  });
+  const badge = photo.getByRole('img', { name: 'By Pat Guardian' });
+  await expect(badge).toHaveText('PG');
+  await expect(badge).toHaveCSS('background-color', PARENT_AMBER);
+
+  await button(parentPage, 'No caption').click();
+  await addProNote(studentPage, 'Sunny quad');
+  await expect(
+    entries(parentPage).filter({ hasText: 'Sunny quad' })
+  ).toContainText('SS');
+  await expect(button(parentPage, 'End visit')).toHaveCount(0);
+
+  // The app itself still loads, as it does on a phone.
+  const isApi = ({ pathname }) => !pathname.startsWith('/app');
+  await parentPage.route(isApi, (route) => route.abort());
+  await parentPage.reload();
+  await addProNote(parentPage, 'Written with no signal');
+  await expect(entries(parentPage)).toHaveText([/Written with no signal/]);
+
+  await succeeded(student.patch(`/visits/${visit.id}`, { state: 'completed' }));
+  await parentPage.unroute(isApi);
+  await parentPage.context().setOffline(true);
+  await parentPage.context().setOffline(false);
+  for (const page of [studentPage, parentPage]) {
+    await expect(entries(page)).toHaveCount(3);
+    await expect(page.getByRole('timer')).toHaveCount(0);
+  }
+});
+
+test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {
+  const { studentPage, parentPage } = await openSharedVisit(server, openDevice);
+  await addProNote(studentPage, 'For family only');
+  await expect(entries(parentPage)).toHaveCount(1);
+  await parentPage.route('**/entries', (route) => route.abort());
+  await addProNote(parentPage, 'Still queued');
+
+  await button(studentPage, 'Back').click();
+  await tab(studentPage, 'Family').click();
+  await button(studentPage, 'Revoke access for Pat Guardian').click();
+  await button(studentPage, 'Revoke').click();
+
+  await expect(shown(parentPage, 'This visit isn’t here')).toBeVisible();
+  await parentPage.unroute('**/entries');
+  await button(parentPage, 'Back').click();
+  await expect(parentPage.getByLabel('Invite code')).toBeVisible();
+  await expect(parentPage.locator('body')).not.toContainText(
+    /Sam Student|For family only/
+  );
+
+  await syncBadge(parentPage).click();
+  await expect(shown(parentPage, 'Still queued')).toBeVisible();
+  await expect(shown(parentPage, 'You don’t have access to this.')).toBeVisible(
+    { timeout: 15_000 }
+  );
+});
