@@ -60,6 +60,22 @@ test('phones go direct, office, cell, toll-free and never fax, however they are 
   );
 });
 
+test('an address survives a stray space or a wrap', () => {
+  for (const lines of [
+    ['n pell@alderwick.example.edu'],
+    ['npell@alder wick.example.edu'],
+    ['E: npell@alderwick.', 'example.edu'],
+    ['contact npell@alderwick.example.edu'],
+    ['npell@alderwick.example.edu.', 'example.edu'],
+  ]) {
+    assert.equal(
+      parseCard(lines).email,
+      'npell@alderwick.example.edu',
+      lines[0]
+    );
+  }
+});
+
 test('junk is no card, even where it looks like a name', () => {
   assert.deepEqual(parseCard(['Wem Oss', '~ | ee', '44074-1075']), EMPTY_CARD);
   assert.deepEqual(parseCard([]), EMPTY_CARD);

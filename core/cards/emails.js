@@ -1,5 +1,11 @@
 import { GAP } from './phrases.js';
-import { GENERAL_MAILBOXES, PARTICLES, wordsOf } from './vocabulary.js';
+import {
+  GENERAL_MAILBOXES,
+  hasWordIn,
+  PARTICLES,
+  SLOGANS,
+  wordsOf,
+} from './vocabulary.js';
 
 const LABEL = /(^|\s)(?:e-?mail[:.]?\s|e-?mail:|e[:.]?\s|e:)(?=.*@)/gi;
 // Recognition adds spaces, and reads "@" as "©" and "." as ",".
@@ -13,6 +19,22 @@ const EMAIL = new RegExp(
   'gi'
 );
 
+const BROKEN_AT_END = /@(?:[a-z0-9-]+\.)*$/;
+const SPLIT_IN_TWO = /^[\s|]*([a-z@][\w.@-]*) ([a-z][\w.@-]*\.edu)$/;
+
+/** Rejoins an address that wraps onto the next line, or has a space in a word. */
+function mend(line, next = '') {
+  if (BROKEN_AT_END.test(line) && !/\.(?:edu|com|org)\.$/.test(line))
+    return line + next;
+  const [, head, tail] = line.match(SPLIT_IN_TWO) ?? [];
+  const isSplit =
+    head &&
+    line.split('@').length === 2 &&
+    !head.endsWith('.edu') &&
+    !hasWordIn(SLOGANS, head);
+  return isSplit ? head + tail : line;
+}
+
 /** The addresses in the lines, and the lines without them. */
 export function takeEmails(lines) {
   const emails = [];
@@ -21,9 +43,10 @@ export function takeEmails(lines) {
     emails.push(`${mailbox.replaceAll(' ', '')}@${host}`.toLowerCase());
     return GAP;
   }
-  const rest = lines.map((line) =>
-    line.replace(MISREAD_AT, '@').replace(LABEL, GAP).replace(EMAIL, take)
-  );
+  const rest = lines.map((line, index) => {
+    const unlabeled = line.replace(MISREAD_AT, '@').replace(LABEL, GAP);
+    return mend(unlabeled, lines[index + 1]).replace(EMAIL, take);
+  });
   return { emails, rest };
 }
 

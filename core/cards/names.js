@@ -105,7 +105,9 @@ export function chooseName(phrases, emails) {
   for (const candidate of candidates(phrases)) {
     const name = bareName(candidate.text);
     if (candidate.isOrganization || !hasShapeOfName(name)) continue;
-    if (wordsOf(name).some(isWordOfWork)) continue;
+    const words = wordsOf(name);
+    if (words.some(isWordOfWork) || words.every((word) => QUALIFIERS.has(word)))
+      continue;
     const weight = weigh(candidate, name, phrases, emails);
     if (weight > (best?.weight ?? 0)) {
       best = { ...candidate, weight, name: capitalizeName(name) };

@@ -3,7 +3,7 @@ import { GAP } from './phrases.js';
 // Recognition confuses 0 with O, and 1 with l or I.
 const DIGIT = '[\\dOolI]';
 const BREAK = '[ .,/·•–-]{0,3}';
-const AMERICAN = `(?:\\+?[1l]${BREAK})?\\(? ?(?:[2-9]${DIGIT}{2}) ?\\)?${BREAK}${DIGIT}{3}${BREAK}${DIGIT}{2} ?${DIGIT}{2}`;
+const AMERICAN = `(?:\\+?1${BREAK})?\\(? ?(?:[2-9]${DIGIT}{2}) ?\\)?${BREAK}${DIGIT}{3}${BREAK}${DIGIT}{2} ?${DIGIT}{2}`;
 const ABROAD = '\\+[2-9](?:[ .()-]{0,2}\\d){7,13}';
 const EXTENSION = '(?:,? ?\\(?(?:[Ee]xt\\.?|EXT\\.?|[xX]) ?\\d{1,6}\\)?)?';
 // Never the end of a longer run of digits, such as a ZIP+4 code.
@@ -70,7 +70,9 @@ function kindsOf(texts) {
   });
   return sides
     .slice(1)
-    .map(({ ofPrevious }, index) => sides[index].ofNext ?? ofPrevious);
+    .map(({ ofPrevious }, index) =>
+      ofPrevious === 'fax' ? 'fax' : (sides[index].ofNext ?? ofPrevious)
+    );
 }
 
 /** The numbers in the lines as `{digits, kind}`, and the lines without them. */

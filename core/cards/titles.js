@@ -58,17 +58,20 @@ function wrapsInto(title, next) {
   if (/^(?:&|(?:and|of|for) )/i.test(next.text)) {
     return !/\b(?:more|your?)\b/i.test(next.text);
   }
-  // "Senior Assistant" / "Director", and "Dean of Enrollment" / "Management".
-  const [nextWord, ...more] = wordsOf(next.text);
-  const isRank = /^ass(?:t|istant|oc|ociate)$/.test(lastWord);
-  const endsInField =
-    / (?:of|for) /i.test(title) && FIELDS_OF_WORK.has(lastWord);
-  return isRank
-    ? ROLES.has(nextWord) || (QUALIFIERS.has(nextWord) && isTitle(next))
-    : endsInField &&
-        more.length === 0 &&
-        FIELDS_OF_WORK.has(nextWord) &&
-        !nextWord.startsWith('admission');
+  const nextWords = wordsOf(next.text);
+  // "Senior Assistant" / "Director"
+  if (/^ass(?:t|istant|oc|ociate)$/.test(lastWord) && isTitle(next))
+    return true;
+  if (!/ (?:of|for) /i.test(title) || isTitle(next)) return false;
+  // "Dean of Enrollment" / "Management", but not / "Admissions", which is an office.
+  if (FIELDS_OF_WORK.has(lastWord)) {
+    const [word, ...more] = nextWords;
+    return (
+      more.length === 0 && FIELDS_OF_WORK.has(word) && !/^admission/.test(word)
+    );
+  }
+  // "Director of Transfer and Veteran" / "Admissions"
+  return FIELDS_OF_WORK.has(nextWords[0]);
 }
 
 /** "Senior Regional" above "Admissions Counselor". */
