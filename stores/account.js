@@ -75,8 +75,8 @@ export async function signInThrough(path, body) {
   await storeUser(session.user);
   await writeSecret('recoveryCode', session.recoveryCode);
   await writeSecret('token', session.token);
-  await enter(session);
   await setPreference('hasSignedIn', true);
+  await enter(session);
 }
 
 export async function updateUser(fields) {
