@@ -4,19 +4,22 @@ import FitScoreBadge from '@/components/rank/FitScoreBadge';
 import ScoreSheet from '@/components/rank/ScoreSheet';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
+import { SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
 import { useFitScore } from '@/hooks/useRanking';
+import { useHasLargeText } from '@/hooks/useTextScale';
 
 /** The Fit Score with its place in the ranking. It opens the reasons. */
 export default function ProfileScore({ collegeId }) {
   const standing = standingText(useFitScore(collegeId));
+  const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Tappable
         accessibilityHint="Explains the score"
         onPress={() => setIsOpen(true)}
-        style={styles.score}
+        style={[styles.score, hasLargeText && styles.inLine]}
       >
         <FitScoreBadge collegeId={collegeId} variant="titleLarge" />
         <Text variant="labelSmall" tone="muted" aria-hidden>
@@ -37,4 +40,12 @@ export default function ProfileScore({ collegeId }) {
   );
 }
 
-const styles = StyleSheet.create({ score: { alignItems: 'center', gap: 2 } });
+const styles = StyleSheet.create({
+  score: { alignItems: 'center', gap: 2 },
+  inLine: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.gap,
+  },
+});

@@ -14,6 +14,7 @@ const COMPARED_FIGURES = [
   'actMid',
   'tuitionIn',
   'tuitionOut',
+  'stickerOut',
   'roomBoard',
   'gradRate',
   'netPrice',

@@ -49,7 +49,7 @@ export default function NearbyBlock({ college }) {
               compact
               onPress={() => setShown(shown + 2 * PAGE)}
             >
-              Show more of the {near.length}
+              Show more ({near.length} in all)
             </Button>
           )}
         </View>

@@ -64,6 +64,11 @@ export default function StickerBlock({ title, prices, residency }) {
 
 const styles = StyleSheet.create({
   parts: { marginVertical: -SPACE.gap },
-  part: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  part: {
+    paddingVertical: SPACE.tight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+  },
   words: { flex: 1 },
 });

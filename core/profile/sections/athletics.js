@@ -8,7 +8,14 @@ import {
   tiles,
 } from './blocks.js';
 
+const LEAGUES = {
+  CCCAA: 'California’s community college league',
+  NWAC: 'the Northwest’s community college league',
+};
+
 function levelInWords({ division, associations }) {
+  if (LEAGUES[division])
+    return `Its teams play in ${LEAGUES[division]}, the ${division}.`;
   if (division === 'Independent') return 'Its teams play as independents.';
   if (division?.includes('Division'))
     return `Its teams play in ${division.replace(/-F[BC]S| with(out)? football/, '')}.`;

@@ -1,6 +1,6 @@
 import { formatMoney, formatPercent } from '../../format.js';
 import { countOf } from '../../words.js';
-import { residencyAt } from '../familyPrice.js';
+import { netPriceApplies, residencyAt } from '../familyPrice.js';
 import { stickerArithmetic } from '../figures/costs.js';
 import { stateOf } from '../identity.js';
 import { capitalize, sentences } from '../phrases.js';
@@ -165,6 +165,7 @@ export function costs(context) {
     detail: sentences(
       college.costs.year && `These are ${college.costs.year} prices.`,
       college.netPrice !== null &&
+        netPriceApplies(college, aboutMe) &&
         'Net Price shows what families pay after grants.'
     ),
     blocks: [

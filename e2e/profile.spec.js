@@ -1,0 +1,152 @@
+import { startFamily } from '../__tests__/support/family.js';
+import { addRatedVisit } from '../__tests__/support/ratedVisits.js';
+import { SECTIONS } from '../core/profile/sections/index.js';
+import {
+  button,
+  enlargeText,
+  expectAccessible,
+  expectSynced,
+  shown,
+  signIn,
+  tab,
+} from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+
+const panel = (page) => page.getByRole('tabpanel').filter({ visible: true });
+const figure = (page, name) => panel(page).getByRole('button', { name });
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+const openProfile = (page, server, id) =>
+  page.goto(`${server.url}/app/college/${id}`);
+
+test('every tab opens offline for a college never opened, and is accessible', async ({
+  server,
+  openDevice,
+}) => {
+  test.slow();
+  const page = await openDevice();
+  const downloading = page.waitForResponse('**/catalogue/details');
+  await signIn(page, server, await server.signUp());
+  await (await downloading).finished();
+  await page.context().setOffline(true);
+
+  await page.getByLabel('Search colleges').fill('alderbrook state');
+  await page.getByRole('link').filter({ hasText: 'Columbus' }).click();
+  await expect(figure(page, 'Graduation rate: 84%')).toBeVisible();
+  for (const { label } of SECTIONS) {
+    await tab(page, label).click();
+    await expect(panel(page)).toHaveAccessibleName(label);
+    await expect(panel(page)).toContainText('Invented sample data');
+    await expectAccessible(page);
+  }
+
+  await tab(page, 'Admissions').click();
+  await figure(page, 'Acceptance rate: 56%').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /not any one student’s chance.*public four-year colleges.*fall 2023/
+  );
+  await expectAccessible(page);
+});
+
+test('About me picks the family’s prices, and stays on the device', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await server.signUp());
+  await openProfile(page, server, 'sample-01');
+  const sent = [];
+  page.on('request', (request) =>
+    sent.push(request.url() + request.postData())
+  );
+
+  await figure(page, 'See your own price').click();
+  await page.getByLabel('Home state').fill('ohio ');
+  await radio(page, '$48,001–$75,000').click();
+  await page.getByLabel('SAT total').fill('1700');
+  await button(page, 'Save').click();
+  await expect(
+    shown(page, /SAT score is a whole number from 400/)
+  ).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('SAT total').fill('1,310');
+  await button(page, 'Save').click();
+
+  await expect(figure(page, 'Net price at your income')).toBeVisible();
+  await tab(page, 'Admissions').click();
+  await expect(shown(page, 'Your 1310 is within this range')).toBeVisible();
+  await tab(page, 'Net Price').click();
+  await expect(figure(page, /\$48,001–\$75,000: .*Yours/)).toBeVisible();
+
+  await page.reload();
+  await figure(page, 'About me').click();
+  await page.getByLabel('Home state').fill('tex');
+  await radio(page, 'Texas').click();
+  await button(page, 'Save').click();
+  await expect(figure(page, 'Out-of-state sticker price')).toBeVisible();
+  await tab(page, 'Net Price').click();
+  await expect(panel(page)).toContainText('so they aren’t yours');
+  await expect(figure(page, /\. Yours/)).toHaveCount(0);
+
+  await tab(page, 'Costs').click();
+  await expect(radio(page, 'Out-of-state')).toBeChecked();
+  await radio(page, 'In-state').click();
+  await radio(page, 'With family').click();
+  await expect(figure(page, /In-state, living with family/)).toBeVisible();
+  await expect(figure(page, 'Room and board')).toHaveCount(0);
+  expect(
+    sent.filter((request) => /homeState|48001-75000/.test(request))
+  ).toEqual([]);
+});
+
+test('a student files a college; a parent sees that and the score, and can’t change them', async ({
+  server,
+  openDevice,
+}) => {
+  const { student, parent } = await startFamily(server);
+  await addRatedVisit(student, 'sample-01', { academics: 4 });
+  await addRatedVisit(student, 'sample-02', { academics: 5 });
+  const page = await openDevice(student);
+  await openProfile(page, server, 'sample-01');
+  await page.getByRole('checkbox', { name: 'Love' }).click();
+  await expectSynced(page);
+  await page.getByRole('button', { name: /80.*2nd of 2/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Academics');
+
+  const parents = await openDevice(parent);
+  await openProfile(parents, server, 'sample-01');
+  await expect(shown(parents, /list: Love/)).toBeVisible();
+  await expect(
+    parents.getByRole('button', { name: /80.*2nd of 2/ })
+  ).toBeVisible();
+  await expect(parents.getByRole('checkbox')).toHaveCount(0);
+  await expect(button(parents, 'Start Live Visit')).toHaveCount(0);
+});
+
+test('a branch, a closed college and an unknown one each say so, and large text fits', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await server.signUp(), {
+    viewport: { width: 340, height: 640 },
+  });
+  await enlargeText(page);
+  await openProfile(page, server, 'sample-05');
+  await tab(page, 'Admissions').click();
+  await expect(panel(page)).toContainText('This branch reports no admissions');
+  await button(page, 'See the main campus').click();
+  await expect(page).toHaveURL(/sample-01$/);
+
+  for (const { label } of SECTIONS) {
+    await tab(page, label).click();
+    await expect(panel(page)).toHaveAccessibleName(label);
+    const overflow = await panel(page).evaluate(
+      ({ scrollWidth, clientWidth }) => scrollWidth - clientWidth
+    );
+    expect(overflow, label).toBe(0);
+  }
+
+  await openProfile(page, server, 'sample-12');
+  await expect(shown(page, /This college has closed/)).toBeVisible();
+  await expect(button(page, 'Start Live Visit')).toHaveCount(0);
+  await openProfile(page, server, 'nowhere');
+  await expect(shown(page, /isn’t in the catalog/)).toBeVisible();
+});
