@@ -6,6 +6,7 @@ import { useIsAllowed } from '@/hooks/useAllowance';
 import { useCollege } from '@/hooks/useCollege';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
 import { requestAllowance } from '@/stores/allowance';
+import { closeUpgrade } from '@/stores/upgrade';
 import ProfileLimitScreen from './ProfileLimitScreen';
 
 /** Every way into a profile passes here. Only the return from Reflect is free. */
@@ -24,7 +25,9 @@ export default function ProfileGate() {
   if (isCounted && isAllowed && openId !== id) setOpenId(id);
 
   useEffect(() => {
-    if (isCounted) requestAllowance('profileView', { collegeId: id });
+    const isRefused =
+      isCounted && !requestAllowance('profileView', { collegeId: id });
+    return isRefused ? closeUpgrade : undefined;
   }, [id, isCounted]);
 
   return isAllowed || openId === id ? (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CollegePicker from '@/components/explore/CollegePicker';
 import Proposals from '@/components/family/Proposals';
+import UsesLeft from '@/components/premium/UsesLeft';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import GroupHeading from '@/components/ui/GroupHeading';
@@ -46,6 +47,7 @@ export default function PlannedScreen() {
           Plan a visit
         </Button>
       </View>
+      <UsesLeft limit="visitLog" />
       <Proposals />
       {cardsOf(planned)}
       {planned.length === 0 && (

@@ -1,5 +1,6 @@
 // The whole page goes to the provider and back. That needs no popup, and no
 // script of theirs. The token returns in the fragment, which no server sees.
+import { router } from 'expo-router';
 import { newId } from './newId';
 import { newNonce } from './signInNonce';
 
@@ -42,7 +43,7 @@ export async function takeReturnedAnswer() {
   const reply = new URLSearchParams(location.hash.slice(1));
   if (!attempt || reply.get('state') !== attempt.state) return null;
   sessionStorage.removeItem(ATTEMPT);
-  history.replaceState(history.state, '', location.pathname);
+  router.setParams({ '#': '' });
 
   if (DECLINED.includes(reply.get('error'))) return null;
   if (!reply.has('id_token')) throw new Error(reply.get('error'));
