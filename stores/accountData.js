@@ -1,7 +1,9 @@
-import { saveDownload } from '@/lib/device/saveDownload';
+import { forgetDownload, saveDownload } from '@/lib/device/saveDownload';
 import { eraseAfter, updateUser } from './account';
 import { showToast } from './messages';
 import { workspace } from './records';
+
+const EXPORT_NAME = 'college-visits.zip';
 
 export async function rename(fields) {
   const { displayName } = await workspace().api.patch('/me', fields);
@@ -12,15 +14,11 @@ export async function exportAccount() {
   const opened = workspace();
   // The server builds the zip, so what is waiting here goes up first.
   await opened.sync();
-  await saveDownload(
-    opened,
-    '/me/export',
-    'college-visits.zip',
-    'application/zip'
-  );
+  await saveDownload(opened, '/me/export', EXPORT_NAME, 'application/zip');
 }
 
 export async function deleteAccount() {
   await eraseAfter(workspace().api.delete('/me'));
+  forgetDownload(EXPORT_NAME);
   showToast('Your account and everything in it have been deleted.');
 }

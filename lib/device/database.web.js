@@ -38,8 +38,10 @@ export async function openDatabase(name) {
     close: async () => idb.close(),
     async destroy() {
       // Emptied, not deleted: deleting would wait on any other open tab.
-      await idb.clear(STORE);
+      const emptied = idb.clear(STORE);
+      // Closed at once, so that a download in flight can't write after it.
       idb.close();
+      await emptied;
     },
   };
 }

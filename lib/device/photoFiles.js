@@ -7,9 +7,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 export function openPhotoFiles(accountId) {
   const folder = () => new Directory(Paths.document, 'photos', accountId);
   const fileNamed = (name) => new File(folder(), name);
+  let isDestroyed = false;
 
   // A file takes its name only once whole, so a crash leaves no half photo.
   async function place(name, fill) {
+    // A download in flight must not bring an erased account's folder back.
+    if (isDestroyed) return;
     folder().create({ intermediates: true, idempotent: true });
     const partial = fileNamed(`${name}.partial`);
     await fill(partial);
@@ -39,6 +42,7 @@ export function openPhotoFiles(accountId) {
       if (file.exists) file.delete();
     },
     async destroy() {
+      isDestroyed = true;
       if (folder().exists) folder().delete();
     },
   };

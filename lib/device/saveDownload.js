@@ -13,3 +13,9 @@ export async function saveDownload({ api, token }, path, name, mimeType) {
   });
   await shareAsync(file.uri, { mimeType });
 }
+
+/** Removes the app's own copy, which another app may read until then. */
+export function forgetDownload(name) {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+}
