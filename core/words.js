@@ -1,5 +1,7 @@
+const NUMBERS = new Intl.NumberFormat('en-US');
+
 export const countOf = (count, noun, plural = `${noun}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
+  `${NUMBERS.format(count)} ${count === 1 ? noun : plural}`;
 
 /** The first letters of the first and last words of a name. */
 export function initialsOf(name) {

@@ -45,11 +45,14 @@ export default function InterestButtons({ collegeId }) {
             onPress={() => setStatus(isChosen ? null : id)}
             style={[styles.button, look]}
           >
-            <Icon name={icon} size={18} tone={isChosen ? 'primary' : 'muted'} />
+            <Icon
+              name={isChosen ? 'check' : icon}
+              size={18}
+              tone={isChosen ? 'primary' : 'muted'}
+            />
             <Text variant="labelMedium" tone={tone} style={styles.label}>
               {label}
             </Text>
-            {isChosen && <Icon name="check" size={16} tone={tone} />}
           </Tappable>
         );
       })}
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.tight,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
@@ -9,6 +10,8 @@ import Block from './blocks/Block';
 import PersonalOverview from './PersonalOverview';
 import SectionDigest from './SectionDigest';
 import TourQuestions from './TourQuestions';
+
+const FIRST_BLOCKS = 2;
 
 function Footnotes({ unreported, similar, sources }) {
   const notes = [
@@ -28,11 +31,30 @@ function Footnotes({ unreported, similar, sources }) {
   ) : null;
 }
 
+function OverviewRest({ college, meta, aboutMe, onOpen }) {
+  return (
+    <View style={styles.personal}>
+      <PersonalOverview college={college} />
+      <TourQuestions college={college} />
+      <SectionDigest
+        entries={digestOf(college, meta, aboutMe)}
+        onOpen={onOpen}
+      />
+    </View>
+  );
+}
+
+const drawBlock = (block, index) => (
+  <Block key={`${block.type} ${block.title ?? index}`} {...block} />
+);
+
 /** One tab: a sentence, its blocks and their sources. */
 export default function ProfileSection({ sectionId, college, onOpen }) {
   const meta = useCatalogue((state) => state.meta);
   const [aboutMe] = useAboutMe();
   const section = buildSection(sectionId, college, meta, aboutMe);
+  // The top of a tab is painted first, and the rest a moment later.
+  const showsRest = useDeferredValue(true, false);
   const at = SECTIONS.findIndex(({ id }) => id === sectionId);
   const next = SECTIONS[at + 1];
   const isOverview = sectionId === 'overview';
@@ -49,29 +71,30 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
         </Text>
         {section.detail ? <Text tone="muted">{section.detail}</Text> : null}
       </View>
-      {section.blocks.map((block, index) => (
-        <Block key={`${block.type} ${block.title ?? index}`} {...block} />
-      ))}
-      {isOverview && (
-        <View style={styles.personal}>
-          <PersonalOverview college={college} />
-          <TourQuestions college={college} />
-          <SectionDigest
-            entries={digestOf(college, meta, aboutMe)}
-            onOpen={onOpen}
-          />
-        </View>
-      )}
-      <Footnotes {...section} />
-      {next && !isOverview && (
-        <Button
-          mode="text"
-          icon="arrow-forward"
-          onPress={() => onOpen(next.id)}
-          style={styles.next}
-        >
-          Next: {next.label}
-        </Button>
+      {section.blocks.slice(0, FIRST_BLOCKS).map(drawBlock)}
+      {showsRest && (
+        <>
+          {section.blocks.slice(FIRST_BLOCKS).map(drawBlock)}
+          {isOverview && (
+            <OverviewRest
+              college={college}
+              meta={meta}
+              aboutMe={aboutMe}
+              onOpen={onOpen}
+            />
+          )}
+          <Footnotes {...section} />
+          {next && !isOverview && (
+            <Button
+              mode="text"
+              icon="arrow-forward"
+              onPress={() => onOpen(next.id)}
+              style={styles.next}
+            >
+              Next: {next.label}
+            </Button>
+          )}
+        </>
       )}
     </View>
   );

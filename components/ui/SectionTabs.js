@@ -15,7 +15,9 @@ export default function SectionTabs({ tabs, value, onChange }) {
   const offsets = useRef({});
 
   useEffect(() => {
-    scroller.current?.scrollTo({ x: (offsets.current[value] ?? 0) - PEEK });
+    const offset = offsets.current[value];
+    // Before the first layout there is nowhere to scroll, and asking would force one.
+    if (offset !== undefined) scroller.current?.scrollTo({ x: offset - PEEK });
   }, [value]);
 
   return (

@@ -31,7 +31,7 @@ export const NET_PRICE_FIGURES = [
       `Net price, income ${label.toLowerCase()}`
     ),
     meaning:
-      'The average net price for families with this yearly income: a year’s full cost, less grants and scholarships. Yours may differ.',
+      'The average net price for families with this yearly income: a year’s full cost, less grants and scholarships. Below zero, grants were more than the costs. Yours may differ.',
   })),
   {
     ...netPrice('costs.attendance', 'Average sticker price'),

@@ -37,6 +37,8 @@ function priceAtAGlance(context) {
   const price = familyPriceFigure(context);
   const isFromAway = aboutMe.homeState && aboutMe.homeState !== college.state;
   if (isReported(price)) {
+    if (price.value < 0)
+      return { ...price, qualifier: 'grants were more than the costs' };
     const period = college.costs.program ? 'up to a year' : 'a year';
     const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
     return { ...price, qualifier: `${period}, ${aid}` };
