@@ -36,6 +36,8 @@ export function changeDraft(visitId, fields) {
   keep(keyOf(visitId), isBlank ? undefined : draft);
 }
 
+export const discardDraft = (visitId) => keep(keyOf(visitId), undefined);
+
 /** Why the text in the field cannot be saved, or null if it can. */
 export function draftProblem(draft, mode = draft.mode) {
   if (mode === 'caption') return entryTextProblem('photo', draft.caption);
@@ -75,12 +77,20 @@ export const saveCaption = (visitId) =>
       : addEntry(visitId, { kind: 'note', text });
   });
 
+/** Begins a note on a place, moving on from a caption if one is open. */
+export function choosePlace(visitId, place) {
+  if (draftOf(visitId).photoId) saveCaption(visitId);
+  changeDraft(visitId, { place });
+}
+
 /** Saves the pictures first, and then offers a caption for a single one. */
 export async function capturePhotos(visitId, uris) {
   if (draftOf(visitId).photoId) await saveCaption(visitId);
+  const before = draftOf(visitId);
   const ids = await addPhotos(visitId, uris);
-  const isTyping = unsavedWords(draftOf(visitId)).length > 0;
-  if (ids.length === 1 && !isTyping) {
+  // The field must not change under someone who has gone on typing.
+  const isFree = draftOf(visitId) === before && !before.photoId;
+  if (ids.length === 1 && isFree) {
     changeDraft(visitId, { mode: 'caption', photoId: ids[0] });
   }
   return ids.length > 0;

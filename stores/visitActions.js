@@ -11,7 +11,7 @@ import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
 import { requestAllowance } from './allowance';
 import { useCatalogue } from './catalogue';
-import { saveLeftovers } from './composer';
+import { discardDraft, saveLeftovers } from './composer';
 import { askToConfirm } from './messages';
 import { currentTime, useRecords, write } from './records';
 
@@ -103,5 +103,6 @@ export async function deleteVisit({ id, collegeId }, beforeDeleting) {
   });
   if (!agreed) return false;
   beforeDeleting?.();
+  discardDraft(id);
   return write(operations.deleteVisit, { id });
 }

@@ -9,13 +9,16 @@ import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { countOf } from '@/core/words';
 import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 import { confirmSaved } from '@/lib/device/confirmSaved';
-import { changeDraft, draftProblem, selectDraft } from '@/stores/composer';
+import {
+  changeDraft,
+  choosePlace,
+  draftProblem,
+  selectDraft,
+} from '@/stores/composer';
 import { useRecords } from '@/stores/records';
 import ComposerActions from './ComposerActions';
 import ComposerField from './ComposerField';
 import PlaceChips from './PlaceChips';
-
-const PROMPTS = { caption: 'Photo saved', impression: 'Your impression' };
 
 /** Acts once on a link's `?compose=photo|note`, as sent by the lock screen. */
 function useComposeLink(actions) {
@@ -62,7 +65,7 @@ export default function Composer({ visit, onAdded }) {
   const prompt =
     photos.savingCount > 0
       ? `Saving ${countOf(photos.savingCount, 'photo')}…`
-      : PROMPTS[draft.mode];
+      : draft.mode === 'impression' && 'Your impression';
   const look = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
@@ -80,8 +83,8 @@ export default function Composer({ visit, onAdded }) {
           </View>
         ) : (
           <PlaceChips
-            value={draft.place}
-            onChange={(place) => change({ place })}
+            value={draft.mode === 'note' ? draft.place : null}
+            onChange={(place) => choosePlace(visit.id, place)}
           />
         )}
         <View style={styles.writing}>

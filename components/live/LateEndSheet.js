@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import DateField from '@/components/ui/DateField';
 import Sheet from '@/components/ui/Sheet';
@@ -40,9 +41,17 @@ export default function LateEndSheet({ visit, now, onEnd, onClose }) {
         {...form.field('day')}
       />
       <DateField label="Time" mode="time" {...form.field('time')} />
-      <Button mode="text" onPress={onClose}>
-        I’m still on campus
-      </Button>
+      <View>
+        <Button
+          mode="text"
+          onPress={() => onEnd(new Date(currentTime()).toISOString())}
+        >
+          It just ended
+        </Button>
+        <Button mode="text" onPress={onClose}>
+          I’m still on campus
+        </Button>
+      </View>
     </Sheet>
   );
 }

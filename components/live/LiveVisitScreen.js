@@ -29,7 +29,7 @@ export default function LiveVisitScreen({ visit }) {
   );
   const title = (
     <Text
-      variant="titleLarge"
+      variant={hasLargeText ? 'titleSmall' : 'titleLarge'}
       tone="primary"
       heading={1}
       numberOfLines={isCramped ? 1 : 2}

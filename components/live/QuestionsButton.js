@@ -1,19 +1,23 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import Row from '@/components/ui/Row';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useTourQuestions } from '@/hooks/useTourQuestions';
 import { useVisitEntries } from '@/hooks/useVisitParts';
 import DockButton from './DockButton';
 
 function QuestionRows({ visitId, questions, onAsk }) {
   const entries = useVisitEntries(visitId);
+  const isLarge = useHasLargeText();
   return questions.map((question) => {
     const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
     return (
       <Row
         key={question.id}
-        icon={isAsked ? 'check-circle' : 'help-outline'}
+        icon={!isLarge && (isAsked ? 'check-circle' : 'help-outline')}
+        trailing={null}
         title={question.text}
         detail={isAsked ? 'Asked' : question.reason}
         onPress={() => onAsk(question)}
@@ -50,7 +54,9 @@ export default function QuestionsButton({ visit, onAsk }) {
         <Text variant="bodyMedium" tone="muted">
           Tap a question to note the answer.
         </Text>
-        <QuestionRows visitId={visit.id} questions={questions} onAsk={ask} />
+        <View>
+          <QuestionRows visitId={visit.id} questions={questions} onAsk={ask} />
+        </View>
       </Sheet>
     </>
   );

@@ -3,22 +3,27 @@ import Button from '@/components/ui/Button';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import VisitTimer from './VisitTimer';
 
 /** The running timer and, with `onEnd`, the way to stop it. */
-export default function TimerRow({ visit, onEnd, style }) {
+export default function TimerRow({ visit, onEnd }) {
+  const isLarge = useHasLargeText();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.timer}>
         <Icon name="sensors" size={22} tone="primary" />
         {/* A parent who restarts with no signal has no start time. */}
         {visit.startedAt && (
-          <VisitTimer startedAt={visit.startedAt} variant="headlineSmall" />
+          <VisitTimer
+            startedAt={visit.startedAt}
+            variant={isLarge ? 'titleMedium' : 'headlineSmall'}
+          />
         )}
       </View>
       {onEnd ? (
-        <Button mode="outlined" compact onPress={onEnd}>
-          End visit
+        <Button mode="outlined" compact aria-label="End visit" onPress={onEnd}>
+          {isLarge ? 'End' : 'End visit'}
         </Button>
       ) : (
         <Text variant="labelMedium" tone="primary">

@@ -82,7 +82,7 @@ export default function PastScreen() {
         <View style={styles.search}>
           <SearchField
             label="Search your notes"
-            placeholder="Search your notes"
+            placeholder="Search notes"
             value={text}
             onChangeText={setText}
           />

@@ -35,14 +35,16 @@ async function share(visit, name) {
 
 /** A past visit to reread, add to and share. `?entry=` opens it at that entry. */
 export default function RecapScreen({ visit }) {
-  const { entry: wantedId } = useLocalSearchParams();
+  const { entry: wantedId, compose } = useLocalSearchParams();
   const name = useCollegeName(visit.collegeId);
   const entries = useVisitEntries(visit.id);
   const canEdit = useCanEdit();
   const unsaved = useRecords((state) =>
     unsavedWords(selectDraft(state, visit.id)).join('\n')
   );
-  const [isAdding, setIsAdding] = useState(canEdit && unsaved !== '');
+  const [isAdding, setIsAdding] = useState(
+    canEdit && Boolean(unsaved || compose)
+  );
   const feed = useRef(null);
   const cover = entries.find(isPhoto);
 

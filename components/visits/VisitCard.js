@@ -20,8 +20,8 @@ function Highlight({ note }) {
       <Text variant="bodyMedium" numberOfLines={2} style={styles.note}>
         <Text variant="labelMedium" tone={tone}>
           {label}
-        </Text>{' '}
-        {note.text}
+        </Text>
+        {` · ${note.text}`}
       </Text>
     </View>
   );

@@ -18,8 +18,7 @@ function folded(record, words) {
 function* writings(records) {
   for (const entry of Object.values(records.entry)) {
     const labels = [entry.tag, CATEGORY_BY_ID[entry.category]?.label];
-    const { id, visitId, kind, tag, text } = entry;
-    yield [entry, { id, visitId, kind, tag, text }, labels];
+    yield [entry, entry, labels];
   }
   for (const [id, reflection] of Object.entries(records.reflection)) {
     const { visitId, answer: text } = reflection;
@@ -59,7 +58,8 @@ export function searchNotes(records, query, collegeOf) {
   }
 
   const found = [];
-  for (const [record, { visitId, ...writing }, labels] of writings(records)) {
+  for (const [record, writing, labels] of writings(records)) {
+    const { visitId } = writing;
     const wanted = wantedByVisit.get(visitId);
     if (!wanted || !writing.text) continue;
     const haystack = folded(record, [writing.text, ...labels]);
@@ -71,7 +71,10 @@ export function searchNotes(records, query, collegeOf) {
   const timeOf = ({ visit }) => visit.startedAt ?? visit.createdAt;
   // "college" should find the notes that say it before all notes on any College.
   return found.sort(
-    (a, b) => b.isDirect - a.isDirect || ascending(timeOf(b), timeOf(a))
+    (a, b) =>
+      b.isDirect - a.isDirect ||
+      ascending(timeOf(b), timeOf(a)) ||
+      ascending(a.createdAt ?? a.id, b.createdAt ?? b.id)
   );
 }
 

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { problemsByField } from '../../../core/schemas/fields.js';
+import {
+  lateEndForm,
+  pastVisitForm,
+  planForm,
+} from '../../../core/schemas/visitForms.js';
+import {
+  dayText,
+  lengthText,
+  likelyEnd,
+  MINUTE_MS,
+  planDayText,
+  timerText,
+} from '../../../core/visits/times.js';
+
+// West of Greenwich, where a calendar date read as UTC falls on the day before.
+process.env.TZ = 'America/Los_Angeles';
+
+const START = Date.parse('2027-03-01T10:00:00-08:00');
+const after = (minutes) => START + minutes * MINUTE_MS;
+const isoAfter = (minutes) => new Date(after(minutes)).toISOString();
+const problems = (schema, values) =>
+  problemsByField(schema.safeParse(values).error);
+
+test('timers and lengths read as people say them', () => {
+  assert.deepEqual(
+    [-1, 40, 125.15].map((minutes) => timerText(minutes * MINUTE_MS)),
+    ['00:00', '40:00', '2:05:09']
+  );
+  assert.deepEqual(
+    [0.5, 35, 120, 135, 4320].map((minutes) => lengthText(minutes * MINUTE_MS)),
+    ['Under a minute', '35 min', '2 hr', '2 hr 15 min', '3 days']
+  );
+});
+
+test('a planned day stays that day, across a clock change too', () => {
+  const plan = (plannedDate) =>
+    planDayText({ state: 'planned', plannedDate }, after(13 * 60));
+  assert.equal(dayText('2027-03-01'), 'Mon, Mar 1, 2027');
+  assert.match(plan('2027-03-01'), /^Today/);
+  assert.match(plan('2027-03-02'), /^Tomorrow/);
+  assert.match(plan('2027-03-15'), /^In 14 days/);
+  assert.match(plan('2027-02-26'), /^3 days ago/);
+  assert.equal(plan(null), 'No date yet');
+});
+
+const endOf = (entryMinutes, nowMinutes = 24 * 60) =>
+  likelyEnd(
+    { startedAt: isoAfter(0) },
+    entryMinutes.map((minutes) => ({ createdAt: isoAfter(minutes) })),
+    after(nowMinutes)
+  );
+
+test('a forgotten visit likely ended soon after its last entry on campus', () => {
+  assert.equal(endOf([10, 95]), isoAfter(110));
+  assert.equal(endOf([10, 95, 700]), isoAfter(110));
+  assert.equal(endOf([]), isoAfter(120));
+});
+
+test('the suggested end is never before the start or in the future', () => {
+  const minutes = fc.integer({ min: -60, max: 2000 });
+  fc.assert(
+    fc.property(fc.array(minutes), fc.nat(2000), (entries, now) => {
+      const end = endOf(
+        entries.sort((a, b) => a - b),
+        now
+      );
+      assert.ok(end >= isoAfter(0) && end <= isoAfter(now));
+    }),
+    { seed: 1 }
+  );
+});
+
+test('a plan needs a day to come, but may keep the one it has', () => {
+  const form = planForm('2027-03-01', '2027-02-20');
+  const dateProblem = (plannedDate) =>
+    problems(form, { plannedDate, notes: '' }).plannedDate;
+  assert.equal(dateProblem(''), 'Choose a date.');
+  assert.equal(dateProblem('0027-03-05'), 'Check the year.');
+  assert.equal(dateProblem('2027-02-28'), 'Choose today or a later date.');
+  assert.deepEqual(form.parse({ plannedDate: '2027-02-20', notes: '  ' }), {
+    plannedDate: '2027-02-20',
+    notes: null,
+  });
+});
+
+test('a past visit is in local time, and ends no later than now', () => {
+  const form = pastVisitForm(() => after(30));
+  const visit = { day: '2027-03-01', time: '10:00', minutes: 120 };
+  assert.deepEqual(form.parse(visit), {
+    startedAt: isoAfter(0),
+    endedAt: isoAfter(30),
+  });
+  assert.match(problems(form, { ...visit, time: '11:00' }).time, /come yet/);
+  assert.match(problems(form, { ...visit, day: '2027-03-02' }).day, /earlier/);
+  assert.equal(problems(form, { ...visit, day: '' }).day, 'Choose a date.');
+  assert.equal(problems(form, { ...visit, time: '' }).time, 'Choose a time.');
+  const yearTypo = { ...visit, day: '0027-03-01' };
+  assert.equal(problems(form, yearTypo).day, 'Check the year.');
+});
+
+test('a late end falls between the start and now', () => {
+  const form = lateEndForm(isoAfter(0), () => after(13 * 60));
+  const day = '2027-03-01';
+  assert.equal(form.parse({ day, time: '12:30' }), isoAfter(150));
+  assert.match(problems(form, { day, time: '09:00' }).time, /after the visit/);
+  assert.match(problems(form, { day, time: '23:30' }).time, /come yet/);
+});

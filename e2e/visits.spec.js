@@ -1,0 +1,276 @@
+import sharp from 'sharp';
+import { photoBytes } from '../__tests__/support/server.js';
+import { addNote, addVisit, minutesAgo } from '../__tests__/support/visits.js';
+import {
+  button,
+  expectAccessible,
+  expectSynced,
+  shown,
+  syncBadge,
+  tab,
+} from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  feedEntries,
+  field,
+  openVisit,
+  pickFromLibrary,
+  writeNote,
+} from './support/visits.js';
+
+const FIRST = 'Alderbrook State University';
+const SECOND = 'Wrenfield College';
+
+const onServer = async (account, { id }) =>
+  (await account.get(`/visits/${id}`)).body;
+const visitInView = (page) => ({ id: page.url().match(/[\da-f-]{36}/)[0] });
+
+async function pickCollege(page, buttonName, name) {
+  await button(page, buttonName).click();
+  const picker = page.getByRole('dialog');
+  await picker.getByLabel('Search colleges').fill(name);
+  await picker.getByRole('button', { name }).first().click();
+}
+
+test('Acceptance 3: Offline notes, and a dead battery', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  const visit = await addVisit(student, { startedAt: minutesAgo(40) });
+  const page = await openDevice(student);
+  await button(page, `Open the live visit at ${FIRST}`).click();
+
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Dorm' }).click();
+  await button(page, 'Pro').click();
+  await writeNote(page, 'Long walk to class', 'Con');
+  await expect(syncBadge(page)).toHaveAccessibleName('2 items waiting to sync');
+  await expect(shown(page, 'Waiting to sync')).toHaveCount(2);
+  await expectAccessible(page);
+
+  await page.context().setOffline(false);
+  await expectSynced(page);
+  expect((await onServer(student, visit)).entries).toMatchObject([
+    { text: 'Dorm', tag: 'pro', category: 'housing' },
+    { text: 'Long walk to class', tag: 'con', category: null },
+  ]);
+
+  // The app dies with one note unsent and another half typed.
+  await page.route('**/entries', (route) => route.abort());
+  await field(page, 'Note').fill('x'.repeat(2001));
+  await expect(shown(page, /This is 1 over/)).toBeVisible();
+  await expect(button(page, 'Pro')).toBeDisabled();
+  await writeNote(page, 'Unsent');
+  await field(page, 'Note').fill('The guide said');
+  await expect(syncBadge(page)).toHaveAccessibleName('1 item waiting to sync');
+  await page.reload();
+  await expect(field(page, 'Note')).toHaveValue('The guide said');
+  await expect(page.getByRole('timer')).toHaveText(/^4[01]:\d\d$/);
+  await expect(feedEntries(page)).toHaveCount(3);
+
+  await page.unrouteAll();
+  await button(page, 'End visit').click();
+  await button(page, 'End and reflect').click();
+  await expect(page).toHaveURL(new RegExp(`/reflect/${visit.id}`));
+  await expectSynced(page);
+  const ended = await onServer(student, visit);
+  expect(ended.state).toBe('completed');
+  expect(ended.entries.slice(2).map(({ text }) => text)).toEqual([
+    'Unsent',
+    'The guide said',
+  ]);
+});
+
+test('a planned visit is captured, and reread on a second device', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  const page = await openDevice(student, { permissions: ['camera'] });
+  await tab(page, 'Visits').click();
+  await pickCollege(page, 'Plan a visit', FIRST);
+  await field(page, 'Notes').fill('Park in lot B');
+  await button(page, 'Save plan').click();
+  await expect(shown(page, 'Choose a date.')).toBeVisible();
+  await field(page, 'Date').fill('2099-03-14');
+  await expectAccessible(page);
+  await button(page, 'Save plan').click();
+  await expect(shown(page, /Sat, Mar 14, 2099/)).toBeVisible();
+
+  await pickCollege(page, 'Start a visit', FIRST);
+  await expect(page.getByTestId('feed')).toContainText('Park in lot B');
+  await button(page, 'Take a photo').click();
+  await button(page, 'Take picture').click();
+  await field(page, 'Caption').fill('The quad');
+  await button(page, 'Save caption').click();
+  await button(page, 'Impression').click();
+  await field(page, 'Impression').fill('Feels like home');
+  await button(page, 'Save impression').click();
+  await button(page, 'Ask on the tour').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\?/ })
+    .first()
+    .click();
+  await expect(field(page, 'Note')).toHaveValue(/\? $/);
+  await button(page, 'Neutral').click();
+  await button(page, 'Edit note').click();
+  await field(page.getByRole('dialog'), 'Note').fill('Great café');
+  await page.getByRole('radio', { name: 'Pro' }).click();
+  await button(page, 'Save').click();
+  await writeNote(page, 'A slip of the thumb');
+  await button(
+    feedEntries(page).filter({ hasText: 'A slip' }),
+    'Edit note'
+  ).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Delete note').click();
+  await expect(feedEntries(page)).toHaveCount(3);
+
+  await button(page, 'Back').click();
+  await expect(shown(page, 'No visits planned')).toBeVisible();
+  await pickCollege(page, 'Start a visit', SECOND);
+  await button(page, `End ${FIRST} and start ${SECOND}`).click();
+  await expect(page.getByRole('heading', { name: SECOND })).toBeVisible();
+  await expectSynced(page);
+
+  const other = await openDevice(student, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await tab(other, 'Visits').click();
+  await tab(other, 'Past').click();
+  await expect(
+    other.getByRole('button', { name: /Pro · Great café.*Not rated yet/ })
+  ).toBeVisible();
+  await field(other, 'Search your notes').fill('CAFE');
+  await expect(shown(other, '1 match')).toBeVisible();
+  await other.getByRole('button', { name: /Great café/ }).click();
+  await expect(feedEntries(other)).toHaveCount(3);
+  await expectAccessible(other);
+  await button(other, 'Open photo').click();
+  const picture = other.getByRole('dialog').locator('img').last();
+  await expect
+    .poll(() => picture.evaluate((image) => image.naturalWidth))
+    .toBeGreaterThan(0);
+  await button(other, 'Close photo').click();
+  await button(other, 'Share recap').click();
+  await expect(shown(other, /Recap copied/)).toBeVisible();
+  expect(await other.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Feels like home.*Great café.*The quad/s
+  );
+
+  const visit = visitInView(other);
+  await button(other, 'Delete this visit').click();
+  await button(other, 'Delete visit').click();
+  await expect(shown(other, 'No notes match')).toBeVisible();
+  await expectSynced(other);
+  expect((await student.get(`/visits/${visit.id}`)).status).toBe(404);
+});
+
+test('a denied camera gives the library, and photos go up upright and small', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  const visit = await addVisit(student);
+  const page = await openDevice(student, { permissions: [] });
+  const sideways = await sharp(await photoBytes({ width: 4032, height: 3024 }))
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  const small = await photoBytes({ width: 800, height: 600 });
+  // The server would put a photo right too, so look at what the device sends.
+  await page.addInitScript(() => {
+    const { append } = FormData.prototype;
+    window.uploads = [];
+    FormData.prototype.append = function (name, file) {
+      window.uploads.push(createImageBitmap(file));
+      return append.call(this, name, file);
+    };
+  });
+
+  await openVisit(page, server, visit, '?compose=photo');
+  await expect(shown(page, 'The camera isn’t available')).toBeVisible();
+  await pickFromLibrary(page, 'Choose from library', [small]);
+  await button(page, 'No caption').click();
+  await pickFromLibrary(page, 'Take a photo', [
+    sideways,
+    Buffer.from('not a picture'),
+  ]);
+  await expect(shown(page, /1 file couldn’t be read/)).toBeVisible({
+    timeout: 30_000,
+  });
+  await expectSynced(page);
+
+  const sizes = await page.evaluate(async () =>
+    (await Promise.all(window.uploads)).map((it) => [it.width, it.height])
+  );
+  expect(sizes).toEqual([
+    [800, 600],
+    [1536, 2048],
+  ]);
+  expect((await onServer(student, visit)).entries).toHaveLength(2);
+});
+
+test('a forgotten visit is ended, an old one logged and a plan called off', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  const plan = await addVisit(student, {
+    state: 'planned',
+    plannedDate: '2099-03-14',
+  });
+  const page = await openDevice(student, { timezoneId: 'UTC' });
+  const forgotten = await addVisit(student, { startedAt: minutesAgo(13 * 60) });
+  const { createdAt } = await addNote(student, forgotten, {
+    createdAt: minutesAgo(12 * 60),
+  });
+
+  await page.reload();
+  await expect(shown(page, 'When did this visit end?')).toBeVisible();
+  await button(page, 'End and reflect').click();
+  await expect(page).toHaveURL(/\/reflect\//);
+  await expectSynced(page);
+  const { endedAt } = await onServer(student, forgotten);
+  expect(
+    Math.ceil((Date.parse(endedAt) - Date.parse(createdAt)) / 60_000)
+  ).toBe(15);
+
+  await page.goto(`${server.url}/app/visits/past`);
+  await pickCollege(page, 'Log a past visit', SECOND);
+  await field(page, 'Date').fill('2024-10-05');
+  await pickFromLibrary(page, 'Add photos', [await photoBytes()]);
+  await expect(button(page, '1 photo chosen')).toBeVisible();
+  await button(page, 'Save visit').click();
+  await expect(feedEntries(page)).toHaveCount(1);
+  await button(page, 'Add').click();
+  await writeNote(page, 'I remember the rain', 'Con');
+  await expect(feedEntries(page)).toHaveCount(2);
+  await expectSynced(page);
+  expect(await onServer(student, visitInView(page))).toMatchObject({
+    startedAt: '2024-10-05T10:00:00.000Z',
+    endedAt: '2024-10-05T12:00:00.000Z',
+    entries: [{ kind: 'photo' }, { tag: 'con' }],
+  });
+
+  await button(page, 'Back').click();
+  await tab(page, 'Planned').click();
+  await page.getByRole('button', { name: /Mar 14, 2099/ }).click();
+  await button(page, 'Edit date and notes').click();
+  await field(page, 'Date').fill('2099-03-15');
+  await button(page, 'Save plan').click();
+  await button(page, 'Cancel this visit').click();
+  await button(page, 'Cancel visit').click();
+  await expect(shown(page, 'Canceled visit')).toBeVisible();
+  await expectSynced(page);
+  expect(await onServer(student, plan)).toMatchObject({
+    state: 'cancelled',
+    plannedDate: '2099-03-15',
+  });
+
+  await page.goto(`${server.url}/app/start/${plan.collegeId}`);
+  await expect(page.getByRole('timer')).toHaveText(/^00:\d\d$/);
+  await openVisit(page, server, visitInView(page), '?compose=note');
+  await expect(field(page, 'Note')).toBeFocused();
+});
