@@ -1,0 +1,72 @@
+import {
+  changeDraft,
+  saveCaption,
+  saveNote,
+  selectDraft,
+} from '@/stores/composer';
+import { useConnection } from '@/stores/connection';
+import {
+  closeRecords,
+  openRecords,
+  useRecords,
+  workspace,
+} from '@/stores/records';
+import { endVisit, startVisit } from '@/stores/visitActions';
+
+const user = { id: 's', displayName: 'A B', role: 'student', premium: true };
+const open = () => openRecords({ user, token: 'unused' }, {});
+const stored = (type) => Object.values(useRecords.getState().records[type]);
+const draft = () => selectDraft(useRecords.getState(), visitId);
+
+let visitId;
+
+beforeEach(async () => {
+  useConnection.setState({ isOnline: false });
+  await open();
+  visitId = await startVisit('sample-01');
+});
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await closeRecords({ erase: true });
+});
+
+test('a bouncing thumb starts one visit and saves one note', async () => {
+  expect(await startVisit('sample-01')).toBe(visitId);
+  changeDraft(visitId, { place: 'Dining hall', note: ' cold fries ' });
+  await Promise.all([saveNote(visitId, 'con'), saveNote(visitId, 'con')]);
+  expect(stored('visit')).toHaveLength(1);
+  expect(stored('entry')).toMatchObject([
+    { text: 'Dining hall: cold fries', tag: 'con', category: 'dining' },
+  ]);
+});
+
+test('a note that a full disk refuses goes back into the field', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  changeDraft(visitId, { note: 'Keep me' });
+  jest
+    .spyOn(workspace().database, 'commit')
+    .mockRejectedValue(new Error('Disk full'));
+  expect(await saveNote(visitId, 'pro')).toBe(false);
+  expect(stored('entry')).toEqual([]);
+  expect(draft().note).toBe('Keep me');
+});
+
+test('a caption outlives its deleted photo, as a note', async () => {
+  changeDraft(visitId, { mode: 'caption', photoId: 'gone', caption: 'Quad' });
+  await saveCaption(visitId);
+  expect(stored('entry')).toMatchObject([{ kind: 'note', text: 'Quad' }]);
+  expect(draft().mode).toBe('note');
+});
+
+test('drafts survive a restart, and are saved when the visit ends', async () => {
+  changeDraft(visitId, { note: 'Half a', impression: 'Calm' });
+  await closeRecords();
+  await open();
+  await endVisit(stored('visit')[0]);
+  expect(stored('entry')).toMatchObject([
+    { kind: 'impression', text: 'Calm' },
+    { kind: 'note', text: 'Half a', tag: 'neutral' },
+  ]);
+  expect(stored('visit')).toMatchObject([{ state: 'completed' }]);
+});
