@@ -20,12 +20,13 @@ const EMAIL = new RegExp(
 );
 
 const BROKEN_AT_END = /@(?:[a-z0-9-]+\.)*$/;
+const REST_OF_DOMAIN = /^(?:[a-z0-9-]+\.)*edu$/;
 const SPLIT_IN_TWO = /^[\s|]*([a-z@][\w.@-]*) ([a-z][\w.@-]*\.edu)$/;
 
 /** Rejoins an address that wraps onto the next line, or has a space in a word. */
 function mend(line, next = '') {
-  if (BROKEN_AT_END.test(line) && !/\.(?:edu|com|org)\.$/.test(line))
-    return line + next;
+  const wraps = BROKEN_AT_END.test(line) && !line.includes('.edu');
+  if (wraps && REST_OF_DOMAIN.test(next)) return line + next;
   const [, head, tail] = line.match(SPLIT_IN_TWO) ?? [];
   const isSplit =
     head &&

@@ -15,7 +15,11 @@ async function startWorker() {
     const options = { ...OPTIONS, errorHandler: reject };
     createWorker('eng', OEM.LSTM_ONLY, options).then(resolve, reject);
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+    // Sauvola's local threshold, since the default loses text in a shadow.
+    thresholding_method: '2',
+  });
   return worker;
 }
 
