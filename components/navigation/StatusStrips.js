@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import NearbyPrompt from '@/components/nearby/NearbyPrompt';
 import Notice from '@/components/ui/Notice';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useUser } from '@/hooks/useUser';
 import { useCatalogue } from '@/stores/catalogue';
 import { useConnection } from '@/stores/connection';
@@ -13,13 +14,16 @@ export default function StatusStrips() {
   const isSample = useCatalogue((state) => state.meta?.sample);
   const user = useUser();
   const { demo } = useServerConfig();
+  // Whole sentences in large text would leave a small phone no room for the screen.
+  const isBrief = useHasLargeText();
+  const offlineAdvice = user
+    ? 'Changes are saved on this device.'
+    : 'Connect to sign in.';
   return (
     <View style={styles.strips}>
       {!isOnline && (
         <Notice icon="cloud-off" style={styles.strip}>
-          {user
-            ? 'Offline. Changes are saved on this device.'
-            : 'Offline. Connect to sign in.'}
+          {isBrief ? 'Offline' : `Offline. ${offlineAdvice}`}
         </Notice>
       )}
       {demo && (
@@ -29,7 +33,9 @@ export default function StatusStrips() {
       )}
       {user && isSample && (
         <Notice icon="science" style={styles.strip}>
-          Sample data: these colleges are invented.
+          {isBrief
+            ? 'Sample data'
+            : 'Sample data: these colleges are invented.'}
         </Notice>
       )}
       <NearbyPrompt style={styles.strip} />

@@ -4,12 +4,14 @@ import { foldText, foldWords } from '../search/normalize.js';
 
 const LEAD_IN_WORDS = 8;
 
+const padded = (text) => ` ${foldText(text)} `;
+
 // Folding is the slow part, and records are never changed in place.
 const foldings = new WeakMap();
 
 function folded(record, words) {
   if (!foldings.has(record)) {
-    foldings.set(record, ` ${foldText(words.filter(Boolean).join(' '))}`);
+    foldings.set(record, padded(words.filter(Boolean).join(' ')));
   }
   return foldings.get(record);
 }
@@ -30,13 +32,15 @@ function* writings(records) {
   }
 }
 
-/** "dorms" also finds "dorm", and "libraries" finds "library". */
-const isIn = (haystack, word) =>
-  haystack.includes(` ${word}`) ||
-  [word.replace(/s$/, ''), word.replace(/ies$/, 'y')].some(
-    (singular) =>
-      singular.length > 2 && `${haystack} `.includes(` ${singular} `)
-  );
+/** A test of folded text for each word. "dorms" also finds "dorm", and "libraries" "library". */
+const matchersFor = (query) =>
+  foldWords(query).map((word) => {
+    const singulars = [word.replace(/s$/, ''), word.replace(/ies$/, 'y')]
+      .filter((singular) => singular !== word && singular.length > 2)
+      .map((singular) => ` ${singular} `);
+    const needles = [` ${word}`, ...singulars];
+    return (haystack) => needles.some((needle) => haystack.includes(needle));
+  });
 
 /**
  * Notes, captions, impressions, answers and plans in which each word of the
@@ -44,8 +48,8 @@ const isIn = (haystack, word) =>
  * Each is `{id, visit, kind, tag?, text}`, from the latest visit first.
  */
 export function searchNotes(records, query, collegeOf) {
-  const words = foldWords(query);
-  if (words.length === 0) return [];
+  const matchers = matchersFor(query);
+  if (matchers.length === 0) return [];
 
   const wantedByVisit = new Map();
   for (const { id, collegeId } of Object.values(records.visit)) {
@@ -53,19 +57,20 @@ export function searchNotes(records, query, collegeOf) {
     const name = college ? folded(college, [college.name]) : '';
     wantedByVisit.set(
       id,
-      words.filter((word) => !isIn(name, word))
+      matchers.filter((matches) => !matches(name))
     );
   }
 
   const found = [];
   for (const [record, writing, labels] of writings(records)) {
-    const { visitId } = writing;
+    const { id, visitId, kind, tag, text, createdAt = id } = writing;
     const wanted = wantedByVisit.get(visitId);
-    if (!wanted || !writing.text) continue;
-    const haystack = folded(record, [writing.text, ...labels]);
-    if (wanted.every((word) => isIn(haystack, word))) {
-      const isDirect = words.some((word) => isIn(haystack, word));
-      found.push({ ...writing, visit: records.visit[visitId], isDirect });
+    if (!wanted || !text) continue;
+    const haystack = folded(record, [text, ...labels]);
+    if (wanted.every((matches) => matches(haystack))) {
+      const isDirect = matchers.some((matches) => matches(haystack));
+      const visit = records.visit[visitId];
+      found.push({ id, visit, kind, tag, text, createdAt, isDirect });
     }
   }
   const timeOf = ({ visit }) => visit.startedAt ?? visit.createdAt;
@@ -74,16 +79,16 @@ export function searchNotes(records, query, collegeOf) {
     (a, b) =>
       b.isDirect - a.isDirect ||
       ascending(timeOf(b), timeOf(a)) ||
-      ascending(a.createdAt ?? a.id, b.createdAt ?? b.id)
+      ascending(a.createdAt, b.createdAt)
   );
 }
 
 /** The text as `{text, isMatch}` pieces, starting shortly before its first match. */
 export function excerptOf(text, query) {
-  const words = foldWords(query);
+  const matchers = matchersFor(query);
   const pieces = text.split(/\s+/).map((piece) => ({
     text: piece,
-    isMatch: words.some((word) => isIn(` ${foldText(piece)}`, word)),
+    isMatch: matchers.some((matches) => matches(padded(piece))),
   }));
   const start = pieces.findIndex(({ isMatch }) => isMatch) - LEAD_IN_WORDS;
   return start > 0

@@ -1,4 +1,5 @@
 import { Camera } from 'expo-camera';
+import { Platform } from 'react-native';
 
 const RETRY_MS = 100;
 const ATTEMPTS = 20;
@@ -9,10 +10,14 @@ export async function requestCamera() {
   return granted;
 }
 
-/** Whether the user has already said no. It never asks. */
+/**
+ * Whether the user has said no for good. Android also reports a lapsed "only
+ * this time" as denied, and a browser always claims that it can ask again.
+ */
 export const isCameraDenied = () =>
   Camera.getCameraPermissionsAsync().then(
-    ({ status }) => status === 'denied',
+    ({ status, canAskAgain }) =>
+      status === 'denied' && (Platform.OS === 'web' || !canAskAgain),
     () => false
   );
 
