@@ -79,7 +79,9 @@ export async function readCollege(id) {
   const { byId, hasDetails } = useCatalogue.getState();
   if (hasDetails && byId[id]) return copy.readCollege(byId[id]);
   try {
-    return await workspace().api.get(`/colleges/${encodeURIComponent(id)}`);
+    return await workspace().api.get(
+      `/catalogue/details/${encodeURIComponent(id)}`
+    );
   } catch (error) {
     if (error.status === 404 || error.status === 400) return null;
     throw error;

@@ -46,11 +46,11 @@ test('from a first start with no signal to profiles that need none', async () =>
 
   const retried = await detailsOf(COLLEGE.id, 'error');
   const waiting = await detailsOf(COLLEGE.id, 'error');
-  mockReplies['/colleges/900001'] = COLLEGE;
+  mockReplies['/catalogue/details/900001'] = COLLEGE;
   await act(async () => retried.current.retry());
   await waitFor(() => expect(retried.current.college).toEqual(COLLEGE));
 
-  delete mockReplies['/colleges/900001'];
+  delete mockReplies['/catalogue/details/900001'];
   mockReplies['/catalogue/details'] = {
     version: 'a',
     shards: packDetails([COLLEGE]),
@@ -58,7 +58,7 @@ test('from a first start with no signal to profiles that need none', async () =>
   await act(refreshCatalogue);
   await waitFor(() => expect(waiting.current.college).toEqual(COLLEGE));
 
-  mockReplies['/colleges/constructor'] = new ApiError(404);
+  mockReplies['/catalogue/details/constructor'] = new ApiError(404);
   await detailsOf('constructor', 'missing');
   stopWatching();
 });

@@ -45,6 +45,7 @@ test('ten profiles a day, however they race, and reopening is free', async () =>
     user.post('/usage', { kind: 'profileView', collegeId });
   assert.equal((await succeeded(view(opened))).profileViews, 10);
   await assertLimited(view(college(21)), 'profileView');
+  await succeeded(user.get(`/catalogue/details/${college(21)}`));
 });
 
 test('a view of no college is refused, and spends nothing', async () => {

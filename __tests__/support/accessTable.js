@@ -28,6 +28,7 @@ const request = (body) => (actor, scene, route) => {
   const [method, pattern] = route.split(' ');
   const ids = {
     'colleges/:id': COLLEGE_ID,
+    'details/:id': COLLEGE_ID,
     'list/:collegeId': COLLEGE_ID,
     'students/:id': scene.student.id,
     'visits/:id': scene.visit.id,
@@ -60,6 +61,7 @@ export const ACCESS_TABLE = [
   ['GET /openapi.json', SIGNED_IN],
   ['GET /catalogue', SIGNED_IN],
   ['GET /catalogue/details', SIGNED_IN],
+  ['GET /catalogue/details/:id', SIGNED_IN],
   ['GET /colleges', SIGNED_IN],
   ['GET /colleges/:id', SIGNED_IN],
   ['POST /usage', SIGNED_IN, request({ kind: 'comparison' })],

@@ -43,6 +43,8 @@ export async function takeReturnedAnswer() {
   const reply = new URLSearchParams(location.hash.slice(1));
   if (!attempt || reply.get('state') !== attempt.state) return null;
   sessionStorage.removeItem(ATTEMPT);
+  // The router and the browser each keep the fragment, and restore the other's.
+  history.replaceState(history.state, '', location.pathname);
   router.setParams({ '#': '' });
 
   if (DECLINED.includes(reply.get('error'))) return null;

@@ -19,6 +19,12 @@ export default async function catalogueRoutes(app) {
     return reply.header('content-encoding', 'gzip').send(edition[part]);
   };
 
+  async function findCollege({ params }) {
+    const college = (await app.catalogue.current()).college(params.id);
+    if (!college) throw notFound('college');
+    return college;
+  }
+
   app.get(
     '/health',
     {
@@ -53,15 +59,12 @@ export default async function catalogueRoutes(app) {
     '/colleges/:id',
     {
       schema: {
-        summary: 'Get a college’s profile',
+        summary: 'Get a college’s profile, which counts as a view',
         params: z.object({ id: collegeId }),
       },
     },
     async (request) => {
-      const college = (await app.catalogue.current()).college(
-        request.params.id
-      );
-      if (!college) throw notFound('college');
+      const college = await findCollege(request);
       await chargeForProfile(request, college.id);
       return college;
     }
@@ -77,5 +80,17 @@ export default async function catalogueRoutes(app) {
     '/catalogue/details',
     { compress: false, schema: { summary: 'Get every college’s details' } },
     sendPart('details')
+  );
+
+  // Not a profile view: Compare and Live Visit read it too.
+  app.get(
+    '/catalogue/details/:id',
+    {
+      schema: {
+        summary: 'Get one college, while the offline copy downloads',
+        params: z.object({ id: collegeId }),
+      },
+    },
+    findCollege
   );
 }
