@@ -46,7 +46,9 @@ export default function CompareScreen() {
     <CatalogueGate>
       <Page>
         <Slots collegeIds={comparison.collegeIds} />
-        <Outcome comparison={comparison} />
+        {comparison.collegeIds.length > 0 && (
+          <Outcome comparison={comparison} />
+        )}
       </Page>
     </CatalogueGate>
   );

@@ -6,13 +6,20 @@ import { useTextScale } from '@/hooks/useTextScale';
 import SeriesKey from './SeriesKey';
 import TableRow from './TableRow';
 
-// Fits a range of SAT scores at the usual text size.
+// In points, at the usual text size.
 const NARROWEST_COLUMN = 72;
+const LETTER_WIDTH = 6.6;
 
-function useIsStacked(columnCount) {
+/** Whether columns would be too narrow for a price, or for a word of a name. */
+function useIsStacked(columns) {
   const { width } = useWindowDimensions();
   const room = Math.min(width, READABLE_WIDTH.maxWidth) - 2 * SPACE.gutter;
-  return room / columnCount < NARROWEST_COLUMN * useTextScale();
+  const words = columns.flatMap(({ shortName }) => shortName.split(/[ -]/));
+  const needed = Math.max(
+    NARROWEST_COLUMN,
+    ...words.map(({ length }) => length * LETTER_WIDTH)
+  );
+  return room / columns.length < needed * useTextScale();
 }
 
 function Head({ columns }) {
@@ -45,7 +52,7 @@ function Head({ columns }) {
  * a `view` with its `spoken` words. Where columns won't fit, each row lists the colleges.
  */
 export default function ComparisonTable({ label, columns, rows, onExplain }) {
-  const isStacked = useIsStacked(columns.length);
+  const isStacked = useIsStacked(columns);
   return (
     <View role="table" aria-label={label}>
       {!isStacked && <Head columns={columns} />}

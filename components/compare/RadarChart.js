@@ -15,13 +15,14 @@ import { useSeries } from './useSeries';
 const LARGEST_RADIUS = 140;
 const SMALLEST_NAMED_RADIUS = 72;
 const RINGS = Array.from({ length: MAX_STARS }, (_, at) => at + 1);
+const LABEL_GAP = SPACE.gap;
 const ICON_BOX = { width: 28, height: 28 };
 
 /** Axes are named where there is room. Otherwise they have the table's icons. */
 function layOut(width, textScale) {
   const nameBox = { width: 70 * textScale, height: 34 * textScale };
   const radiusBeside = (box) =>
-    Math.min(LARGEST_RADIUS, width / 2 - box.width - SPACE.tight);
+    Math.min(LARGEST_RADIUS, width / 2 - box.width - LABEL_GAP);
   const hasNames = radiusBeside(nameBox) >= SMALLEST_NAMED_RADIUS;
   const box = hasNames ? nameBox : ICON_BOX;
   const radius = radiusBeside(box);
@@ -29,7 +30,7 @@ function layOut(width, textScale) {
     hasNames,
     box,
     radius,
-    height: 2 * (radius + box.height + SPACE.tight),
+    height: 2 * (radius + box.height + LABEL_GAP),
   };
 }
 
@@ -70,7 +71,7 @@ function Trace({ column, radius }) {
 
 function Plot({ categories, rated, width }) {
   const { hasNames, box, radius, height } = layOut(width, useTextScale());
-  const reach = (side) => radius + SPACE.tight + side / 2;
+  const reach = (side) => radius + LABEL_GAP + side / 2;
   function placeOf(axis) {
     const { x, y } = pointOnAxis(axis, categories.length, 1);
     // A label slides wholly to one side as soon as its axis leans that way.
@@ -78,7 +79,7 @@ function Plot({ categories, rated, width }) {
     return {
       left:
         (width - box.width) / 2 +
-        x * (radius + SPACE.tight) +
+        x * (radius + LABEL_GAP) +
         (lean * box.width) / 2,
       top: (height - box.height) / 2 + y * reach(box.height),
     };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import CollegePicker from '@/components/explore/CollegePicker';
 import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
 import IconButton from '@/components/ui/IconButton';
 import Section from '@/components/ui/Section';
 import Tappable from '@/components/ui/Tappable';
@@ -62,44 +63,51 @@ export default function Slots({ collegeIds }) {
     else addToComparison(id);
   }
 
-  return (
-    <Section
-      title="Colleges"
-      action={
-        <Text variant="labelMedium" tone="muted" aria-live="polite">
-          {`${count} of ${MOST_COMPARED}`}
-        </Text>
-      }
+  const addButton = (
+    <Button
+      mode={count === 0 ? 'filled' : 'outlined'}
+      compact={count > 0}
+      icon="add"
+      onPress={() => (count < MOST_COMPARED ? setPicking(true) : reportFull())}
     >
+      Add a college
+    </Button>
+  );
+
+  return (
+    <>
       {count === 0 ? (
-        <Text tone="muted">
-          Choose up to {MOST_COMPARED} colleges to see their admissions, costs,
-          outcomes and visit ratings side by side.
-        </Text>
+        <EmptyState
+          icon="compare-arrows"
+          title="See colleges side by side"
+          message={`Choose up to ${MOST_COMPARED} to compare their admissions, costs, outcomes and visit ratings.`}
+        >
+          {addButton}
+        </EmptyState>
       ) : (
-        <View role="list">
-          {collegeIds.map((id, series) => (
-            <Slot key={id} collegeId={id} series={series} />
-          ))}
-        </View>
+        <Section
+          title="Colleges"
+          action={
+            <Text variant="labelMedium" tone="muted" aria-live="polite">
+              {`${count} of ${MOST_COMPARED}`}
+            </Text>
+          }
+        >
+          <View role="list">
+            {collegeIds.map((id, series) => (
+              <Slot key={id} collegeId={id} series={series} />
+            ))}
+          </View>
+          {addButton}
+        </Section>
       )}
-      <Button
-        mode="outlined"
-        compact
-        icon="add"
-        onPress={() =>
-          count < MOST_COMPARED ? setPicking(true) : reportFull()
-        }
-      >
-        Add a college
-      </Button>
       <CollegePicker
         visible={isPicking}
         title="Add to Compare"
         onPick={pick}
         onClose={() => setPicking(false)}
       />
-    </Section>
+    </>
   );
 }
 

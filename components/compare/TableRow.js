@@ -4,6 +4,7 @@ import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import CollegeLabel from './CollegeLabel';
 
 function Label({ row, onExplain }) {
@@ -27,7 +28,9 @@ function Label({ row, onExplain }) {
 
 function Cell({ cell, column, label, isStacked }) {
   const { text, note, isMissing, view, spoken = text } = cell;
-  const align = !isStacked && styles.centered;
+  const hasLargeText = useHasLargeText();
+  const layout =
+    LAYOUTS[isStacked ? (hasLargeText ? 'under' : 'beside') : 'column'];
   // A phone's screen reader knows nothing of tables, so each cell says what it is.
   const reading = Platform.OS !== 'web' && {
     accessible: true,
@@ -35,24 +38,24 @@ function Cell({ cell, column, label, isStacked }) {
   };
 
   return (
-    <View role="cell" style={!isStacked && styles.column} {...reading}>
+    <View role="cell" style={layout.cell} {...reading}>
       {isStacked && (
         <CollegeLabel series={column.series} variant="bodySmall">
           {column.shortName}
         </CollegeLabel>
       )}
-      <View style={isStacked ? styles.underName : styles.value}>
+      <View style={layout.value}>
         {view ?? (
           <Text
             variant={isMissing ? 'bodySmall' : 'labelMedium'}
             tone={isMissing ? 'muted' : 'onSurface'}
-            style={align}
+            style={layout.text}
           >
             {text}
           </Text>
         )}
         {note ? (
-          <Text variant="bodySmall" tone="muted" style={align}>
+          <Text variant="bodySmall" tone="muted" style={layout.text}>
             {note}
           </Text>
         ) : null}
@@ -96,8 +99,25 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   cells: { flexDirection: 'row' },
   stack: { gap: SPACE.gap },
-  column: { flex: 1 },
-  value: { alignItems: 'center' },
-  underName: { alignItems: 'flex-start', paddingLeft: 22 },
-  centered: { maxWidth: '100%', textAlign: 'center' },
 });
+
+// Where a value stands: in its college's column, or beside or under its name.
+const LAYOUTS = {
+  column: StyleSheet.create({
+    cell: { flex: 1, paddingHorizontal: SPACE.tight },
+    value: { alignItems: 'center' },
+    text: { maxWidth: '100%', textAlign: 'center' },
+  }),
+  beside: StyleSheet.create({
+    cell: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: SPACE.gap,
+    },
+    value: { maxWidth: '45%', alignItems: 'flex-end' },
+    text: { textAlign: 'right' },
+  }),
+  under: StyleSheet.create({
+    value: { alignItems: 'flex-start', paddingLeft: 22 },
+  }),
+};

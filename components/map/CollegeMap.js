@@ -12,9 +12,10 @@ import MapFilters from './MapFilters';
 import MapLegend from './MapLegend';
 import PreviewCard from './PreviewCard';
 
-// In degrees: enough of the surroundings to tell where a lone pin is.
+// The least that is framed, in degrees: for a filter, the user and a cluster.
 const REGION = 3;
 const TOWN = 0.3;
+const BLOCK = 0.002;
 
 export default function CollegeMap() {
   const {
@@ -40,7 +41,7 @@ export default function CollegeMap() {
   function pressMark(mark) {
     if (mark.spots.length > 1) {
       setSelected(null);
-      canvas.current.frame(boundsOf(mark.spots));
+      canvas.current.zoomInto(boundsOf(mark.spots, BLOCK));
     } else {
       setSelected(mark);
       canvas.current.center(mark);

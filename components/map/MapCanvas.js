@@ -6,9 +6,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { useTheme } from 'react-native-paper';
+import { clearOfPins, spreadPins } from '@/core/map/crowding';
 import { LOWER_48, regionOf } from '@/core/map/frame';
 import { CLUSTERING, markOfSpots, spotsIn } from '@/core/map/marks';
 import NativeMarker from './NativeMarker';
@@ -33,10 +34,10 @@ function SceneMarker({ mark }) {
 
 /** A spot or a cluster. The library reads `coordinate` from its props. */
 function OtherColleges({ index, ...properties }) {
-  const { ownIds, showsOthers } = use(Scene);
+  const { ownIds, showsOthers, pins, scale } = use(Scene);
   const mark =
     showsOthers && markOfSpots(spotsIn(index?.current, { properties }), ownIds);
-  return mark ? <SceneMarker mark={mark} /> : null;
+  return mark ? <SceneMarker mark={clearOfPins(mark, pins, scale)} /> : null;
 }
 
 function OwnPins() {
@@ -55,24 +56,40 @@ const markersFor = (spots) => [
 ];
 
 /**
- * Apple's or Google's map. `ref` gets `frame(bounds, {isSnug})` and `center({lat, lon})`.
- * `scene` is `{pins, ownIds, showsOthers, selectedId, onPressMark}`.
+ * Apple's or Google's map. `ref` gets `frame(bounds, {isSnug})`, `zoomInto(bounds)`,
+ * which always comes closer, and `center({lat, lon})`. `scene` is `{pins, ownIds,
+ * showsOthers, selectedId, onPressMark}`.
  */
 export default function MapCanvas({ ref, spots, scene, user, onPressMap }) {
   const { dark } = useTheme();
   const map = useRef(null);
   const [index] = useState(() => ({ current: null }));
+  const [region, setRegion] = useState(OPENING_REGION);
   const markers = useMemo(() => markersFor(spots), [spots]);
+  // Across the date line a map reports its width less 360.
+  const degreesWide = (region.longitudeDelta + 360) % 360;
+  const scale = degreesWide / useWindowDimensions().width;
 
   useImperativeHandle(ref, () => ({
     frame: (bounds, { isSnug } = {}) =>
       map.current.animateToRegion(regionOf(bounds, isSnug ? 1 : ROOM_FOR_PINS)),
+    zoomInto(bounds) {
+      const fitting = regionOf(bounds, ROOM_FOR_PINS);
+      map.current.animateToRegion({
+        ...fitting,
+        latitudeDelta: Math.min(
+          fitting.latitudeDelta,
+          region.latitudeDelta / 2
+        ),
+        longitudeDelta: Math.min(fitting.longitudeDelta, degreesWide / 2),
+      });
+    },
     center: ({ lat, lon }) =>
       map.current.animateCamera({ center: { latitude: lat, longitude: lon } }),
   }));
 
   return (
-    <Scene value={scene}>
+    <Scene value={{ ...scene, scale, pins: spreadPins(scene.pins, scale) }}>
       <ClusteredMapView
         {...CLUSTERING}
         ref={map}
@@ -83,6 +100,7 @@ export default function MapCanvas({ ref, spots, scene, user, onPressMap }) {
         spiralEnabled={false}
         animationEnabled={false}
         initialRegion={OPENING_REGION}
+        onRegionChangeComplete={(next) => setRegion(next)}
         userInterfaceStyle={dark ? 'dark' : 'light'}
         showsUserLocation={user !== null}
         showsMyLocationButton={false}

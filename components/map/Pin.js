@@ -65,6 +65,8 @@ export default function Pin({ kind, interest, scale = 1 }) {
 const styles = StyleSheet.create({
   head: {
     position: 'absolute',
+    // Above the z-index that Leaflet's style sheet gives every drawing.
+    zIndex: 201,
     width: '100%',
     alignItems: 'center',
     justifyContent: 'center',

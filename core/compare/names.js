@@ -3,7 +3,9 @@ import { cityAndState } from '../search/rowFigures.js';
 const SHORTENINGS = [
   [/^The /, ''],
   [/[- ]Main Campus$/, ''],
-  [/\bInstitute of Technology\b/, 'Tech'],
+  [/\bInstitute of Technology\b/, 'Inst. of Tech.'],
+  [/\bMassachusetts\b/, 'Mass.'],
+  [/\bPennsylvania\b/, 'Penn.'],
   [/\bUniversity\b/, 'Univ.'],
 ];
 

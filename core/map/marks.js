@@ -5,11 +5,11 @@ import { spokenOwn } from './ownColleges.js';
 /*
  * A mark is one thing drawn on the map: `{id, kind, lat, lon, label, town,
  * spots, colleges}`. `kind` is 'cluster', 'college' or one of PIN_KINDS. A student's
- * own pin also has `interest` and `shift`, in pin widths to the right.
+ * own pin also has `interest`.
  */
 
 /** For supercluster, on both platforms. Each further zoom level slows the build. */
-export const CLUSTERING = { radius: 60, extent: 512, minZoom: 2, maxZoom: 13 };
+export const CLUSTERING = { radius: 50, extent: 512, minZoom: 2, maxZoom: 13 };
 
 /** A spot as a point of the cluster index. */
 export const featureOf = (spot) => ({
@@ -75,25 +75,20 @@ export function markOfSpots(allSpots, ownIds) {
   };
 }
 
-/** A pin for each of `ownColleges` with a location. Those at one spot stand in a row. */
-export function ownMarks(own, spotByCollege) {
-  const rows = new Map();
-  for (const item of own) {
+/** A pin for each of `ownColleges` that has a location. */
+export const ownMarks = (own, spotByCollege) =>
+  own.flatMap((item) => {
     const spot = spotByCollege.get(item.college.id);
-    if (spot) rows.set(spot, [...(rows.get(spot) ?? []), item]);
-  }
-  return [...rows].flatMap(([spot, row]) =>
-    row.map((item, place) => ({
+    if (!spot) return [];
+    return {
       id: item.college.id,
       kind: item.kind,
       interest: item.interest,
       lat: spot.lat,
       lon: spot.lon,
-      shift: place - (row.length - 1) / 2,
       label: spokenOwn(item),
       town: item.college.city,
       spots: [spot],
       colleges: [item.college],
-    }))
-  );
-}
+    };
+  });

@@ -12,6 +12,7 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import Supercluster from 'supercluster';
 import { SPACE, TARGET } from '@/constants/Layout';
+import { clearOfPins, spreadPins } from '@/core/map/crowding';
 import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
 import MapButton from '../MapButton';
 import Mark from '../Mark';
@@ -25,11 +26,23 @@ const NAMED_FROM_ZOOM = 6;
 
 const ROOM_FOR_PINS = [TARGET, 2 * TARGET];
 
-const otherMarks = (index, { box, zoom }, ownIds) =>
-  index
+function marksInView(index, { box, zoom, scale }, scene) {
+  const pins = spreadPins(scene.pins, scale);
+  if (!scene.showsOthers) return pins;
+  const others = index
     .getClusters(box, zoom)
-    .map((feature) => markOfSpots(spotsIn(index, feature), ownIds))
-    .filter(Boolean);
+    .map((feature) => markOfSpots(spotsIn(index, feature), scene.ownIds))
+    .filter(Boolean)
+    .map((mark) => clearOfPins(mark, pins, scale));
+  return [...pins, ...others];
+}
+
+function zoomInto(map, bounds, motion) {
+  const target = latLngBoundsOf(bounds);
+  const fitting = map.getBoundsZoom(target, false, [2 * TARGET, 2 * TARGET]);
+  const zoom = Math.max(fitting, map.getZoom() + 1);
+  map.setView(target.getCenter(), zoom, motion);
+}
 
 /** The browser's map. It takes what the phone's MapCanvas does. */
 export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
@@ -66,11 +79,11 @@ export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
         ...motion,
         padding: isSnug ? SNUG : ROOM_FOR_PINS,
       }),
+    zoomInto: (bounds) => zoomInto(map, bounds, motion),
     center: (place) => map?.panTo(latLngOf(place), motion),
   }));
 
-  const { pins, ownIds, showsOthers, selectedId, onPressMark } = scene;
-  const others = view && showsOthers ? otherMarks(index, view, ownIds) : [];
+  const { selectedId, onPressMark } = scene;
 
   return (
     <>
@@ -81,7 +94,7 @@ export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
         style={{ ...CANVAS, background: colors.surfaceVariant }}
       />
       {map &&
-        [...pins, ...others].map((mark) => (
+        marksInView(index, view, scene).map((mark) => (
           <LeafletMarker
             key={mark.id}
             map={map}

@@ -9,7 +9,7 @@ const WIDTH = 72;
 /** The town under a mark, since the browser's map draws none. */
 export default function PlaceName({ mark }) {
   const { colors } = useTheme();
-  if (mark.shift) return null;
+  if (mark.isCrowded) return null;
   const look = {
     top: TARGET - (isOwnPin(mark) ? 2 : 8),
     textShadow: `0 0 3px ${colors.surface}, 0 0 3px ${colors.surface}`,

@@ -64,5 +64,6 @@ export function viewOf(map) {
     box: bounds.toBBoxString().split(',').map(Number),
     // Leaflet's tiles are half the size of the index's.
     zoom: map.getZoom() - 1,
+    scale: 360 / map.options.crs.scale(map.getZoom()),
   };
 }

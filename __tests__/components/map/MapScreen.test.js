@@ -1,0 +1,136 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import Supercluster from 'supercluster';
+import MapScreen from '@/components/map/MapScreen';
+import { buildTheme } from '@/constants/Theme';
+import {
+  currentPosition,
+  requestLocationPermission,
+} from '@/lib/device/location';
+import { useCatalogue } from '@/stores/catalogue';
+import { useMessages } from '@/stores/messages';
+import { useRecords } from '@/stores/records';
+import { byIdOf, collegeAt, FIVE_AT_ONE_SPOT } from '../../support/mapColleges';
+import { camera } from '../../support/native/maps';
+import { recordsOf } from '../../support/rankingRecords';
+
+jest.mock('react-native-maps', () => require('../../support/native/maps'));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+jest.mock('@/lib/device/location');
+jest.mock('@/lib/device/focus');
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn() },
+  useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
+}));
+
+const COLLEGES = [
+  ...FIVE_AT_ONE_SPOT,
+  collegeAt('north', 38, -122, { city: 'Bayside', state: 'CA', size: 900 }),
+  collegeAt('south', 37, -122),
+  collegeAt('closed', 30, -98, { closed: true }),
+];
+
+const markers = () =>
+  screen
+    .queryAllByTestId('marker')
+    .map(({ props }) => props.accessibilityLabel);
+const press = (role, name) =>
+  act(async () =>
+    fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} })
+  );
+const save = (colleges) =>
+  act(() => useRecords.setState({ records: recordsOf(colleges) }));
+
+async function openMap() {
+  render(
+    <ThemeProvider theme={buildTheme('light', 1)}>
+      <MapScreen />
+    </ThemeProvider>
+  );
+  await act(async () => {});
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  currentPosition.mockResolvedValue(null);
+  useCatalogue.setState({
+    status: 'ready',
+    colleges: COLLEGES,
+    byId: byIdOf(COLLEGES),
+  });
+  save({});
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('five at one spot stay reachable through a save, a filter and its clearing, on one index', async () => {
+  const indexing = jest.spyOn(Supercluster.prototype, 'load');
+  await openMap();
+  await press('button', '5 colleges around Testville, OH');
+  expect(screen.getAllByRole('link')).toHaveLength(5);
+
+  save({
+    a: { status: 'love' },
+    b: { status: 'love' },
+    closed: { status: 'love' },
+  });
+  await press('checkbox', 'Love');
+  expect(markers()).toEqual([
+    'College a, Tracked, Love',
+    'College b, Tracked, Love',
+  ]);
+  expect(screen.getAllByRole('link')).toHaveLength(2);
+
+  await press('button', 'Clear filters');
+  expect(markers()).toContain('3 colleges around Testville, OH');
+  for (const { id, name } of FIVE_AT_ONE_SPOT) {
+    await press('link', new RegExp(name));
+    expect(router.push).toHaveBeenLastCalledWith(`/college/${id}`);
+  }
+  expect(indexing).toHaveBeenCalledTimes(1);
+});
+
+test('a cluster opens into its colleges', async () => {
+  await openMap();
+  await press('button', '2 colleges around Bayside, CA');
+  const [region] = camera.animateToRegion.mock.lastCall;
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region);
+  expect(markers().sort()).toEqual(['College north', 'College south']);
+
+  await press('button', 'College south');
+  await press('link', /College south/);
+  expect(router.push).toHaveBeenLastCalledWith('/college/south');
+});
+
+test('the user is shown only with permission, which is asked for on a press', async () => {
+  const showsUser = () => screen.getByTestId('map').props.showsUserLocation;
+  await openMap();
+  expect(requestLocationPermission).not.toHaveBeenCalled();
+
+  requestLocationPermission.mockResolvedValue(false);
+  await press('button', 'Show my location');
+  expect(showsUser()).toBe(false);
+  expect(useMessages.getState().toast.text).toMatch(/allow location/);
+
+  requestLocationPermission.mockResolvedValue(true);
+  currentPosition.mockResolvedValue({ lat: 40, lon: -83 });
+  await press('button', 'Show my location');
+  expect(showsUser()).toBe(true);
+});
+
+test('Android has a map with a key, and a list and an explanation without one', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  save({ a: { status: 'love' }, b: { status: 'like' } });
+  await openMap();
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.getByText(/no Google Maps key/)).toBeTruthy();
+  await press('checkbox', 'Like');
+  await press('link', /College/);
+  expect(router.push).toHaveBeenLastCalledWith('/college/b');
+
+  jest.replaceProperty(Constants.expoConfig, 'extra', { hasMapsKey: true });
+  await openMap();
+  expect(screen.getByTestId('map')).toBeTruthy();
+});

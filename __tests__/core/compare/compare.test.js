@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { compareRatings } from '../../../core/compare/impressions.js';
+import { columnsOf } from '../../../core/compare/names.js';
+import { traceStars } from '../../../core/compare/radar.js';
+import {
+  afterRun,
+  hasResult,
+  NO_COMPARISON,
+  withCollege,
+  withoutCollege,
+} from '../../../core/compare/slots.js';
+import { compareStatistics } from '../../../core/compare/statistics.js';
+import { readFigure } from '../../../core/profile/figures/index.js';
+import {
+  BEAUTY,
+  colleges,
+  meta,
+  PRIVATE,
+  STATE,
+  told,
+} from '../../support/profiles.js';
+import { anyStars, holds, rankingOf } from '../../support/rankingProperties.js';
+import { weightsOf } from '../../support/rankingRecords.js';
+
+const rowsOf = (compared, aboutMe) =>
+  Object.fromEntries(
+    compareStatistics(compared, { meta, aboutMe: told(aboutMe) })
+      .flatMap(({ rows }) => rows)
+      .map(({ id, cells }) => [id, cells])
+  );
+
+test('four colleges fit, each once, and a fifth does not', () => {
+  const full = [...'abbcd'].reduce(withCollege, NO_COMPARISON);
+  assert.deepEqual(full.collegeIds, [...'abcd']);
+  assert.equal(withCollege(full, 'e'), null);
+  assert.equal(withCollege(full, 'a'), full);
+});
+
+test('a result belongs to the set that was run, in any order', () => {
+  const ran = afterRun([...'abc'].reduce(withCollege, NO_COMPARISON));
+  const fewer = withoutCollege(ran, 'a');
+  assert.deepEqual(
+    [
+      ran,
+      fewer,
+      withCollege(fewer, 'd'),
+      withCollege(ran, 'd'),
+      withCollege(fewer, 'a'),
+    ].map(hasResult),
+    [true, false, false, false, true]
+  );
+});
+
+test('every figure reads as it does on the profile', () => {
+  for (const [id, cells] of Object.entries(rowsOf(colleges))) {
+    assert.deepEqual(
+      cells.map(({ text }) => text),
+      colleges.map((college) => readFigure(id, college, meta).text)
+    );
+  }
+});
+
+test('a net price below zero is explained, zero is a price, and none is not reported', () => {
+  const priced = [-1200, 0, null].map((netPrice) => ({ ...PRIVATE, netPrice }));
+  assert.deepEqual(rowsOf(priced).netPrice, [
+    { text: '−$1,200', isMissing: false, note: 'aid exceeds the cost' },
+    { text: '$0', isMissing: false, note: null },
+    { text: 'Not reported', isMissing: true, note: null },
+  ]);
+});
+
+test('prices from different years say which', () => {
+  const from = (year) => ({ ...PRIVATE, costs: { ...PRIVATE.costs, year } });
+  const notesOf = (years) =>
+    rowsOf(years.map(from)).tuitionIn.map(({ note }) => note);
+  assert.deepEqual(notesOf(['2022–23', '2023–24']), ['2022–23', '2023–24']);
+  assert.deepEqual(notesOf(['2023–24', '2023–24']), [null, null]);
+});
+
+test('the family’s price and a program’s price appear only where they add something', () => {
+  const usual = rowsOf([STATE, PRIVATE]);
+  assert.equal(usual.familyPrice, undefined);
+  assert.equal(usual['costs.program.tuition'], undefined);
+
+  const rows = rowsOf([STATE, BEAUTY], { homeState: 'TX' });
+  assert.equal(rows.familyPrice[0].note, 'out-of-state, before aid');
+  assert.equal(rows['costs.program.tuition'][1].isMissing, false);
+});
+
+test('namesakes are told apart by their towns', () => {
+  const namesakes = colleges.filter(({ name }) => name === PRIVATE.name);
+  assert.deepEqual(
+    columnsOf([STATE, ...namesakes]).map(({ shortName }) => shortName),
+    [
+      'Alderbrook State Univ.',
+      'Wrenfield College (Granville, OH)',
+      'Wrenfield College (Bangor, ME)',
+    ]
+  );
+});
+
+test('ratings are averages in the categories turned on, and null where there is none', () => {
+  const weights = weightsOf({ academics: 5, dining: 5, housing: 5 });
+  const { rows } = rankingOf(
+    {
+      twice: {
+        visits: [
+          { ratings: { academics: 4, safety: 1 } },
+          { ratings: { academics: 5 } },
+        ],
+      },
+      once: { visits: [{ ratings: { dining: 2 } }] },
+      saved: {},
+    },
+    weights
+  );
+  const { categories, rated } = compareRatings(
+    ['twice', 'saved', 'unknown', 'once'].map((id) => ({ id })),
+    {
+      weights,
+      rowByCollege: new Map(rows.map((row) => [row.college.collegeId, row])),
+    }
+  );
+  assert.deepEqual(
+    categories.map(({ id }) => id),
+    ['academics', 'dining']
+  );
+  assert.deepEqual(rated, [
+    { id: 'twice', stars: [4.5, null] },
+    { id: 'once', stars: [null, 2] },
+  ]);
+});
+
+test('on the chart an unrated category has no point and no line', () => {
+  holds(
+    fc.array(fc.option(anyStars), { minLength: 3, maxLength: 11 }),
+    (stars) => {
+      const { points, path } = traceStars(stars, 100);
+      assert.deepEqual(
+        points.map(({ x, y }) => Math.round(Math.hypot(x, y))),
+        stars.filter(Boolean).map((each) => each * 20)
+      );
+      const joined = stars.filter((each, at) => each && stars.at(at - 1));
+      assert.equal(path.split('L').length - 1, joined.length);
+    }
+  );
+});
