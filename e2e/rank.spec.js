@@ -153,6 +153,19 @@ test('the ranking explains itself, and follows the weights offline', async ({
     await expect(slider(page, 'Academics')).toHaveValue('10');
   });
 
+  await test.step('a scroll that starts on a slider leaves it alone', async () => {
+    const { x, y } = await slider(page, 'Academics').boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', [{ x: x + 30, y: y + 22 }]);
+    for (const rise of [20, 40, 60]) {
+      await touch('touchMove', [{ x: x + 30, y: y + 22 - rise }]);
+    }
+    await touch('touchEnd', []);
+    await expect(slider(page, 'Academics')).toHaveValue('10');
+  });
+
   await test.step('a category turned off keeps its ratings', async () => {
     await toggle(page, 'Dining').click();
     await expect(liveRows(page).first()).toHaveAccessibleName(

@@ -34,10 +34,10 @@ function withUnratedHeading({ sortedRows, category, needsWeights }) {
 }
 
 /**
- * The ranking and all that explains it; read-only on a parent's device. It
- * scrolls by itself, under `header`, unless `scrolls` is false.
+ * The ranking and all that explains it, scrolling under `header`. It is
+ * read-only on a parent's device.
  */
-export default function RankingList({ header, scrolls = true, onSetWeights }) {
+export default function RankingList({ header, onSetWeights }) {
   const view = useRankingView();
   const { rows, counted, needsWeights, ruledOutCount, showsRuledOut } = view;
   const [explainedId, setExplainedId] = useState(null);
@@ -73,7 +73,7 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
   ].filter(Boolean);
 
   const renderItem = ({ item }) => (
-    <View key={keyOf(item)} style={scrolls && styles.column}>
+    <View style={styles.column}>
       {item.college ? (
         <RankingRow
           row={item}
@@ -91,7 +91,7 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
   );
 
   const top = (
-    <View style={[styles.top, scrolls && [styles.column, styles.clear]]}>
+    <View style={[styles.column, styles.top]}>
       {header}
       {(needsWeights || rows.length === 0) && (
         <NothingToRank
@@ -124,23 +124,15 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
 
   return (
     <>
-      {scrolls ? (
-        <FlashList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={STAY_PUT}
-          ListHeaderComponent={top}
-          ListFooterComponent={foot || null}
-        />
-      ) : (
-        <View>
-          {top}
-          {items.map((item) => renderItem({ item }))}
-          {foot}
-        </View>
-      )}
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={STAY_PUT}
+        ListHeaderComponent={top}
+        ListFooterComponent={foot || null}
+      />
       <ScoreSheet
         collegeId={explainedId}
         visible={explainedId !== null}
@@ -165,8 +157,7 @@ export default function RankingList({ header, scrolls = true, onSetWeights }) {
 
 const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
-  clear: { paddingTop: SPACE.wide },
-  top: { gap: SPACE.gap, paddingBottom: SPACE.tight },
+  top: { gap: SPACE.gap, paddingTop: SPACE.wide, paddingBottom: SPACE.tight },
   heading: { marginTop: SPACE.gutter },
   foot: { alignSelf: 'center', marginVertical: SPACE.gap },
 });

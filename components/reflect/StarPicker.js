@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
   titleAlone: { flexGrow: 1, flexShrink: 1 },
   stars: { flexDirection: 'row', justifyContent: 'space-between' },
   star: {
-    minWidth: 52,
+    flex: 1,
+    maxWidth: 56,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import PhotoViewer from '@/components/live/PhotoViewer';
 import Photo from '@/components/ui/Photo';
+import Tappable from '@/components/ui/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { isPhoto } from '@/core/visits/digest';
 import { useCategoryEntries } from '@/hooks/useCategoryEntries';
@@ -8,6 +11,7 @@ import NoteLine from './NoteLine';
 /** A visit's notes and photos in one category; with `category` null, those in none. */
 export default function VisitNotes({ visitId, category }) {
   const entries = useCategoryEntries(visitId, category);
+  const [viewedId, setViewedId] = useState(null);
   if (entries.length === 0) return null;
   const photos = entries.filter(isPhoto);
 
@@ -21,14 +25,22 @@ export default function VisitNotes({ visitId, category }) {
       {photos.length > 0 && (
         <View style={styles.photos}>
           {photos.map((photo) => (
-            <Photo
+            <Tappable
               key={photo.id}
-              record={photo}
-              label={photo.text ?? 'Photo from the visit'}
-              style={styles.photo}
-            />
+              accessibilityHint="Opens the photo"
+              onPress={() => setViewedId(photo.id)}
+            >
+              <Photo
+                record={photo}
+                label={photo.text ?? 'Photo from the visit'}
+                style={styles.photo}
+              />
+            </Tappable>
           ))}
         </View>
+      )}
+      {viewedId && (
+        <PhotoViewer photos={photos} photoId={viewedId} onShow={setViewedId} />
       )}
     </View>
   );

@@ -33,9 +33,11 @@ export function judgeFirstPlace(rows, weights) {
     gap,
     edges: categoryEdges(leader, runnerUp, counted),
   };
-  if (gap === 0) return { ...facts, verdict: 'tied' };
-
   const swap = smallestSwap(leader, rivals, weights, CLOSE_WEIGHT_CHANGE);
+  if (gap === 0) {
+    const breaksTie = swap && swap.rival.score > swap.leader.score;
+    return { ...facts, verdict: 'tied', swap: breaksTie ? swap : null };
+  }
   if (swap || gap <= CLOSE_POINTS) return { ...facts, verdict: 'close', swap };
 
   const unsettled = findUnsettled(leader, rivals, counted);

@@ -35,9 +35,10 @@ export function swapOutcomeText({ leader, rival }) {
     : `${rival.college.name} would lead, ${rival.score} to ${leader.score}.`;
 }
 
-/** The categories that count most in one direction: 1 for the leader, -1 against. */
+/** Of the categories rated at both, those that count most: `direction` 1 for the leader, -1 against. */
 function mainEdges(edges, direction) {
   const labels = edges
+    .filter(({ stars }) => !stars.includes(null))
     .filter(({ points }) => Math.sign(points) === direction)
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
     .map(({ category }) => categoryLabel(category));
@@ -55,16 +56,20 @@ export function leadText({ leader, runnerUp, gap, edges }) {
     gap > 0
       ? `${first} leads ${second} by ${countOf(gap, 'point')}`
       : `${first} is level with ${second} at ${leader.score}`;
-  const reasons = [...mainEdges(edges, 1), ...mainEdges(edges, -1)];
-  return reasons.length > 0
-    ? `${standing}: ${reasons.join(', ')}.`
-    : `${standing}.`;
+  const coverage =
+    leader.ratedCount === runnerUp.ratedCount
+      ? ''
+      : `, with ${countOf(leader.ratedCount, 'category', 'categories')} rated against ${runnerUp.ratedCount}`;
+  const reasons = [...mainEdges(edges, 1), ...mainEdges(edges, -1)].join(', ');
+  return `${standing}${coverage}${reasons && `: ${reasons}`}.`;
 }
 
 /** What could, or could not, change first place. */
 export function firmnessText({ verdict, swap, unsettled }) {
   if (swap) {
-    return `${changeText(swap)} and ${swap.rival.college.name} moves ahead.`;
+    const { leader, rival } = swap;
+    const effect = rival.score > leader.score ? 'moves ahead' : 'draws level';
+    return `${changeText(swap)} and ${rival.college.name} ${effect}.`;
   }
   if (verdict === 'unsettled') {
     return `${unsettled.college.name} is only partly rated, and could still land anywhere from ${unsettled.low} to ${unsettled.high}.`;

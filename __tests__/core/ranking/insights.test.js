@@ -56,6 +56,14 @@ test('a lead that rests on one five-star rating is not called safe', () => {
   assert.match(firmnessText(first), /^Aspen .* from 47 to 100\.$/);
 });
 
+test('a college is never said to be ahead on what it has no rating in', () => {
+  const first = judge({ dining: 5 }, { academics: 2, dining: 5 });
+  assert.equal(
+    leadText(first),
+    'Aspen leads Birch by 40 points, with 1 category rated against 2.'
+  );
+});
+
 test('equal scores are tied', () => {
   const first = judge({ academics: 4, dining: 3 }, { academics: 3, dining: 5 });
   assert.equal(first.verdict, 'tied');

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.gap,
+    columnGap: 6,
   },
-  place: { flexGrow: 1, flexBasis: 40 },
+  place: { flexGrow: 1, flexBasis: 24 },
 });

@@ -3,6 +3,7 @@ import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { categoryLabel, spokenStars } from '@/core/ranking/wording';
 import { countOf } from '@/core/words';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import Meter from '../Meter';
 import StarFigure from '../StarFigure';
 
@@ -24,6 +25,18 @@ function Gain({ points, style }) {
 
 function Edge({ edge, names, largest }) {
   const { category, weight, points, stars } = edge;
+  const isStacked = useHasLargeText();
+  const label = (
+    <Text
+      variant="bodyMedium"
+      style={[styles.label, !isStacked && styles.between]}
+    >
+      {categoryLabel(category)}{' '}
+      <Text variant="bodySmall" tone="muted">
+        ×{weight}
+      </Text>
+    </Text>
+  );
   return (
     <View
       accessible
@@ -31,18 +44,13 @@ function Edge({ edge, names, largest }) {
       aria-label={spokenEdge(edge, names)}
       style={styles.edge}
     >
+      {isStacked && label}
       <View style={styles.line}>
         <View style={styles.side}>
           <StarFigure stars={stars[0]} />
           <Gain points={points} />
         </View>
-        <Text variant="bodyMedium" style={styles.label}>
-          {categoryLabel(category)}
-          <Text variant="bodySmall" tone="muted">
-            {' '}
-            ×{weight}
-          </Text>
-        </Text>
+        {!isStacked && label}
         <View style={[styles.side, styles.right]}>
           <StarFigure stars={stars[1]} />
           <Gain points={-points} />
@@ -88,7 +96,8 @@ const styles = StyleSheet.create({
     columnGap: SPACE.gap,
   },
   right: { flexDirection: 'row-reverse' },
-  label: { flex: 2, textAlign: 'center' },
+  label: { textAlign: 'center' },
+  between: { flex: 2 },
   bars: { flexDirection: 'row', gap: 2 },
   half: { flex: 1 },
 });

@@ -55,6 +55,7 @@ export default function SwapCard({ left, right }) {
       {canEdit && (swap || tried) && (
         <Button
           mode={tried ? 'outlined' : 'filled'}
+          style={styles.button}
           compact
           onPress={tried ? editor.undo : trySwap}
         >
@@ -72,5 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.wide,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2 },
+  button: { minWidth: 76 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
 });

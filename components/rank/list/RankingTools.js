@@ -25,7 +25,6 @@ export default function RankingTools({ view, onHeadToHead }) {
       <Chip
         label={order}
         aria-label={`Sort: ${order}`}
-        icon="sort"
         trailingIcon="expand-more"
         selected={category !== null}
         onPress={() => setOpenSheet('sort')}
@@ -72,5 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.gap,
   },
-  share: { marginLeft: 'auto' },
+  share: { marginLeft: 'auto', marginRight: -SPACE.gap },
 });

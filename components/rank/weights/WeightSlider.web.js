@@ -13,6 +13,7 @@ export default function WeightSlider({
 }) {
   const { colors, dark } = useTheme();
   const input = useRef(null);
+  const valueWhenTouched = useRef(value);
 
   // React's onChange fires on every step. The DOM's own waits for the release.
   useEffect(() => {
@@ -32,6 +33,11 @@ export default function WeightSlider({
       aria-valuetext={valueText}
       value={value}
       onChange={({ target }) => onMove(target.valueAsNumber)}
+      onPointerDown={() => {
+        valueWhenTouched.current = value;
+      }}
+      // The thumb jumps to any touch, even one that turns out to be a scroll.
+      onPointerCancel={() => onMove(valueWhenTouched.current)}
       style={{
         flex: 1,
         minWidth: 0,
