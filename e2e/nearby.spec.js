@@ -23,9 +23,10 @@ test('reaching a saved college prompts once a day, and starts the visit', async 
   openDevice,
 }) => {
   const student = await server.signUp();
-  const [loved, liked] = await saveColleges(student, {
+  const [loved, passed, liked] = await saveColleges(student, {
     'sample-01': 'love',
     'sample-02': 'like',
+    'sample-03': 'like',
   });
   const page = await openDevice(student, {
     permissions: ['geolocation'],
@@ -44,7 +45,12 @@ test('reaching a saved college prompts once a day, and starts the visit', async 
   await button(page, 'Not now').click();
   await page.reload();
   await expect(locationSwitch(page)).toBeChecked();
-  await expect(promptFor(page, loved)).toBeHidden();
+
+  // The second prompt going away shows that the walk back has been noticed.
+  await walkTo(passed);
+  await expect(promptFor(page, passed)).toBeVisible();
+  await walkTo(loved);
+  await expect(shown(page, /You’re near/)).toBeHidden();
 
   await walkTo(liked);
   await expect(promptFor(page, liked)).toBeVisible();

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/navigation/goBack';
 import UsesLeft from '@/components/premium/UsesLeft';
 import Button from '@/components/ui/Button';
@@ -6,7 +6,7 @@ import Notice from '@/components/ui/Notice';
 import Page from '@/components/ui/Page';
 import SubmitButton from '@/components/ui/SubmitButton';
 import Text from '@/components/ui/Text';
-import { SPACE } from '@/constants/Layout';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { contactFormValues } from '@/core/contacts';
 import { contactDetails } from '@/core/schemas/contacts';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -55,25 +55,37 @@ export default function NewContactForm({ college, outcome, onScan }) {
   }
 
   return (
-    <Page style={styles.form}>
-      <Text variant="titleMedium" heading={2}>
-        {college.name}
-      </Text>
-      {cardId && <CardImage record={{ id: cardId }} />}
-      {outcome && <Notice {...NOTICES[outcome]} />}
-      <ContactFields form={form} />
-      {cardId && <UsesLeft limit="cardScan" />}
-      <SubmitButton form={form}>Save contact</SubmitButton>
-      <Button mode="outlined" icon="document-scanner" onPress={onScan}>
-        {cardId || outcome ? 'Scan again' : 'Scan a card instead'}
-      </Button>
-      {form.hasDraft && (
-        <Button mode="text" destructive onPress={discard}>
-          Discard
+    <>
+      <Page style={styles.form}>
+        <Text variant="titleMedium" heading={2}>
+          {college.name}
+        </Text>
+        {cardId && <CardImage record={{ id: cardId }} />}
+        {outcome && <Notice {...NOTICES[outcome]} />}
+        <ContactFields form={form} />
+        {cardId && <UsesLeft limit="cardScan" />}
+        <Button mode="outlined" icon="document-scanner" onPress={onScan}>
+          {cardId || outcome ? 'Scan again' : 'Scan a card instead'}
         </Button>
-      )}
-    </Page>
+        {form.hasDraft && (
+          <Button mode="text" destructive onPress={discard}>
+            Discard
+          </Button>
+        )}
+      </Page>
+      <View style={styles.footer}>
+        <SubmitButton form={form}>Save contact</SubmitButton>
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: SPACE.wide } });
+const styles = StyleSheet.create({
+  form: { gap: SPACE.wide },
+  footer: {
+    ...READABLE_WIDTH,
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.gap,
+  },
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
-import Notice from '@/components/ui/Notice';
+import Card from '@/components/ui/Card';
+import Text from '@/components/ui/Text';
 import { openLiveVisit } from '@/components/visits/openVisit';
 import { SPACE } from '@/constants/Layout';
 import { promptText } from '@/core/nearby';
@@ -12,8 +13,10 @@ export default function NearbyPrompt({ style }) {
   if (!campus) return null;
 
   return (
-    <View style={style}>
-      <Notice icon="near-me">{promptText(campus)}</Notice>
+    <Card style={[styles.card, style]}>
+      <Text variant="labelMedium" role="status" aria-live="polite">
+        {promptText(campus)}
+      </Text>
       <View style={styles.answers}>
         <Button mode="text" compact onPress={dismissPrompt}>
           Not now
@@ -22,16 +25,16 @@ export default function NearbyPrompt({ style }) {
           Start visit
         </Button>
       </View>
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACE.tight, padding: SPACE.wide },
   answers: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: SPACE.gap,
-    paddingTop: SPACE.tight,
   },
 });

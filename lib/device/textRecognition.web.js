@@ -19,6 +19,7 @@ async function startWorker() {
     tessedit_pageseg_mode: PSM.SPARSE_TEXT,
     // Sauvola's local threshold, since the default loses text in a shadow.
     thresholding_method: '2',
+    debug_file: '/dev/null',
   });
   return worker;
 }
