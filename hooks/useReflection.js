@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { reflectionEdits, savedReflection } from '@/core/ranking/reflection';
+import {
+  reflectionDraftKey,
+  reflectionEdits,
+  savedReflection,
+} from '@/core/ranking/reflection';
 import { answer } from '@/core/schemas/ranking';
 import { answerQuestions, rateVisit } from '@/lib/sync/operations/ranking';
 import { useRecords, write } from '@/stores/records';
@@ -16,7 +20,10 @@ export const answerProblem = (text) =>
 export function useReflection(visitId) {
   const rating = useRecords((state) => state.records.rating);
   const reflection = useRecords((state) => state.records.reflection);
-  const [draft, keepDraft] = useKeptState(`reflection:${visitId}`, NO_DRAFT);
+  const [draft, keepDraft] = useKeptState(
+    reflectionDraftKey(visitId),
+    NO_DRAFT
+  );
   const saved = savedReflection({ rating, reflection }, visitId);
   const { ratings, answers } = reflectionEdits(saved, draft);
   const isEdited = hasAny(ratings) || hasAny(answers);

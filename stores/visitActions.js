@@ -1,4 +1,5 @@
 // Every visit is started, planned, logged and ended here, and nowhere else.
+import { reflectionDraftKey } from '@/core/ranking/reflection';
 import { changedFields } from '@/core/records';
 import { entriesOf } from '@/core/visits/digest';
 import {
@@ -13,7 +14,7 @@ import { requestAllowance } from './allowance';
 import { useCatalogue } from './catalogue';
 import { discardDraft, saveLeftovers } from './composer';
 import { askToConfirm } from './messages';
-import { currentTime, useRecords, write } from './records';
+import { currentTime, keep, useRecords, write } from './records';
 
 const records = () => useRecords.getState().records;
 const visits = () => Object.values(records().visit);
@@ -104,5 +105,7 @@ export async function deleteVisit({ id, collegeId }, beforeDeleting) {
   if (!agreed) return false;
   beforeDeleting?.();
   discardDraft(id);
-  return write(operations.deleteVisit, { id });
+  const isDeleted = await write(operations.deleteVisit, { id });
+  if (isDeleted) keep(reflectionDraftKey(id), undefined);
+  return isDeleted;
 }

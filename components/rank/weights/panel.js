@@ -13,5 +13,5 @@ export const panelLook = (colors) => ({
 
 /** A ref. Opening or folding the panel removes the button that had the keyboard's focus. */
 export function takeFocus(button) {
-  button?.focus();
+  button?.focus({ preventScroll: true });
 }
