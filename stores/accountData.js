@@ -4,6 +4,8 @@ import { showToast } from './messages';
 import { workspace } from './records';
 
 const EXPORT_NAME = 'college-visits.zip';
+// The server answers only once it has removed every photo.
+const DELETION_TIMEOUT_MS = 5 * 60_000;
 
 export async function rename(fields) {
   const { displayName } = await workspace().api.patch('/me', fields);
@@ -18,7 +20,13 @@ export async function exportAccount() {
 }
 
 export async function deleteAccount() {
-  await eraseAfter(workspace().api.delete('/me'));
+  await eraseAfter(
+    workspace().api.send({
+      method: 'DELETE',
+      url: '/me',
+      timeout: DELETION_TIMEOUT_MS,
+    })
+  );
   forgetDownload(EXPORT_NAME);
   showToast('Your account and everything in it have been deleted.');
 }

@@ -1,7 +1,7 @@
 // The whole page goes to the provider and back. That needs no popup, and no
 // script of theirs. The token returns in the fragment, which no server sees.
-import { router } from 'expo-router';
 import { newId } from './newId';
+import { providerReply as reply } from './providerReply';
 import { newNonce } from './signInNonce';
 
 const ATTEMPT = 'providerSignIn';
@@ -40,12 +40,8 @@ export async function askProvider({ id, clientIds, authorizationUrl }) {
 
 export async function takeReturnedAnswer() {
   const attempt = JSON.parse(sessionStorage.getItem(ATTEMPT));
-  const reply = new URLSearchParams(location.hash.slice(1));
   if (!attempt || reply.get('state') !== attempt.state) return null;
   sessionStorage.removeItem(ATTEMPT);
-  // The router and the browser each keep the fragment, and restore the other's.
-  history.replaceState(history.state, '', location.pathname);
-  router.setParams({ '#': '' });
 
   if (DECLINED.includes(reply.get('error'))) return null;
   if (!reply.has('id_token')) throw new Error(reply.get('error'));

@@ -1,0 +1,2 @@
+// Only a browser is sent back from a provider with a reply in its address.
+export const providerReply = null;
