@@ -1,5 +1,6 @@
 // Every decision on who may see or change a student's records is made here.
 import { PRIVATE_TYPES } from '../core/records.js';
+import { prepared } from './db/prepared.js';
 import { forbidden, notFound } from './errors.js';
 import { findRow } from './records/read.js';
 
@@ -7,18 +8,19 @@ export function requireRole(user, role) {
   if (user.role !== role) throw forbidden(`Only a ${role} can do this.`);
 }
 
+const activeLinks = prepared((db, pair) =>
+  db
+    .selectFrom('links')
+    .select('id')
+    .where((where) => where.and({ ...pair, state: 'active' }))
+);
+
 /** The student, or a parent whose link to them is active. */
 export async function mayFollow(db, user, studentId) {
   if (user.id === studentId) return user.role === 'student';
   if (user.role !== 'parent') return false;
-  const link = await db
-    .selectFrom('links')
-    .select('id')
-    .where('parentId', '=', user.id)
-    .where('studentId', '=', studentId)
-    .where('state', '=', 'active')
-    .executeTakeFirst();
-  return Boolean(link);
+  const links = await activeLinks(db, { parentId: user.id, studentId });
+  return links.length > 0;
 }
 
 export async function requireFollower(db, user, studentId) {

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { now } from './clock.js';
 import { notFound, replyWithError } from './errors.js';
 
@@ -36,9 +36,13 @@ export async function configureHttp(app) {
       body === '' ? done(null, undefined) : parseJson(request, body, done)
   );
 
-  await app.register(helmet, {
+  // Helmet itself, since its Fastify plugin works out the headers on every request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, done)
+  );
   // Tokens travel in a header, never a cookie, so any origin may call.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

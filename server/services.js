@@ -1,11 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createBatches } from './batches.js';
 import { createCatalogue } from './catalogue/service.js';
-import { connect, IN_MEMORY, sqlitePath } from './db/connect.js';
+import { connect, sqlitePath } from './db/connect.js';
 import { createSharedEvents } from './db/sharedEvents.js';
+import { IN_MEMORY } from './db/sqlite.js';
 import { createEvents } from './events.js';
 import { bucketStore } from './media/bucketStore.js';
 import { folderStore, memoryStore } from './media/stores.js';
+import { commitWrites } from './records/writeAccount.js';
 
 const mediaStore = (config) =>
   config.S3_BUCKET_URL
@@ -21,12 +24,15 @@ export async function openServices(config, { inMemory = false } = {}) {
       : createEvents();
   const media = inMemory ? memoryStore() : mediaStore(config);
   const catalogue = createCatalogue(db);
+  const commitInBatch = createBatches((writes) =>
+    commitWrites({ db, events }, writes)
+  );
 
   async function close() {
     await events.close();
     await db.destroy();
   }
-  return { config, db, events, media, catalogue, close };
+  return { config, db, events, media, catalogue, commitInBatch, close };
 }
 
 /** Runs a command's work, and closes the services after it. */

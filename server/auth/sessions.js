@@ -1,4 +1,5 @@
 import { now } from '../clock.js';
+import { prepared } from '../db/prepared.js';
 import { unauthorized } from '../errors.js';
 import { digest, newToken } from './secrets.js';
 import { describeUser } from './users.js';
@@ -13,14 +14,19 @@ export async function startSession(db, user) {
   return { token, user: describeUser(user) };
 }
 
-export const findUserByToken = (db, token) =>
+const usersBySession = prepared((db, { tokenHash }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.tokenHash')
-    .where('sessions.tokenHash', '=', digest(token))
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', tokenHash)
+);
+
+export async function findUserByToken(db, token) {
+  const [user] = await usersBySession(db, { tokenHash: digest(token) });
+  return user;
+}
 
 /** A route needs a token unless its config says `public: true`. */
 export async function authenticate(request) {

@@ -1,9 +1,25 @@
 import { requireRoomForRecord } from '../capacity.js';
 import { now } from '../clock.js';
+import { prepared } from '../db/prepared.js';
 import { findRow } from './read.js';
+
+const upsertRow = prepared((db, row) => {
+  const { seq, updatedAt, content, fieldTimes } = row;
+  return db
+    .insertInto('records')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['type', 'id', 'ownerId'])
+        .doUpdateSet({ seq, updatedAt, content, fieldTimes })
+    );
+});
 
 /** Writes one account's records, inside the transaction that holds its lock. */
 export class AccountWriter {
+  // Under the lock, a row stays as it was read until this writer stores it.
+  #found = new Map();
+
   constructor(db, owner) {
     this.db = db;
     this.owner = owner;
@@ -12,7 +28,12 @@ export class AccountWriter {
   }
 
   find(type, id) {
-    return findRow(this.db, { type, id, ownerId: this.owner.id });
+    const key = `${type} ${id}`;
+    if (!this.#found.has(key)) {
+      const match = { type, id, ownerId: this.owner.id };
+      this.#found.set(key, findRow(this.db, match));
+    }
+    return this.#found.get(key);
   }
 
   /** Stores a record whose id the client made. The caller has checked the id. */
@@ -79,13 +100,10 @@ export class AccountWriter {
       content: record && JSON.stringify(record),
       fieldTimes: row.fieldTimes ?? null,
     };
-    await this.db
-      .insertInto('records')
-      .values({ type, id, ownerId: this.owner.id, visitId, authorId, ...state })
-      .onConflict((conflict) =>
-        conflict.columns(['type', 'id', 'ownerId']).doUpdateSet(state)
-      )
-      .execute();
+    const identity = { type, id, ownerId: this.owner.id, visitId, authorId };
+    this.#found.delete(`${type} ${id}`);
+    // Not awaited, to spare a round trip: if it fails, the transaction does.
+    upsertRow(this.db, { ...identity, ...state }).catch(() => {});
     return record;
   }
 }

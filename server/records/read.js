@@ -1,4 +1,5 @@
 import { indexRecords } from '../../core/records.js';
+import { prepared } from '../db/prepared.js';
 import { notFound } from '../errors.js';
 
 /** A stored row, with its content parsed into `record` (null once deleted). */
@@ -27,8 +28,10 @@ export const selectRows = (db, match) =>
     .selectAll()
     .where((where) => where.and(match));
 
+const matchingRows = prepared(selectRows);
+
 export async function findRow(db, match) {
-  const row = await selectRows(db, match).executeTakeFirst();
+  const [row] = await matchingRows(db, match);
   return row && parseRow(row);
 }
 
@@ -48,12 +51,15 @@ export async function readRecords(db, ownerId, types) {
   return indexRecords(rows.map(parseRow));
 }
 
-/** An account's rows changed after `seq`, oldest first, deletions included. */
-export async function readRowsAfter(db, ownerId, { after, limit }) {
-  const rows = await selectRows(db, { ownerId })
+const rowsAfter = prepared((db, { ownerId, after, limit }) =>
+  selectRows(db, { ownerId })
     .where('seq', '>', after)
     .orderBy('seq')
     .limit(limit)
-    .execute();
+);
+
+/** An account's rows changed after `seq`, oldest first, deletions included. */
+export async function readRowsAfter(db, ownerId, { after, limit }) {
+  const rows = await rowsAfter(db, { ownerId, after, limit });
   return rows.map(parseRow);
 }

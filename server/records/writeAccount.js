@@ -1,17 +1,62 @@
+import { pipelinedTransaction } from '../db/pipeline.js';
+import { prepared } from '../db/prepared.js';
 import { notFound } from '../errors.js';
 import { AccountWriter } from './AccountWriter.js';
 
-/** Holds a user's lock until the transaction ends, and returns their row. */
-export async function lockAccount(transaction, ownerId) {
-  // An update locks the row on both databases; SQLite has no FOR UPDATE.
-  const owner = await transaction
+// An update locks the row on both databases; SQLite has no FOR UPDATE.
+const lockUser = prepared((db, { id }) =>
+  db
     .updateTable('users')
     .set((row) => ({ seq: row.ref('seq') }))
-    .where('id', '=', ownerId)
+    .where('id', '=', id)
     .returningAll()
-    .executeTakeFirst();
+);
+
+const storeSeq = prepared((db, { id, seq }) =>
+  db.updateTable('users').set({ seq }).where('id', '=', id)
+);
+
+/** Holds a user's lock until the transaction ends, and returns their row. */
+export async function lockAccount(transaction, ownerId) {
+  const [owner] = await lockUser(transaction, { id: ownerId });
   if (!owner) throw notFound('account');
   return owner;
+}
+
+async function runInTurn(db, ownerId, writes, outcomes) {
+  const owner = await lockAccount(db, ownerId);
+  const account = new AccountWriter(db, owner);
+  for (const write of writes) {
+    if (write.ownerId !== ownerId) continue;
+    const result = await write.work(account);
+    outcomes.set(write, { result, tasks: account.afterCommit.splice(0) });
+  }
+  if (account.seq !== owner.seq) {
+    await storeSeq(db, { id: ownerId, seq: account.seq });
+  }
+}
+
+/** Commits all of these `{ownerId, work}`, or none. Accounts go side by side. */
+export async function commitWrites({ db, events }, writes) {
+  // Every process takes its locks in one order, so that none can deadlock.
+  const ownerIds = [...new Set(writes.map(({ ownerId }) => ownerId))].sort();
+  const outcomes = new Map();
+  await pipelinedTransaction(db, async (transaction) => {
+    const runs = ownerIds.map((ownerId) =>
+      runInTurn(transaction, ownerId, writes, outcomes)
+    );
+    // A rollback must wait until no work can send another query.
+    await Promise.allSettled(runs);
+    await Promise.all(runs);
+  });
+
+  for (const ownerId of ownerIds) events.publish(ownerId);
+  return writes.map((write) => outcomes.get(write));
+}
+
+async function finish(services, { result, tasks }) {
+  for (const task of tasks) await task(services);
+  return result;
 }
 
 /**
@@ -20,23 +65,15 @@ export async function lockAccount(transaction, ownerId) {
  * sync cursor never skips a change. Inside, query through `account.db` only.
  */
 export async function writeAccount(services, ownerId, work) {
-  const { db, events } = services;
-  let account;
-  const result = await db.transaction().execute(async (transaction) => {
-    const owner = await lockAccount(transaction, ownerId);
-    account = new AccountWriter(transaction, owner);
-    const outcome = await work(account);
-    if (account.seq !== owner.seq) {
-      await transaction
-        .updateTable('users')
-        .set({ seq: account.seq })
-        .where('id', '=', ownerId)
-        .execute();
-    }
-    return outcome;
-  });
+  const [outcome] = await commitWrites(services, [{ ownerId, work }]);
+  return finish(services, outcome);
+}
 
-  events.publish(ownerId);
-  for (const task of account.afterCommit) await task(services);
-  return result;
+/**
+ * As writeAccount, but writes that arrive together share one commit. So `work`
+ * is run again if a neighbor fails, and must neither change the user's row nor
+ * lock another account.
+ */
+export async function writeAccountInBatch(services, ownerId, work) {
+  return finish(services, await services.commitInBatch({ ownerId, work }));
 }

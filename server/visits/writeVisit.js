@@ -1,5 +1,5 @@
-import { findVisibleRow } from '../access.js';
-import { writeAccount } from '../records/writeAccount.js';
+import { findVisibleRow, requireFollower } from '../access.js';
+import { writeAccountInBatch } from '../records/writeAccount.js';
 
 /** Runs `work(account, visitRow)` under the student's lock. The row may be a tombstone. */
 export async function writeVisit(app, user, visitId, work) {
@@ -8,11 +8,13 @@ export async function writeVisit(app, user, visitId, work) {
       ? user.id
       : (await findVisibleRow(app.db, user, 'visit', visitId)).ownerId;
 
-  return writeAccount(app, ownerId, async (account) => {
+  return writeAccountInBatch(app, ownerId, async (account) => {
     // Checked under the lock, so that no write slips in after a revocation.
-    return work(
-      account,
-      await findVisibleRow(account.db, user, 'visit', visitId)
-    );
+    await requireFollower(account.db, user, ownerId);
+    // A visit that isn't in this account is refused as unknown, or as another's.
+    const row =
+      (await account.find('visit', visitId)) ??
+      (await findVisibleRow(account.db, user, 'visit', visitId));
+    return work(account, row);
   });
 }
