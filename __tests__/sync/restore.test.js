@@ -67,6 +67,7 @@ async function writeAfterBackup({
     id: randomUUID(),
     collegeId: COLLEGE_ID,
     name: 'A Counselor',
+    hasCard: true,
     photo: { full: bytes, thumbnail: bytes },
   });
   await writeNote(phone, await writeVisit(phone), 'In a later visit');
