@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef } from 'react';
+import { refreshQueries } from '@/lib/family/queries';
 import { useConnection } from '@/stores/connection';
 import { showToast } from '@/stores/messages';
 import { keep, useRecords, workspace } from '@/stores/records';
@@ -12,6 +13,14 @@ const JOINED = 'joinedVisit';
 
 /** `{studentId, isLoaded, failure}` of the student whose records are in the store. */
 export const useFollowed = () => useRecords((state) => state.followed);
+
+/** Calls back with the next student's id, or null, when one is unlinked or turned away from. */
+const onLeavingStudent = (listener) =>
+  useRecords.subscribe(({ followed }, { followed: before }) => {
+    if (before.studentId && followed.studentId !== before.studentId) {
+      listener(followed.studentId);
+    }
+  });
 
 /** Keeps the chosen student's records in the store, and no unlinked student's. */
 export function useFollowChosenStudent() {
@@ -28,6 +37,9 @@ export function useFollowChosenStudent() {
     opened?.following.follow(studentId);
     opened?.pull();
   }, [linkId, studentId, linkedIds]);
+
+  // A refused pull can be the first news that a link has ended.
+  useEffect(() => onLeavingStudent((nextId) => nextId || refreshQueries()), []);
 }
 
 /** Says why a student, or a request, has gone from a parent's screens. */
@@ -74,16 +86,7 @@ export function useRememberJoinedVisit() {
     else if (joined) keep(JOINED, undefined);
   }, [hasCaughtUp, joined, id, collegeId, isOpen]);
 
-  // Its student was unlinked, or turned away from.
-  useEffect(
-    () =>
-      useRecords.subscribe(({ followed }, { followed: before }) => {
-        if (before.studentId && followed.studentId !== before.studentId) {
-          keep(JOINED, undefined);
-        }
-      }),
-    []
-  );
+  useEffect(() => onLeavingStudent(() => keep(JOINED, undefined)), []);
 }
 
 /** After a restart with no signal, what is known of the visit that was joined. */

@@ -34,7 +34,7 @@ export default function DashboardScreen() {
   }
   return (
     <Screen title="Dashboard" isTab>
-      <Page>
+      <Page key={pending.length}>
         {notices}
         {isLoaded ? (
           <Section
@@ -42,7 +42,7 @@ export default function DashboardScreen() {
               pending.length > 0 ? 'Link another student' : 'Link a student'
             }
           >
-            <CodeForm key={pending.length} />
+            <CodeForm />
           </Section>
         ) : (
           <LinksPlaceholder />

@@ -8,12 +8,15 @@ import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { MAX_STUDENTS } from '@/core/family';
 import { useLinks } from '@/hooks/useLinks';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { chooseLink, endLink } from '@/stores/familyActions';
+import { showToast } from '@/stores/messages';
 import CodeForm from './CodeForm';
 
 /** The Dashboard's title: the student's name, which opens the list of students. */
 export default function StudentSwitcher({ link }) {
   const { active } = useLinks();
+  const hasLargeText = useHasLargeText();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const { studentName } = link;
@@ -21,6 +24,11 @@ export default function StudentSwitcher({ link }) {
   function choose(id) {
     chooseLink(id);
     close();
+  }
+
+  function confirmSent() {
+    close();
+    showToast('Request sent. Your student approves it in Family.');
   }
 
   function stopFollowing() {
@@ -42,7 +50,7 @@ export default function StudentSwitcher({ link }) {
         <Text
           variant="titleLarge"
           tone="primary"
-          numberOfLines={2}
+          numberOfLines={hasLargeText ? 1 : 2}
           style={styles.name}
         >
           {studentName}
@@ -77,7 +85,7 @@ export default function StudentSwitcher({ link }) {
         </View>
       </Sheet>
       <Sheet visible={sheet === 'code'} title="Link a student" onClose={close}>
-        <CodeForm onSent={close} />
+        <CodeForm onSent={confirmSent} />
       </Sheet>
     </>
   );

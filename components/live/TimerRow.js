@@ -27,7 +27,7 @@ export default function TimerRow({ visit, onEnd }) {
         </Button>
       ) : (
         <Text variant="labelMedium" tone="primary">
-          Live
+          {visit.startedAt ? 'Live' : 'Reconnecting…'}
         </Text>
       )}
     </View>
