@@ -8,9 +8,17 @@ import { useTourQuestions } from '@/hooks/useTourQuestions';
 import { useVisitEntries } from '@/hooks/useVisitParts';
 import DockButton from './DockButton';
 
-function QuestionRows({ visitId, questions, onAsk }) {
-  const entries = useVisitEntries(visitId);
+function QuestionRows({ visit, onAsk }) {
+  const questions = useTourQuestions(visit.collegeId);
+  const entries = useVisitEntries(visit.id);
   const isLarge = useHasLargeText();
+  if (questions.length === 0) {
+    return (
+      <Text>
+        Questions appear once this college’s details are on this device.
+      </Text>
+    );
+  }
   return questions.map((question) => {
     const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
     return (
@@ -28,9 +36,7 @@ function QuestionRows({ visitId, questions, onAsk }) {
 
 /** Opens the questions worth asking on this college's tour. `onAsk` gets the one tapped. */
 export default function QuestionsButton({ visit, onAsk }) {
-  const questions = useTourQuestions(visit.collegeId);
   const [isOpen, setIsOpen] = useState(false);
-  if (questions.length === 0) return null;
 
   function ask(question) {
     setIsOpen(false);
@@ -55,7 +61,7 @@ export default function QuestionsButton({ visit, onAsk }) {
           Tap a question to note the answer.
         </Text>
         <View>
-          <QuestionRows visitId={visit.id} questions={questions} onAsk={ask} />
+          <QuestionRows visit={visit} onAsk={ask} />
         </View>
       </Sheet>
     </>
