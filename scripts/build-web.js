@@ -13,7 +13,15 @@ import { announce, filesUnder, isUpToDate, ROOT, run } from './steps.js';
 
 const SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'core', 'hooks', 'lib'],
-  ...['public', 'stores', 'app.config.js', 'index.js', 'package-lock.json'],
+  ...[
+    'public',
+    'stores',
+    'app.config.js',
+    'index.js',
+    'metro.config.cjs',
+    'babel.config.cjs',
+    'package-lock.json',
+  ],
 ];
 // What lib/device/textRecognition.web.js loads when a card is first scanned.
 const CARD_READER = [
