@@ -4,7 +4,7 @@ export const collegeAt = (id, lat, lon, more) => ({
   name: `College ${id}`,
   city: 'Testville',
   state: 'OH',
-  size: null,
+
   acceptanceRate: null,
   closed: false,
   lat,

@@ -1,5 +1,6 @@
 import Notice from '@/components/ui/Notice';
 import { columnsOf } from '@/core/compare/names';
+import { useFollowed } from '@/hooks/useFollowing';
 import { useChosenLink } from '@/hooks/useLinks';
 import { useCanEdit } from '@/hooks/useUser';
 import FitScores from './FitScores';
@@ -7,31 +8,39 @@ import ProsAndCons from './ProsAndCons';
 import Ratings from './Ratings';
 import Statistics from './Statistics';
 
-/** "Your", a followed student's name, or null for a parent who follows nobody. */
-function useWhose() {
+/** `whose` ratings these are, or else the reason for their `absence`. */
+function useRater() {
+  const isStudent = useCanEdit();
   const link = useChosenLink();
-  if (useCanEdit()) return 'Your';
-  return link ? `${link.studentName}’s` : null;
+  const { isLoaded } = useFollowed();
+  if (isStudent) return { whose: 'Your' };
+  if (!link) {
+    return {
+      absence:
+        'Link to a student on the Dashboard to see their Fit Scores and ratings here.',
+    };
+  }
+  const whose = `${link.studentName}’s`;
+  return isLoaded
+    ? { whose }
+    : {
+        absence: `${whose} Fit Scores and ratings will show once they have downloaded.`,
+      };
 }
 
 export default function Result({ colleges }) {
-  const whose = useWhose();
+  const { whose, absence } = useRater();
   const columns = columnsOf(colleges);
   return (
     <>
-      {whose && <FitScores columns={columns} whose={whose} />}
-      <Statistics colleges={colleges} columns={columns} />
       {whose ? (
-        <>
-          <Ratings columns={columns} whose={whose} />
-          <ProsAndCons columns={columns} />
-        </>
+        <FitScores columns={columns} whose={whose} />
       ) : (
-        <Notice>
-          Link to a student on the Dashboard to see their Fit Scores and ratings
-          here.
-        </Notice>
+        <Notice>{absence}</Notice>
       )}
+      <Statistics colleges={colleges} columns={columns} />
+      {whose && <Ratings columns={columns} whose={whose} />}
+      {whose && <ProsAndCons columns={columns} />}
     </>
   );
 }

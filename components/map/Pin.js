@@ -18,7 +18,7 @@ const LOOKS = {
   planned: {
     icon: 'event',
     tone: 'onSurface',
-    outline: 'M17 1.5 33 17 17 38 1 17z',
+    outline: 'M17 1 33 17 21 31l-4 7-4-7L1 17z',
   },
   tracked: {
     icon: 'favorite',
@@ -56,7 +56,7 @@ export default function Pin({ kind, interest, scale = 1 }) {
         />
       </Svg>
       <View style={[styles.head, { height: HEAD * scale }]}>
-        <Icon name={icon} size={16 * scale} tone="onFill" />
+        <Icon name={icon} size={15 * scale} tone="onFill" />
       </View>
     </View>
   );

@@ -42,29 +42,50 @@ export function spreadPins(pins, scale) {
   const westToEast = [...pins].sort(
     (a, b) => westward(a.lon) - westward(b.lon)
   );
+  let nearRows = [];
   for (const pin of westToEast) {
-    const row = rows.find(([first]) => {
-      const { x, y } = gapOnScreen(first, pin, scale);
-      return x < PIN.width && Math.abs(y) < PIN.height / 2;
-    });
-    if (row) row.push(pin);
-    else rows.push([pin]);
+    const gapFrom = ([first]) => gapOnScreen(first, pin, scale);
+    nearRows = nearRows.filter((row) => gapFrom(row).x < PIN.width);
+    let row = nearRows.find(
+      (near) => Math.abs(gapFrom(near).y) < PIN.height / 2
+    );
+    if (!row) {
+      row = [];
+      rows.push(row);
+      nearRows.push(row);
+    }
+    row.push(pin);
   }
   return rows.flatMap((row) => standAbreast(row, scale));
 }
 
-/** A cluster, moved just above or below any of `spreadPins` that would cover it. */
+const FARTHEST_STEP = 36;
+const DIRECTIONS = [
+  [0, 1],
+  [0, -1],
+  [-1, 0],
+  [1, 0],
+];
+const STEPS = [12, 24, FARTHEST_STEP].flatMap((length) =>
+  DIRECTIONS.map(([x, y]) => ({ x: x * length, y: y * length }))
+);
+
+const covers = ({ x, y }, step) =>
+  Math.abs(x + step.x) < PIN.width &&
+  y + step.y > -PIN.height - CLUSTER_RADIUS &&
+  y + step.y < CLUSTER_RADIUS;
+
+/** A cluster, moved by the least step out from under any of `spreadPins`. */
 export function clearOfPins(mark, pins, scale) {
   if (mark.kind !== 'cluster') return mark;
-  const [above, below] = [-PIN.height - CLUSTER_RADIUS, CLUSTER_RADIUS];
-  const reach = -above * scale;
-  for (const pin of pins) {
-    if (Math.abs(pin.lat - mark.lat) > reach) continue;
-    const { x, y } = gapOnScreen(pin, mark, scale);
-    if (Math.abs(x - pin.offset.x) < PIN.width && y > above && y < below) {
-      const nearer = y < -PIN.height / 2 ? above : below;
-      return { ...mark, offset: { x: 0, y: Math.round(nearer - y) } };
-    }
-  }
-  return mark;
+  const reach = (PIN.height + CLUSTER_RADIUS + FARTHEST_STEP) * scale;
+  const gaps = pins
+    .filter(({ lat }) => Math.abs(lat - mark.lat) < reach)
+    .map((pin) => {
+      const { x, y } = gapOnScreen(pin, mark, scale);
+      return { x: x - pin.offset.x, y };
+    });
+  const isClear = (step) => !gaps.some((gap) => covers(gap, step));
+  if (isClear({ x: 0, y: 0 })) return mark;
+  return { ...mark, offset: STEPS.find(isClear) };
 }

@@ -35,6 +35,17 @@ export function spotsIn(index, { properties: { spot, cluster_id: id } }) {
   return known.get(id);
 }
 
+/** One of the colleges in the town that has the most of them. */
+function inCommonestTown(colleges) {
+  const counts = new Map();
+  let [found] = colleges;
+  for (const college of colleges) {
+    counts.set(college.city, (counts.get(college.city) ?? 0) + 1);
+    if (counts.get(college.city) > counts.get(found.city)) found = college;
+  }
+  return found;
+}
+
 /**
  * The mark for some spots, or null if all their colleges have pins of their own.
  * The index holds every college and `ownIds` are taken out here, so that saving
@@ -56,10 +67,8 @@ export function markOfSpots(allSpots, ownIds) {
   }
   if (colleges.length === 0) return null;
 
-  // A cluster is named for where its largest college is.
-  const { id, name, ...largest } = colleges.reduce((most, college) =>
-    college.size > most.size ? college : most
-  );
+  const [{ id, name }] = colleges;
+  const local = inCommonestTown(colleges);
   const isCluster = colleges.length > 1;
   return {
     id: `${id}+${colleges.length}`,
@@ -67,9 +76,9 @@ export function markOfSpots(allSpots, ownIds) {
     lat: sum.lat / spots.length,
     lon: sum.lon / spots.length,
     label: isCluster
-      ? `${countOf(colleges.length, 'college')} around ${cityAndState(largest)}`
+      ? `${countOf(colleges.length, 'college')} around ${cityAndState(local)}`
       : name,
-    town: largest.city,
+    town: local.city,
     spots,
     colleges,
   };

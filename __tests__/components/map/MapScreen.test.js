@@ -26,10 +26,11 @@ jest.mock('expo-router', () => ({
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));
 
+const BAYSIDE = { city: 'Bayside', state: 'CA' };
 const COLLEGES = [
   ...FIVE_AT_ONE_SPOT,
-  collegeAt('north', 38, -122, { city: 'Bayside', state: 'CA', size: 900 }),
-  collegeAt('south', 37, -122),
+  collegeAt('north', 38, -122, BAYSIDE),
+  collegeAt('south', 37, -122, BAYSIDE),
   collegeAt('closed', 30, -98, { closed: true }),
 ];
 

@@ -124,6 +124,17 @@ test('a cluster steps out from under a pin, and from nothing else', () => {
   assert.equal(offsetBeside(40, -100), undefined);
 });
 
+test('a cluster is named for the town with most of its colleges', () => {
+  const { spots } = groupIntoSpots([
+    collegeAt('edge', 41, -83, { city: 'Edgeton' }),
+    ...FIVE_AT_ONE_SPOT,
+  ]);
+  assert.equal(
+    markOfSpots(spots, new Set()).label,
+    '6 colleges around Testville, OH'
+  );
+});
+
 test('Guam and American Samoa are framed across the Pacific', () => {
   const { longitude, longitudeDelta } = regionOf(boundsOf([GUAM, SAMOA]));
   assert.deepEqual([longitude, longitudeDelta].map(Math.round), [167, 44]);

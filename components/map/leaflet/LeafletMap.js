@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import './focusRing.css';
 import {
   useEffect,
   useEffectEvent,
@@ -91,7 +92,11 @@ export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
         ref={element}
         role="group"
         aria-label="Map of colleges. Arrow keys move it, and plus and minus zoom."
-        style={{ ...CANVAS, background: colors.surfaceVariant }}
+        style={{
+          ...CANVAS,
+          background: colors.surfaceVariant,
+          color: colors.primary,
+        }}
       />
       {map &&
         marksInView(index, view, scene).map((mark) => (
@@ -124,7 +129,7 @@ export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
 }
 
 // Its own stacking context keeps Leaflet's layers under the buttons and the card.
-const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, outlineOffset: -2 };
+const CANVAS = { position: 'absolute', inset: 0, zIndex: 0 };
 
 const styles = StyleSheet.create({
   zoom: {

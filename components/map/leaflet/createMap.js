@@ -20,7 +20,7 @@ export function createMap(element, { isStill }) {
     zoomControl: false,
     zoomAnimation: !isStill,
     zoomSnap: 0,
-    minZoom: 2,
+    minZoom: 1,
     maxZoom: 16,
     maxBounds: latLngBoundsOf(WORLD),
     renderer: L.svg({ padding: 1 }),
