@@ -21,6 +21,7 @@ jest.mock('react-native-maps', () => require('../../support/native/maps'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('@/lib/device/location');
 jest.mock('@/lib/device/focus');
+jest.mock('@/hooks/useLinks', () => ({ useChosenLink: () => undefined }));
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
