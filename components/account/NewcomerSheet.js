@@ -1,9 +1,8 @@
 import Sheet from '@/components/ui/Sheet';
 import SubmitButton from '@/components/ui/SubmitButton';
-import TextField from '@/components/ui/TextField';
 import { registration } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
-import RoleChoice from './RoleChoice';
+import { NameField, RoleField } from './ProfileFields';
 
 const profile = registration.pick({ role: true, displayName: true });
 
@@ -21,17 +20,8 @@ export default function NewcomerSheet({ name = '', onCreate, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Create account</SubmitButton>}
     >
-      <RoleChoice
-        value={form.values.role}
-        onChange={(role) => form.setValue('role', role)}
-      />
-      <TextField
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-        {...form.field('displayName')}
-      />
+      <RoleField form={form} />
+      <NameField form={form} />
     </Sheet>
   );
 }

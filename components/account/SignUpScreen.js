@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import Button from '@/components/ui/Button';
 import SubmitButton from '@/components/ui/SubmitButton';
-import TextField from '@/components/ui/TextField';
 import { registration } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
 import { signInThrough } from '@/stores/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
-import RoleChoice from './RoleChoice';
+import { NameField, RoleField } from './ProfileFields';
 
 const BLANK = { role: 'student', displayName: '', email: '', password: '' };
 
@@ -22,17 +21,8 @@ export default function SignUpScreen() {
       title="Remember every campus"
       lead="Research colleges, log visits with or without signal, and rank them by what matters to you."
     >
-      <RoleChoice
-        value={form.values.role}
-        onChange={(role) => form.setValue('role', role)}
-      />
-      <TextField
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-        {...form.field('displayName')}
-      />
+      <RoleField form={form} />
+      <NameField form={form} />
       <EmailField form={form} />
       <PasswordField form={form} isNew />
       <SubmitButton form={form}>Create account</SubmitButton>

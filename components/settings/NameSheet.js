@@ -1,6 +1,6 @@
+import { NameField } from '@/components/account/ProfileFields';
 import Sheet from '@/components/ui/Sheet';
 import SubmitButton from '@/components/ui/SubmitButton';
-import TextField from '@/components/ui/TextField';
 import { accountEdit } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
 import { rename } from '@/stores/accountData';
@@ -16,14 +16,7 @@ export default function NameSheet({ visible, displayName, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Save</SubmitButton>}
     >
-      <TextField
-        label="Your name"
-        hint="Your family sees this name."
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submit}
-        {...form.field('displayName')}
-      />
+      <NameField form={form} hint="Your family sees this name." />
     </Sheet>
   );
 }
