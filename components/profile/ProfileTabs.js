@@ -5,12 +5,16 @@ import LoadingState from '@/components/ui/LoadingState';
 import SectionTabs from '@/components/ui/SectionTabs';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { SECTIONS } from '@/core/profile/sections';
+import { useCatalogue } from '@/stores/catalogue';
 import ProfileHeader from './ProfileHeader';
 import ProfileSection from './ProfileSection';
 
 const NAME_HEIGHT = 36;
 
 function Waiting({ status, retry }) {
+  const isOnDevice = useCatalogue((state) => state.hasDetails);
+  // Reading from the device takes a frame, in which a spinner would only flash.
+  if (status === 'loading' && isOnDevice) return null;
   return status === 'error' ? (
     <ErrorState
       title="These figures aren’t on this device yet"

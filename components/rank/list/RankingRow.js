@@ -31,7 +31,7 @@ function usePriceText(collegeId) {
   const { amount, caption } = familyPrice(college, aboutMe);
   return amount === null
     ? 'Net price not reported'
-    : `${formatMoney(amount)}/yr ${caption}`;
+    : `${formatMoney(amount)}/yr ${caption}${amount < 0 ? ': aid exceeds the cost' : ''}`;
 }
 
 /** One college of the ranking. With `category`, it shows its stars in that too. */

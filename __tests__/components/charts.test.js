@@ -1,0 +1,71 @@
+import { render, screen } from '@testing-library/react-native';
+import { PaperProvider } from 'react-native-paper';
+import { Circle, Line, Path, Rect } from 'react-native-svg';
+import Bar from '@/components/charts/Bar';
+import Dots from '@/components/charts/Dots';
+import RangeBar from '@/components/charts/RangeBar';
+import Ring from '@/components/charts/Ring';
+import StackedBar from '@/components/charts/StackedBar';
+import TrendLine from '@/components/charts/TrendLine';
+import { THEMES } from '@/hooks/useAppTheme';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+/** One prop of every shape of a kind that a chart draws. */
+function drawn(chart, Shape, prop) {
+  render(<PaperProvider theme={THEMES.light}>{chart}</PaperProvider>);
+  return screen.UNSAFE_queryAllByType(Shape).map(({ props }) => props[prop]);
+}
+
+test('a bar at or below zero draws only its track, and none overruns it', () => {
+  expect(drawn(<Bar share={-0.2} />, Rect, 'width')).toEqual(['100%']);
+  expect(drawn(<Bar share={0} />, Rect, 'width')).toEqual(['100%']);
+  expect(drawn(<Bar share={1.4} tick={0.5} />, Rect, 'width')).toEqual([
+    '100%',
+    '100.00%',
+  ]);
+});
+
+test('a stacked bar skips an empty part', () => {
+  expect(drawn(<StackedBar values={[30, 0, 10]} />, Rect, 'x')).toEqual([
+    '0.00%',
+    '75.00%',
+  ]);
+});
+
+test('a score is marked at its place on the scale', () => {
+  const range = (
+    <RangeBar
+      scale={{ lowest: 400, highest: 1600 }}
+      low={1100}
+      high={1300}
+      marker={1000}
+    />
+  );
+  expect(drawn(range, Circle, 'cx')).toEqual(['50.00%']);
+});
+
+test('a ring’s tick turns with its share', () => {
+  expect(drawn(<Ring share={0.5} tick={0.25} />, Line, 'transform')).toEqual([
+    'rotate(90 28 28)',
+  ]);
+});
+
+test('there is a dot for each person', () => {
+  const groups = [
+    { mark: 'full', count: 61 },
+    { mark: 'half', count: 9 },
+    { mark: 'empty', count: 30 },
+  ];
+  const paths = drawn(<Dots groups={groups} />, Path, 'd');
+  expect(paths.map((path) => path.match(/M/g).length)).toEqual([61, 9, 9, 30]);
+});
+
+test('an unchanged price draws a level line', () => {
+  expect(drawn(<TrendLine values={[0, 0, 0]} />, Circle, 'cy')).toEqual([
+    38, 38, 38,
+  ]);
+});
