@@ -29,6 +29,10 @@ export function parseRawText(cell) {
 
 export const parseText = (cell) => parseRawText(cell).replace(/\s+/g, ' ');
 
+/** Branches with no name of their own are published as "Leston College -". */
+export const parseName = (cell) =>
+  parseText(cell).replace(/(?<=[^\s-])[\s-]+$/, '');
+
 export function parseState(cell) {
   if (/^[a-z]{2}$/i.test(cell)) return cell.toUpperCase();
   throw new Error('is not a two-letter code');

@@ -25,6 +25,11 @@ test('a missing or suppressed figure is null, and a real 0 stays', async (t) => 
   }
 });
 
+test('a name loses a dangling dash, and keeps one inside it', async (t) => {
+  const { name } = await collegeWith(t, { INSTNM: 'Elm College - North  - ' });
+  assert.equal(name, 'Elm College - North');
+});
+
 test('a net price may be negative or zero', async (t) => {
   const college = await collegeWith(t, {
     NPT41_PUB: -1200,

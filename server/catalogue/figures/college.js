@@ -1,5 +1,10 @@
 // Where each field of a College comes from. core/catalogue/college.js has the shape.
-import { parseRawText, parseState, parseWebAddress } from '../cells.js';
+import {
+  parseName,
+  parseRawText,
+  parseState,
+  parseWebAddress,
+} from '../cells.js';
 import {
   admissions,
   athletics,
@@ -86,7 +91,7 @@ const ofMostStudents = (stem) => {
 
 export const readCollege = group({
   id: (rows) => rows.id,
-  name: text('INSTNM'),
+  name: scorecard.column('INSTNM', parseName),
   city: text('CITY'),
   state: scorecard.column('STABBR', parseState),
   lat,
