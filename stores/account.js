@@ -56,9 +56,19 @@ async function expire() {
   return leave();
 }
 
+/** Another browser tab has changed the user, signed out, or signed in as someone else. */
+function followOtherTab([{ value: user }]) {
+  if (user?.id === useAccount.getState().user?.id) {
+    return useAccount.setState({ user: user ?? null });
+  }
+  useAccount.setState({ user: null, recoveryCode: null });
+  return closeRecords();
+}
+
 /** Opens the account that was signed in last, with no need of a network. */
 export async function resumeAccount() {
   const database = await deviceDatabase();
+  database.watch('account', followOtherTab);
   const [user, token, recoveryCode] = await Promise.all([
     database.read('account', 'user'),
     readSecret('token'),

@@ -31,12 +31,18 @@ export const workspace = () => current;
 /** Milliseconds now, by the server's clock where the device's is wrong. */
 export const currentTime = () => current?.clock.now() ?? Date.now();
 
+function showKept(writes) {
+  const changed = Object.fromEntries(writes.map((it) => [it.key, it.value]));
+  useRecords.setState(({ kept }) => ({ kept: { ...kept, ...changed } }));
+}
+
 export async function openRecords({ user, token }, listeners) {
   const database = await openDatabase(`account-${user.id}`);
   const files = openPhotoFiles(user.id, database);
   const isOnline = () => useConnection.getState().isOnline;
-  const [kept, opened] = await Promise.all([
-    database.readAll('kept'),
+  database.watch('kept', showKept);
+  const [, opened] = await Promise.all([
+    database.readAll('kept').then((kept) => useRecords.setState({ kept })),
     openWorkspace({
       user,
       token,
@@ -48,7 +54,6 @@ export async function openRecords({ user, token }, listeners) {
       },
     }),
   ]);
-  useRecords.setState({ kept });
   current = { ...opened, token, files, stopWatching: onReconnect(opened.sync) };
   opened.sync();
 }
@@ -83,7 +88,7 @@ export async function write(operation, args) {
 /** Keeps a value for this account on this device. Undefined removes it. */
 export function keep(key, value) {
   if (!current) return;
-  useRecords.setState(({ kept }) => ({ kept: { ...kept, [key]: value } }));
+  showKept([{ key, value }]);
   current.database
     .commit([{ collection: 'kept', key, value }])
     .catch(reportUnsaved);

@@ -28,6 +28,7 @@ function openStorage(phone, run) {
             JSON.parse(json),
           ])
         ),
+      watch() {},
       async commit(writes) {
         writable();
         for (const { collection, key, value } of writes) {

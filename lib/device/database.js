@@ -60,6 +60,8 @@ export async function openDatabase(name) {
           for (const write of writes) await apply(write);
         })
       ),
+    // Only a browser has other tabs to hear from.
+    watch() {},
     close: () => inTurn(() => sqlite.closeAsync()),
     destroy: () =>
       inTurn(async () => {

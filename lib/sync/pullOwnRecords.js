@@ -1,8 +1,6 @@
 import { PHOTO_FIELD_BY_TYPE } from '@/core/records';
 import { recoveryItems } from './recovery';
 
-const cursorWrite = (value) => ({ collection: 'sync', key: 'cursor', value });
-
 const fetchPage = (api, cursor) => api.get('/sync', { params: { cursor } });
 
 async function removeDeletedPhotos(photos, changes) {
@@ -32,20 +30,20 @@ async function recover({ api, replica, photos, clock, newId }, firstPage) {
       ...recoveryItems(replica.confirmed(), onServer, { at, newId }),
       ...sentAgain,
     ],
-    [cursorWrite(page.cursor)]
+    page.cursor
   );
 }
 
 /** Brings a student's device up to date, a page at a time. */
 export async function pullOwnRecords(parts) {
-  const { api, database, replica, photos } = parts;
-  let page = { cursor: await database.read('sync', 'cursor'), more: true };
+  const { api, replica, photos } = parts;
+  let page = { cursor: replica.cursor(), more: true };
   while (page.more) {
     const { cursor } = page;
     page = await fetchPage(api, cursor);
     if (page.reset) return recover(parts, page);
     if (page.cursor === cursor) return;
     await removeDeletedPhotos(photos, page.changes);
-    await replica.receive(page.changes, [cursorWrite(page.cursor)]);
+    await replica.receive(page.changes, page.cursor);
   }
 }

@@ -9,13 +9,31 @@ const recordWrite = (change, value) => ({
   key: keyOf(change),
   value,
 });
+const cursorWrite = (value) => ({ collection: 'sync', key: 'cursor', value });
+
+const isLater = (change, known) => change.seq > (known?.seq ?? 0);
+const isUnsent = (item) => item !== undefined && item.status !== 'sent';
+const valuesOf = (writes) => writes.flatMap(({ value }) => value ?? []);
 
 /**
  * The device's copy of a student's records: what the server has confirmed, and
  * the outbox. An item holds its record, so one write commits both. Without
  * `keepsRecords` (a parent's device), confirmed records stay in memory.
+ *
+ * Browser tabs share one database. Each takes in what the others store, pulls
+ * from a cursor of its own, and may send any item: sending twice is harmless.
  */
-export async function openReplica(database, { keepsRecords, onChange }) {
+export async function openReplica(
+  database,
+  { keepsRecords, onChange, onAdopted }
+) {
+  // Watching begins before reading, so that no write falls between the two.
+  const heardEarly = [];
+  let hear = (takeIn) => heardEarly.push(takeIn);
+  database.watch('records', (writes) => hear(() => confirm(valuesOf(writes))));
+  database.watch('outbox', (writes) => hear(() => adoptItems(writes)));
+
+  let cursor = await database.read('sync', 'cursor');
   const [stored, outbox] = await Promise.all([
     database.readAll('records'),
     database.readAll('outbox'),
@@ -42,11 +60,29 @@ export async function openReplica(database, { keepsRecords, onChange }) {
     publish(changesOf([...removed, ...added]));
   }
 
+  const isNews = (change) => isLater(change, confirmed.get(keyOf(change)));
+
+  function confirm(changes) {
+    const news = changes.filter(isNews);
+    for (const change of news) confirmed.set(keyOf(change), change);
+    if (news.length > 0) publish(news);
+  }
+
+  function adoptItems(writes) {
+    const ids = new Set(writes.map(({ key }) => key));
+    const replaced = items.filter(({ id }) => ids.has(id));
+    swap(replaced, valuesOf(writes));
+    onAdopted();
+  }
+
   publish([...confirmed.values(), ...changesOf(items)]);
+  hear = (takeIn) => takeIn();
+  heardEarly.forEach(hear);
 
   return {
     records: () => records,
     items: () => items,
+    cursor: () => cursor,
     confirmed: () => [...confirmed.values()],
     /** The time of the latest edit that this device knows of, sent or not. */
     lastEdit: () =>
@@ -72,10 +108,10 @@ export async function openReplica(database, { keepsRecords, onChange }) {
 
     async update(id, fields) {
       const current = items.find((item) => item.id === id);
-      if (!current) return;
+      if (!isUnsent(current)) return;
       const updated = { ...current, ...fields };
       swap([current], [updated]);
-      await database.commit([itemWrite(id, updated)]);
+      await database.commit([{ ...itemWrite(id, updated), onlyIf: isUnsent }]);
     },
 
     async remove(removed) {
@@ -84,30 +120,30 @@ export async function openReplica(database, { keepsRecords, onChange }) {
       swap(removed, []);
     },
 
-    /** Takes changes from the server, in any order, with `alsoWrite` in the same commit. */
-    async receive(changes, alsoWrite = []) {
-      const isNews = (change) =>
-        change.seq > (confirmed.get(keyOf(change))?.seq ?? 0);
+    /** Takes changes from the server, in any order. A pull gives the cursor that follows them. */
+    async receive(changes, newCursor) {
       if (keepsRecords) {
-        const writes = changes
-          .filter(isNews)
-          .map((change) => recordWrite(change, change));
-        await database.commit([...writes, ...alsoWrite]);
+        const writes = changes.filter(isNews).map((change) => ({
+          ...recordWrite(change, change),
+          onlyIf: (known) => isLater(change, known),
+        }));
+        if (newCursor !== undefined) writes.push(cursorWrite(newCursor));
+        await database.commit(writes);
+        cursor = newCursor ?? cursor;
       }
-      const news = changes.filter(isNews);
-      for (const change of news) confirmed.set(keyOf(change), change);
-      if (news.length > 0) publish(news);
+      confirm(changes);
     },
 
     /** Starts again from a restored server's records, with the outbox to match. */
-    async startOver(changes, changedItems, alsoWrite) {
+    async startOver(changes, changedItems, newCursor) {
       const dropped = [...confirmed.values()];
       await database.commit([
         ...dropped.map((change) => recordWrite(change, undefined)),
         ...changes.map((change) => recordWrite(change, change)),
         ...changedItems.map((item) => itemWrite(item.id, item)),
-        ...alsoWrite,
+        cursorWrite(newCursor),
       ]);
+      cursor = newCursor;
       confirmed.clear();
       for (const change of changes) confirmed.set(keyOf(change), change);
       swap(changedItems, changedItems);

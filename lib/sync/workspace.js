@@ -9,6 +9,9 @@ import { openReplica } from './replica';
 import { createRetryLoop } from './retryLoop';
 import { createUploader } from './uploader';
 
+// Long enough for the tab that wrote an item to send it, if it is still open.
+const TAKE_OVER_AFTER_MS = 10_000;
+
 /**
  * Everything that one signed-in account has on a device, kept in step with the
  * server. The device's parts are passed in, so the same code runs under Node.
@@ -18,6 +21,7 @@ export async function openWorkspace({ user, token, device, listeners }) {
   const keepsRecords = user.role === 'student';
   let isOpen = true;
   let hasPulled = !keepsRecords;
+  let takeOver;
 
   const clock = await openClock(database, device.now);
   const api = createApi({
@@ -30,6 +34,10 @@ export async function openWorkspace({ user, token, device, listeners }) {
   const replica = await openReplica(database, {
     keepsRecords,
     onChange: (state) => isOpen && listeners.onChange(state),
+    onAdopted() {
+      clearTimeout(takeOver);
+      takeOver = setTimeout(sync, TAKE_OVER_AFTER_MS);
+    },
   });
   const photos = createPhotos({ api, files, keepsRecords });
   const mayContinue = () => isOpen && isOnline();
@@ -69,19 +77,22 @@ export async function openWorkspace({ user, token, device, listeners }) {
     push: pushLoop.run,
   });
 
+  /** Tries both directions now. Resolves when they have finished or failed. */
+  async function sync() {
+    const pushed = hasPulled && pushLoop.run();
+    await Promise.all([pushed, pullLoop.run()]);
+    if (!pushed && hasPulled) await pushLoop.run();
+  }
+
   return {
     ...parts,
     outbox,
     following,
     pull: pullLoop.run,
-    /** Tries both directions now. Resolves when they have finished or failed. */
-    async sync() {
-      const pushed = hasPulled && pushLoop.run();
-      await Promise.all([pushed, pullLoop.run()]);
-      if (!pushed && hasPulled) await pushLoop.run();
-    },
+    sync,
     close() {
       isOpen = false;
+      clearTimeout(takeOver);
       for (const loop of [pullLoop, pushLoop, photoLoop]) loop.stop();
     },
   };
