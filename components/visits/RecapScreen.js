@@ -25,6 +25,7 @@ import { useRecords } from '@/stores/records';
 import RecapReflection from './RecapReflection';
 import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
+import VisitTimesSheet from './VisitTimesSheet';
 
 async function share(visit, name) {
   const text = recapAsText(useRecords.getState().records, visit, name);
@@ -45,6 +46,7 @@ export default function RecapScreen({ visit }) {
   const [isAdding, setIsAdding] = useState(
     canEdit && Boolean(unsaved || compose)
   );
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const feed = useRef(null);
   const cover = entries.find(isPhoto);
 
@@ -69,7 +71,19 @@ export default function RecapScreen({ visit }) {
       {cover && (
         <Photo record={cover} label="Cover photo" style={styles.cover} />
       )}
-      <VisitHeading visit={visit} when={whenText(visit)} />
+      <VisitHeading
+        visit={visit}
+        when={whenText(visit)}
+        action={
+          canEdit && (
+            <IconButton
+              icon="edit-calendar"
+              label="Edit date and times"
+              onPress={() => setIsCorrecting(true)}
+            />
+          )
+        }
+      />
       {!canEdit && unsaved !== '' && (
         <Notice>The visit ended before you saved this: {unsaved}</Notice>
       )}
@@ -105,6 +119,9 @@ export default function RecapScreen({ visit }) {
       />
       {isAdding && (
         <Composer visit={visit} onAdded={() => feed.current?.scrollToEnd()} />
+      )}
+      {isCorrecting && (
+        <VisitTimesSheet visit={visit} onClose={() => setIsCorrecting(false)} />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/Layout';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useHasLargeText } from '@/hooks/useTextScale';
 
-export default function VisitHeading({ visit, when }) {
+export default function VisitHeading({ visit, when, action }) {
   const name = useCollegeName(visit.collegeId);
   const variant = useHasLargeText() ? 'titleMedium' : 'headlineSmall';
   return (
@@ -12,9 +12,18 @@ export default function VisitHeading({ visit, when }) {
       <Text variant={variant} heading={2}>
         {name}
       </Text>
-      <Text tone="muted">{when}</Text>
+      <View style={styles.line}>
+        <Text tone="muted" style={styles.when}>
+          {when}
+        </Text>
+        {action}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACE.tight } });
+const styles = StyleSheet.create({
+  heading: { gap: SPACE.tight },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  when: { flexShrink: 1 },
+});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { entryTextProblem, MAX_NOTE_LENGTH } from '../visits/entries.js';
-import { instantOf, MINUTE_MS } from '../visits/times.js';
+import { dayOf, instantOf, MINUTE_MS, timeOfDay } from '../visits/times.js';
 import { text } from './fields.js';
 
 // A year typed as "27" arrives as 0027.
@@ -26,16 +26,20 @@ export const planForm = (today, savedDay) =>
     notes: text('Notes', { max: MAX_NOTE_LENGTH }).transform((n) => n || null),
   });
 
+/** Refuses an instant that is still to come, at its time field if it is today's. */
+function refuseFuture(context, instant, now, [dayField, timeField]) {
+  return dayOf(instant) === dayOf(now)
+    ? refuse(context, timeField, 'That time hasn’t come yet.')
+    : refuse(context, dayField, 'Choose today or an earlier date.');
+}
+
 /** Gives `{startedAt, endedAt}` for a visit that already happened. */
 export const pastVisitForm = (currentTime) =>
   z.object({ day, time, minutes: z.number() }).transform((values, context) => {
     const now = currentTime();
     const startedAt = instantOf(values.day, values.time);
     if (Date.parse(startedAt) > now) {
-      const isToday = Date.parse(instantOf(values.day, '00:00')) <= now;
-      return isToday
-        ? refuse(context, 'time', 'That time hasn’t come yet.')
-        : refuse(context, 'day', 'Choose today or an earlier date.');
+      return refuseFuture(context, startedAt, now, ['day', 'time']);
     }
     const end = Date.parse(startedAt) + values.minutes * MINUTE_MS;
     return { startedAt, endedAt: new Date(Math.min(end, now)).toISOString() };
@@ -52,6 +56,40 @@ export const lateEndForm = (startedAt, currentTime) =>
       ? refuse(context, 'time', 'That time hasn’t come yet.')
       : endedAt;
   });
+
+export const visitTimesOf = ({ startedAt, endedAt }) => ({
+  startDay: dayOf(startedAt),
+  startTime: timeOfDay(startedAt),
+  endDay: dayOf(endedAt),
+  endTime: timeOfDay(endedAt),
+});
+
+/** The fields hold whole minutes, so one left alone keeps its `saved` seconds. */
+const corrected = (saved, newDay, newTime) =>
+  dayOf(saved) === newDay && timeOfDay(saved) === newTime
+    ? saved
+    : instantOf(newDay, newTime);
+
+/** Gives `{startedAt, endedAt}` for a completed visit whose times are being corrected. */
+export const visitTimesForm = (visit, currentTime) =>
+  z
+    .object({ startDay: day, startTime: time, endDay: day, endTime: time })
+    .transform(({ startDay, startTime, endDay, endTime }, context) => {
+      const now = currentTime();
+      const startedAt = corrected(visit.startedAt, startDay, startTime);
+      const endedAt = corrected(visit.endedAt, endDay, endTime);
+      if (Date.parse(startedAt) > now) {
+        return refuseFuture(context, startedAt, now, ['startDay', 'startTime']);
+      }
+      if (Date.parse(endedAt) > now) {
+        return refuseFuture(context, endedAt, now, ['endDay', 'endTime']);
+      }
+      if (endedAt < startedAt) {
+        const field = endDay < startDay ? 'endDay' : 'endTime';
+        return refuse(context, field, 'A visit can’t end before it starts.');
+      }
+      return { startedAt, endedAt };
+    });
 
 export const entryForm = (kind) =>
   z.looseObject({ text: z.string().trim() }).superRefine((values, context) => {

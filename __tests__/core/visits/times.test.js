@@ -6,6 +6,8 @@ import {
   lateEndForm,
   pastVisitForm,
   planForm,
+  visitTimesForm,
+  visitTimesOf,
 } from '../../../core/schemas/visitForms.js';
 import {
   dayText,
@@ -108,4 +110,26 @@ test('a late end falls between the start and now', () => {
   assert.equal(form.parse({ day, time: '12:30' }), isoAfter(150));
   assert.match(problems(form, { day, time: '09:00' }).time, /after the visit/);
   assert.match(problems(form, { day, time: '23:30' }).time, /come yet/);
+});
+
+test('corrected times stay in order and in the past', () => {
+  const visit = { startedAt: isoAfter(0.5), endedAt: isoAfter(0.75) };
+  const form = visitTimesForm(visit, () => after(120));
+  const saved = visitTimesOf(visit);
+  assert.deepEqual(form.parse(saved), visit);
+  assert.deepEqual(form.parse({ ...saved, endTime: '11:30' }), {
+    ...visit,
+    endedAt: isoAfter(90),
+  });
+  for (const [field, value] of [
+    ['endTime', '09:59'],
+    ['endTime', '12:01'],
+    ['endDay', '2027-02-28'],
+    ['endDay', '2027-03-02'],
+    ['startTime', '12:01'],
+    ['startDay', ''],
+  ]) {
+    const found = problems(form, { ...saved, [field]: value });
+    assert.deepEqual(Object.keys(found), [field], value);
+  }
 });

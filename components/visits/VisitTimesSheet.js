@@ -1,0 +1,45 @@
+import DateField from '@/components/ui/DateField';
+import Sheet from '@/components/ui/Sheet';
+import SubmitButton from '@/components/ui/SubmitButton';
+import { visitTimesForm, visitTimesOf } from '@/core/schemas/visitForms';
+import { dayOf, MINUTE_MS } from '@/core/visits/times';
+import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
+import { currentTime } from '@/stores/records';
+import { editVisit } from '@/stores/visitActions';
+
+/** Corrects when a completed visit began and ended. */
+export default function VisitTimesSheet({ visit, onClose }) {
+  const today = dayOf(useNow(MINUTE_MS));
+  const form = useForm(
+    visitTimesForm(visit, currentTime),
+    visitTimesOf(visit),
+    async (times) => (await editVisit(visit, times)) && onClose()
+  );
+  const { startDay, endDay } = form.values;
+
+  // Most visits end on the day they began, so the two dates move together.
+  function changeStartDay(day) {
+    form.setValue('startDay', day);
+    if (endDay === startDay) form.setValue('endDay', day);
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Date and times"
+      onClose={onClose}
+      footer={<SubmitButton form={form}>Save times</SubmitButton>}
+    >
+      <DateField
+        label="Arrived on"
+        max={today}
+        {...form.field('startDay')}
+        onChangeText={changeStartDay}
+      />
+      <DateField label="Arrived at" mode="time" {...form.field('startTime')} />
+      <DateField label="Left on" max={today} {...form.field('endDay')} />
+      <DateField label="Left at" mode="time" {...form.field('endTime')} />
+    </Sheet>
+  );
+}
