@@ -89,4 +89,21 @@ test('a student sorts, swipes, undoes and starts a visit from List', async ({
   await button(page, 'Actions for Thornbury College').click();
   await button(page, 'Start Live Visit').click();
   await expect(page).toHaveURL(/\/visit\//);
+
+  await test.step('a toast keeps clear of the controls at the foot', async () => {
+    const toast = page.getByRole('alert').filter({ hasText: 'Moved to Like' });
+    const expectAbove = (control) =>
+      expect(async () => {
+        const { y, height } = await toast.boundingBox();
+        expect(y + height).toBeLessThan((await control.boundingBox()).y);
+      }).toPass({ timeout: 3000 });
+    const liveBar = button(page, 'Open the live visit at Thornbury College');
+
+    await button(page, 'Back').click();
+    await button(page, 'Actions for Thornbury College').click();
+    await page.getByRole('radio', { name: 'Like' }).click();
+    await expectAbove(liveBar);
+    await liveBar.click();
+    await expectAbove(page.getByRole('radio', { name: 'Dorm' }));
+  });
 });

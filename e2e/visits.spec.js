@@ -41,13 +41,18 @@ test('Acceptance 3: Offline notes, and a dead battery', async ({
   const page = await openDevice(student);
   await button(page, `Open the live visit at ${FIRST}`).click();
 
+  const choosers = [];
+  page.on('filechooser', (chooser) => choosers.push(chooser));
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Dorm' }).click();
-  await button(page, 'Pro').click();
+  // The second tap must not reach the button that takes this one's place.
+  await button(page, 'Pro').dblclick();
   await writeNote(page, 'Long walk to class', 'Con');
   await expect(syncBadge(page)).toHaveAccessibleName('2 items waiting to sync');
   await expect(shown(page, 'Waiting to sync')).toHaveCount(2);
+  await expect(syncBadge(page)).toContainText('2');
   await expectAccessible(page);
+  expect(choosers).toEqual([]);
 
   await page.context().setOffline(false);
   await expectSynced(page);
@@ -252,6 +257,24 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
     startedAt: '2024-10-05T10:00:00.000Z',
     endedAt: '2024-10-05T12:00:00.000Z',
     entries: [{ kind: 'photo' }, { tag: 'con' }],
+  });
+
+  await button(page, 'Edit date and times').click();
+  await field(page, 'Arrived on').fill('2024-10-04');
+  await field(page, 'Left at').fill('09:00');
+  await button(page, 'Save times').click();
+  await expect(
+    shown(page, 'A visit can’t end before it starts.')
+  ).toBeVisible();
+  await field(page, 'Left at').fill('13:30');
+  await button(page, 'Save times').click();
+  await expect(
+    shown(page, 'Fri, Oct 4, 2024 · 3 hr 30 min').last()
+  ).toBeVisible();
+  await expectSynced(page);
+  expect(await onServer(student, visitInView(page))).toMatchObject({
+    startedAt: '2024-10-04T10:00:00.000Z',
+    endedAt: '2024-10-04T13:30:00.000Z',
   });
 
   await button(page, 'Back').click();

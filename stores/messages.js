@@ -1,12 +1,47 @@
 import { create } from 'zustand';
 
-export const useMessages = create(() => ({ toast: null, question: null }));
+export const useMessages = create(() => ({
+  toast: null,
+  question: null,
+  sheetIds: [],
+}));
 
-/** A passing line at the foot of the screen. `action` is `{label, onPress}`. */
+/** A passing line, at the foot of the screen or over the open sheet. `action` is `{label, onPress}`. */
 export const showToast = (text, action) =>
-  useMessages.setState({ toast: { text, action } });
+  useMessages.setState(({ sheetIds }) => ({
+    toast: { text, action, sheetId: sheetIds.at(-1) },
+  }));
+
+/** The toast for an open sheet to show, or with no id, for the screen. */
+export function selectToast({ toast, sheetIds }, id) {
+  const host = sheetIds.find((open) => open === toast?.sheetId);
+  return host === id ? toast : null;
+}
+
+/** Returns the way to say that it has closed. */
+export function noteSheetOpen(id) {
+  useMessages.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, id] }));
+  return () =>
+    useMessages.setState(({ sheetIds }) => ({
+      sheetIds: sheetIds.filter((other) => other !== id),
+    }));
+}
 
 export const hideToast = () => useMessages.setState({ toast: null });
+
+/** The views pinned to the foot of the screen. A new array means measure them again. */
+export const useDocks = create(() => ({ views: [] }));
+
+const changeDocks = (change) =>
+  useDocks.setState(({ views }) => ({ views: change(views) }));
+
+/** Returns the way to stop. */
+export function keepToastAbove(view) {
+  changeDocks((views) => [...views, view]);
+  return () => changeDocks((views) => views.filter((other) => other !== view));
+}
+
+export const noteDockMoved = () => changeDocks((views) => [...views]);
 
 /**
  * Asks in a sheet: `{title, message, confirmLabel, cancelLabel?, destructive?}`.

@@ -5,7 +5,7 @@ import { useRecords, write } from './records';
 
 function describeMove(name, from, to) {
   if (!to) return `Removed ${name}`;
-  return `${from ? 'Moved' : 'Saved'} ${name} to ${INTEREST_BY_ID[to].label}`;
+  return `${from ? 'Moved' : 'Saved'} to ${INTEREST_BY_ID[to].label}`;
 }
 
 /** Files a college under `status`, or with null removes it, and offers Undo. */

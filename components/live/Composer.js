@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import CameraCapture from '@/components/camera/CameraCapture';
+import Dock from '@/components/ui/Dock';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
@@ -72,7 +73,7 @@ export default function Composer({ visit, onAdded }) {
   };
 
   return (
-    <View style={[styles.dock, look]}>
+    <Dock style={[styles.dock, look]}>
       <ScrollView
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.rows}
@@ -120,7 +121,7 @@ export default function Composer({ visit, onAdded }) {
           onClose={photos.closeCamera}
         />
       )}
-    </View>
+    </Dock>
   );
 }
 

@@ -1,4 +1,6 @@
+import { StyleSheet, View } from 'react-native';
 import { ENTRY_LOOKS } from '@/components/visits/entryLooks';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import {
   changeDraft,
   saveCaption,
@@ -13,6 +15,38 @@ const TAGS = [
   { tag: 'neutral' },
   { tag: 'pro', fill: 'pro' },
 ];
+
+const DOUBLE_TAP_MS = 350;
+
+/** These take the place of the button that saved, so they sit out a double tap on it. */
+function WaysToBegin({ visit, onBegin, onPickPhotos }) {
+  const hasSettled = useHasLasted(true, DOUBLE_TAP_MS);
+  return (
+    <View style={[styles.row, !hasSettled && styles.settling]}>
+      <DockButton
+        icon={ENTRY_LOOKS.impression.icon}
+        label="Impression"
+        keepsIcon
+        onPress={() => onBegin({ mode: 'impression' })}
+      />
+      {visit.state === 'live' && (
+        <QuestionsButton
+          visit={visit}
+          onAsk={({ text, category }) =>
+            onBegin({ note: `${text} `, category })
+          }
+        />
+      )}
+      <DockButton
+        icon="photo-library"
+        label="Photos"
+        aria-label="Photos from library"
+        keepsIcon
+        onPress={onPickPhotos}
+      />
+    </View>
+  );
+}
 
 /** The composer's last row: ways to save what is written, or else ways to begin. */
 export default function ComposerActions({
@@ -70,28 +104,17 @@ export default function ComposerActions({
   }
 
   return (
-    <>
-      <DockButton
-        icon={ENTRY_LOOKS.impression.icon}
-        label="Impression"
-        keepsIcon
-        onPress={() => onBegin({ mode: 'impression' })}
-      />
-      {visit.state === 'live' && (
-        <QuestionsButton
-          visit={visit}
-          onAsk={({ text, category }) =>
-            onBegin({ note: `${text} `, category })
-          }
-        />
-      )}
-      <DockButton
-        icon="photo-library"
-        label="Photos"
-        aria-label="Photos from library"
-        keepsIcon
-        onPress={onPickPhotos}
-      />
-    </>
+    <WaysToBegin visit={visit} onBegin={onBegin} onPickPhotos={onPickPhotos} />
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+  },
+  settling: { pointerEvents: 'none' },
+});

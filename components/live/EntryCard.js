@@ -10,6 +10,7 @@ import { lookOf } from '@/components/visits/entryLooks';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { entryTimeText } from '@/core/visits/times';
+import { useIsWaitWorthShowing } from '@/hooks/useIsWaitWorthShowing';
 import { useCanEdit, useUser } from '@/hooks/useUser';
 import { deleteEntry } from '@/stores/entryActions';
 import AuthorBadge from './AuthorBadge';
@@ -28,6 +29,12 @@ function Mark({ icon, tone, label, variant }) {
       </Text>
     </View>
   );
+}
+
+function SyncMark({ state }) {
+  const showsWait = useIsWaitWorthShowing(state === 'pending');
+  if (state === 'pending' && !showsWait) return null;
+  return <Mark variant="bodySmall" {...SYNC_LOOKS[state]} />;
 }
 
 /** Only its author edits an entry, but the student can delete any in their visit. */
@@ -84,9 +91,7 @@ export default function EntryCard({ entry, endedAt, onEdit, onView }) {
             {text}
           </Text>
         ) : null}
-        {syncState in SYNC_LOOKS && (
-          <Mark variant="bodySmall" {...SYNC_LOOKS[syncState]} />
-        )}
+        {syncState in SYNC_LOOKS && <SyncMark state={syncState} />}
       </View>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Dock from '@/components/ui/Dock';
 import LiveVisitBar from '@/components/visits/LiveVisitBar';
 import Header from './Header';
 import StatusStrips from './StatusStrips';
@@ -33,7 +34,11 @@ export default function Screen({
         <View role="main" style={styles.fill}>
           {children}
         </View>
-        {showsLiveVisit && <LiveVisitBar />}
+        {showsLiveVisit && (
+          <Dock>
+            <LiveVisitBar />
+          </Dock>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

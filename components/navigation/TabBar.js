@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Dock from '@/components/ui/Dock';
 import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
@@ -29,7 +30,7 @@ export default function TabBar({ tabs, current, onSelect }) {
   };
 
   return (
-    <View role="navigation">
+    <Dock role="navigation">
       <LiveVisitBar />
       <View style={[styles.bar, look]}>
         <View role="tablist" style={styles.tabs}>
@@ -73,7 +74,7 @@ export default function TabBar({ tabs, current, onSelect }) {
           })}
         </View>
       </View>
-    </View>
+    </Dock>
   );
 }
 

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Button from '@/components/ui/Button';
+import Dock from '@/components/ui/Dock';
 import Notice from '@/components/ui/Notice';
 import Page from '@/components/ui/Page';
 import Section from '@/components/ui/Section';
@@ -106,7 +107,7 @@ export default function ReflectForm({ visit }) {
           <Questions answers={reflection.answers} onChange={reflection.reply} />
         </Section>
       </Page>
-      <View style={[styles.foot, { borderColor: colors.outlineVariant }]}>
+      <Dock style={[styles.foot, { borderColor: colors.outlineVariant }]}>
         <View style={styles.footRow}>
           <Text variant="bodyMedium" tone="muted" style={styles.half}>
             {ratedCount} of {categories.length} rated
@@ -115,7 +116,7 @@ export default function ReflectForm({ visit }) {
             Save
           </Button>
         </View>
-      </View>
+      </Dock>
     </>
   );
 }

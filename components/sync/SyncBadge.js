@@ -7,6 +7,7 @@ import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { countOf } from '@/core/words';
+import { useIsWaitWorthShowing } from '@/hooks/useIsWaitWorthShowing';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useUser } from '@/hooks/useUser';
 import OutboxList from './OutboxList';
@@ -43,14 +44,16 @@ export default function SyncBadge() {
   const user = useUser();
   const outbox = useOutbox();
   const [isOpen, setIsOpen] = useState(false);
+  const showsWait = useIsWaitWorthShowing(outbox.pending.length > 0);
   if (!user) return null;
 
-  const { icon, tone, words } = describeOutbox(outbox);
-  const count = outbox.pending.length;
+  const drawn = showsWait ? outbox : { ...outbox, pending: [] };
+  const { icon, tone } = describeOutbox(drawn);
+  const count = drawn.pending.length;
   return (
     <>
       <Tappable
-        aria-label={words}
+        aria-label={describeOutbox(outbox).words}
         accessibilityHint="Lists what has not been uploaded"
         testID="sync-badge"
         onPress={() => setIsOpen(true)}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -14,9 +14,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { useHasLargeText } from '@/hooks/useTextScale';
+import { noteSheetOpen } from '@/stores/messages';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Text from './Text';
+import Toast from './Toast';
 
 const SIDE = 20;
 
@@ -35,6 +37,9 @@ function OpenSheet({
   const isStill = useReducedMotion();
   const share = useHasLargeText() ? '92%' : '80%';
   const [progress] = useState(() => new Animated.Value(0));
+  const id = useId();
+
+  useEffect(() => (visible ? noteSheetOpen(id) : undefined), [visible, id]);
 
   useEffect(() => {
     const duration = visible ? 360 : 300;
@@ -112,6 +117,7 @@ function OpenSheet({
           onPress={onClose}
           style={styles.scrim}
         />
+        <Toast sheetId={id} />
       </View>
     </Overlay>
   );

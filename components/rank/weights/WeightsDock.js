@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Button from '@/components/ui/Button';
+import Dock from '@/components/ui/Dock';
 import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
@@ -22,7 +23,7 @@ export default function WeightsDock({ takesFocus, onOpen, onPickPriorities }) {
     : weightsText(counted);
 
   return (
-    <View style={[panelLook(colors), styles.dock]}>
+    <Dock style={[panelLook(colors), styles.dock]}>
       <Tappable
         ref={takesFocus ? takeFocus : undefined}
         aria-label="Weights"
@@ -46,7 +47,7 @@ export default function WeightsDock({ takesFocus, onOpen, onPickPriorities }) {
           Pick top 3
         </Button>
       )}
-    </View>
+    </Dock>
   );
 }
 
