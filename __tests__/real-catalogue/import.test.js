@@ -67,7 +67,7 @@ test('the files are joined, and each group has its year', () => {
   );
   assert.equal(
     count(({ level }) => level === 'four_year'),
-    1983
+    1994
   );
   assert.equal(meta.sources.prices.year, '2023–24');
   assert.equal(meta.sources.netPrice.year, '2022–23');

@@ -16,13 +16,12 @@
  *                calculatorUrl;
  *                program: null, or at a school that prices by program its largest
  *                one: {name, months, tuition and price (with books) for the WHOLE
- *                program, yearlyPrice}
+ *                program}
  * housing        offered, beds, firstYearsLiveIn (true or null), mealPlan,
  *                room, board
  * aidStats       pellShare, loanShare, medianDebt, tuitionGuarantee, prepaidPlan,
  *                paymentPlan, url
- * outcomes       fourYearCohort (whether gradRate is a four-year college's),
- *                cohortSize, gradRateOnTime, gradRatePell, retention,
+ * outcomes       cohortSize, gradRateOnTime, gradRatePell, retention,
  *                transferRate, earnings6, earnings10
  * demographics   graduateStudents, men, women, international, partTime, over25,
  *                firstGeneration; race: [{label, share}], largest first, which
@@ -33,7 +32,9 @@
  *                studentFacultyRatio, fullTimeFaculty, calendar, studyAbroad, rotc,
  *                apCredit, onlineOnly, accreditor
  * campus         locale (in words), address, zip, phone (ten digits), religion,
- *                services, designations, serviceAcademy, mainCampusId (of a branch)
+ *                services, designations, serviceAcademy, mainCampusId (of a branch),
+ *                sharesAidRecords (its debt, earnings and first-generation share
+ *                are those of several campuses together)
  *
  * The catalogue's `meta` is {sample, count, sources, medians}: `count` is of open
  * colleges, `sources` gives {source, year} for each group of figures (the year is

@@ -30,6 +30,18 @@ test('a name loses a dangling dash, and keeps one inside it', async (t) => {
   assert.equal(name, 'Elm College - North');
 });
 
+test('a college that gives mostly certificates is not thereby a trade school', async (t) => {
+  const levelWith = async (cells) =>
+    (await collegeWith(t, { PREDDEG: 1, ...cells })).level;
+  assert.equal(await levelWith({ CCBASIC: 2 }), 'two_year');
+  assert.equal(await levelWith({ CCBASIC: 18 }), 'four_year');
+  assert.equal(await levelWith({ CCBASIC: 11 }), 'certificate');
+  assert.equal(
+    await levelWith({ CCBASIC: 2, TUITIONFEE_IN: 'NA' }),
+    'certificate'
+  );
+});
+
 test('a net price may be negative or zero', async (t) => {
   const college = await collegeWith(t, {
     NPT41_PUB: -1200,

@@ -17,10 +17,10 @@ import {
   CONFERENCES,
   DIVISIONS,
   FACTOR_USES,
-  LEVELS,
   TEST_POLICIES,
   TYPES,
 } from './codes.js';
+import { level } from './level.js';
 import { campus, lat, lon, setting } from './place.js';
 import {
   costs,
@@ -82,7 +82,6 @@ const byLength = (read, stem) => firstOf(read(`${stem}4`), read(`${stem}L4`));
 
 // At a mainly two-year college that offers a bachelor's, the four-year columns for
 // on-time graduation and retention count only its handful of bachelor's students.
-const level = coded(number('PREDDEG'), LEVELS);
 const ofMostStudents = (stem) => {
   const [fourYear, shorter] = [rate(`${stem}4`), rate(`${stem}L4`)];
   return (rows) =>
@@ -166,7 +165,6 @@ export const readCollege = group({
     url: directory.column('FAIDURL', parseWebAddress),
   }),
   outcomes: group({
-    fourYearCohort: yesNo(number('ICLEVEL')),
     cohortSize: byLength(number, 'D150_'),
     gradRateOnTime: ofMostStudents('C100_'),
     gradRatePell: rate('C150_4_PELL'),

@@ -21,6 +21,8 @@ const coordinates = firstOf(
   point(branches.degrees('PCLATITUDE'), branches.degrees('PCLONGITUD'))
 );
 const locale = firstOf(scorecard.number('LOCALE'), branches.number('PCLOCALE'));
+const campusCount = scorecard.number('NUMBRANCH');
+const isBranch = ({ id }) => id.length > MAIN_CAMPUS_ID_LENGTH;
 const region = scorecard.number('REGION');
 
 export const lat = derived([coordinates], (degrees) => degrees[0]);
@@ -50,8 +52,7 @@ export const campus = group({
     "Men's college": 'MENONLY',
   }),
   serviceAcademy: (rows) => region(rows) === SERVICE_SCHOOLS_REGION,
-  mainCampusId: ({ id }) =>
-    id.length > MAIN_CAMPUS_ID_LENGTH
-      ? id.slice(0, MAIN_CAMPUS_ID_LENGTH)
-      : null,
+  mainCampusId: (rows) =>
+    isBranch(rows) ? rows.id.slice(0, MAIN_CAMPUS_ID_LENGTH) : null,
+  sharesAidRecords: (rows) => isBranch(rows) || campusCount(rows) > 1,
 });

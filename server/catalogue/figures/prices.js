@@ -84,7 +84,6 @@ export const costs = group({
       months: scorecard.number('MTHCMP1'),
       tuition: scorecard.number('TUITIONFEE_PROG'),
       price: scorecard.number('CIPTFBS1'),
-      yearlyPrice: scorecard.number('CIPTFBSANNUAL1'),
     })
   ),
 });

@@ -76,7 +76,6 @@ function price({ has, tuition, program, charges, size, site, CONTROL }) {
           MTHCMP1: 14,
           TUITIONFEE_PROG: tuition,
           CIPTFBS1: tuition + 1900,
-          CIPTFBSANNUAL1: tens(tuition * 0.7),
         }
       : {
           TUITIONFEE_IN: charges.inDistrict,

@@ -1,0 +1,25 @@
+import { scorecard } from '../sources.js';
+import { LEVELS } from './codes.js';
+import { coded } from './readers.js';
+
+const commonestAward = coded(scorecard.number('PREDDEG'), LEVELS);
+const carnegieClass = scorecard.number('CCBASIC');
+const yearlyTuition = scorecard.number('TUITIONFEE_IN');
+
+// Carnegie's associate's, baccalaureate/associate's and tribal colleges.
+const TWO_YEAR_CLASSES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 14, 23, 33];
+// Its doctoral, master's and baccalaureate colleges.
+const FOUR_YEAR_CLASSES = [15, 16, 17, 18, 19, 20, 21, 22];
+
+/**
+ * By the award that a college gives most. Hundreds of community colleges, and a few
+ * universities, give more certificates than degrees without being trade schools.
+ */
+export function level(rows) {
+  const byAward = commonestAward(rows);
+  if (byAward !== 'certificate' || yearlyTuition(rows) === null) return byAward;
+  if (TWO_YEAR_CLASSES.includes(carnegieClass(rows))) return 'two_year';
+  return FOUR_YEAR_CLASSES.includes(carnegieClass(rows))
+    ? 'four_year'
+    : byAward;
+}
