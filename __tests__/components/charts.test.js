@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
-import { Circle, Line, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import Bar from '@/components/charts/Bar';
 import Dots from '@/components/charts/Dots';
 import RangeBar from '@/components/charts/RangeBar';
@@ -48,10 +48,13 @@ test('a score is marked at its place on the scale', () => {
   expect(drawn(range, Circle, 'cx')).toEqual(['50.00%']);
 });
 
-test('a ring’s tick turns with its share', () => {
-  expect(drawn(<Ring share={0.5} tick={0.25} />, Line, 'transform')).toEqual([
-    'rotate(90 28 28)',
+test('a ring draws its track, its share and the comparison, and nothing for zero', () => {
+  const shares = (ring) =>
+    drawn(ring, Circle, 'strokeDasharray').map(([on, whole]) => on / whole);
+  expect(shares(<Ring share={0.5} comparison={0.25} />)).toEqual([
+    1, 0.5, 0.25,
   ]);
+  expect(shares(<Ring share={0} />)).toEqual([1]);
 });
 
 test('there is a dot for each person', () => {

@@ -39,6 +39,21 @@ test('a community college’s few bachelor’s students don’t stand for it', (
   assert.equal(named('MiraCosta College').outcomes.gradRateOnTime, null);
 });
 
+test('community colleges are two-year colleges, and shared earnings say so', () => {
+  assert.deepEqual(
+    [
+      'Ivy Tech Community College',
+      'Utah Tech University',
+      'Tulsa Welding School-Tulsa',
+    ].map((name) => named(name).level),
+    ['two_year', 'four_year', 'certificate']
+  );
+  const whose = (name) =>
+    readFigure('outcomes.earnings10', named(name), meta).qualifier;
+  assert.equal(whose('Ohio State University-Lima Campus'), 'all campuses');
+  assert.equal(whose('Kenyon College'), null);
+});
+
 const VARIED = [
   'University of Michigan-Ann Arbor',
   'University of California-Los Angeles',

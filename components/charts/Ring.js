@@ -1,46 +1,36 @@
 import { useTheme } from 'react-native-paper';
-import { Circle, Line } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import Drawing from './Drawing';
 
 const SIZE = 56;
 const CENTER = SIZE / 2;
-const RADIUS = 20;
-const THICKNESS = 9;
-const LENGTH = 2 * Math.PI * RADIUS;
-const CIRCLE = {
-  cx: CENTER,
-  cy: CENTER,
-  r: RADIUS,
-  fill: 'none',
-  strokeWidth: THICKNESS,
-};
+const OUTER = { r: 23, strokeWidth: 9 };
+const INNER = { r: 14, strokeWidth: 3 };
 
-const turned = (share) => `rotate(${share * 360} ${CENTER} ${CENTER})`;
+function Arc({ share, ...props }) {
+  const length = 2 * Math.PI * props.r;
+  return (
+    share > 0 && (
+      <Circle
+        cx={CENTER}
+        cy={CENTER}
+        fill="none"
+        strokeDasharray={[share * length, length]}
+        transform={`rotate(-90 ${CENTER} ${CENTER})`}
+        {...props}
+      />
+    )
+  );
+}
 
-/** A share, 0 to 1, clockwise from the top, with a `tick` to compare it with. */
-export default function Ring({ share, tick = null }) {
+/** A share, 0 to 1, clockwise from the top, around a thin arc to compare it with. */
+export default function Ring({ share, comparison = 0 }) {
   const { colors } = useTheme();
-  const across = {
-    x1: CENTER,
-    x2: CENTER,
-    y1: 0,
-    y2: 2 * (CENTER - RADIUS),
-    transform: turned(tick),
-  };
   return (
     <Drawing height={SIZE} style={{ width: SIZE }}>
-      <Circle {...CIRCLE} stroke={colors.surfaceVariant} />
-      {share > 0 && (
-        <Circle
-          {...CIRCLE}
-          stroke={colors.primary}
-          strokeDasharray={[share * LENGTH, LENGTH]}
-          transform={turned(-0.25)}
-        />
-      )}
-      {tick !== null && (
-        <Line {...across} stroke={colors.onSurface} strokeWidth={2} />
-      )}
+      <Arc {...OUTER} share={1} stroke={colors.surfaceVariant} />
+      <Arc {...OUTER} share={share} stroke={colors.primary} />
+      <Arc {...INNER} share={comparison} stroke={colors.onSurfaceVariant} />
     </Drawing>
   );
 }

@@ -18,11 +18,15 @@ const LEVELS = {
 export const kindOf = ({ type, level }) =>
   [TYPES[type], LEVELS[level] ?? 'college'].filter(Boolean).join(' ');
 
-/** A sentence about debt or earnings, which a branch shares with its whole college. */
+/** A sentence about debt or earnings, which a college's campuses share. */
 export const acrossCampuses = ({ campus }, sentence) =>
-  campus.mainCampusId
+  campus.sharesAidRecords
     ? `Across all campuses, ${sentence}`
     : capitalize(sentence);
+
+/** What to call those who aren't graduate students. */
+export const studentNoun = ({ level }) =>
+  level === 'certificate' ? 'student' : 'undergraduate';
 
 export const stateOf = ({ state }) => STATE_NAMES[state] ?? 'in-state';
 

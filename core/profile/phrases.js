@@ -20,6 +20,7 @@ const NEAR_ENOUGH = 0.025;
 
 /** `[part, whole]` in small numbers where they are close, and else out of 100. */
 export function simpleFraction(share) {
+  if (share < 0.035) return [wholePercent(share), 100];
   if (share < 0.095) return [1, Math.round(1 / share)];
   const error = ([part, whole]) => Math.abs(part / whole - share);
   const best = FRACTIONS.reduce((a, b) => (error(b) < error(a) ? b : a));
@@ -34,5 +35,7 @@ export function shareInWords(share, people, [singular, plural = singular]) {
   if (share >= 0.97) return `Nearly all ${people} ${plural}`;
   const [part, whole] = simpleFraction(share);
   if (whole === 2) return `About half of ${people} ${plural}`;
+  if (whole === 100 && Math.abs(part - 50) <= 5)
+    return `Just ${part > 50 ? 'over' : 'under'} half of ${people} ${plural}`;
   return `About ${part} in ${whole} ${people} ${part === 1 ? singular : plural}`;
 }

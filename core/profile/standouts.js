@@ -1,11 +1,12 @@
 // Questions that a college's own figures raise. Each rule gives a strength, where
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
-import { formatMoney, formatNumber } from '../format.js';
-import { familyPrice, netPriceApplies } from './familyPrice.js';
+import { formatMoney, formatNumber, formatPercent } from '../format.js';
+import { netPriceApplies } from './familyPrice.js';
 import { FEW_STUDENTS } from './figures/admissions.js';
 import { readFigure } from './figures/index.js';
 import { shareInWords } from './phrases.js';
 import { fieldInWords } from './sections/academics.js';
+import { netPriceId } from './sections/netPrice.js';
 
 const above = ({ value, median }, step) =>
   median && (value - median.value) / step;
@@ -18,15 +19,19 @@ const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 // A rate near zero is more likely a reporting slip than a fact.
 const someStay = ({ value }) => value >= 0.05;
 
+const riseOf = (trend) => trend.at(-1).inState / trend[0].inState - 1;
+
 const RULES = [
   {
     figure: 'outcomes.retention',
     category: 'student_life',
     strength: (figure, college) =>
       hasFullClass(college) && someStay(figure) && below(figure, 0.04),
-    text: ({ value }) =>
-      `${shareInWords(1 - value, 'first-years', ['doesn’t', 'don’t'])} come back. Why?`,
-    reason: ({ median }) => `At similar colleges, ${median.text} return`,
+    text: ({ value }, { costs }) =>
+      costs.program
+        ? `${shareInWords(1 - value, 'new students', ['leaves', 'leave'])} within a year, without finishing. Why?`
+        : `${shareInWords(1 - value, 'first-years', ['doesn’t', 'don’t'])} come back. Why?`,
+    reason: ({ median }) => `At similar colleges, ${median.text} stay`,
   },
   {
     figure: 'gradRate',
@@ -66,14 +71,63 @@ const RULES = [
     reason: beside,
   },
   {
-    figure: 'netPrice',
+    figure: netPriceId,
     category: 'value',
     strength: (figure, college, aboutMe) =>
-      familyPrice(college, aboutMe).kind === 'average' &&
+      netPriceApplies(college, aboutMe) &&
       above(figure, figure.median?.value * 0.3),
-    text: ({ text, qualifier }) =>
-      `The average ${qualifier ? 'in-state ' : ''}price after grants is ${text}. Which scholarships could lower it?`,
+    text: ({ id, text, qualifier }) =>
+      `The average ${qualifier ? `${qualifier} ` : ''}price after grants${id === 'netPrice' ? '' : ' at our income'} is ${text}. Which scholarships could lower it?`,
     reason: beside,
+  },
+  {
+    figure: 'costs.attendance',
+    category: 'value',
+    strength: ({ value }, college, aboutMe) =>
+      isFourYear(college) &&
+      netPriceApplies(college, aboutMe) &&
+      college.netPrice !== null &&
+      value - college.netPrice >= 15000 &&
+      (1 - college.netPrice / value) / 0.5,
+    text: () =>
+      'Grants cover at least half of the sticker price, on average. Would mine stay the same every year?',
+    reason: ({ text }, { netPrice }) =>
+      `${text} before grants, ${formatMoney(netPrice)} after`,
+  },
+  {
+    figure: 'costs.trend',
+    category: 'value',
+    strength: ({ value }, { aidStats }) =>
+      aidStats.tuitionGuarantee !== true &&
+      value[0].inState > 0 &&
+      // Tuition that doubled was more likely reported another way.
+      riseOf(value) < 0.95 &&
+      Math.min(riseOf(value) / 0.15, 1.5),
+    text: ({ value }) =>
+      `Tuition has risen ${formatPercent(riseOf(value))} since ${value[0].year}. Do scholarships rise with it?`,
+    reason: ({ value }) =>
+      `From ${formatMoney(value[0].inState)} to ${formatMoney(value.at(-1).inState)}`,
+  },
+  {
+    figure: 'size',
+    category: 'academics',
+    strength: ({ value }) => value >= 20000 && 1.2,
+    text: () =>
+      'This is a very large college. Do first-years get the classes they need, and see an adviser?',
+    reason: ({ text }) => `${text} undergraduates`,
+  },
+  {
+    figure: 'demographics.graduateStudents',
+    category: 'academics',
+    strength: ({ value }, college) =>
+      isFourYear(college) &&
+      college.size >= 1000 &&
+      value > college.size &&
+      1.1,
+    text: () =>
+      'Graduate students outnumber undergraduates. How soon could I work with a professor?',
+    reason: ({ text }, { size }) =>
+      `${text} graduate students, ${formatNumber(size)} undergraduates`,
   },
   {
     figure: 'tuitionOut',
@@ -128,22 +182,27 @@ const RULES = [
     strength: ({ value: [top] }, college) =>
       isFourYear(college) && top.share < 0.9 && top.share / 0.35,
     text: ({ value: [top] }) =>
-      `${shareInWords(top.share, 'graduates', ['studied'])} ${fieldInWords(top)}. What if I change my mind about my major?`,
-    reason: () => 'One field stands out',
+      `Many here study ${fieldInWords(top)}. What if I change my mind about my major?`,
+    reason: ({ value: [top] }) =>
+      `${formatPercent(top.share)} of its degrees and certificates`,
   },
 ];
 
 /** The questions worth asking, the most striking first. */
 export function standouts(college, meta, aboutMe) {
   return RULES.flatMap((rule) => {
-    const figure = readFigure(rule.figure, college, meta);
+    const id =
+      typeof rule.figure === 'string'
+        ? rule.figure
+        : rule.figure(college, aboutMe);
+    const figure = readFigure(id, college, meta);
     const strength =
       figure.value !== null && rule.strength(figure, college, aboutMe);
     return strength >= 1 ? [{ rule, figure, strength }] : [];
   })
     .sort((a, b) => b.strength - a.strength)
     .map(({ rule, figure }) => ({
-      id: rule.figure,
+      id: figure.id,
       category: rule.category,
       text: rule.text(figure, college),
       reason: rule.reason(figure, college),

@@ -119,6 +119,17 @@ test('tour questions start with what stands out, then what is weighted most', ()
   );
 });
 
+test('a high price is asked about at the family’s own income', () => {
+  const college = { ...PRIVATE, netPriceByIncome: { '0-30000': 90000 } };
+  const [{ text }] = tourQuestions(
+    college,
+    meta,
+    withDefaultWeights(),
+    told({ incomeBracket: '0-30000' })
+  );
+  assert.match(text, /at our income is \$90,000/);
+});
+
 test('no question assumes rooms that aren’t there, and a closed college has no tour', () => {
   const weights = withDefaultWeights({
     housing: { enabled: true, weight: 10 },

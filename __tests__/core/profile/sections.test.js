@@ -134,6 +134,65 @@ test('in-district tuition shows only where it differs', () => {
   );
 });
 
+test('a family in the state may or may not be in the district', () => {
+  const college = changed(STATE, 'costs', { tuitionInDistrict: 900 });
+  const family = { homeState: 'OH' };
+  const costs = section('costs', college, family);
+  assert.match(costs.detail, /own district pay \$900/);
+  assert.doesNotMatch(costs.lead, /like you/);
+  assert.ok(block(costs, 'meters').figures.every(({ isOwn }) => !isOwn));
+  assert.match(
+    block(section('netPrice', college, family), 'bars').caption,
+    /assume in-district tuition/
+  );
+});
+
+test('the top income bracket is not passed off as every richer family’s price', () => {
+  const detail = (incomeBracket) =>
+    section('netPrice', PRIVATE, { incomeBracket }).detail;
+  assert.match(
+    detail('110001+'),
+    /federal grants or loans.*full sticker price/
+  );
+  assert.doesNotMatch(detail('0-30000'), /sticker/);
+});
+
+test('debt and earnings that campuses share are never one campus’s own', () => {
+  const college = changed(STATE, 'campus', { sharesAidRecords: true });
+  assert.match(section('aid', college).lead, /^Across all campuses/);
+  assert.match(
+    shownFigures(section('overview', college))['outcomes.earnings10'].qualifier,
+    /all campuses/
+  );
+  assert.doesNotMatch(section('aid', STATE).lead, /campuses/);
+});
+
+test('a figure that stands for few of the students says so', () => {
+  const caveat = (fields) =>
+    block(section('outcomes', changed(STATE, 'outcomes', fields)), 'note')
+      ?.text;
+  assert.equal(caveat({}), undefined);
+  assert.match(caveat({ cohortSize: 200 }), /follow only 200 students/);
+  assert.match(caveat({ gradRateOnTime: 0 }), /longer by design/);
+  const college = changed(STATE, 'admissions', {
+    satShare: 0.02,
+    actShare: 0.6,
+  });
+  const ranges = shownFigures(section('admissions', college));
+  assert.deepEqual(
+    [
+      ranges['admissions.satMath'].qualifier,
+      ranges['admissions.act'].qualifier,
+    ],
+    ['few sent a score', null]
+  );
+});
+
+test('an online college has no rent nearby', () => {
+  const college = changed(COMMUNITY, 'academics', { onlineOnly: true });
+  assert.match(section('housing', college).lead, /live anywhere/);
+});
+
 test('a whole program’s price is never called a year’s', () => {
   const { lead, detail } = section('costs', BEAUTY);
   assert.match(lead, /from start to finish/);

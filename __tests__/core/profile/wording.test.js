@@ -39,12 +39,14 @@ test('a fraction in words is within 2.5 points of the share', () => {
 
 test('a share agrees with its verb', () => {
   assert.deepEqual(
-    [0.04, 0.26, 0.5, 0.66, 0.98].map((share) =>
+    [0.017, 0.04, 0.26, 0.46, 0.5, 0.66, 0.98].map((share) =>
       shareInWords(share, 'applicants', ['gets in', 'get in'])
     ),
     [
+      'About 2 in 100 applicants get in',
       'About 1 in 25 applicants gets in',
       'About 1 in 4 applicants gets in',
+      'Just under half of applicants get in',
       'About half of applicants get in',
       'About 2 in 3 applicants get in',
       'Nearly all applicants get in',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Row from '@/components/ui/Row';
+import { useCollege } from '@/hooks/useCollege';
 import { showToast } from '@/stores/messages';
 
 const leaveFor = (url) =>
@@ -11,10 +12,12 @@ const leaveFor = (url) =>
 
 /** Leads to a `url` outside the app, or to another college. */
 export default function LinkRow({ label, url, collegeId, ...props }) {
+  const college = useCollege(collegeId);
   if (collegeId)
     return (
       <Row
         title={label}
+        detail={college?.name}
         onPress={() => router.push(`/college/${collegeId}`)}
         {...props}
       />

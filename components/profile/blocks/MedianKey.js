@@ -2,12 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/Text';
 
-/** The key to a bar's tick. */
-export default function MedianKey({ children }) {
+/** The key to a bar's tick, or to a ring's thin arc. */
+export default function MedianKey({ isArc, children }) {
   const { colors } = useTheme();
   return (
     <View style={styles.key}>
-      <View style={[styles.tick, { backgroundColor: colors.onSurface }]} />
+      <View
+        style={
+          isArc
+            ? [styles.arc, { backgroundColor: colors.onSurfaceVariant }]
+            : [styles.tick, { backgroundColor: colors.onSurface }]
+        }
+      />
       <Text variant="bodySmall" tone="muted" style={styles.words}>
         {children}
       </Text>
@@ -18,5 +24,6 @@ export default function MedianKey({ children }) {
 const styles = StyleSheet.create({
   key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   tick: { width: 2, height: 12 },
+  arc: { width: 12, height: 3 },
   words: { flex: 1 },
 });

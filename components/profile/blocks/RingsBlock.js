@@ -19,14 +19,14 @@ export default function RingsBlock({ title, figures }) {
             style={[styles.cell, { flexBasis }]}
           >
             <View style={styles.ring}>
-              <Ring share={figure.value} tick={figure.median?.value} />
+              <Ring share={figure.value} comparison={figure.median?.value} />
               <Text variant="headlineSmall">{figure.text}</Text>
             </View>
             <Text variant="labelMedium">
               {[figure.label, figure.qualifier].filter(Boolean).join(', ')}
             </Text>
             {figure.median && (
-              <MedianKey>Similar colleges: {figure.median.text}</MedianKey>
+              <MedianKey isArc>Similar: {figure.median.text}</MedianKey>
             )}
           </FigureButton>
         ))}

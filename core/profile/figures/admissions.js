@@ -23,6 +23,8 @@ const count = (key, label, meaning) => ({
   source: 'applicants',
 });
 
+const FEW_SENDERS = 0.1;
+
 const range = (key, label) => ({
   id: `admissions.${key}`,
   label,
@@ -30,6 +32,10 @@ const range = (key, label) => ({
   meaning: MIDDLE_HALF,
   covers: SCORE_SENDERS,
   source: 'admissions',
+  qualifier: ({ admissions }) => {
+    const share = admissions[key === 'act' ? 'actShare' : 'satShare'];
+    return share !== null && share < FEW_SENDERS && 'few sent a score';
+  },
 });
 
 const senders = (test) => ({

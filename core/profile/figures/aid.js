@@ -1,17 +1,20 @@
 import { formatMoney } from '../../format.js';
 import { INCOMES } from '../aboutMe.js';
 import { LOAN_TERMS, LOAN_TERMS_IN_WORDS, monthlyPayment } from '../loan.js';
+import { districtDiscount } from '../sticker.js';
 
 const NET_PRICE =
   'What students paid for a year, living costs included, after grants and scholarships. Loans are not taken off. Below zero, grants were more than the costs. At a school that charges by program, it is for up to a year of the largest one.';
 const AIDED =
-  'Full-time first-years who got federal grants or loans. At a public college, only those paying in-state tuition.';
+  'Full-time first-years who got federal grants or loans. At a public college, only those paying in-state or in-district tuition, counted at the lower of the two.';
 
-const inStateIfPublic = ({ type }) => type === 'public' && 'in-state';
+const residencyIfPublic = (college) =>
+  college.type === 'public' &&
+  (districtDiscount(college) > 0 ? 'in-district' : 'in-state');
 
-/** Federal aid records are kept by institution, so a branch shows its whole college's. */
-export const allCampusesIfBranch = ({ campus }) =>
-  campus.mainCampusId && 'all campuses';
+/** Federal aid records are kept by institution, so each campus shows its whole college's. */
+export const allCampusesIfShared = ({ campus }) =>
+  campus.sharesAidRecords && 'all campuses';
 
 const netPrice = (id, label) => ({
   id,
@@ -20,7 +23,7 @@ const netPrice = (id, label) => ({
   meaning: NET_PRICE,
   covers: AIDED,
   source: 'netPrice',
-  qualifier: inStateIfPublic,
+  qualifier: residencyIfPublic,
 });
 
 export const NET_PRICE_FIGURES = [
@@ -81,7 +84,7 @@ export const AID_FIGURES = [
       'Federal loans owed at graduation. Half of borrowers owe more, and half less.',
     covers: BORROWERS,
     source: 'debt',
-    qualifier: allCampusesIfBranch,
+    qualifier: allCampusesIfShared,
   },
   {
     id: 'monthlyPayment',

@@ -94,13 +94,13 @@ export const COST_FIGURES = [
   ),
   program(
     'tuition',
-    'Tuition, whole program',
+    'Program tuition',
     'money',
     'Tuition and fees from start to finish, not for one year.'
   ),
   program(
     'price',
-    'With books, whole program',
+    'Program price with books',
     'money',
     'Tuition, fees, books and supplies from start to finish, without living costs.'
   ),

@@ -1,6 +1,6 @@
 import { countOf } from '../../words.js';
 import { FEW_STUDENTS } from './admissions.js';
-import { allCampusesIfBranch } from './aid.js';
+import { allCampusesIfShared } from './aid.js';
 
 const STARTERS =
   'Students who began college here, full-time. Those who transferred in or study part-time are not counted.';
@@ -30,7 +30,7 @@ const earnings = (years) => ({
   covers:
     'Former students who got federal aid and are working, whether or not they graduated; often from all of a college’s campuses.',
   source: 'earnings',
-  qualifier: allCampusesIfBranch,
+  qualifier: allCampusesIfShared,
 });
 
 export const OUTCOME_FIGURES = [
@@ -58,7 +58,7 @@ export const OUTCOME_FIGURES = [
       'The share of first-years who are back the next fall. In a short program, those who finished count too.',
       BACHELORS_STARTERS
     ),
-    qualifier: undefined,
+    qualifier: ({ costs }) => Boolean(costs.program) && 'or finish the program',
   },
   rate(
     'outcomes.transferRate',

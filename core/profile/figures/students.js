@@ -1,5 +1,5 @@
 import { formatNumber } from '../../format.js';
-import { allCampusesIfBranch } from './aid.js';
+import { allCampusesIfShared } from './aid.js';
 
 const UNDERGRADUATES = 'Undergraduates seeking a degree or certificate.';
 
@@ -62,7 +62,7 @@ export const STUDENT_FIGURES = [
     {
       covers: 'Students who got federal aid.',
       source: 'firstGeneration',
-      qualifier: allCampusesIfBranch,
+      qualifier: allCampusesIfShared,
     }
   ),
 ];
@@ -133,6 +133,10 @@ export const ATHLETICS_FIGURES = [
     'athletics.aid',
     'Athletic aid a year',
     'money',
-    'All scholarships given for playing a sport, added up. NCAA Division III colleges give none.'
+    'All scholarships given for playing a sport, added up. NCAA Division III colleges give none.',
+    {
+      qualifier: ({ athletics: { aid } }) =>
+        aid > 0 ? 'for all teams together' : 'no athletic scholarships',
+    }
   ),
 ];

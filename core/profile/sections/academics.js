@@ -1,5 +1,6 @@
 import { fieldLabel } from '../../catalogue/fields.js';
-import { sentences, shareInWords } from '../phrases.js';
+import { formatPercent } from '../../format.js';
+import { sentences } from '../phrases.js';
 import { breakdown, checks, facts, tiles } from './blocks.js';
 import { shareRow } from './students.js';
 
@@ -15,8 +16,8 @@ function fieldsInWords([top, second]) {
   if (!second)
     return { lead: `All its graduates studied ${fieldInWords(top)}.` };
   return {
-    lead: `${shareInWords(top.share, 'graduates', ['studied'])} ${fieldInWords(top)}.`,
-    detail: `Next comes ${fieldInWords(second)}.`,
+    lead: `Its largest field of study is ${fieldInWords(top)}.`,
+    detail: `That is ${formatPercent(top.share)} of its degrees and certificates. Next comes ${fieldInWords(second)}, with ${formatPercent(second.share)}.`,
   };
 }
 

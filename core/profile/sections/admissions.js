@@ -31,6 +31,8 @@ function whoGetsIn({ acceptanceRate, openAdmission, admissions }) {
       : null;
   if (applied > 0 && applied < FEW_STUDENTS && admitted !== null)
     return `It had only ${countOf(applied, 'applicant')}, and admitted ${admitted || 'none'}.`;
+  if (acceptanceRate === 1)
+    return 'It admitted every applicant in the latest year reported.';
   return `${shareInWords(acceptanceRate, 'applicants', ['gets in', 'get in'])}.`;
 }
 

@@ -1,5 +1,5 @@
 import { formatMoney, formatPercent } from '../../format.js';
-import { acrossCampuses } from '../identity.js';
+import { acrossCampuses, studentNoun } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import {
   bars,
@@ -28,8 +28,8 @@ function debtAgainstEarnings(read) {
     {
       caption:
         ratio < 0.995
-          ? `The typical debt is ${formatPercent(ratio)} of a year’s early pay.`
-          : 'The typical debt is about a full year’s early pay, or more.',
+          ? `The typical debt is ${formatPercent(ratio)} of what former students earn in a year.`
+          : 'The typical debt is as much as former students earn in a year, or more.',
     }
   );
 }
@@ -51,11 +51,14 @@ export function aid({ college, read }) {
     );
   const borrowing =
     loanShare !== null &&
-    `${shareInWords(loanShare, 'undergraduates', ['takes', 'take'])} a federal loan in a given year.`;
+    `${shareInWords(loanShare, `${studentNoun(college)}s`, ['took'])} a federal loan in the latest year.`;
   return {
     lead: owed || borrowing,
-    detail:
-      owed && sentences(borrowing, 'Parent and private loans aren’t counted.'),
+    detail: sentences(
+      owed && borrowing,
+      loanShare === 0 && 'It may not offer them, so ask.',
+      owed && 'Parent and private loans aren’t counted.'
+    ),
     nothing: 'aid or loan figures',
     blocks: [
       tiles(null, [

@@ -16,10 +16,12 @@ const LEAGUES = {
 function levelInWords({ division, associations }) {
   if (LEAGUES[division])
     return `Its teams play in ${LEAGUES[division]}, the ${division}.`;
-  if (division === 'Independent') return 'Its teams play as independents.';
+  if (division === 'Independent' && associations.length === 0)
+    return 'Its teams play as independents.';
   if (division?.includes('Division'))
     return `Its teams play in ${division.replace(/-F[BC]S| with(out)? football/, '')}.`;
-  const bodies = division ? [division] : associations;
+  const bodies =
+    division && division !== 'Independent' ? [division] : associations;
   return bodies.length > 0
     ? `Its teams play in the ${listInWords(bodies)}.`
     : null;
@@ -70,7 +72,11 @@ export function athletics({ college, read }) {
           conferences.year &&
           `As of ${conferences.year}. Colleges change conferences.`,
       })),
-      facts(null, [read('athletics.division'), read('athletics.associations')]),
+      facts(null, [
+        read('athletics.division'),
+        college.athletics.associations.length > 0 &&
+          read('athletics.associations'),
+      ]),
       tiles(null, [read('athletics.aid')]),
     ],
   };

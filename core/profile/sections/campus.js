@@ -7,6 +7,9 @@ function settingInWords(college) {
   if (college.academics.onlineOnly)
     return `It teaches only online, from offices in ${place}.`;
   if (!locale) return `The campus is in ${place}.`;
+  // A campus can be suburban in a place that is itself a city.
+  if (college.setting === 'suburb')
+    return `The campus is in ${place}, ${locale.replace('Suburb', 'in the suburbs')}.`;
   const article = /countryside/i.test(locale) ? 'in the' : 'a';
   return `The campus is in ${place}, ${article} ${locale.toLowerCase()}.`;
 }

@@ -4,16 +4,8 @@ import { netPriceApplies, residencyAt } from '../familyPrice.js';
 import { stickerArithmetic } from '../figures/costs.js';
 import { stateOf } from '../identity.js';
 import { capitalize, sentences } from '../phrases.js';
-import { residenciesAt, stickerPrices } from '../sticker.js';
-import {
-  ask,
-  breakdown,
-  facts,
-  gap,
-  isReported,
-  meters,
-  tiles,
-} from './blocks.js';
+import { districtDiscount, residenciesAt, stickerPrices } from '../sticker.js';
+import { ask, breakdown, facts, gap, isReported, meters } from './blocks.js';
 
 /** What to say of money at an academy that reports no price. */
 export const academyTerms = ({ campus, level }) =>
@@ -38,15 +30,19 @@ function byProgram({ college, read }) {
         : `Its largest program costs ${formatMoney(amount)} from start to finish.`,
     detail: `That is for the whole program${length}. It is before aid, and leaves out living costs.`,
     blocks: [
-      meters(null, [read('costs.program.price')]),
-      tiles(null, [
+      facts(null, [read('costs.program.name')]),
+      meters('The whole program', [
+        read('costs.program.price'),
         read('costs.program.tuition'),
         read('costs.program.months'),
       ]),
-      facts(null, [read('costs.program.name')]),
     ],
   };
 }
+
+// A home state doesn't tell whether a family lives in the college's district.
+const isOwnRate = (college, residency, rateId) =>
+  rateId === residency && !(rateId === 'inState' && districtDiscount(college));
 
 function tuitionInWords(college, residency) {
   const { tuitionIn, tuitionOut } = college;
@@ -55,10 +51,10 @@ function tuitionInWords(college, residency) {
   if (tuitionIn === tuitionOut)
     return `Tuition and fees are ${inState} a year, before aid.`;
   if (residency === 'inState' || tuitionOut === null)
-    return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents${residency === 'inState' ? ' like you' : ''}, before aid.`;
+    return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents${isOwnRate(college, residency, 'inState') ? ' like you' : ''}, before aid.`;
   if (residency === 'outOfState')
     return `Coming from out of state, your tuition and fees are ${outOfState} a year, before aid.`;
-  return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents and ${outOfState} for others.`;
+  return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents and ${outOfState} for others, before aid.`;
 }
 
 const PART_LABELS = {
@@ -71,7 +67,9 @@ const partLabel = (path) =>
   PART_LABELS[Object.keys(PART_LABELS).find((key) => path.includes(key))];
 
 function wayInWords(college, { residency, living }) {
-  const home = `living ${living.label.toLowerCase()}`;
+  const unpriced =
+    living.id === 'withFamily' ? ' (food and housing not counted)' : '';
+  const home = `living ${living.label.toLowerCase()}${unpriced}`;
   return residenciesAt(college).length > 1
     ? `${residency.label}, ${home}`
     : capitalize(home);
@@ -158,11 +156,17 @@ export function costs(context) {
             'A school year’s tuition and required fees, before aid, wherever you live.',
         },
       ]
-    : rates.map(({ id, path }) => ({ ...read(path), isOwn: id === residency }));
+    : rates.map(({ id, path }) => ({
+        ...read(path),
+        isOwn: isOwnRate(college, residency, id),
+      }));
 
   return {
     lead: tuitionInWords(college, residency),
     detail: sentences(
+      residency !== 'outOfState' &&
+        districtDiscount(college) > 0 &&
+        `Those who live in its own district pay ${formatMoney(college.costs.tuitionInDistrict)}.`,
       college.costs.year && `These are ${college.costs.year} prices.`,
       college.netPrice !== null &&
         netPriceApplies(college, aboutMe) &&

@@ -3,6 +3,7 @@ import { INCOMES } from '../aboutMe.js';
 import { familyPrice, netPriceApplies } from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
+import { districtDiscount } from '../sticker.js';
 import { ask, bars, isReported, links, meters, note, tiles } from './blocks.js';
 import { academyTerms } from './costs.js';
 
@@ -11,15 +12,17 @@ const DEGREE_YEARS = {
   two_year: [2, 'Two years'],
 };
 
+/** The figure for the family's income where there is one, and else the average. */
+export const netPriceId = (college, aboutMe) =>
+  familyPrice(college, aboutMe).kind === 'bracket'
+    ? `netPriceByIncome.${aboutMe.incomeBracket}`
+    : 'netPrice';
+
 /** `familyPrice` as a figure that can be explained. */
 export function familyPriceFigure({ college, read, aboutMe }) {
   const { kind, label } = familyPrice(college, aboutMe);
   if (kind === 'sticker') return read('stickerOut');
-  const id =
-    kind === 'bracket'
-      ? `netPriceByIncome.${aboutMe.incomeBracket}`
-      : 'netPrice';
-  return { ...read(id), label, qualifier: null };
+  return { ...read(netPriceId(college, aboutMe)), label, qualifier: null };
 }
 
 function outOfStateInWords(college, amount) {
@@ -42,6 +45,7 @@ function priceInWords(college, aboutMe) {
     kind === 'bracket'
       ? `${families} with your income`
       : `${families} with federal aid`;
+  const isTopIncome = aboutMe.incomeBracket === INCOMES.at(-1).id;
   const period = college.costs.program ? 'for up to a year' : 'a year';
   return {
     lead:
@@ -49,21 +53,35 @@ function priceInWords(college, aboutMe) {
         ? `${who} got ${formatMoney(-amount)} more in grants than a year cost, on average.`
         : `${who} paid about ${formatMoney(amount)} ${period}, after grants.`,
     detail: sentences(
-      'Net price counts tuition, housing, food and books, less aid that isn’t paid back.',
+      'That includes tuition, books and living costs.',
       aboutMe.incomeBracket &&
         kind === 'average' &&
-        'It reports none for your income, so this is the average.'
+        'It reports no price for your income, so this is the average.',
+      kind === 'bracket' &&
+        'It is an average of those who got federal grants or loans.',
+      isTopIncome && 'With a high income, you may pay the full sticker price.'
     ),
   };
 }
 
-function wholeDegree(college, price) {
+function residentsOnly(college) {
+  const discount = districtDiscount(college);
+  return sentences(
+    `For ${stateOf(college)} residents only.`,
+    discount > 0 &&
+      `These assume in-district tuition. Outside the district, it is ${formatMoney(discount)} more.`
+  );
+}
+
+function wholeDegree({ college, read }, price) {
   const [years, span] = DEGREE_YEARS[college.level] ?? [];
   if (!years || college.costs.program || !(price.value > 0)) return null;
   const total = price.value * years;
   const arithmetic = `${price.text} × ${years}`;
-  let which = college.type === 'public' ? 'that in-state price' : 'that price';
-  if (price.id === 'stickerOut') which = 'the out-of-state sticker price';
+  const which =
+    price.id === 'stickerOut'
+      ? 'the out-of-state sticker price'
+      : ['that', read('netPrice').qualifier, 'price'].filter(Boolean).join(' ');
   return tiles(null, [
     {
       ...price,
@@ -127,9 +145,9 @@ export function netPrice(context) {
     ...priceInWords(college, aboutMe),
     nothing: 'average net price',
     blocks: [
-      !applies && wholeDegree(college, price),
+      !applies && wholeDegree(context, price),
       bars('By family income', brackets, {
-        caption: isPublic ? `For ${stateOf(college)} residents only.` : null,
+        caption: isPublic ? residentsOnly(college) : null,
       }),
       [average, ...brackets].some(({ value }) => value < 0) &&
         note(
@@ -139,7 +157,7 @@ export function netPrice(context) {
         wanted.length > 0 &&
         ask(`Add your ${wanted.join(' and ')} to see your own price`),
       applies && stickerAgainstNet(read, price),
-      applies && wholeDegree(college, price),
+      applies && wholeDegree(context, price),
       price.id !== average.id && meters(null, [average]),
       calculator,
     ],

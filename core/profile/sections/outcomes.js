@@ -1,11 +1,11 @@
-import { formatMoney } from '../../format.js';
+import { formatMoney, formatNumber } from '../../format.js';
 import { countOf } from '../../words.js';
 import { FEW_STUDENTS } from '../figures/admissions.js';
 import { acrossCampuses } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import { hundred, isReported, meters, note } from './blocks.js';
 
-const TIME_ALLOWED = {
+export const TIME_ALLOWED = {
   four_year: 'within six years',
   two_year: 'within three years',
 };
@@ -45,14 +45,35 @@ function hundredStudents(college, read) {
   ]);
 }
 
+// At most colleges, a first-year class is about a fifth of the undergraduates.
+const SMALL_PART = 0.04;
+
+/** Why the graduation rates may not mean what they seem to. */
+function graduationCaveat(college) {
+  const { gradRate, size, outcomes } = college;
+  const { cohortSize, gradRateOnTime } = outcomes;
+  if (gradRate === null || isFew(college)) return null;
+  const text = sentences(
+    cohortSize > 0 &&
+      cohortSize < size * SMALL_PART &&
+      `These rates follow only ${formatNumber(cohortSize)} students who began college here full-time, and it enrolls ${formatNumber(size)}. They leave out transfer and part-time students.`,
+    gradRateOnTime > gradRate &&
+      'The on-time rate counts a different group of students, so here it is the higher of the two.',
+    gradRateOnTime === 0 &&
+      gradRate > 0 &&
+      'An on-time rate of 0% can mean that programs run longer by design, as with co-ops, or that it wasn’t counted. Ask which.'
+  );
+  return text && note(text);
+}
+
 export function outcomes({ college, read }) {
-  const { earnings6, earnings10, gradRateOnTime } = college.outcomes;
+  const { earnings6, earnings10 } = college.outcomes;
   const pay = earnings10 ?? earnings6;
   const earned =
     pay !== null &&
     acrossCampuses(
       college,
-      `former students typically earn ${formatMoney(pay)} a year, ${earnings10 === null ? 'six' : 'ten'} years after starting.`
+      `former students who had federal aid typically earn ${formatMoney(pay)} a year, ${earnings10 === null ? 'six' : 'ten'} years after starting.`
     );
   const graduated = graduationInWords(college);
   return {
@@ -67,11 +88,7 @@ export function outcomes({ college, read }) {
           read
         )
       ),
-      college.gradRate !== null &&
-        gradRateOnTime > college.gradRate &&
-        note(
-          'The on-time rate counts a different group of students, so here it is the higher of the two.'
-        ),
+      graduationCaveat(college),
       meters(
         'Staying',
         ['outcomes.retention', 'outcomes.transferRate'].map(read)

@@ -1,10 +1,12 @@
 import { countOf } from '../../words.js';
 import { describeAboutMe } from '../aboutMe.js';
-import { kindOf } from '../identity.js';
+import { kindOf, studentNoun } from '../identity.js';
 import { sentences } from '../phrases.js';
+import { districtDiscount } from '../sticker.js';
 import { ask, isReported, meters } from './blocks.js';
 import { academyTerms } from './costs.js';
 import { familyPriceFigure } from './netPrice.js';
+import { TIME_ALLOWED } from './outcomes.js';
 
 const SETTINGS = {
   city: 'in a city',
@@ -25,11 +27,19 @@ function collegeInWords(college) {
   const where = academics.onlineOnly
     ? 'that teaches online'
     : SETTINGS[setting];
-  const students =
-    college.level === 'certificate' ? 'student' : 'undergraduate';
-  const enrolled = size > 0 ? `, with ${countOf(size, students)}` : '';
+  const enrolled =
+    size > 0 ? `, with ${countOf(size, studentNoun(college))}` : '';
   return `A ${[kind, where].filter(Boolean).join(' ')}${enrolled}.`;
 }
+
+/** Away from its own tab, a figure needs a few more words. */
+const qualified = (figure, ...words) =>
+  isReported(figure)
+    ? {
+        ...figure,
+        qualifier: [...words, figure.qualifier].filter(Boolean).join(', '),
+      }
+    : figure;
 
 /** The family's price where there is one, and else whatever price is reported. */
 function priceAtAGlance(context) {
@@ -41,7 +51,14 @@ function priceAtAGlance(context) {
       return { ...price, qualifier: 'grants were more than the costs' };
     const period = college.costs.program ? 'up to a year' : 'a year';
     const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
-    return { ...price, qualifier: `${period}, ${aid}` };
+    const isInDistrict =
+      price.id !== 'stickerOut' && districtDiscount(college) > 0;
+    return qualified(
+      price,
+      `${period} with living costs`,
+      aid,
+      isInDistrict && 'in-district'
+    );
   }
   const tuition = read(isFromAway ? 'tuitionOut' : 'tuitionIn');
   const listed = [tuition, read('costs.program.price')].find(isReported);
@@ -65,13 +82,17 @@ export function overview(context) {
     blocks: [
       meters(null, [
         price,
-        read('gradRate'),
-        earnings.find(isReported) ?? earnings[0],
+        qualified(read('gradRate'), TIME_ALLOWED[college.level]),
+        qualified(
+          earnings.find(isReported) ?? earnings[0],
+          'from starting college'
+        ),
         (isReported(admission) || college.openAdmission) && admission,
       ]),
       price && {
         ...ask(
-          told || 'See your own price: add your home state and family income'
+          told ||
+            `See your own price: add your ${college.type === 'public' ? 'home state and ' : ''}family income`
         ),
         isTold: Boolean(told),
       },

@@ -1,5 +1,6 @@
 import { formatPercent } from '../../format.js';
 import { countOf } from '../../words.js';
+import { studentNoun } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import { breakdown, rings, split, tiles } from './blocks.js';
 
@@ -10,19 +11,27 @@ export const shareRow = (label, share) => ({
   text: formatPercent(share),
 });
 
-function enrollmentInWords({ size, demographics: { graduateStudents } }) {
+function enrollmentInWords(college) {
+  const {
+    size,
+    demographics: { graduateStudents },
+  } = college;
   const groups = [
-    size > 0 && countOf(size, 'undergraduate'),
+    size > 0 &&
+      countOf(
+        size,
+        graduateStudents > 0 ? 'undergraduate' : studentNoun(college)
+      ),
     graduateStudents > 0 && countOf(graduateStudents, 'graduate student'),
   ].filter(Boolean);
   return groups.length > 0 ? `It has ${groups.join(' and ')}.` : null;
 }
 
-function studyInWords({ size, demographics: { partTime } }) {
-  if (!size || partTime === null) return null;
-  return partTime > 0.5
-    ? `${shareInWords(partTime, 'undergraduates', ['studies', 'study'])} part-time.`
-    : `${shareInWords(1 - partTime, 'undergraduates', ['studies', 'study'])} full-time.`;
+function studyInWords(college) {
+  const { partTime } = college.demographics;
+  if (!college.size || partTime === null) return null;
+  const most = Math.max(partTime, 1 - partTime);
+  return `${shareInWords(most, `${studentNoun(college)}s`, ['study'])} ${partTime > 0.5 ? 'part-time' : 'full-time'}.`;
 }
 
 export function students({ college, read }) {
