@@ -6,6 +6,21 @@ export const INVITE_HOURS = 48;
 
 export const isActiveLink = ({ state }) => state === 'active';
 
+const isAmong = (links) => (link) => links.some(({ id }) => id === link.id);
+
+/** What to tell a parent whose `{active, pending}` links have changed, if anything. */
+export function linkNews(before, after) {
+  const remains = isAmong([...after.active, ...after.pending]);
+  if (!before.active.every(remains)) {
+    return 'A link has ended, so that student is no longer shown.';
+  }
+  if (!before.pending.every(remains)) {
+    return 'A request was declined or withdrawn. Asking again takes a new code.';
+  }
+  const approved = after.active.find(isAmong(before.pending));
+  return approved && `${approved.studentName} approved your request.`;
+}
+
 /** A parent's proposal that the student has yet to answer. */
 export const isOpenProposal = ({ state, proposalState }) =>
   state === 'planned' && proposalState === 'pending';
@@ -39,12 +54,8 @@ export const listEntryOnSaving = ({ studentId, collegeId }, current) => ({
 
 export const isNewRecommendation = ({ state }) => state === 'new';
 
-/** What one parent has proposed and recommended to one student, newest first. */
-export const suggestionsBetween = (parentId, studentId, records) =>
+/** What one parent has proposed and recommended, newest first. */
+export const suggestionsBy = (parentId, records) =>
   records
-    .filter(
-      (record) =>
-        record.studentId === studentId &&
-        (record.proposedBy ?? record.parentId) === parentId
-    )
+    .filter((record) => (record.proposedBy ?? record.parentId) === parentId)
     .sort((a, b) => byCreation(b, a));

@@ -1,6 +1,11 @@
 import { followStudents, newCode } from '../__tests__/support/family.js';
 import { photoBytes } from '../__tests__/support/server.js';
-import { addNote, addVisit, succeeded } from '../__tests__/support/visits.js';
+import {
+  addNote,
+  addPhoto,
+  addVisit,
+  succeeded,
+} from '../__tests__/support/visits.js';
 import {
   button,
   expectAccessible,
@@ -94,9 +99,18 @@ test('Acceptance 6: Parent link limit, and the switcher', async ({
   await tab(parent, 'Dashboard').click();
 
   await expect(shown(parent, /once Student 1 has made one/)).toBeVisible();
+  const note = parent.getByRole('textbox', { name: 'Note', exact: true });
+  await button(parent, 'Recommend').click();
+  await pickCollege(parent, 'Wrenfield College');
+  await note.fill('Meant for the first');
+  await parent.keyboard.press('Escape');
   await switcher(parent, 'Student 1').click();
   await parent.getByRole('radio', { name: 'Student 5' }).click();
   await expect(shown(parent, /Fifth’s note/)).toBeVisible();
+  await button(parent, 'Recommend').click();
+  await pickCollege(parent, 'Wrenfield College');
+  await expect(note).toHaveValue('');
+  await parent.keyboard.press('Escape');
 
   await switcher(parent, 'Student 5').click();
   await parent.getByRole('button', { name: /^Link a student/ }).click();
@@ -143,6 +157,42 @@ test('Acceptance 7: Shared live visit, through a restart with no signal', async 
     await expect(entries(page)).toHaveCount(3);
     await expect(page.getByRole('timer')).toHaveCount(0);
   }
+  await expect(button(parentPage, 'Share recap')).toHaveCount(0);
+});
+
+test('A shared feed stays in order, holds still, and outlasts a dropped download', async ({
+  server,
+  openDevice,
+}) => {
+  const {
+    parent,
+    visit,
+    studentPage: page,
+  } = await openSharedVisit(server, openDevice);
+  for (let stop = 1; stop <= 12; stop += 1) {
+    await addNote(parent, visit, { text: `Stop ${stop}.` });
+  }
+  await expect(entries(page).first()).toContainText('Stop 12.');
+  const reading = entries(page).filter({ hasText: 'Stop 6.' });
+  await page.getByTestId('feed').hover();
+  await page.mouse.wheel(0, 400);
+  await expect(shown(page, 'Stop 12.')).not.toBeInViewport();
+  const tops = await entries(page).evaluateAll((rows) =>
+    rows.map((row) => row.getBoundingClientRect().top)
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+
+  const place = await reading.boundingBox();
+  await page.route('**/media/*', (route) => route.abort());
+  await addPhoto(parent, visit);
+  await expect(button(page, '1 new entry')).toBeVisible();
+  expect(await reading.boundingBox()).toEqual(place);
+
+  await button(page, '1 new entry').click();
+  const photo = entries(page).first();
+  await expect(photo.getByLabel(/not downloaded yet/)).toBeInViewport();
+  await page.unroute('**/media/*');
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 64);
 });
 
 test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {

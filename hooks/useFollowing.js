@@ -1,7 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef } from 'react';
+import { linkNews } from '@/core/family';
 import { refreshQueries } from '@/lib/family/queries';
 import { useConnection } from '@/stores/connection';
+import { chooseLink } from '@/stores/familyActions';
 import { showToast } from '@/stores/messages';
 import { keep, useRecords, workspace } from '@/stores/records';
 import { useKeptState } from './useKeptState';
@@ -38,23 +40,23 @@ export function useFollowChosenStudent() {
     opened?.pull();
   }, [linkId, studentId, linkedIds]);
 
+  // Remembered, or the approval of an older request would swap the student on screen.
+  useEffect(() => {
+    if (linkId) chooseLink(linkId);
+  }, [linkId]);
+
   // A refused pull can be the first news that a link has ended.
   useEffect(() => onLeavingStudent((nextId) => nextId || refreshQueries()), []);
 }
 
-/** Says why a student, or a request, has gone from a parent's screens. */
-export function useAnnounceEndedLinks() {
+/** Tells a parent that a link has begun or ended, whatever screen they are on. */
+export function useAnnounceLinks() {
   const { active, pending } = useLinks();
   const before = useRef({ active, pending });
 
   useEffect(() => {
-    const hasGone = ({ id }) =>
-      ![...active, ...pending].some((link) => link.id === id);
-    if (before.current.active.some(hasGone)) {
-      showToast('A link has ended, so that student is no longer shown.');
-    } else if (before.current.pending.some(hasGone)) {
-      showToast('A request was not approved. Asking again takes a new code.');
-    }
+    const news = linkNews(before.current, { active, pending });
+    if (news) showToast(news);
     before.current = { active, pending };
   }, [active, pending]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { mediaKeyOf } from '@/lib/sync/photos';
+import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { useConnection } from '@/stores/connection';
 import { workspace } from '@/stores/records';
 
@@ -12,12 +13,20 @@ export function usePhotoUri(record, size) {
 
   useEffect(() => {
     let isCurrent = true;
-    workspace()
-      ?.photos.uri({ id, mediaKey }, size)
-      .catch(() => null)
-      .then((uri) => isCurrent && setFound({ id, uri }));
+    const show = (uri) => isCurrent && setFound({ id, uri });
+    const loading = createRetryLoop(async () => {
+      try {
+        show(await workspace()?.photos.uri({ id, mediaKey }, size));
+      } catch (error) {
+        show(null);
+        // A weak link drops downloads without ever counting as offline.
+        if (error.isPassing && isOnline) throw error;
+      }
+    });
+    loading.run();
     return () => {
       isCurrent = false;
+      loading.stop();
     };
   }, [id, mediaKey, size, isOnline]);
 

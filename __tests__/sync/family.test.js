@@ -1,12 +1,19 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
 import WebSocket from 'ws';
 import { startLiveUpdates } from '../../lib/live/liveUpdates.js';
+import { proposeVisit } from '../../lib/sync/operations/family.js';
 import { createPhone } from '../support/device.js';
 import { followStudents, setLink, startFamily } from '../support/family.js';
 import { startServer } from '../support/server.js';
-import { addNote, addVisit, minutesAgo } from '../support/visits.js';
+import {
+  addNote,
+  addVisit,
+  COLLEGE_ID,
+  minutesAgo,
+} from '../support/visits.js';
 import { writeNote, writePhoto } from '../support/writes.js';
 
 const server = await startServer();
@@ -118,6 +125,7 @@ test('revoking empties the phone, and its queued note fails readably', async (t)
   await parentPhone.settle();
   const { pending, failed } = parentPhone.outbox();
   assert.deepEqual([pending.length, failed[0].text], [0, 'Queued']);
+  assert.doesNotMatch(JSON.stringify(parentPhone.rows), /sample-|Test Student/);
 });
 
 test('turning between students never mixes their records', async (t) => {
@@ -146,4 +154,28 @@ test('turning between students never mixes their records', async (t) => {
   following.keepOnly([second.id]);
   following.follow(first.id);
   assert.deepEqual(textsOn(phone), [], 'an unlinked student is forgotten');
+});
+
+test('a queued proposal shows only under its own student', async (t) => {
+  const parent = await server.signUp({ role: 'parent' });
+  const [first, second] = await followStudents(server, parent, 2);
+  const phone = await createPhone(server.url, parent);
+  t.after(phone.kill);
+  const { following } = phone.app;
+  const visitIds = () => Object.keys(phone.records().visit);
+  await follow(phone, first);
+  phone.isOnline = false;
+  const id = randomUUID();
+  await phone.write(proposeVisit, {
+    id,
+    studentId: first.id,
+    collegeId: COLLEGE_ID,
+  });
+
+  following.follow(second.id);
+  assert.deepEqual(visitIds(), []);
+  following.follow(first.id);
+  assert.deepEqual(visitIds(), [id]);
+  following.keepOnly([]);
+  assert.deepEqual(visitIds(), []);
 });

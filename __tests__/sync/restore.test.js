@@ -13,7 +13,7 @@ import {
 } from '../../lib/sync/operations/ranking.js';
 import { deleteVisit, endVisit } from '../../lib/sync/operations/visits.js';
 import { createPhone } from '../support/device.js';
-import { linkFamily, propose, recommend } from '../support/family.js';
+import { linkFamily, propose, recommend, setLink } from '../support/family.js';
 import { createInstallation } from '../support/installation.js';
 import { clientFor, photoBytes } from '../support/server.js';
 import { runCli, signUpAt, spawnServer } from '../support/serverProcess.js';
@@ -101,6 +101,13 @@ before(async () => {
 
   await runCli(original.settings, 'backup', backup);
 
+  story.parentPhone = await createPhone(server.url, parent);
+  story.parentPhone.isOnline = false;
+  story.queuedIds = [
+    await writeNote(story.parentPhone, visitId, 'Queued by a parent'),
+    await writePhoto(story.parentPhone, visitId),
+  ];
+
   // This phone sees one more note, and misses its deletion.
   const regretted = await writeNote(phone, visitId, 'Deleted again');
   await phone.settle();
@@ -116,6 +123,7 @@ before(async () => {
 after(async () => {
   story.phone.kill();
   story.stalePhone.kill();
+  story.parentPhone.kill();
   await story.server?.stop();
   await Promise.all([original.remove(), target.remove()]);
 });
@@ -189,9 +197,30 @@ test('phones send again what the server lacks, deletions included', async () => 
   );
 });
 
+test('a parent’s queued entries fail, and land on a retry once approved', async () => {
+  const { parentPhone: phone, parent, visitId, queuedIds } = story;
+  const { token } = await signIn(parent);
+  Object.assign(phone, { serverUrl: story.server.url, token, isOnline: true });
+  await phone.restart();
+  await phone.settle();
+  const { failed } = phone.outbox();
+  assert.deepEqual(
+    failed.map(({ subject }) => subject),
+    queuedIds
+  );
+
+  const student = await signIn(story.student);
+  const [link] = (await student.get('/links')).body.items;
+  await setLink(student, link, 'active');
+  await phone.app.outbox.retry(failed);
+  await phone.settle();
+  const { entries } = (await student.get(`/visits/${visitId}`)).body;
+  assert.equal(entries.filter(({ id }) => queuedIds.includes(id)).length, 2);
+});
+
 test('the restored installation backs up too, and is never overwritten', async () => {
   const { stdout } = await runCli(target.settings, 'backup', `${backup}-again`);
-  assert.match(stdout, /2 accounts and 2 photos/);
+  assert.match(stdout, /2 accounts and 3 photos/);
   await assert.rejects(runCli(target.settings, 'backup', backup), /not empty/);
   await assert.rejects(
     runCli(target.settings, 'restore', backup),

@@ -7,13 +7,13 @@ import { useCollegeName } from '@/hooks/useCollegeName';
 import { useDraftForm } from '@/hooks/useDraftForm';
 
 /** `onSave({note})` resolves to whether it saved. */
-export default function RecommendSheet({ collegeId, onSave, ...sheet }) {
-  const form = useDraftForm(
-    `recommendation:${collegeId}`,
-    recommendationNote,
-    { note: '' },
-    onSave
-  );
+export default function RecommendSheet({
+  collegeId,
+  draftKey,
+  onSave,
+  ...sheet
+}) {
+  const form = useDraftForm(draftKey, recommendationNote, { note: '' }, onSave);
   return (
     <Sheet
       {...sheet}

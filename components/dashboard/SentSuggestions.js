@@ -1,6 +1,6 @@
 import SuggestionCard from '@/components/family/SuggestionCard';
 import Tag from '@/components/ui/Tag';
-import { suggestionsBetween } from '@/core/family';
+import { suggestionsBy } from '@/core/family';
 import { dayText } from '@/core/visits/times';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
 import ShortList from './ShortList';
@@ -21,12 +21,14 @@ const UNSENT = {
 
 function describe({ proposedBy, plannedDate }) {
   if (!proposedBy) return 'Recommendation';
-  return plannedDate ? `Visit on ${dayText(plannedDate)}` : 'Visit';
+  return plannedDate
+    ? `Proposed visit on ${dayText(plannedDate)}`
+    : 'Proposed visit';
 }
 
 /** What this parent has proposed and recommended, and what came of it. */
 export default function SentSuggestions({ link }) {
-  const suggestions = suggestionsBetween(link.parentId, link.studentId, [
+  const suggestions = suggestionsBy(link.parentId, [
     ...useRecordsOf('visit'),
     ...useRecordsOf('recommendation'),
   ]);

@@ -7,20 +7,14 @@ import { proposeVisit, recommendCollege } from '@/stores/familyActions';
 import { showToast } from '@/stores/messages';
 import RecommendSheet from './RecommendSheet';
 
-/**
- * A parent's Propose and Recommend, for a row of buttons. With no `collegeId`
- * each first asks for a college. Anyone not following a student gets neither.
- */
-export default function SuggestButtons({ collegeId: given, ...look }) {
-  const link = useChosenLink();
+function ButtonsFor({ link, collegeId: given, ...look }) {
   const [{ kind, collegeId }, setStep] = useState({});
-  if (!link) return null;
-
   const { studentId, studentName } = link;
   const close = () => setStep({ collegeId });
   const sheetFor = (sheetKind, send) => ({
     visible: kind === sheetKind && Boolean(collegeId),
     collegeId,
+    draftKey: `${sheetKind}:${studentId}:${collegeId}`,
     onClose: close,
     async onSave(values) {
       const isSaved = await send({ ...values, studentId, collegeId });
@@ -65,4 +59,14 @@ export default function SuggestButtons({ collegeId: given, ...look }) {
       />
     </>
   );
+}
+
+/**
+ * A parent's Propose and Recommend, for a row of buttons. With no `collegeId`
+ * each first asks for a college. Anyone not following a student gets neither.
+ */
+export default function SuggestButtons(props) {
+  const link = useChosenLink();
+  // Keyed, so that a sheet open for one student never passes to the next.
+  return link ? <ButtonsFor key={link.id} link={link} {...props} /> : null;
 }

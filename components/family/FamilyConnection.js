@@ -1,5 +1,5 @@
 import {
-  useAnnounceEndedLinks,
+  useAnnounceLinks,
   useFollowChosenStudent,
   useRememberJoinedVisit,
 } from '@/hooks/useFollowing';
@@ -9,7 +9,7 @@ import { useCanEdit } from '@/hooks/useUser';
 function Following() {
   useFollowChosenStudent();
   useRememberJoinedVisit();
-  useAnnounceEndedLinks();
+  useAnnounceLinks();
   return null;
 }
 

@@ -46,9 +46,10 @@ function InviteCard({ code, expiresAt }) {
 
 export default function InviteSection() {
   const now = useNow(MINUTE_MS);
-  const invite = useInvites().find(
+  const invites = useInvites().filter(
     ({ expiresAt }) => Date.parse(expiresAt) > now
   );
+  const hasCode = invites.length > 0;
   const creation = useRequest(createInvite);
   return (
     <Section title="Invite a parent">
@@ -56,13 +57,15 @@ export default function InviteSection() {
         Give each parent a code of their own. They have {INVITE_HOURS} hours to
         enter it, and then you approve them here.
       </Text>
-      {invite && <InviteCard {...invite} />}
+      {invites.map((invite) => (
+        <InviteCard key={invite.code} {...invite} />
+      ))}
       <SubmitButton
         form={creation}
-        mode={invite ? 'text' : 'filled'}
+        mode={hasCode ? 'text' : 'filled'}
         icon="add"
       >
-        {invite ? 'Create another code' : 'Create invite code'}
+        {hasCode ? 'Create another code' : 'Create invite code'}
       </SubmitButton>
     </Section>
   );

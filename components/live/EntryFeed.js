@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import LongList from '@/components/ui/LongList';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isPhoto } from '@/core/visits/digest';
 import EntryCard from './EntryCard';
@@ -21,6 +21,7 @@ export default function EntryFeed({
   empty,
   footer,
   onLoad,
+  onScroll,
 }) {
   const [editedId, setEditedId] = useState(null);
   const [viewedId, setViewedId] = useState(null);
@@ -40,7 +41,7 @@ export default function EntryFeed({
 
   return (
     <View testID="feed" style={styles.feed}>
-      <FlashList
+      <LongList
         ref={listRef}
         data={entries}
         keyExtractor={keyOf}
@@ -50,6 +51,7 @@ export default function EntryFeed({
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         onLoad={onLoad}
+        onScroll={onScroll}
         ListHeaderComponent={<View style={styles.column}>{header}</View>}
         ListEmptyComponent={empty}
         ListFooterComponent={<View style={styles.row}>{footer}</View>}

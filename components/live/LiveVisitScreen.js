@@ -5,6 +5,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useCollegeName } from '@/hooks/useCollegeName';
+import { useHeldEntries } from '@/hooks/useHeldEntries';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { useCanEdit } from '@/hooks/useUser';
@@ -12,17 +13,21 @@ import { useVisitEntries } from '@/hooks/useVisitParts';
 import Composer from './Composer';
 import EntryFeed from './EntryFeed';
 import { finishVisit } from './finishVisit';
+import NewEntriesButton from './NewEntriesButton';
 import PlanNotes from './PlanNotes';
 import TimerRow from './TimerRow';
 
 /** A running visit: the timer above, the newest entry first, and the composer under the thumb. */
 export default function LiveVisitScreen({ visit }) {
   const name = useCollegeName(visit.collegeId);
-  const entries = useVisitEntries(visit.id);
+  const { shown, heldCount, onScroll } = useHeldEntries(
+    useVisitEntries(visit.id)
+  );
   const canEdit = useCanEdit();
   const hasLargeText = useHasLargeText();
   const isCramped = useIsKeyboardOpen() || hasLargeText;
   const feed = useRef(null);
+  const showNewest = () => feed.current?.scrollToOffset({ offset: 0 });
 
   const timer = (
     <TimerRow visit={visit} onEnd={canEdit ? () => finishVisit(visit) : null} />
@@ -41,10 +46,12 @@ export default function LiveVisitScreen({ visit }) {
   return (
     <Screen title={title} showsLiveVisit={false}>
       {!isCramped && <View style={styles.pinned}>{timer}</View>}
+      <NewEntriesButton count={heldCount} onPress={showNewest} />
       <EntryFeed
         listRef={feed}
         visit={visit}
-        entries={[...entries].reverse()}
+        entries={[...shown].reverse()}
+        onScroll={onScroll}
         header={isCramped ? timer : null}
         empty={
           <EmptyState
@@ -55,10 +62,7 @@ export default function LiveVisitScreen({ visit }) {
         }
         footer={<PlanNotes visit={visit} />}
       />
-      <Composer
-        visit={visit}
-        onAdded={() => feed.current?.scrollToOffset({ offset: 0 })}
-      />
+      <Composer visit={visit} onAdded={showNewest} />
     </Screen>
   );
 }

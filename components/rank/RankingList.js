@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import GroupHeading from '@/components/ui/GroupHeading';
+import LongList from '@/components/ui/LongList';
 import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
@@ -124,7 +124,7 @@ export default function RankingList({ header, onSetWeights }) {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}

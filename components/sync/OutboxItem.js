@@ -6,6 +6,8 @@ import Notice from '@/components/ui/Notice';
 import Photo from '@/components/ui/Photo';
 import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { useCollege } from '@/hooks/useCollege';
+import { useLinks } from '@/hooks/useLinks';
 import { askToConfirm, reportUnsaved } from '@/stores/messages';
 import { workspace } from '@/stores/records';
 
@@ -22,12 +24,20 @@ async function discard(item) {
 const retry = (item) => workspace().outbox.retry([item]).catch(reportUnsaved);
 
 export default function OutboxItem({ item }) {
+  const college = useCollege(item.collegeId);
+  // Named only while the link lasts.
+  const link = useLinks().active.find(
+    ({ studentId }) => studentId === item.studentId
+  );
+  const details = [college?.name, format(item.at, 'MMM d, p')];
   return (
     <Card>
       <View>
-        <Text variant="titleSmall">{item.label}</Text>
+        <Text variant="titleSmall">
+          {link ? `${item.label} for ${link.studentName}` : item.label}
+        </Text>
         <Text variant="bodySmall" tone="muted">
-          {format(item.at, 'MMM d, p')}
+          {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
       {item.photoField && (

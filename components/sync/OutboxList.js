@@ -2,7 +2,9 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Section from '@/components/ui/Section';
 import Text from '@/components/ui/Text';
+import { useLinks } from '@/hooks/useLinks';
 import { useOutbox } from '@/hooks/useOutbox';
+import { useCanEdit } from '@/hooks/useUser';
 import { useConnection } from '@/stores/connection';
 import { workspace } from '@/stores/records';
 import { offerUpgrade } from '@/stores/upgrade';
@@ -30,6 +32,8 @@ function Group({ title, about, items, shown = items, action }) {
 export default function OutboxList() {
   const { pending, held, failed } = useOutbox();
   const isOnline = useConnection((state) => state.isOnline);
+  const isParent = !useCanEdit();
+  const awaitsApproval = useLinks().pending.length > 0 && isParent;
 
   if (pending.length + held.length + failed.length === 0) {
     return (
@@ -44,7 +48,11 @@ export default function OutboxList() {
     <>
       <Group
         title="Couldn’t sync"
-        about="The server refused these. They stay here until you discard them."
+        about={
+          awaitsApproval
+            ? 'The server refused these. Retry them once your student has approved your request.'
+            : 'The server refused these. They stay here until you discard them.'
+        }
         items={failed}
       />
       <Group

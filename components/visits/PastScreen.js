@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CollegePicker from '@/components/explore/CollegePicker';
 import SearchField from '@/components/explore/SearchField';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import LongList from '@/components/ui/LongList';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { searchNotes } from '@/core/visits/noteSearch';
@@ -88,7 +88,7 @@ export default function PastScreen() {
           />
         </View>
       )}
-      <FlashList
+      <LongList
         key={query}
         data={found ?? past}
         keyExtractor={({ id }) => id}

@@ -22,6 +22,7 @@ export default function PlanVisitSheet({
   visible,
   collegeId,
   plan,
+  draftKey = `plan:${plan?.id ?? collegeId}`,
   title = 'Plan a visit',
   saveLabel = 'Save plan',
   onSave = (values) => planVisit(collegeId, values),
@@ -38,7 +39,7 @@ export default function PlanVisitSheet({
   }
 
   const form = useDraftForm(
-    `plan:${plan?.id ?? collegeId}`,
+    draftKey,
     planForm(today, plan?.plannedDate),
     { plannedDate: plan?.plannedDate ?? '', notes: plan?.notes ?? '' },
     save

@@ -102,11 +102,13 @@ export default function RecapScreen({ visit }) {
       title="Recap"
       showsLiveVisit={!isAdding}
       actions={
-        <IconButton
-          icon="share"
-          label="Share recap"
-          onPress={() => share(visit, name)}
-        />
+        canEdit && (
+          <IconButton
+            icon="share"
+            label="Share recap"
+            onPress={() => share(visit, name)}
+          />
+        )
       }
     >
       <EntryFeed

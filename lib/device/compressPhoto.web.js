@@ -13,7 +13,8 @@ function shrink(image, edge) {
   // JPEG has no transparency.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // Down to half size, plain blending misses no pixel and is four times as fast.
+  context.imageSmoothingQuality = scale >= 0.5 ? 'low' : 'medium';
   context.drawImage(image, 0, 0, width, height);
   return canvas;
 }

@@ -24,7 +24,7 @@ export function createFollowing({ api, replica, photos }, onChange) {
     const { changes = [], ...progress } = setAside.get(studentId) ?? NOBODY;
     setAside.delete(studentId);
     current = { ...progress, studentId };
-    replica.forget();
+    replica.turnTo(studentId);
     replica.receive(changes);
     report();
   }
@@ -35,7 +35,7 @@ export function createFollowing({ api, replica, photos }, onChange) {
   }
 
   function take({ changes, cursor, more, reset }) {
-    if (reset) replica.forget();
+    if (reset) replica.turnTo(current.studentId);
     replica.receive(changes);
     current.cursor = cursor;
     if (!more && (!current.isLoaded || current.failure)) {

@@ -16,8 +16,9 @@ function applyChange(record, change, { status, creates }) {
 /**
  * What the screens show: the server's records with the outbox laid over them.
  * Only the `touched` records are worked out again; the rest keep their identity.
+ * A record that `belongs` turns down is left out.
  */
-export function overlay(records, touched, confirmed, items) {
+export function overlay(records, touched, confirmed, items, belongs) {
   const fresh = new Map();
   for (const { type, id } of touched) {
     const key = keyOf({ type, id });
@@ -33,7 +34,7 @@ export function overlay(records, touched, confirmed, items) {
   const next = { ...records };
   for (const { type, id, record } of fresh.values()) {
     if (next[type] === records[type]) next[type] = { ...records[type] };
-    if (record) next[type][id] = record;
+    if (record && belongs(record)) next[type][id] = record;
     else delete next[type][id];
   }
   return fresh.size > 0 ? next : records;

@@ -30,9 +30,9 @@ export function createPhotos({ api, files, keepsRecords }) {
   return {
     /** Keeps the result of compressPhoto for a record about to be written. */
     async keep(recordId, uris) {
-      for (const size of SIZES) {
-        await files.copyIn(nameOf(recordId, size), uris[size]);
-      }
+      await Promise.all(
+        SIZES.map((size) => files.copyIn(nameOf(recordId, size), uris[size]))
+      );
     },
 
     /** An address for an image view, downloading the photo if need be. */

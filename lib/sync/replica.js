@@ -43,12 +43,17 @@ export async function openReplica(
   let items = Object.values(outbox).sort(inSendingOrder);
   let records = indexRecords();
   let lastEdit = '';
+  let shownStudentId = null;
+
+  // A parent's one outbox holds suggestions for all of their students.
+  const belongs = ({ studentId }) =>
+    keepsRecords || !studentId || studentId === shownStudentId;
 
   function publish(touched) {
     for (const { updatedAt = '' } of touched) {
       if (updatedAt > lastEdit) lastEdit = updatedAt;
     }
-    records = overlay(records, touched, confirmed, items);
+    records = overlay(records, touched, confirmed, items, belongs);
     onChange({ records, items });
   }
 
@@ -150,11 +155,12 @@ export async function openReplica(
       publish([...dropped, ...changes]);
     },
 
-    /** Drops what a parent's device has been shown. */
-    forget() {
+    /** Drops what a parent's device has been shown, ready for this student's records. */
+    turnTo(studentId) {
+      shownStudentId = studentId;
       const forgotten = [...confirmed.values()];
       confirmed.clear();
-      publish(forgotten);
+      publish([...forgotten, ...changesOf(items)]);
     },
   };
 }

@@ -6,18 +6,20 @@ const LABEL_BY_KIND = {
   impression: 'Impression',
 };
 
-const aboutEntry = (id, visitId, records) => ({
-  subject: id,
-  parent: visitId,
-  collegeId: records.visit[visitId]?.collegeId,
-});
+function aboutEntry(id, visitId, { user, records }) {
+  const { collegeId, studentId } = records.visit[visitId] ?? {};
+  // A parent's outbox outlives the link, so it must not say where a student was.
+  const whose = user.role === 'parent' ? { studentId } : { collegeId };
+  return { subject: id, parent: visitId, ...whose };
+}
 
 /** Takes `{id, visitId, kind, text?, tag?, category?, createdAt?, photo?}`. */
-export function addEntry({ visitId, ...fields }, { user, at, records }) {
+export function addEntry({ visitId, ...fields }, context) {
+  const { user, at } = context;
   const entry = newEntry(fields, { visitId, author: user, at });
   const { id, kind, text, tag, category, createdAt } = entry;
   return {
-    ...aboutEntry(id, visitId, records),
+    ...aboutEntry(id, visitId, context),
     label: LABEL_BY_KIND[kind],
     text,
     creates: true,
@@ -32,20 +34,20 @@ export function addEntry({ visitId, ...fields }, { user, at, records }) {
 }
 
 /** Give only the fields that changed, so that edits from two devices merge. */
-export const editEntry = ({ id, visitId, ...fields }, { at, records }) => ({
-  ...aboutEntry(id, visitId, records),
+export const editEntry = ({ id, visitId, ...fields }, context) => ({
+  ...aboutEntry(id, visitId, context),
   label: 'Edited entry',
   text: fields.text,
   request: {
     method: 'PATCH',
     path: `/visits/${visitId}/entries/${id}`,
-    body: { ...fields, updatedAt: at },
+    body: { ...fields, updatedAt: context.at },
   },
   changes: [{ type: 'entry', id, fields }],
 });
 
-export const deleteEntry = ({ id, visitId }, { records }) => ({
-  ...aboutEntry(id, visitId, records),
+export const deleteEntry = ({ id, visitId }, context) => ({
+  ...aboutEntry(id, visitId, context),
   label: 'Deleted entry',
   request: { method: 'DELETE', path: `/visits/${visitId}/entries/${id}` },
   changes: [{ type: 'entry', id, record: null }],

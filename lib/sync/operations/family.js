@@ -14,6 +14,7 @@ export function proposeVisit(fields, { user, at }) {
   return {
     label: 'Proposed visit',
     text: notes,
+    studentId,
     collegeId,
     subject: id,
     creates: true,
@@ -27,11 +28,12 @@ export const answerProposal = ({ id, proposalState }, context) =>
 
 /** Takes `{id, studentId, collegeId, note}`. */
 export function recommendCollege(body, { user, at }) {
-  const { id, collegeId, note } = body;
+  const { id, studentId, collegeId, note } = body;
   const record = newRecommendation(body, { parent: user, at });
   return {
     label: 'Recommendation',
     text: note,
+    studentId,
     collegeId,
     subject: id,
     creates: true,
