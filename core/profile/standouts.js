@@ -19,6 +19,10 @@ const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 // A rate near zero is more likely a reporting slip than a fact.
 const someStay = ({ value }) => value >= 0.05;
 
+// At a two-year college, moving on without finishing is often the plan.
+const plannedTransfers = ({ level, outcomes }) =>
+  level === 'two_year' ? (outcomes.transferRate ?? 0) : 0;
+
 const riseOf = (trend) => trend.at(-1).inState / trend[0].inState - 1;
 
 const RULES = [
@@ -37,7 +41,12 @@ const RULES = [
     figure: 'gradRate',
     category: 'academics',
     strength: (figure, college) =>
-      hasFullClass(college) && someStay(figure) && below(figure, 0.08),
+      hasFullClass(college) &&
+      someStay(figure) &&
+      below(
+        { ...figure, value: figure.value + plannedTransfers(college) },
+        0.08
+      ),
     text: ({ value }) =>
       `${shareInWords(1 - value, 'full-time students', ['doesn’t', 'don’t'])} finish here. What help is there if I fall behind?`,
     reason: ({ median }) => `At similar colleges, ${median.text} graduate`,

@@ -130,6 +130,21 @@ test('a high price is asked about at the family’s own income', () => {
   assert.match(text, /at our income is \$90,000/);
 });
 
+test('a community college is not faulted for students who transfer', () => {
+  const asksWhy = (transferRate) =>
+    tourQuestions(
+      {
+        ...COMMUNITY,
+        gradRate: 0.1,
+        outcomes: { ...COMMUNITY.outcomes, transferRate },
+      },
+      meta,
+      withDefaultWeights(),
+      told()
+    ).some(({ id }) => id === 'gradRate');
+  assert.deepEqual([asksWhy(null), asksWhy(0.4)], [true, false]);
+});
+
 test('no question assumes rooms that aren’t there, and a closed college has no tour', () => {
   const weights = withDefaultWeights({
     housing: { enabled: true, weight: 10 },

@@ -69,7 +69,7 @@ function residentsOnly(college) {
   return sentences(
     `For ${stateOf(college)} residents only.`,
     discount > 0 &&
-      `These assume in-district tuition. Outside the district, it is ${formatMoney(discount)} more.`
+      `These assume in-district tuition. Outside the district, tuition is ${formatMoney(discount)} more.`
   );
 }
 

@@ -51,14 +51,11 @@ function priceAtAGlance(context) {
       return { ...price, qualifier: 'grants were more than the costs' };
     const period = college.costs.program ? 'up to a year' : 'a year';
     const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
-    const isInDistrict =
-      price.id !== 'stickerOut' && districtDiscount(college) > 0;
-    return qualified(
-      price,
-      `${period} with living costs`,
-      aid,
-      isInDistrict && 'in-district'
-    );
+    const basis =
+      price.id !== 'stickerOut' && districtDiscount(college) > 0
+        ? 'in its district'
+        : 'with living costs';
+    return qualified(price, `${period} ${basis}`, aid);
   }
   const tuition = read(isFromAway ? 'tuitionOut' : 'tuitionIn');
   const listed = [tuition, read('costs.program.price')].find(isReported);

@@ -167,7 +167,7 @@ export const readCollege = group({
   outcomes: group({
     cohortSize: byLength(number, 'D150_'),
     gradRateOnTime: ofMostStudents('C100_'),
-    gradRatePell: rate('C150_4_PELL'),
+    gradRatePell: firstOf(rate('C150_4_PELL'), rate('C150_L4_PELL')),
     retention: ofMostStudents('RET_FT'),
     // Colleges that don't track transfers report 0.
     transferRate: except(byLength(rate, 'TRANS_'), 0),
