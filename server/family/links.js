@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isActiveLink, MAX_STUDENTS } from '../../core/family.js';
 import { requireLinkMember, requireRole } from '../access.js';
 import { now } from '../clock.js';
+import { prepared } from '../db/prepared.js';
 import { notFound, notPossible } from '../errors.js';
 import { lockAccount, writeAccount } from '../records/writeAccount.js';
 import { requireUsableInvite, spendInvite } from './invites.js';
@@ -24,14 +25,17 @@ const describeLink = (link) => ({
   studentName: isActiveLink(link) ? link.studentName : null,
 });
 
-/** A user's pending and active links, oldest first. */
-export async function listLinks(db, user) {
-  const links = await selectLinks(db)
-    .where(`links.${user.role}Id`, '=', user.id)
+const standingLinks = prepared((db, member) =>
+  selectLinks(db)
+    .where((where) => where.and(member))
     .where('links.state', '!=', 'revoked')
     .orderBy('links.createdAt')
     .orderBy('links.id')
-    .execute();
+);
+
+/** A user's pending and active links, oldest first. */
+export async function listLinks(db, user) {
+  const links = await standingLinks(db, { [`links.${user.role}Id`]: user.id });
   return links.map(describeLink);
 }
 

@@ -1,6 +1,8 @@
 import { forbidden, notPossible } from '../errors.js';
 import { fileName, IMAGE_SIZES } from './images.js';
 
+const PURGED_AT_ONCE = 16;
+
 export const findMedia = (db, key) =>
   db
     .selectFrom('media')
@@ -29,9 +31,11 @@ export async function attachMedia(account, user, key, recordType, recordId) {
 
 /** Removes the files, then the rows, so that a crash leaves no file unlisted. */
 export async function purgeMedia({ db, media }, keys) {
-  for (const key of keys) {
-    for (const size of IMAGE_SIZES) await media.remove(fileName(key, size));
-    await db.deleteFrom('media').where('key', '=', key).execute();
+  for (let start = 0; start < keys.length; start += PURGED_AT_ONCE) {
+    const batch = keys.slice(start, start + PURGED_AT_ONCE);
+    const names = batch.flatMap((key) => IMAGE_SIZES.map((size) => fileName(key, size)));
+    await Promise.all(names.map((name) => media.remove(name)));
+    await db.deleteFrom('media').where('key', 'in', batch).execute();
   }
 }
 
