@@ -46,8 +46,11 @@ export const maySeeRow = (user, row) =>
     [row.ownerId, row.authorId].includes(user.id));
 
 /** A record's row, tombstone or not, if `user` may see it. */
-export async function findVisibleRow(db, user, type, id) {
-  const row = await findRow(db, { type, id });
+export const findVisibleRow = async (db, user, type, id) =>
+  requireVisible(db, user, type, await findRow(db, { type, id }));
+
+/** As findVisibleRow, for a row that has been looked up already. */
+export async function requireVisible(db, user, type, row) {
   if (!row) throw notFound(type);
   await requireFollower(db, user, row.ownerId);
   if (!maySeeRow(user, row)) throw forbidden();

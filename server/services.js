@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createUserFinder } from './auth/sessions.js';
 import { createBatches } from './batches.js';
 import { createCatalogue } from './catalogue/service.js';
 import { connect, sqlitePath } from './db/connect.js';
@@ -24,6 +25,7 @@ export async function openServices(config, { inMemory = false } = {}) {
       : createEvents();
   const media = inMemory ? memoryStore() : mediaStore(config);
   const catalogue = createCatalogue(db);
+  const findUserByToken = createUserFinder(db);
   const commitInBatch = createBatches((writes) =>
     commitWrites({ db, events }, writes)
   );
@@ -32,7 +34,16 @@ export async function openServices(config, { inMemory = false } = {}) {
     await events.close();
     await db.destroy();
   }
-  return { config, db, events, media, catalogue, commitInBatch, close };
+  return {
+    config,
+    db,
+    events,
+    media,
+    catalogue,
+    commitInBatch,
+    findUserByToken,
+    close,
+  };
 }
 
 /** Runs a command's work, and closes the services after it. */

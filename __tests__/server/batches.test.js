@@ -69,13 +69,17 @@ for (const [name, fail] of Object.entries(FAILURES)) {
 
 test('a write sees the one before it in the batch', async () => {
   const student = await server.signUp();
+  const row = { type: 'listEntry', id: student.id };
   const read = () =>
-    writeAccountInBatch(server.app, student.id, (account) =>
-      account.find('listEntry', 'a')
+    writeAccountInBatch(
+      server.app,
+      student.id,
+      (account) => account.findAnywhere(row.type, row.id),
+      [row]
     );
   const [before, , later] = await Promise.all([
     read(),
-    save(student, 'a'),
+    save(student, row.id),
     read(),
   ]);
   assert.deepEqual([before, later.record.status], [undefined, 'love']);

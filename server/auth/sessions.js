@@ -1,3 +1,4 @@
+import { createBatches } from '../batches.js';
 import { now } from '../clock.js';
 import { prepared } from '../db/prepared.js';
 import { unauthorized } from '../errors.js';
@@ -14,24 +15,30 @@ export async function startSession(db, user) {
   return { token, user: describeUser(user) };
 }
 
-const usersBySession = prepared((db, { tokenHash }) =>
+const usersBySession = prepared((db, hashes) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.tokenHash')
-    .where('sessions.tokenHash', '=', tokenHash)
+    .where('sessions.tokenHash', 'in', Object.values(hashes))
 );
 
-export async function findUserByToken(db, token) {
-  const [user] = await usersBySession(db, { tokenHash: digest(token) });
-  return user;
-}
+/**
+ * Returns `findUserByToken(token)`. Calls made together share a query, which
+ * starts after the last of them, so none can miss a sign-out.
+ */
+export const createUserFinder = (db) =>
+  createBatches(async (tokens) => {
+    const hashes = tokens.map(digest);
+    const users = await usersBySession(db, hashes);
+    return hashes.map((hash) => users.find((user) => user.tokenHash === hash));
+  });
 
 /** A route needs a token unless its config says `public: true`. */
 export async function authenticate(request) {
   if (request.is404 || request.routeOptions.config.public) return;
   const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  request.user = token && (await findUserByToken(request.server.db, token));
+  request.user = token && (await request.server.findUserByToken(token));
   if (!request.user) throw unauthorized('Sign in to continue.');
 }

@@ -13,7 +13,7 @@ import { writeAccount } from '../records/writeAccount.js';
 const params = z.object({ id: uuid });
 
 async function addContact(account, user, fields) {
-  await requireUnusedId(account.db, user, 'contact', fields.id);
+  await requireUnusedId(account, user, 'contact', fields.id);
   const at = now();
   const contact = newContact(fields, { userId: user.id, at });
   await chargeForContact(account, contact);

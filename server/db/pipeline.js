@@ -1,4 +1,8 @@
-import { QueryCreator, SqliteAdapter } from 'kysely';
+import { CompiledQuery, QueryCreator, SqliteAdapter } from 'kysely';
+
+const [BEGIN, COMMIT, ROLLBACK] = ['begin', 'commit', 'rollback'].map((sql) =>
+  CompiledQuery.raw(sql)
+);
 
 const ignore = () => {};
 
@@ -14,10 +18,11 @@ function openPipeline(connection, adapter) {
       adapter instanceof SqliteAdapter ? answered.then(send) : send();
     answer.catch(ignore);
     answered = answered.then(() => answer);
+    answered.catch(ignore);
     return answered;
   }
 
-  return { executeQuery, drain: () => answered };
+  return { executeQuery, drain: () => answered.catch(ignore) };
 }
 
 /**
@@ -26,20 +31,30 @@ function openPipeline(connection, adapter) {
  * awaited or not.
  */
 export function pipelinedTransaction(db, work) {
-  return db.transaction().execute((transaction) => {
-    const serial = transaction.getExecutor();
-    return serial.provideConnection(async (connection) => {
-      const pipeline = openPipeline(connection, serial.adapter);
-      const executor = serial.withConnectionProvider({
-        provideConnection: (consume) => consume(pipeline),
-      });
-      const queries = new QueryCreator({ executor });
-      queries.getExecutor = () => executor;
-      try {
-        return await work(queries);
-      } finally {
-        await pipeline.drain();
-      }
+  const pooled = db.getExecutor();
+  return pooled.provideConnection(async (connection) => {
+    const pipeline = openPipeline(connection, pooled.adapter);
+    const executor = pooled.withConnectionProvider({
+      provideConnection: (consume) => consume(pipeline),
     });
+    const transaction = new QueryCreator({ executor });
+    transaction.getExecutor = () => executor;
+
+    try {
+      pipeline.executeQuery(BEGIN);
+      const result = await work(transaction);
+      await pipeline.executeQuery(COMMIT);
+      return result;
+    } catch (error) {
+      await pipeline.drain();
+      // This fails only where the database has already ended the transaction.
+      await connection.executeQuery(ROLLBACK).catch(ignore);
+      throw error;
+    }
   });
+}
+
+/** Spares the round trip for a query's answer. If it fails, so does the commit. */
+export function withoutWaiting(query) {
+  query.catch(ignore);
 }

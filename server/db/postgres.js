@@ -3,6 +3,9 @@ import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { statementNameOf } from './prepared.js';
 
+// Batches run one at a time, so a connection that fell silent would hold up all.
+const BATCH_TIMEOUT_MS = 30_000;
+
 /** Keeps prepared statements, and sends a turn's queries in one packet. */
 class PipeliningClient extends pg.Client {
   query(text, values) {
@@ -15,7 +18,13 @@ class PipeliningClient extends pg.Client {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    return super.query({ text, values, name: statementNameOf(text) });
+    const name = statementNameOf(text);
+    return super.query({
+      text,
+      values,
+      name,
+      query_timeout: name && BATCH_TIMEOUT_MS,
+    });
   }
 }
 

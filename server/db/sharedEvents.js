@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
 import { createEvents } from '../events.js';
 
@@ -24,6 +25,8 @@ export async function createSharedEvents(connectionString) {
 
   // One notification is in flight at a time, and carries all that piled up.
   async function sendAll() {
+    // This process's own listeners go first.
+    await setImmediate();
     while (client && unsent.size > 0) {
       const ids = [...unsent].slice(0, IDS_PER_NOTIFICATION);
       ids.forEach((id) => unsent.delete(id));

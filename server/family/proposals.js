@@ -10,7 +10,7 @@ export function proposeVisit(app, parent, { studentId, ...fields }) {
     throw forbidden('A parent can only propose a visit to a linked student.');
   }
   return writeForStudent(app, parent, studentId, async (account) => {
-    await requireUnusedId(account.db, parent, 'visit', fields.id);
+    await requireUnusedId(account, parent, 'visit', fields.id);
     const at = editTime(fields.updatedAt);
     const visit = asProposal(newVisit(fields, { studentId, at }), parent);
     return account.create('visit', visit, { authorId: parent.id, at });

@@ -39,7 +39,7 @@ export default async function recommendationRoutes(app) {
       await app.catalogue.requireCollege(body.collegeId);
       reply.code(201);
       return writeForStudent(app, user, body.studentId, async (account) => {
-        await requireUnusedId(account.db, user, TYPE, body.id);
+        await requireUnusedId(account, user, TYPE, body.id);
         const at = now();
         const record = newRecommendation(body, { parent: user, at });
         return account.create(TYPE, record, { authorId: user.id, at });

@@ -1,4 +1,3 @@
-import { findUserByToken } from '../auth/sessions.js';
 import { Refusal, unauthorized } from '../errors.js';
 
 const AUTH_TIMEOUT_MS = 5000;
@@ -46,7 +45,7 @@ export function serveSocket(app, socket, open) {
 
   async function requireSession() {
     const user =
-      typeof token === 'string' && (await findUserByToken(app.db, token));
+      typeof token === 'string' && (await app.findUserByToken(token));
     if (!user) throw unauthorized('Sign in to continue.');
     return user;
   }

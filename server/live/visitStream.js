@@ -32,8 +32,7 @@ export async function openVisitStream(db, visitId, connection) {
     do {
       rows = await readRowsAfter(db, ownerId, { after, limit: BATCH_SIZE });
       // Checked after the read, so that nothing newer than the check is sent.
-      await requireSession();
-      await requireFollower(db, user, ownerId);
+      await Promise.all([requireSession(), requireFollower(db, user, ownerId)]);
       for (const row of rows) {
         if (belongs(row) && maySeeRow(user, row)) send(frameOf(row));
         after = row.seq;

@@ -1,5 +1,6 @@
 import { requireRoomForRecord } from '../capacity.js';
 import { now } from '../clock.js';
+import { withoutWaiting } from '../db/pipeline.js';
 import { prepared } from '../db/prepared.js';
 import { findRow } from './read.js';
 
@@ -17,10 +18,10 @@ const upsertRow = prepared((db, row) => {
 
 /** Writes one account's records, inside the transaction that holds its lock. */
 export class AccountWriter {
-  // Under the lock, a row stays as it was read until this writer stores it.
-  #found = new Map();
+  #cache;
 
-  constructor(db, owner) {
+  constructor(db, owner, cache) {
+    this.#cache = cache;
     this.db = db;
     this.owner = owner;
     this.seq = owner.seq;
@@ -28,12 +29,12 @@ export class AccountWriter {
   }
 
   find(type, id) {
-    const key = `${type} ${id}`;
-    if (!this.#found.has(key)) {
-      const match = { type, id, ownerId: this.owner.id };
-      this.#found.set(key, findRow(this.db, match));
-    }
-    return this.#found.get(key);
+    return findRow(this.db, { type, id, ownerId: this.owner.id });
+  }
+
+  /** The row with this client-made id, whichever account it is in. */
+  findAnywhere(type, id) {
+    return this.#cache.find({ type, id });
   }
 
   /** Stores a record whose id the client made. The caller has checked the id. */
@@ -101,9 +102,8 @@ export class AccountWriter {
       fieldTimes: row.fieldTimes ?? null,
     };
     const identity = { type, id, ownerId: this.owner.id, visitId, authorId };
-    this.#found.delete(`${type} ${id}`);
-    // Not awaited, to spare a round trip: if it fails, the transaction does.
-    upsertRow(this.db, { ...identity, ...state }).catch(() => {});
+    this.#cache.forget(row);
+    withoutWaiting(upsertRow(this.db, { ...identity, ...state }));
     return record;
   }
 }

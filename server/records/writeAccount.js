@@ -1,7 +1,8 @@
-import { pipelinedTransaction } from '../db/pipeline.js';
+import { pipelinedTransaction, withoutWaiting } from '../db/pipeline.js';
 import { prepared } from '../db/prepared.js';
 import { notFound } from '../errors.js';
 import { AccountWriter } from './AccountWriter.js';
+import { RowCache } from './RowCache.js';
 
 // An update locks the row on both databases; SQLite has no FOR UPDATE.
 const lockUser = prepared((db, { id }) =>
@@ -24,15 +25,22 @@ export async function lockAccount(transaction, ownerId) {
 }
 
 async function runInTurn(db, ownerId, writes, outcomes) {
-  const owner = await lockAccount(db, ownerId);
-  const account = new AccountWriter(db, owner);
-  for (const write of writes) {
-    if (write.ownerId !== ownerId) continue;
+  const own = writes.filter((write) => write.ownerId === ownerId);
+  // Asked in this order, the rows are read under the lock, in its round trip.
+  const locking = lockAccount(db, ownerId);
+  const cache = new RowCache(
+    db,
+    own.flatMap(({ reads = [] }) => reads)
+  );
+  const owner = await locking;
+
+  const account = new AccountWriter(db, owner, cache);
+  for (const write of own) {
     const result = await write.work(account);
     outcomes.set(write, { result, tasks: account.afterCommit.splice(0) });
   }
   if (account.seq !== owner.seq) {
-    await storeSeq(db, { id: ownerId, seq: account.seq });
+    withoutWaiting(storeSeq(db, { id: ownerId, seq: account.seq }));
   }
 }
 
@@ -72,8 +80,12 @@ export async function writeAccount(services, ownerId, work) {
 /**
  * As writeAccount, but writes that arrive together share one commit. So `work`
  * is run again if a neighbor fails, and must neither change the user's row nor
- * lock another account.
+ * lock another account. `reads` are the `{type, id}` that it will pass to
+ * `findAnywhere`, so that a whole batch's rows come in one round trip.
  */
-export async function writeAccountInBatch(services, ownerId, work) {
-  return finish(services, await services.commitInBatch({ ownerId, work }));
+export async function writeAccountInBatch(services, ownerId, work, reads) {
+  return finish(
+    services,
+    await services.commitInBatch({ ownerId, work, reads })
+  );
 }

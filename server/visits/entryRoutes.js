@@ -22,7 +22,7 @@ function requireRoomForEntry(visit, entry) {
 }
 
 async function addEntry(account, user, visitRow, fields) {
-  await requireUnusedId(account.db, user, 'entry', fields.id);
+  await requireUnusedId(account, user, 'entry', fields.id);
   const at = now();
   const entry = newEntry(fields, { visitId: visitRow.id, author: user, at });
   requireRoomForEntry(existing(visitRow).record, entry);
@@ -51,8 +51,12 @@ export default async function entryRoutes(app) {
     },
     ({ user, params, body }, reply) => {
       reply.code(201);
-      return writeVisit(app, user, params.id, (account, visitRow) =>
-        addEntry(account, user, visitRow, body)
+      return writeVisit(
+        app,
+        user,
+        params.id,
+        (account, visitRow) => addEntry(account, user, visitRow, body),
+        [{ type: 'entry', id: body.id }]
       );
     }
   );

@@ -41,7 +41,7 @@ async function settle(account, visit) {
 }
 
 export async function createVisit(account, user, fields) {
-  await requireUnusedId(account.db, user, 'visit', fields.id);
+  await requireUnusedId(account, user, 'visit', fields.id);
   const at = editTime(fields.updatedAt);
   const visit = newVisit(fields, { studentId: account.owner.id, at });
   requireEndAfterStart(visit);
