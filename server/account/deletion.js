@@ -42,6 +42,8 @@ async function withdrawParent(services, parent) {
     .select('ownerId as studentId')
     .distinct()
     .where('authorId', '=', parent.id)
+    // Always so for a parent. Saying it lets the query use its index.
+    .whereRef('authorId', '!=', 'ownerId')
     .execute();
   const studentIds = [...links, ...written].map(({ studentId }) => studentId);
   for (const studentId of new Set(studentIds)) {

@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { buildCatalogue } from './build.js';
 import { CatalogueError } from './CatalogueError.js';
 import { downloadMissing, PINNED_FILES, SCORECARD_PAGE } from './downloads.js';
 import { findFiles } from './files/find.js';
@@ -56,6 +55,8 @@ async function fetchOfficialFiles(folder, { files, say, ...options }) {
 
 async function importFolder(db, origin, say) {
   say(`Importing the college catalogue from ${origin.folder}`);
+  // Most starts import nothing, and are quicker without the file readers.
+  const { buildCatalogue } = await import('./build.js');
   const catalogue = await buildCatalogue(origin.folder);
   await storeCatalogue(db, catalogue, origin);
   for (const note of catalogue.notes) say(`  ${note}`);

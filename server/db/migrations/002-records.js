@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addIndex, belongsToUser, primary, required } from '../columns.js';
 
 export async function up(db) {
@@ -17,8 +18,15 @@ export async function up(db) {
     .addPrimaryKeyConstraint('recordsKey', ['type', 'id', 'ownerId'])
     .execute();
   await addIndex(db, 'records', ['ownerId', 'seq']);
-  await addIndex(db, 'records', ['ownerId', 'type']);
+  // With the id, or PostgreSQL may walk a whole type in search of one record.
+  await addIndex(db, 'records', ['ownerId', 'type', 'id']);
   await addIndex(db, 'records', ['visitId', 'seq']);
+  await db.schema
+    .createIndex('recordsByParent')
+    .on('records')
+    .column('authorId')
+    .where(sql.ref('authorId'), '!=', sql.ref('ownerId'))
+    .execute();
 
   await db.schema
     .createTable('media')

@@ -17,5 +17,4 @@ export async function up(db) {
     .execute();
 
   // Finds what a parent wrote in students' accounts, to export or delete it.
-  await addIndex(db, 'records', ['authorId']);
 }
