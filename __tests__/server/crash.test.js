@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import { createInstallation } from '../support/installation.js';
 import { clientFor } from '../support/server.js';
@@ -48,5 +50,12 @@ test(`${KILLS} kills under load lose no acknowledged record or photo`, async (t)
   for (const { mediaKey } of photos) {
     assert.equal((await client.get(`/media/${mediaKey}`)).status, 200);
   }
-  assert.equal(await server.stop('SIGTERM'), 0, 'a signal stops it cleanly');
+  const silent = connect(new URL(server.url).port, '127.0.0.1').resume();
+  await once(silent, 'connect');
+  await client.get('/health');
+  assert.equal(
+    await server.stop('SIGTERM'),
+    0,
+    'a signal stops it cleanly, whoever stays connected'
+  );
 });

@@ -92,6 +92,27 @@ test('what was missed while the sockets were down arrives unasked', async (t) =>
   await until(() => phones.every((phone) => `${textsOn(phone)}` === 'Missed'));
 });
 
+test('a change from the socket is stored as a pull gives it, which a restore needs', async (t) => {
+  const { student, parent, visit, studentPhone } = await shareVisit(t);
+  studentPhone.network = () => Promise.reject(new Error('Only sockets work'));
+  await studentPhone.app.pull();
+  // The socket replays nothing, so notes are added until it is open.
+  let note;
+  while (textsOn(studentPhone).length === 0)
+    note = await addNote(parent, visit);
+  await parent.delete(`/visits/${visit.id}/entries/${note.id}`);
+  const isDeletion = ({ record }) => !record;
+  await until(() => studentPhone.app.replica.confirmed().some(isDeletion));
+
+  const { changes } = (await student.get('/sync')).body;
+  for (const change of studentPhone.app.replica.confirmed()) {
+    assert.deepEqual(
+      change,
+      changes.find(({ id }) => id === change.id)
+    );
+  }
+});
+
 test('a parent’s offline photo lands after the end, and leaves no copy', async (t) => {
   const { student, visit, studentPhone, parentPhone } = await shareVisit(t);
   await addNote(student, visit, { text: 'The student’s own words' });

@@ -1,9 +1,10 @@
 import { keepSocketOpen } from './socket';
 
-const changeOf = ({ type, recordType, id, seq, ...records }) => ({
+const changeOf = ({ type, recordType, id, seq, updatedAt, ...records }) => ({
   type: recordType ?? type,
   id,
   seq,
+  updatedAt,
   record: records[type] ?? null,
 });
 

@@ -4,6 +4,7 @@ import { loadAtStart } from '../catalogue/load.js';
 import { openServices } from '../services.js';
 
 const ANY_ADDRESS = ['0.0.0.0', '::'];
+const STOP_GRACE_MS = 5000;
 
 function printAddresses(host, port) {
   const isShared = ANY_ADDRESS.includes(host);
@@ -19,6 +20,13 @@ function printAddresses(host, port) {
   }
 }
 
+/** Left alone, a phone's kept-alive or silent connection holds up a restart for minutes. */
+function stop(app) {
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
+  return app.close();
+}
+
 /** Listens until a signal, then finishes the requests in flight and stops. */
 export async function listenUntilSignal(app) {
   const { HOST: host, PORT: port } = app.config;
@@ -30,7 +38,7 @@ export async function listenUntilSignal(app) {
     throw new Error(`Port ${port} is in use. Set PORT to another.`);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close());
+    process.once(signal, () => stop(app));
   }
   return app.server.address().port;
 }

@@ -1,12 +1,12 @@
 import { findVisibleRow, maySeeRow, requireFollower } from '../access.js';
-import { existing, readRowsAfter } from '../records/read.js';
+import { asChange, existing, readRowsAfter } from '../records/read.js';
 
 const BATCH_SIZE = 200;
 
-const frameOf = ({ type, id, seq, record }) =>
+const frameOf = ({ type, record, ...stamp }) =>
   record
-    ? { type, [type]: record, id, seq }
-    : { type: 'deleted', recordType: type, id, seq };
+    ? { type, [type]: record, ...stamp }
+    : { type: 'deleted', recordType: type, ...stamp };
 
 /** Sends each change to one visit, in the order of commit. */
 export async function openVisitStream(db, visitId, connection) {
@@ -34,7 +34,7 @@ export async function openVisitStream(db, visitId, connection) {
       // Checked after the read, so that nothing newer than the check is sent.
       await Promise.all([requireSession(), requireFollower(db, user, ownerId)]);
       for (const row of rows) {
-        if (belongs(row) && maySeeRow(user, row)) send(frameOf(row));
+        if (belongs(row) && maySeeRow(user, row)) send(frameOf(asChange(row)));
         after = row.seq;
       }
     } while (rows.length === BATCH_SIZE);
