@@ -86,9 +86,12 @@ test('Acceptance 2: Fit Score, then a second visit averaged in and deleted', asy
     await page.goto(`${server.url}/app/rank`);
     await rows(page).click();
     await expect(
-      button(page, 'Dining: weight 5, 2 stars, 13 points')
+      button(page, 'Dining: weight 5, 2 stars, 13.3 points of 33.3')
     ).toBeVisible();
-    await button(page, 'Academics: weight 10, 4.5 stars, 60 points').click();
+    await button(
+      page,
+      'Academics: weight 10, 4.5 stars, 60 points of 66.7'
+    ).click();
     await expect(shown(page, 'A seminar of twelve')).toBeVisible();
     await expectAccessible(page);
   });
@@ -118,18 +121,17 @@ test('the ranking explains itself, and follows the weights offline', async ({
     housing: 3,
   });
   await addRatedVisit(student, SCIOTO_BEND, { academics: 2 });
+  await addRatedVisit(student, 'sample-04', { dining: 5 });
   await student.put('/list/sample-04', { status: 'not_interested' });
   await student.put('/list/sample-06', { status: 'love' });
 
   const page = await openDevice(student);
   await tab(page, 'Rank').click();
   await expect(
-    shown(
-      page,
-      'Wrenfield College leads Alderbrook State University by 5 points: ahead on Academics, behind on Dining.'
-    )
-  ).toBeVisible();
-  await expect(shown(page, 'First place is close')).toBeVisible();
+    page.getByRole('button', { name: 'First place is close' })
+  ).toContainText(
+    /Wrenfield College.*Leads Alderbrook State University by 5 points.*Ahead on Academics.*Behind on Dining/
+  );
   await expect(rowOf(page, 'St. Brendan')).toContainText('—');
   await expectAccessible(page);
   await page.context().setOffline(true);
@@ -205,6 +207,15 @@ test('the ranking explains itself, and follows the weights offline', async ({
     );
   });
 
+  await test.step('bringing a control into view never drags Compare in', async () => {
+    const share = button(page, 'Share ranking');
+    const { x } = await share.boundingBox();
+    await share.evaluate((element) =>
+      element.scrollIntoView({ inline: 'center' })
+    );
+    expect((await share.boundingBox()).x).toBe(x);
+  });
+
   await test.step('sorting, Not Interested and sharing', async () => {
     await button(page, 'Sort: Best fit').click();
     await choice(page, 'Sort by', 'Dining').click();
@@ -214,12 +225,15 @@ test('the ranking explains itself, and follows the weights offline', async ({
     await expect(rowOf(page, 'Buckthorn')).toBeHidden();
     await button(page, 'Show 1 Not Interested').click();
     await expect(rowOf(page, 'Buckthorn')).toBeAttached();
+    await rowOf(page, 'Wrenfield').click();
+    await expect(shown(page, '2nd of 4 · 3 of 3 rated')).toBeVisible();
+    await button(page, 'Close').click();
 
     await button(page, 'Share ranking').click();
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: 'As a spreadsheet' }).click();
     const csv = await readFile(await (await download).path(), 'utf8');
-    expect(csv).toContain('\r\n1,Wrenfield College,75,');
+    expect(csv).toContain('\r\n2,Wrenfield College,75,');
   });
 });
 
@@ -266,6 +280,8 @@ test('with no weights the profile leads to them, and three picks set them', asyn
   await button(page, 'Set my weights').click();
   await expect(liveRows(page)).toHaveAccessibleName(/Fit Score 59/);
   await expect(button(page, 'Rate Value at 1 college')).toBeVisible();
+
+  await expect(page).toHaveURL(/weights=sliders/);
 
   await button(page, 'Reset to defaults').click();
   await expect(liveRows(page)).toHaveAccessibleName(/Fit Score 60/);

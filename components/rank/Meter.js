@@ -3,7 +3,12 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS } from '@/constants/Layout';
 
 /** A thin bar filled to `share`, 0 to 1. It only repeats a figure that is written beside it. */
-export default function Meter({ share, fromEnd = false, style }) {
+export default function Meter({
+  share,
+  fromEnd = false,
+  color = 'primary',
+  style,
+}) {
   const { colors } = useTheme();
   return (
     <View
@@ -18,7 +23,7 @@ export default function Meter({ share, fromEnd = false, style }) {
       <View
         style={[
           styles.fill,
-          { width: `${share * 100}%`, backgroundColor: colors.primary },
+          { width: `${share * 100}%`, backgroundColor: colors[color] },
         ]}
       />
     </View>

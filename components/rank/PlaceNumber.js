@@ -1,21 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Text from '@/components/ui/Text';
 import { useTextScale } from '@/hooks/useTextScale';
 
-export const PLACE_WIDTH = 30;
+export const PLACE_WIDTH = 28;
 
-/** A place in the ranking. A shared one reads "T2", as on a leaderboard. */
+/** A place in the ranking, with "tie" under it where it is `tied`. */
 export default function PlaceNumber({ place, tied }) {
   const minWidth = PLACE_WIDTH * useTextScale();
+  const tone = place === 1 ? 'primary' : 'muted';
   return (
-    <Text
-      variant="titleSmall"
-      tone={place === 1 ? 'primary' : 'muted'}
-      style={[styles.place, { minWidth }]}
-    >
-      {tied && 'T'}
-      {place}
-    </Text>
+    <View style={{ minWidth }}>
+      <Text variant="titleSmall" tone={tone} style={styles.place}>
+        {place}
+      </Text>
+      {tied && (
+        <Text variant="labelSmall" tone={tone}>
+          tie
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RankingList from './RankingList';
@@ -10,6 +10,7 @@ const showWeights = (weights) => router.setParams({ weights });
 /** The ranking; or with `?weights=sliders` or `?weights=priorities`, the weights. */
 export default function RankScreen() {
   const { weights } = useLocalSearchParams();
+  const isFocused = useIsFocused();
   const [hasClosedWeights, setHasClosedWeights] = useState(false);
 
   function closeWeights() {
@@ -20,7 +21,11 @@ export default function RankScreen() {
   if (weights) {
     return (
       <WeightsView
-        startsWithPriorities={weights === 'priorities'}
+        isPicking={weights === 'priorities'}
+        isInFront={isFocused}
+        onPickingChange={(isPicking) =>
+          showWeights(isPicking ? 'priorities' : 'sliders')
+        }
         onDone={closeWeights}
       />
     );

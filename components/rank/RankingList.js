@@ -46,6 +46,7 @@ export default function RankingList({ header, onSetWeights }) {
   const [plannedId, setPlannedId] = useState(null);
   const scored = rows.filter(isScored);
   const scoredIds = scored.map(({ college }) => college.collegeId);
+  const explained = scored[scoredIds.indexOf(explainedId)];
   const items = withUnratedHeading(view);
 
   /** Sets a college against the one just above it, or the first against the second. */
@@ -57,7 +58,7 @@ export default function RankingList({ header, onSetWeights }) {
 
   const scoreActions = [
     scoredIds.length > 1 &&
-      scoredIds.includes(explainedId) && {
+      explained && {
         label: 'Head to head',
         icon: 'compare-arrows',
         onPress: () => openHeadToHead(explainedId),
@@ -135,6 +136,7 @@ export default function RankingList({ header, onSetWeights }) {
       />
       <ScoreSheet
         collegeId={explainedId}
+        standing={explained && { ...explained, scoredCount: scored.length }}
         visible={explainedId !== null}
         onClose={() => setExplainedId(null)}
         actions={scoreActions}

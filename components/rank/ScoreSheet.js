@@ -12,7 +12,7 @@ import NoScoreYet from './score/NoScoreYet';
 import PointsTable from './score/PointsTable';
 import ScorePill from './ScorePill';
 
-function ScoreDetails({ collegeId, onClose }) {
+function ScoreDetails({ collegeId, standing, onClose }) {
   const fit = useFitScore(collegeId);
   const { row, counted, score } = fit;
 
@@ -30,7 +30,7 @@ function ScoreDetails({ collegeId, onClose }) {
         <View style={styles.words}>
           <Text variant="titleSmall">Fit Score, out of 100</Text>
           <Text variant="bodyMedium" tone="muted">
-            {[standingText(fit), coverageText(row, counted)]
+            {[standingText(standing ?? fit), coverageText(row, counted)]
               .filter(Boolean)
               .join(' · ')}
           </Text>
@@ -39,9 +39,8 @@ function ScoreDetails({ collegeId, onClose }) {
       <PointsTable row={row} counted={counted} onLeave={leaveFor} />
       <MissingRatings row={row} counted={counted} />
       <Text variant="bodySmall" tone="muted">
-        A category’s share of the weight sets the most points it can give, and
-        five stars earn them all. Points are rounded so that they add up. Prices
-        and statistics never enter the score.
+        A category’s weight sets the most points it can give, and each star
+        earns a fifth of them. Prices and statistics never enter the score.
       </Text>
     </>
   );
@@ -49,9 +48,15 @@ function ScoreDetails({ collegeId, onClose }) {
 
 /**
  * Where a college's score came from. `actions`, each `{label, icon, onPress}`,
- * go at its foot.
+ * go at its foot. `standing` is its place in a list that counts Not Interested too.
  */
-export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
+export default function ScoreSheet({
+  collegeId,
+  standing,
+  visible,
+  onClose,
+  actions,
+}) {
   const college = useCollege(collegeId);
   const footer = actions && (
     <View style={styles.actions}>
@@ -76,7 +81,11 @@ export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
       onClose={onClose}
       footer={footer}
     >
-      <ScoreDetails collegeId={collegeId} onClose={onClose} />
+      <ScoreDetails
+        collegeId={collegeId}
+        standing={standing}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }

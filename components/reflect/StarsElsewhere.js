@@ -22,7 +22,8 @@ export default function StarsElsewhere({ collegeId, category }) {
   if (others.length === 0) return null;
 
   const folds = others.length > FOLDED_COUNT;
-  const shown = folds && !isOpen ? bestMiddleAndWorst(others) : others;
+  const isFolded = folds && !isOpen;
+  const shown = isFolded ? bestMiddleAndWorst(others) : others;
   const Box = folds ? Tappable : View;
   const folding = {
     'aria-expanded': isOpen,
@@ -53,7 +54,11 @@ export default function StarsElsewhere({ collegeId, category }) {
       </View>
       {shown.map((other) => (
         <View key={other.collegeId} style={styles.line}>
-          <Text variant="bodySmall" style={styles.words}>
+          <Text
+            variant="bodySmall"
+            numberOfLines={isFolded ? 1 : undefined}
+            style={styles.name}
+          >
             {other.name}
           </Text>
           <StarFigure stars={other.stars} />
@@ -72,4 +77,5 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   words: { flex: 1 },
+  name: { flex: 1, paddingRight: SPACE.gap },
 });

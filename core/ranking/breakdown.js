@@ -1,29 +1,25 @@
-import { apportion } from './apportion.js';
 import { averageStars } from './tally.js';
+import { inTenths, sumOfTenths } from './tenths.js';
 
 /**
- * Where a scored row's points came from, one line for each rated category.
- * `points` add up to the score; `share` is the most that the line could give.
+ * Where a scored row's points came from, in tenths: one line for each rated
+ * category, with the `most` that it could give. Each line is rounded alone, so
+ * equal ones look equal, and with `rounding` they add up to the score.
  */
 export function scoreBreakdown(row, counted) {
   const { college } = row;
-  const rated = counted.filter(({ category }) => college.stars[category]);
-  const points = apportion(
-    rated.map(
-      ({ category, weight }) =>
-        100n * BigInt(weight) * college.stars[category].scaled
-    ),
-    row.possible,
-    row.score
-  );
-  return rated
-    .map(({ category, weight }, index) => ({
+  const lines = counted
+    .filter(({ category }) => college.stars[category])
+    .map(({ category, weight }) => ({
       category,
       weight,
       stars: averageStars(college, category),
-      visitCount: college.stars[category].count,
-      points: points[index],
-      share: (100 * weight) / row.ratedWeight,
+      tenths: inTenths(
+        BigInt(100 * weight) * college.stars[category].scaled,
+        row.possible
+      ),
+      most: inTenths(BigInt(100 * weight), BigInt(row.ratedWeight)),
     }))
-    .sort((a, b) => b.points - a.points || b.weight - a.weight);
+    .sort((a, b) => b.tenths - a.tenths || b.weight - a.weight);
+  return { lines, rounding: 10 * row.score - sumOfTenths(lines) };
 }

@@ -1,8 +1,8 @@
 import { MAX_WEIGHT } from '../categories.js';
-import { apportion } from './apportion.js';
 import { countedWeights, fitScore, totalWeight } from './fitScore.js';
 import { byRank, isScored } from './rank.js';
 import { averageStars } from './tally.js';
+import { inTenths } from './tenths.js';
 import { changeWeight } from './weights.js';
 
 /**
@@ -16,33 +16,27 @@ function worthIn(row, category) {
 }
 
 /**
- * How many points each category puts `a` ahead of `b` (negative: behind),
- * largest lead first. They add up to the gap between the two scores.
+ * How many tenths of a point each category puts `a` ahead of `b` (negative:
+ * behind), largest lead first. Before rounding, they add up to the exact gap.
  */
 export function categoryEdges(a, b, counted) {
   const rated = counted.filter(
     ({ category }) => a.college.stars[category] || b.college.stars[category]
   );
-  const leads = rated.map(
-    ({ category, weight }) =>
-      100n *
-      BigInt(weight) *
-      (worthIn(a, category) * b.possible - worthIn(b, category) * a.possible)
-  );
-  const points = apportion(
-    leads,
-    BigInt(totalWeight(rated)) * a.possible * b.possible,
-    a.score - b.score
-  );
+  const whole = BigInt(totalWeight(rated)) * a.possible * b.possible;
+  const leadIn = (category) =>
+    worthIn(a, category) * b.possible - worthIn(b, category) * a.possible;
   return rated
-    .map(({ category, weight }, index) => ({
+    .map(({ category, weight }) => ({
       category,
       weight,
-      points: points[index],
+      tenths: inTenths(BigInt(100 * weight) * leadIn(category), whole),
       stars: [a, b].map(({ college }) => averageStars(college, category)),
     }))
-    .sort((x, y) => y.points - x.points || y.weight - x.weight);
+    .sort((x, y) => y.tenths - x.tenths || y.weight - x.weight);
 }
+
+export const isRatedAtBoth = ({ stars }) => !stars.includes(null);
 
 function changesOfSize(weights, size) {
   return weights

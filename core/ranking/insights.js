@@ -31,6 +31,7 @@ export function judgeFirstPlace(rows, weights) {
     leader,
     runnerUp,
     gap,
+    tiedCount: rows.filter(({ score }) => score === leader.score).length,
     edges: categoryEdges(leader, runnerUp, counted),
   };
   const swap = smallestSwap(leader, rivals, weights, CLOSE_WEIGHT_CHANGE);

@@ -13,9 +13,13 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** The ranking as a message. It leaves out prices, which hint at family income. */
 export function rankingAsText({ rows, counted }) {
   const scored = rows.filter(isScored).map((row) => {
-    const partly =
-      row.ratedCount < counted.length ? ` (${coverageText(row, counted)})` : '';
-    return `${row.place}. ${row.college.name}: ${row.score}${partly}`;
+    const remarks = [
+      row.tied && 'tied',
+      row.ratedCount < counted.length && coverageText(row, counted),
+    ]
+      .filter(Boolean)
+      .join(', ');
+    return `${row.place}. ${row.college.name}: ${row.score}${remarks && ` (${remarks})`}`;
   });
   const unrated = rows
     .filter((row) => !isScored(row))

@@ -1,8 +1,7 @@
 import { CATEGORY_BY_ID } from '../categories.js';
 import { countOf } from '../words.js';
-import { CLOSE_WEIGHT_CHANGE } from './insights.js';
-
-const REASONS_NAMED = 2;
+import { scoreRange } from './fitScore.js';
+import { scoreInTenths } from './tenths.js';
 
 export const categoryLabel = (category) => CATEGORY_BY_ID[category].label;
 
@@ -16,8 +15,12 @@ export function listInWords(items) {
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-/** 4, 4.5 or 3.7. */
-export const starsText = (stars) => String(Math.round(stars * 10) / 10);
+/** 4, 4.5 or 3.67. */
+export const starsText = (stars) => String(Math.round(stars * 100) / 100);
+
+export const pointsText = (tenths) => (tenths / 10).toFixed(1);
+
+export const spokenPoints = (tenths) => countOf(tenths / 10, 'point');
 
 export const placeText = ({ place, tied }) =>
   `${tied ? 'Tied for ' : ''}${ordinal(place)}`;
@@ -28,61 +31,36 @@ export const coverageText = ({ ratedCount }, counted) =>
 export const changeText = ({ category, from, to }) =>
   `${to > from ? 'Raise' : 'Lower'} ${categoryLabel(category)} from ${from} to ${to}`;
 
+export const unroundedText = (row) => pointsText(scoreInTenths(row));
+
 /** What the two scores would be after a swap. */
 export function swapOutcomeText({ leader, rival }) {
-  return rival.score === leader.score
-    ? `Both would score ${rival.score}, with ${rival.college.name} listed first.`
-    : `${rival.college.name} would lead, ${rival.score} to ${leader.score}.`;
+  const { name } = rival.college;
+  if (rival.score > leader.score) {
+    return `${name} would lead, ${rival.score} to ${leader.score}.`;
+  }
+  const [above, below] = [rival, leader].map(unroundedText);
+  return above === below
+    ? `Both would score ${rival.score}, with ${name} listed first.`
+    : `${name} would edge ahead, ${above} to ${below} before rounding.`;
 }
 
-/** Of the categories rated at both, those that count most: `direction` 1 for the leader, -1 against. */
-function mainEdges(edges, direction) {
-  const labels = edges
-    .filter(({ stars }) => !stars.includes(null))
-    .filter(({ points }) => Math.sign(points) === direction)
-    .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
-    .map(({ category }) => categoryLabel(category));
-  const mainly = labels.length > REASONS_NAMED ? 'mainly ' : '';
-  const side = direction > 0 ? 'ahead' : 'behind';
-  return labels.length > 0
-    ? [`${side} ${mainly}on ${listInWords(labels.slice(0, REASONS_NAMED))}`]
-    : [];
-}
-
-/** Why the first is first, from `judgeFirstPlace`. */
-export function leadText({ leader, runnerUp, gap, edges }) {
-  const [first, second] = [leader.college.name, runnerUp.college.name];
+/** For two rows that no single weight can swap: what that means, and what still could. */
+export function noSwapText(leader, rival, counted) {
+  const { name } = leader.college;
   const standing =
-    gap > 0
-      ? `${first} leads ${second} by ${countOf(gap, 'point')}`
-      : `${first} is level with ${second} at ${leader.score}`;
-  const coverage =
-    leader.ratedCount === runnerUp.ratedCount
-      ? ''
-      : `, with ${countOf(leader.ratedCount, 'category', 'categories')} rated against ${runnerUp.ratedCount}`;
-  const reasons = [...mainEdges(edges, 1), ...mainEdges(edges, -1)].join(', ');
-  return `${standing}${coverage}${reasons && `: ${reasons}`}.`;
-}
-
-/** What could, or could not, change first place. */
-export function firmnessText({ verdict, swap, unsettled }) {
-  if (swap) {
-    const { leader, rival } = swap;
-    const effect = rival.score > leader.score ? 'moves ahead' : 'draws level';
-    return `${changeText(swap)} and ${rival.college.name} ${effect}.`;
-  }
-  if (verdict === 'unsettled') {
-    return `${unsettled.college.name} is only partly rated, and could still land anywhere from ${unsettled.low} to ${unsettled.high}.`;
-  }
-  if (verdict === 'safe') {
-    return `It stays first if any one weight moves by up to ${CLOSE_WEIGHT_CHANGE}.`;
-  }
-  return 'A star or two either way could decide it.';
+    scoreInTenths(leader) === scoreInTenths(rival)
+      ? `They are tied, and ${name} is listed first`
+      : `${name} stays ahead`;
+  const { low } = scoreRange(leader, counted);
+  const { high } = scoreRange(rival, counted);
+  const isOpen = high > low;
+  return `${standing} wherever you move any one weight.${isOpen ? ' Rating what’s missing could swap them.' : ''}`;
 }
 
 export function mismatchText({ kind, row }) {
   return kind === 'likeRanksFirst'
-    ? 'Only a Like, yet it fits you best. Worth a second look?'
+    ? `Only a Like, yet it ${row.tied ? 'ties for' : 'ranks'} first. Look again?`
     : `You love it, yet it ranks ${ordinal(row.place)}. Your weights may be missing what you saw in it.`;
 }
 

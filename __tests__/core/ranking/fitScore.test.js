@@ -9,6 +9,7 @@ import {
   scoreText,
   unratedCategories,
 } from '../../../core/ranking/fitScore.js';
+import { scoreInTenths } from '../../../core/ranking/tenths.js';
 import {
   anyStars,
   anyVisits,
@@ -80,18 +81,42 @@ test('scaling every weight leaves the score alone', () => {
   });
 });
 
-test('the points add up to the score, each within one of its exact value', () => {
+test('the points add up to the score, each the nearest tenth to its exact value', () => {
   holds(anyVisits, anyWeights, (visits, weights) => {
     const { row, counted } = scored(visits, weights);
     fc.pre(row.score !== null);
-    const lines = scoreBreakdown(row, counted);
+    const { lines, rounding } = scoreBreakdown(row, counted);
     assert.equal(
-      lines.reduce((sum, { points }) => sum + points, 0),
-      row.score
+      lines.reduce((sum, { tenths }) => sum + tenths, rounding),
+      10 * row.score
     );
-    for (const { points, share, stars } of lines) {
-      assert.ok(Math.abs(points - (share * stars) / 5) < 1);
+    assert.ok(Math.abs(rounding) <= 5 + lines.length / 2);
+    for (const { tenths, weight, stars } of lines) {
+      const exact = (200 * weight * stars) / row.ratedWeight;
+      assert.ok(Math.abs(tenths - exact) < 0.5001);
     }
+  });
+});
+
+test('the same weight and stars show the same points', () => {
+  const ratings = { academics: 4, dining: 4, housing: 4 };
+  const { row, counted } = scored(
+    [{ ratings }],
+    weightsOf({ academics: 5, dining: 5, housing: 5 })
+  );
+  const { lines, rounding } = scoreBreakdown(row, counted);
+  assert.deepEqual(
+    lines.map(({ tenths, most }) => [tenths, most]),
+    Array(3).fill([267, 333])
+  );
+  assert.equal(rounding, -1);
+});
+
+test('a score to one decimal still rounds to the score', () => {
+  holds(anyVisits, anyWeights, (visits, weights) => {
+    const { row } = scored(visits, weights);
+    fc.pre(row.score !== null);
+    assert.equal(Math.round(scoreInTenths(row) / 10), row.score);
   });
 });
 

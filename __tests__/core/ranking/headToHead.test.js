@@ -5,7 +5,7 @@ import {
   categoryEdges,
   smallestSwap,
 } from '../../../core/ranking/headToHead.js';
-import { changeText } from '../../../core/ranking/wording.js';
+import { changeText, noSwapText } from '../../../core/ranking/wording.js';
 import {
   anyVisits,
   anyWeights,
@@ -21,6 +21,7 @@ function duelOf(colleges, weights) {
   return {
     leader,
     rival,
+    counted,
     edges: categoryEdges(leader, rival, counted),
     swap: smallestSwap(leader, [rival], weights),
   };
@@ -44,11 +45,11 @@ test('names the categories that decide it, and the smallest swap', () => {
   );
   assert.equal(leader.college.name, 'Aspen');
   assert.deepEqual(
-    edges.map(({ category, points }) => [category, points]),
+    edges.map(({ category, tenths }) => [category, tenths]),
     [
-      ['academics', 20],
+      ['academics', 200],
       ['housing', 0],
-      ['dining', -15],
+      ['dining', -150],
     ]
   );
   assert.equal(changeText(swap), 'Raise Dining from 5 to 7');
@@ -73,20 +74,42 @@ test('a poor rating that the other college lacks counts against, not for', () =>
     },
     weightsOf({ academics: 5, housing: 5, dining: 5 })
   );
-  assert.ok(edges.find(({ category }) => category === 'dining').points < 0);
+  assert.ok(edges.find(({ category }) => category === 'dining').tenths < 0);
 });
 
-test('the edges add up to the gap, and follow the stars', () => {
-  forAnyPair(({ leader, rival, edges }) => {
-    assert.equal(
-      edges.reduce((sum, { points }) => sum + points, 0),
-      leader.score - rival.score
-    );
-    for (const { points, stars } of edges) {
-      if (stars.includes(null) || points === 0) continue;
-      assert.equal(Math.sign(points), Math.sign(stars[0] - stars[1]));
+test('the edges add up to the exact gap, follow the stars, and mirror', () => {
+  const exact = ({ earned, possible }) =>
+    (1000 * Number(earned)) / Number(possible);
+  forAnyPair(({ leader, rival, counted, edges }) => {
+    const sum = edges.reduce((total, { tenths }) => total + tenths, 0);
+    const gap = exact(leader) - exact(rival);
+    assert.ok(Math.abs(sum - gap) < edges.length / 2 + 0.001);
+    const mirrored = categoryEdges(rival, leader, counted);
+    for (const { category, tenths, stars } of edges) {
+      const other = mirrored.find((edge) => edge.category === category);
+      assert.equal(other.tenths + tenths, 0);
+      if (stars.includes(null) || tenths === 0) continue;
+      assert.equal(Math.sign(tenths), Math.sign(stars[0] - stars[1]));
     }
   });
+});
+
+test('with no swap, a tie is not called a lead, and missing ratings are not called settled', () => {
+  const textFor = (first, second) => {
+    const { leader, rival, counted, swap } = duelOf(
+      { Aspen: ratedOnce(first), Birch: ratedOnce(second) },
+      weightsOf({ academics: 5, dining: 5 })
+    );
+    assert.equal(swap, null);
+    return noSwapText(leader, rival, counted);
+  };
+  const fours = { academics: 4, dining: 4 };
+  assert.match(textFor(fours, fours), /^They are tied, .* weight\.$/);
+  assert.match(textFor({ academics: 5 }, fours), /could swap them\.$/);
+  assert.equal(
+    textFor({ academics: 5, dining: 5 }, fours),
+    'Aspen stays ahead wherever you move any one weight.'
+  );
 });
 
 test('the swap is real and the smallest, by brute force', () => {

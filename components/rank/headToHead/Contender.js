@@ -18,26 +18,27 @@ export default function Contender({ row, isAhead, isChoosing, onPress }) {
     >
       <View style={styles.head}>
         <ScorePill score={row.score} isTop={isAhead} />
-        <Text variant="bodySmall" tone="muted" style={styles.place}>
-          {placeText(row)}
-        </Text>
         <Icon
           name={isChoosing ? 'expand-less' : 'expand-more'}
           tone="primary"
         />
       </View>
-      <Text variant="labelMedium">{name}</Text>
+      <Text variant="labelMedium" style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="bodySmall" tone="muted">
+        {placeText(row)}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: SPACE.tight, padding: SPACE.wide },
+  card: { flex: 1, gap: SPACE.tight, padding: 10 },
   head: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    justifyContent: 'space-between',
   },
-  place: { flexGrow: 1, flexBasis: 24 },
+  name: { flexGrow: 1 },
 });

@@ -1,36 +1,60 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/Text';
-import { SPACE } from '@/constants/Layout';
-import { categoryLabel, spokenStars } from '@/core/ranking/wording';
-import { countOf } from '@/core/words';
+import { RADIUS, SPACE } from '@/constants/Layout';
+import { isRatedAtBoth } from '@/core/ranking/headToHead';
+import {
+  categoryLabel,
+  pointsText,
+  spokenPoints,
+  spokenStars,
+} from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import Meter from '../Meter';
 import StarFigure from '../StarFigure';
 
-function spokenEdge({ category, points, stars }, names) {
+function spokenEdge({ category, tenths, stars }, names) {
   const lead =
-    points === 0
+    tenths === 0
       ? 'even'
-      : `${names[points > 0 ? 0 : 1]} ahead by ${countOf(Math.abs(points), 'point')}`;
+      : `${names[tenths > 0 ? 0 : 1]} ahead by ${spokenPoints(Math.abs(tenths))}`;
   return `${categoryLabel(category)}: ${lead}, ${stars.map(spokenStars).join(' against ')}`;
 }
 
-function Gain({ points, style }) {
+function Side({ stars, tenths, isEarned, style }) {
+  const { colors } = useTheme();
+  const [fill, tone] = isEarned
+    ? ['primaryContainer', 'onPrimaryContainer']
+    : ['surfaceVariant', 'muted'];
   return (
-    <Text variant="labelMedium" tone="primary" style={style}>
-      {points > 0 && `+${points}`}
-    </Text>
+    <View style={[styles.side, style]}>
+      {stars === null ? (
+        <Text variant="bodySmall" tone="muted">
+          Unrated
+        </Text>
+      ) : (
+        <StarFigure stars={stars} />
+      )}
+      {tenths > 0 && (
+        <Text
+          variant="labelSmall"
+          tone={tone}
+          style={[styles.gain, { backgroundColor: colors[fill] }]}
+        >
+          +{pointsText(tenths)}
+        </Text>
+      )}
+    </View>
   );
 }
 
 function Edge({ edge, names, largest }) {
-  const { category, weight, points, stars } = edge;
+  const { category, weight, tenths, stars } = edge;
   const isStacked = useHasLargeText();
+  const isEarned = isRatedAtBoth(edge);
+  const bar = { color: isEarned ? 'primary' : 'outline', style: styles.half };
   const label = (
-    <Text
-      variant="bodyMedium"
-      style={[styles.label, !isStacked && styles.between]}
-    >
+    <Text variant="bodyMedium" style={styles.label}>
       {categoryLabel(category)}{' '}
       <Text variant="bodySmall" tone="muted">
         ×{weight}
@@ -46,23 +70,18 @@ function Edge({ edge, names, largest }) {
     >
       {isStacked && label}
       <View style={styles.line}>
-        <View style={styles.side}>
-          <StarFigure stars={stars[0]} />
-          <Gain points={points} />
-        </View>
+        <Side stars={stars[0]} tenths={tenths} isEarned={isEarned} />
         {!isStacked && label}
-        <View style={[styles.side, styles.right]}>
-          <StarFigure stars={stars[1]} />
-          <Gain points={-points} />
-        </View>
+        <Side
+          stars={stars[1]}
+          tenths={-tenths}
+          isEarned={isEarned}
+          style={styles.right}
+        />
       </View>
       <View style={styles.bars}>
-        <Meter
-          share={Math.max(0, points) / largest}
-          fromEnd
-          style={styles.half}
-        />
-        <Meter share={Math.max(0, -points) / largest} style={styles.half} />
+        <Meter share={Math.max(0, tenths) / largest} fromEnd {...bar} />
+        <Meter share={Math.max(0, -tenths) / largest} {...bar} />
       </View>
     </View>
   );
@@ -70,17 +89,26 @@ function Edge({ edge, names, largest }) {
 
 /** Each category's stars on both sides, with a bar toward the college that it favors. */
 export default function EdgeBars({ edges, names }) {
-  const largest = Math.max(1, ...edges.map(({ points }) => Math.abs(points)));
-  const hasUnrated = edges.some(({ stars }) => stars.includes(null));
+  const largest = Math.max(1, ...edges.map(({ tenths }) => Math.abs(tenths)));
+  const lopsided = edges.filter((edge) => !isRatedAtBoth(edge));
+  const draw = (edge) => (
+    <Edge key={edge.category} edge={edge} names={names} largest={largest} />
+  );
   return (
     <View style={styles.edges}>
-      {edges.map((edge) => (
-        <Edge key={edge.category} edge={edge} names={names} largest={largest} />
-      ))}
-      <Text variant="bodySmall" tone="muted">
-        × is the weight, and + the points gained on the other college.
-        {hasUnrated && ' An unrated category counts as that college’s average.'}
-      </Text>
+      {edges.filter(isRatedAtBoth).map(draw)}
+      {lopsided.length > 0 && (
+        <View style={styles.lopsided}>
+          <Text variant="labelMedium" heading={3}>
+            Rated at only one
+          </Text>
+          <Text variant="bodySmall" tone="muted">
+            A missing rating is left out of a score, which is the same as giving
+            it that college’s average.
+          </Text>
+        </View>
+      )}
+      {lopsided.map(draw)}
     </View>
   );
 }
@@ -93,11 +121,18 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACE.gap,
+    alignItems: 'center',
+    columnGap: 6,
   },
   right: { flexDirection: 'row-reverse' },
+  gain: {
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADIUS.dense,
+    overflow: 'hidden',
+  },
   label: { textAlign: 'center' },
-  between: { flex: 2 },
+  lopsided: { marginTop: SPACE.tight },
   bars: { flexDirection: 'row', gap: 2 },
   half: { flex: 1 },
 });

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/ui/Row';
 import Sheet from '@/components/ui/Sheet';
+import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { categoryEdges } from '@/core/ranking/headToHead';
+import { unroundedText } from '@/core/ranking/wording';
 import { useRanking } from '@/hooks/useRanking';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import ScorePill from '../ScorePill';
@@ -61,10 +63,17 @@ function Matchup({ contenders, rows, onChange }) {
         ))}
       </View>
       {choosingSide === null ? (
-        <EdgeBars
-          edges={categoryEdges(left, right, counted)}
-          names={contenders.map(({ college }) => college.name)}
-        />
+        <>
+          <EdgeBars
+            edges={categoryEdges(left, right, counted)}
+            names={contenders.map(({ college }) => college.name)}
+          />
+          <Text variant="bodySmall" tone="muted">
+            × is the weight, and + the points gained on the other college.
+            Before rounding, they score {unroundedText(left)} and{' '}
+            {unroundedText(right)}.
+          </Text>
+        </>
       ) : (
         <Choices
           rows={rows.filter((row) => row !== contenders[1 - choosingSide])}

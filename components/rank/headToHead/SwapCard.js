@@ -3,21 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
+import { countedWeights } from '@/core/ranking/fitScore';
 import { smallestSwap } from '@/core/ranking/headToHead';
 import { byRank } from '@/core/ranking/rank';
 import {
   categoryLabel,
   changeText,
+  noSwapText,
   swapOutcomeText,
 } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/useUser';
 import { useWeightEditor } from '@/hooks/useWeightEditor';
 
-function describe({ tried, swap, leader, rival }) {
+function describe({ tried, swap, leader, rival, weights }) {
   if (tried) {
     return [
-      `${categoryLabel(tried.category)} is now ${tried.to}`,
-      `${leader.college.name} is now listed above ${rival.college.name}.`,
+      `${categoryLabel(tried.category)} went from ${tried.from} to ${tried.to}`,
+      `${leader.college.name} moved up. The new weight stays unless you undo it.`,
     ];
   }
   if (swap) {
@@ -25,7 +27,7 @@ function describe({ tried, swap, leader, rival }) {
   }
   return [
     'No single change would swap them',
-    `${leader.college.name} stays ahead wherever you move any one weight.`,
+    noSwapText(leader, rival, countedWeights(weights)),
   ];
 }
 
@@ -35,9 +37,10 @@ export default function SwapCard({ left, right }) {
   const editor = useWeightEditor();
   const [lastTried, setLastTried] = useState(null);
   const [leader, rival] = [left, right].sort(byRank);
-  const swap = smallestSwap(leader, [rival], editor.weights);
+  const { weights } = editor;
+  const swap = smallestSwap(leader, [rival], weights);
   const tried = editor.canUndo ? lastTried : null;
-  const [title, detail] = describe({ tried, swap, leader, rival });
+  const [title, detail] = describe({ tried, swap, leader, rival, weights });
 
   function trySwap() {
     setLastTried(swap);

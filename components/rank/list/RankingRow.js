@@ -4,9 +4,11 @@ import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
+import { MAX_STARS } from '@/core/categories';
 import { formatMoney } from '@/core/format';
 import { INTEREST_BY_ID } from '@/core/interest';
 import { familyPrice } from '@/core/profile/familyPrice';
+import { scoreRange } from '@/core/ranking/fitScore';
 import { averageStars } from '@/core/ranking/tally';
 import {
   categoryLabel,
@@ -19,10 +21,12 @@ import {
 import { useAboutMe } from '@/hooks/useAboutMe';
 import { useCollege } from '@/hooks/useCollege';
 import { useTextScale } from '@/hooks/useTextScale';
+import Meter from '../Meter';
 import PlaceNumber, { PLACE_WIDTH } from '../PlaceNumber';
 import ScorePill from '../ScorePill';
 import StarFigure from '../StarFigure';
 import NextStep from './NextStep';
+import ScoreBar from './ScoreBar';
 
 function usePriceText(collegeId) {
   const college = useCollege(collegeId);
@@ -76,30 +80,40 @@ export default function RankingRow({
         onPress={() => onExplain(college.collegeId)}
         style={styles.main}
       >
-        {place && <PlaceNumber place={place} tied={row.tied} />}
-        <View style={styles.words}>
-          <Text variant="titleSmall">{college.name}</Text>
-          {standing !== '' && (
+        {place && (
+          <View style={styles.place}>
+            <PlaceNumber place={place} tied={row.tied} />
+          </View>
+        )}
+        <View style={styles.details}>
+          <View style={styles.top}>
+            <Text variant="titleSmall" style={styles.name}>
+              {college.name}
+            </Text>
+            {stars && <StarFigure stars={stars} style={styles.stars} />}
+            <ScorePill
+              score={score}
+              needsWeights={needsWeights}
+              isTop={place === 1 && !category}
+            />
+          </View>
+          {stars && <Meter share={stars / MAX_STARS} style={styles.meter} />}
+          {!category && score !== null && (
+            <ScoreBar score={score} {...scoreRange(row, counted)} />
+          )}
+          <View style={styles.facts}>
             <View style={styles.line}>
               {interest && <Icon name={interest.icon} size={14 * scale} />}
-              <Text variant="bodySmall" tone="muted" style={styles.fill}>
+              <Text variant="bodySmall" tone="muted" style={styles.shrinks}>
                 {standing}
               </Text>
             </View>
-          )}
-          {price && (
-            <Text variant="bodySmall" tone="muted">
-              {price}
-            </Text>
-          )}
-        </View>
-        <View style={styles.figures}>
-          {stars && <StarFigure stars={stars} />}
-          <ScorePill
-            score={score}
-            needsWeights={needsWeights}
-            isTop={place === 1 && !category}
-          />
+            {price && (
+              <Text variant="bodySmall" tone="muted" style={styles.shrinks}>
+                {price}
+              </Text>
+            )}
+          </View>
         </View>
       </Tappable>
       <View style={indent}>
@@ -111,7 +125,7 @@ export default function RankingRow({
               tone="primary"
               style={styles.bulb}
             />
-            <Text variant="bodySmall" style={styles.fill}>
+            <Text variant="bodySmall" style={styles.shrinks}>
               {mismatchText(mismatch)}
             </Text>
           </View>
@@ -129,6 +143,8 @@ export default function RankingRow({
   );
 }
 
+const LEVEL_WITH_PILL = 5;
+
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },
   main: {
@@ -136,14 +152,26 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     paddingVertical: SPACE.wide,
   },
-  words: { flex: 1, gap: 2, paddingRight: SPACE.gap },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
-  fill: { flex: 1 },
-  figures: {
+  place: { paddingTop: LEVEL_WITH_PILL },
+  details: { flex: 1, gap: SPACE.tight },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gap },
+  name: { flex: 1, paddingTop: LEVEL_WITH_PILL },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.gap,
+    rowGap: 2,
+  },
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.gap,
+    flexShrink: 1,
+    gap: SPACE.tight,
   },
+  meter: { marginVertical: SPACE.tight },
+  shrinks: { flexShrink: 1 },
+  stars: { paddingTop: LEVEL_WITH_PILL + 1 },
   hint: {
     alignItems: 'flex-start',
     marginTop: -SPACE.tight,

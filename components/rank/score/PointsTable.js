@@ -7,8 +7,13 @@ import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { scoreBreakdown } from '@/core/ranking/breakdown';
-import { categoryLabel, spokenStars, starsText } from '@/core/ranking/wording';
-import { countOf } from '@/core/words';
+import {
+  categoryLabel,
+  pointsText,
+  spokenPoints,
+  spokenStars,
+  starsText,
+} from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import CategoryEvidence from './CategoryEvidence';
 import Meter from '../Meter';
@@ -16,13 +21,13 @@ import StarFigure from '../StarFigure';
 
 const COLUMNS = ['Weight', 'Stars', 'Points'];
 
-function PointsLine({ line, largestShare, isOpen, onPress }) {
-  const { category, weight, stars, points, share } = line;
+function PointsLine({ line, largest, isOpen, onPress }) {
+  const { category, weight, stars, tenths, most } = line;
   const isStacked = useHasLargeText();
   const label = categoryLabel(category);
   return (
     <Tappable
-      aria-label={`${label}: weight ${weight}, ${spokenStars(stars)}, ${countOf(points, 'point')}`}
+      aria-label={`${label}: weight ${weight}, ${spokenStars(stars)}, ${spokenPoints(tenths)} of ${most / 10}`}
       accessibilityHint="Shows the visits and notes behind it"
       aria-expanded={isOpen}
       onPress={onPress}
@@ -32,7 +37,7 @@ function PointsLine({ line, largestShare, isOpen, onPress }) {
         <Text variant="labelMedium">{label}</Text>
         <Meter
           share={stars / MAX_STARS}
-          style={{ width: `${(100 * share) / largestShare}%` }}
+          style={{ width: `${(100 * most) / largest}%` }}
         />
         {isStacked && (
           <Text variant="bodySmall" tone="muted">
@@ -48,9 +53,14 @@ function PointsLine({ line, largestShare, isOpen, onPress }) {
           <StarFigure stars={stars} style={styles.cell} />
         </>
       )}
-      <Text variant="titleSmall" style={styles.cell}>
-        {points}
-      </Text>
+      <View>
+        <Text variant="titleSmall" style={styles.cell}>
+          {pointsText(tenths)}
+        </Text>
+        <Text variant="bodySmall" tone="muted" style={styles.cell}>
+          of {pointsText(most)}
+        </Text>
+      </View>
       <Icon
         name={isOpen ? 'expand-less' : 'expand-more'}
         style={styles.arrow}
@@ -64,8 +74,8 @@ export default function PointsTable({ row, counted, onLeave }) {
   const { colors } = useTheme();
   const isStacked = useHasLargeText();
   const [openCategory, setOpenCategory] = useState(null);
-  const lines = scoreBreakdown(row, counted);
-  const largestShare = Math.max(...lines.map(({ share }) => share));
+  const { lines, rounding } = scoreBreakdown(row, counted);
+  const largest = Math.max(...lines.map(({ most }) => most));
   const rule = [styles.ruled, { borderColor: colors.outlineVariant }];
 
   return (
@@ -88,7 +98,7 @@ export default function PointsTable({ row, counted, onLeave }) {
           <View key={line.category} style={rule}>
             <PointsLine
               line={line}
-              largestShare={largestShare}
+              largest={largest}
               isOpen={isOpen}
               onPress={() => setOpenCategory(isOpen ? null : line.category)}
             />
@@ -102,6 +112,16 @@ export default function PointsTable({ row, counted, onLeave }) {
           </View>
         );
       })}
+      {rounding !== 0 && (
+        <View accessible style={[styles.edge, styles.rounding, rule]}>
+          <Text variant="bodySmall" tone="muted" style={styles.category}>
+            Rounding
+          </Text>
+          <Text variant="bodySmall" tone="muted" style={styles.cell}>
+            {`${rounding > 0 ? '+' : '−'}${pointsText(Math.abs(rounding))}`}
+          </Text>
+        </View>
+      )}
       <View
         accessible
         style={[styles.edge, styles.total, { borderColor: colors.outline }]}
@@ -123,7 +143,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACE.gap,
+    paddingVertical: SPACE.tight,
   },
   ruled: { borderTopWidth: 1 },
   edge: {
@@ -132,8 +152,9 @@ const styles = StyleSheet.create({
     paddingRight: ARROW_WIDTH,
   },
   head: { justifyContent: 'flex-end', paddingBottom: SPACE.tight },
+  rounding: { paddingVertical: SPACE.tight },
   total: { borderTopWidth: 1, paddingTop: SPACE.gap },
-  category: { flex: 1, gap: SPACE.tight },
+  category: { flex: 1, gap: SPACE.tight, paddingRight: SPACE.tight },
   cell: {
     minWidth: 54,
     justifyContent: 'flex-end',

@@ -44,8 +44,13 @@ export default function SlidingRow({
         slide,
       ]}
     >
-      <PlaceNumber place={place} tied={tied} />
-      <Text variant="labelMedium" numberOfLines={1} style={styles.name}>
+      <PlaceNumber place={place} />
+      <Text
+        variant="labelMedium"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.name}
+      >
         {name}
       </Text>
       {climb !== 0 && (

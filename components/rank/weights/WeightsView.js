@@ -12,6 +12,7 @@ import {
   weightShares,
   weightsFromPriorities,
 } from '@/core/ranking/weights';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRanking } from '@/hooks/useRanking';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { useWeightEditor } from '@/hooks/useWeightEditor';
@@ -22,17 +23,22 @@ import PrioritiesSheet from './PrioritiesSheet';
 import WeightRow from './WeightRow';
 
 /** The sliders, under a ranking that re-sorts as they move. */
-export default function WeightsView({ startsWithPriorities, onDone }) {
+export default function WeightsView({
+  isPicking,
+  isInFront,
+  onPickingChange,
+  onDone,
+}) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const colleges = useRanking().colleges.filter(isInTheRunning);
   const { weights, canUndo, preview, change, apply, undo } = useWeightEditor();
-  const [isPicking, setIsPicking] = useState(startsWithPriorities);
   const [gaps, setGaps] = useState(null);
   const shares = weightShares(weights);
+  useHardwareBack(isInFront && !isPicking && !gaps ? onDone : null);
 
   function pick(priorities) {
-    setIsPicking(false);
+    onPickingChange(false);
     apply((before) => weightsFromPriorities(before, priorities));
   }
 
@@ -43,9 +49,16 @@ export default function WeightsView({ startsWithPriorities, onDone }) {
         style={[panelLook(colors), { height: hasLargeText ? '72%' : '60%' }]}
       >
         <View style={[styles.head, { borderColor: colors.outlineVariant }]}>
-          <Text variant="titleMedium" heading={2} style={styles.title}>
-            Weights
-          </Text>
+          <View style={styles.title}>
+            <Text variant="titleSmall" heading={2}>
+              Weights
+            </Text>
+            {!hasLargeText && (
+              <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+                0 to 10, and % of the score
+              </Text>
+            )}
+          </View>
           <IconButton
             icon="undo"
             label="Undo"
@@ -53,7 +66,7 @@ export default function WeightsView({ startsWithPriorities, onDone }) {
             onPress={undo}
           />
           <Button
-            ref={startsWithPriorities ? undefined : takeFocus}
+            ref={isPicking ? undefined : takeFocus}
             mode="text"
             onPress={onDone}
           >
@@ -78,7 +91,7 @@ export default function WeightsView({ startsWithPriorities, onDone }) {
             <Button
               mode="tonal"
               compact
-              onPress={() => setIsPicking(true)}
+              onPress={() => onPickingChange(true)}
               style={styles.shortcut}
             >
               Pick top 3
@@ -98,7 +111,7 @@ export default function WeightsView({ startsWithPriorities, onDone }) {
       <PrioritiesSheet
         visible={isPicking}
         onPick={pick}
-        onClose={() => setIsPicking(false)}
+        onClose={() => onPickingChange(false)}
       />
       <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
     </View>
