@@ -21,6 +21,7 @@ export async function up(db) {
   // With the id, or PostgreSQL may walk a whole type in search of one record.
   await addIndex(db, 'records', ['ownerId', 'type', 'id']);
   await addIndex(db, 'records', ['visitId', 'seq']);
+  // Finds what a parent wrote, and costs a student's own writes nothing.
   await db.schema
     .createIndex('recordsByParent')
     .on('records')

@@ -15,6 +15,4 @@ export async function up(db) {
     .addColumn('nonceHash', 'text', primary)
     .addColumn('expiresAt', 'text', required)
     .execute();
-
-  // Finds what a parent wrote in students' accounts, to export or delete it.
 }
