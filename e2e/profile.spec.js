@@ -132,7 +132,7 @@ test('a branch, a closed college and an unknown one each say so, and large text 
   await openProfile(page, server, 'sample-05');
   await tab(page, 'Admissions').click();
   await expect(panel(page)).toContainText('This branch reports no admissions');
-  await button(page, 'See the main campus').click();
+  await figure(page, /See the main campus.*Alderbrook State/).click();
   await expect(page).toHaveURL(/sample-01$/);
 
   for (const { label } of SECTIONS) {
