@@ -1,18 +1,26 @@
 import { chooseEmail, takeEmails } from './cards/emails.js';
 import { chooseName } from './cards/names.js';
 import { choosePhone, takePhones } from './cards/phones.js';
-import { splitPhrases, tidyLines } from './cards/phrases.js';
+import { splitPhrases, splitRunOn, tidyLines } from './cards/phrases.js';
 import { chooseTitle } from './cards/titles.js';
 
 export const EMPTY_CARD = { name: null, title: null, email: null, phone: null };
+
+/** Lines are taken as printed, unless parting a name from a title finds a surer name. */
+function findPerson(lines, emails, collegeName) {
+  const [printed, parted] = [undefined, splitRunOn].map((splitFurther) => {
+    const phrases = splitPhrases(lines, collegeName, splitFurther);
+    return { phrases, person: chooseName(phrases, emails) };
+  });
+  const weightOf = ({ person }) => person?.weight ?? 0;
+  return weightOf(parted) > weightOf(printed) ? parted : printed;
+}
 
 /** The name, title, email and phone among a business card's lines, or null for each. */
 export function parseCard(lines, { collegeName = '' } = {}) {
   const { emails, rest: withoutEmails } = takeEmails(tidyLines(lines));
   const { phones, rest } = takePhones(withoutEmails);
-  const phrases = splitPhrases(rest, collegeName);
-
-  const person = chooseName(phrases, emails);
+  const { phrases, person } = findPerson(rest, emails, collegeName);
   const card = {
     title: chooseTitle(phrases, person),
     email: chooseEmail(emails, person?.name),

@@ -21,6 +21,14 @@ for (const file of ['cards.json', 'cards-more.json']) {
   });
 }
 
+test('a name run into its title is parted, and a motto is no name', () => {
+  const kinds = ['one-line', 'long-title', 'motto'];
+  for (const card of casesIn('cards-more.json')) {
+    if (!kinds.includes(card.kind)) continue;
+    assert.ok(readsRight(card), card.lines.join(' / '));
+  }
+});
+
 test('stray spaces, blank lines and decomposed accents change nothing', () => {
   for (const card of casesIn('cards.json')) {
     const lines = card.lines.flatMap((line) => [

@@ -1,5 +1,6 @@
 import { capitalizeName, isInLowerCase } from './capitals.js';
-import { resemblance } from './emails.js';
+import { isGeneral, resemblance } from './emails.js';
+import { GIVEN_NAMES } from './givenNames.js';
 import { isTitle } from './titles.js';
 import {
   DEGREES,
@@ -8,13 +9,19 @@ import {
   PARTICLES,
   PLACES,
   QUALIFIERS,
+  REGIONS,
   ROLES,
   ROLES_IN_NAMES,
   SLOGANS,
   wordsOf,
 } from './vocabulary.js';
 
-const HONORIFIC = /^(?:(?:dr|mrs?|ms|mx|prof|rev|fr)\.? )+/i;
+const HONORIFIC =
+  /^(?:(?:dr|dra|mrs?|ms|mx|prof|rev|fr|sr|br|sister|capt|cpt|lt|maj|col|sgt)\.? )+/i;
+const SURNAME_FIRST = /^([\p{L}'’-]+), ([\p{L}'’-]{3,}(?: \p{L}\.)?)$/u;
+// How abstract words end: "Fearless Curiosity".
+const ABSTRACT =
+  /\w{3}(?:ity|ness|less|tion|sion|ship|ful|ous|ive|ism|dom|ally|ply|dly)\b/i;
 const CLASS_YEAR =
   /,? ?\(?(?:class of \d+|(?:\b[A-Z]{1,2})?['’‘`"”]\d\d| \d{2}(?:\d\d)?\b).*/i;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
@@ -57,11 +64,17 @@ function hasShapeOfName(name) {
 const isWordOfWork = (word) =>
   (ROLES.has(word) && !ROLES_IN_NAMES.has(word)) || FIELDS_OF_WORK.has(word);
 
+const isWordOfScope = (word) => QUALIFIERS.has(word) || REGIONS.has(word);
+
 /** Each phrase, and each pair of lone words that could be a name on two lines. */
 function* candidates(phrases) {
   const isLoneWord = (phrase) => phrase && !phrase.text.includes(' ');
   for (const [first, phrase] of phrases.entries()) {
     yield { ...phrase, first, last: first };
+    if (SURNAME_FIRST.test(phrase.text)) {
+      const text = phrase.text.replace(SURNAME_FIRST, '$2 $1');
+      yield { ...phrase, text, first, last: first, isTurned: true };
+    }
     const next = phrases[first + 1];
     if (isLoneWord(phrase) && isLoneWord(next) && next.line > phrase.line) {
       yield {
@@ -77,7 +90,11 @@ function* candidates(phrases) {
 
 /** Above zero, the candidate may be the name. Evidence adds, and doubt subtracts. */
 function weigh(candidate, name, phrases, emails) {
-  const { text, first, last, isCollege } = candidate;
+  const { text, first, last, isCollege, isExclaimed, isTurned } = candidate;
+  const hasGivenName = GIVEN_NAMES.has(wordsOf(name)[0]);
+  const isPlace = hasWordIn(PLACES, name) || hasWordIn(QUALIFIERS, name);
+  const isOfficeCard =
+    emails.length > 0 && emails.every(isGeneral) && !phrases.some(isTitle);
   const withoutInitials = name.replace(/\b\p{L}\./gu, '');
   const inEmail = Math.max(
     0,
@@ -87,9 +104,16 @@ function weigh(candidate, name, phrases, emails) {
     [isTitle(phrases[last + 1]), 3],
     [isTitle(phrases[first - 1]), 1],
     [name !== text || withoutInitials !== name, 1],
-    [isCollege, -6],
+    [hasGivenName && !isPlace, 2],
+    [isOfficeCard, -1],
+    [isCollege, -7],
+    // "Surname, Given" looks like "City, State", so the address must bear it out.
+    [isTurned, -5],
+    [isExclaimed, -4],
+    [!hasGivenName && ABSTRACT.test(name), -3],
+    [!hasGivenName && hasWordIn(REGIONS, name), -3],
     [hasWordIn(SLOGANS, withoutInitials), -4],
-    [hasWordIn(PLACES, name) || hasWordIn(QUALIFIERS, name), -2],
+    [isPlace, -2],
     [isInLowerCase(name) || last > first, -2],
     [name.endsWith('.') && !SUFFIX.test(name.split(' ').at(-1)), -2],
   ];
@@ -99,15 +123,14 @@ function weigh(candidate, name, phrases, emails) {
   );
 }
 
-/** `{name, first, last}`, the last two being its place among the phrases. */
+/** `{name, weight, first, last}`, the last two being its place among the phrases. */
 export function chooseName(phrases, emails) {
   let best = null;
   for (const candidate of candidates(phrases)) {
     const name = bareName(candidate.text);
     if (candidate.isOrganization || !hasShapeOfName(name)) continue;
     const words = wordsOf(name);
-    if (words.some(isWordOfWork) || words.every((word) => QUALIFIERS.has(word)))
-      continue;
+    if (words.some(isWordOfWork) || words.every(isWordOfScope)) continue;
     const weight = weigh(candidate, name, phrases, emails);
     if (weight > (best?.weight ?? 0)) {
       best = { ...candidate, weight, name: capitalizeName(name) };

@@ -1,9 +1,11 @@
 import { capitalizeTitle } from './capitals.js';
 import {
   CONNECTORS,
+  DEGREES,
   FIELDS_OF_WORK,
   hasWordIn,
   INSTITUTIONS,
+  isTitleWord,
   QUALIFIERS,
   ROLES,
   ROLES_IN_NAMES,
@@ -16,8 +18,20 @@ const OFFICE =
 // These are roles in a title and verbs in a motto: "Learn. Serve. Lead."
 const WEAK_ROLES = new Set([...ROLES_IN_NAMES, 'lead', 'guide', 'fellow']);
 
-const isTitleWord = (word) =>
-  ROLES.has(word) || QUALIFIERS.has(word) || FIELDS_OF_WORK.has(word);
+const CITY_LINE = /, [A-Z]{2} \d{5}/;
+
+/** Drops a degree that ran into a title, and a city from the column beside it. */
+function withoutNeighbors(text) {
+  const words = text.split(' ');
+  // With no period it may belong there, as in "MBA Advisor".
+  const start = words.findIndex(
+    (word) => !word.includes('.') || !DEGREES.has(wordsOf(word)[0])
+  );
+  const end = CITY_LINE.test(text)
+    ? words.findLastIndex((word) => wordsOf(word).some(isTitleWord)) + 1
+    : words.length;
+  return words.slice(start, end).join(' ');
+}
 
 /** Cuts off the office or college that follows a title on its line. */
 function withoutOffice(text) {
@@ -100,7 +114,7 @@ export function chooseTitle(phrases, person) {
     return isDescribed ? capitalizeTitle(after[0].text) : null;
   }
 
-  let title = side[at].text;
+  let title = withoutNeighbors(side[at].text);
   if (side === after && person && at === 1 && opensTitle(side[0])) {
     title = `${side[0].text} ${title}`;
   }

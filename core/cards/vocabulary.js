@@ -1,4 +1,4 @@
-const setOf = (words) => new Set(words.trim().split(/\s+/));
+export const setOf = (words) => new Set(words.trim().split(/\s+/));
 
 /** Lower-case words with no accents or punctuation. */
 export const wordsOf = (text) =>
@@ -19,6 +19,8 @@ export const ROLES = setOf(`
   instructor intern lead lecturer liaison manager navigator officer president
   professor provost reader recruiter registrar rep representative specialist
   strategist supervisor vp
+  consejera consejero coordinador coordinadora decana decano directora oficial
+  reclutador reclutadora
 `);
 
 /** Roles that are also given names or surnames. */
@@ -34,7 +36,7 @@ export const QUALIFIERS = setOf(`
 export const CONNECTORS = setOf('and at for in of the to');
 
 export const FIELDS_OF_WORK = setOf(`
-  access admission admissions affairs aid alumni athletics communications
+  access admisiones admission admissions affairs aid alumni athletics communications
   diversity engagement enrollment events experience inclusion initiatives
   management marketing operations outreach partnerships programs recruiting
   recruitment region relations services success territory visits
@@ -42,8 +44,11 @@ export const FIELDS_OF_WORK = setOf(`
 
 export const INSTITUTIONS = setOf(`
   academy college conservatory department dept division institute office
-  polytechnic school seminary university
+  oficina polytechnic school seminary universidad university
 `);
+
+export const isTitleWord = (word) =>
+  ROLES.has(word) || QUALIFIERS.has(word) || FIELDS_OF_WORK.has(word);
 
 /** Words of an address. Several are surnames too. */
 export const PLACES = setOf(`
@@ -52,20 +57,29 @@ export const PLACES = setOf(`
   quad rd road room square street suite tower union way
 `);
 
+/** Words of the territory that a counselor covers. */
+export const REGIONS = setOf(`
+  area atlantic bay california carolina central coast county eastern england
+  greater jersey lakes metro midwest mountain northeast northern northwest
+  pacific southeast southern southwest states texas upstate valley western
+`);
+
 /** Words of a motto or an invitation, and of nobody's name. */
 export const SLOGANS = setOf(`
-  a about achieve ad all apply are arts be become begin begins believe belong
-  better beyond big bigger bold boldly book call card change class come connect
-  contact create dare discover dream dreams education email est established et
-  ever every excellence experience explore facebook fax find follow for forward
-  founded from future get go greater here home ideas imagine in info innovation
-  inspire instagram integrity into is it join knowledge leaders leadership learn
-  learning lets liberal life linkedin live lives lumen make matters me meet mind
-  minds mobile more my now of on online our passion path phone possible purpose
-  ready rise scan schedule scholarship sciences scientia see serve service since
-  soon start starts tel text the think this thrive tiktok to today together
-  tomorrow tour tradition transform truth twitter us veritas virtus visit we web
-  welcome what where with world you your yourself
+  a about achieve ad all always apply are arts as at be become begin begins
+  believe belong better beyond big bigger bold boldly book by call card caritas
+  change class come connect contact create dare dei deo deus discover dream
+  dreams education email est established et ever every excellence experience
+  explore facebook fax fiat fides find follow for forward founded from future
+  get go greater here home ideas imagine in info innovation inspire instagram
+  integrity into is it join knowledge leaders leadership learn learning lets
+  liberal life linkedin live lives lumen lux make matters me meet mind minds
+  mobile more my non not now of on online our passion path phone possible pro
+  purpose ready rise sapientia scan schedule scholarship sciences scientia see
+  serve service since soon start starts tel text than that the think this thrive
+  through tiktok to today together tomorrow tour tradition transform truth
+  twitter us veritas virtus visit vita we web welcome what where who why with
+  without world you your yourself
 `);
 
 export const PARTICLES = setOf(`
