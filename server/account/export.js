@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
-import { Zip, ZipPassThrough } from 'fflate';
+import { finished } from 'node:stream/promises';
+import yazl from 'yazl';
 import { RECORD_TYPES } from '../../core/records.js';
 import { mayFollow } from '../access.js';
 import { fileName } from '../media/images.js';
@@ -39,21 +40,24 @@ function describeRecords(rows, colleges) {
   return byType;
 }
 
-/** Zips `[path, bytes]` pairs as the reader takes them, one file in memory at a time. */
-async function* zipped(files) {
-  const chunks = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-  for await (const [path, bytes] of files) {
-    const file = new ZipPassThrough(path);
-    zip.add(file);
-    file.push(bytes, true);
-    yield* chunks.splice(0);
+/**
+ * Zips `[path, bytes]` pairs as the reader takes them, one file in memory at a
+ * time. Past 4 GB or 65,535 files it writes Zip64, so any account fits.
+ */
+function zipped(files) {
+  const zip = new yazl.ZipFile();
+  async function fill() {
+    for await (const [path, bytes] of files) {
+      const file = Readable.from([bytes]);
+      zip.addReadStream(file, path, { compress: false });
+      await finished(file);
+    }
+    zip.end();
   }
-  zip.end();
-  yield* chunks;
+  const fail = (error) => zip.outputStream.destroy(error);
+  zip.on('error', fail);
+  fill().catch(fail);
+  return zip.outputStream;
 }
 
 export async function exportAccount({ db, media, catalogue }, user) {
@@ -70,5 +74,5 @@ export async function exportAccount({ db, media, catalogue }, user) {
       if (bytes) yield [photoPath(key), bytes];
     }
   }
-  return Readable.from(zipped(files()), { objectMode: false });
+  return zipped(files());
 }
