@@ -8,20 +8,23 @@ import { edit, oneOf, text, wholeNumber } from './fields.js';
 const category = oneOf('A category', CATEGORY_IDS);
 const idsOf = (items) => items.map(({ id }) => id);
 
+/** Values by id. An unknown id is answered with the ones that there are. */
+const byId = (label, ids, value) =>
+  z.partialRecord(ids, value.nullable(), {
+    error: `${label} must be keyed by: ${ids.options.join(', ')}.`,
+  });
+
 export const listEdit = edit({ status: oneOf('A status', idsOf(INTERESTS)) });
 
 export const ratingsEdit = edit({
-  ratings: z.partialRecord(
-    category,
-    wholeNumber('A rating', 1, MAX_STARS).nullable()
-  ),
+  ratings: byId('Ratings', category, wholeNumber('A rating', 1, MAX_STARS)),
 });
 
 export const questionId = oneOf('A question', idsOf(REFLECTION_QUESTIONS));
 export const answer = text('An answer', { max: MAX_NOTE_LENGTH });
 
 export const reflectionsEdit = edit({
-  answers: z.partialRecord(questionId, answer.nullable()),
+  answers: byId('Answers', questionId, answer),
 });
 
 export const weightsEdit = edit({
