@@ -62,6 +62,10 @@ test('each press of Compare is one free run, and reopening a result is none', as
   await tab(page, 'Rank').click();
   await tab(page, 'Compare').click();
   await add(page, STATE, VALE);
+  await button(page, 'Add a college').click();
+  await expect(page.getByRole('dialog')).toContainText(LARKSPUR);
+  await expect(page.getByRole('dialog')).not.toContainText(STATE);
+  await button(page.getByRole('dialog'), 'Close').click();
   await expect(shown(page, '1 free comparison left today')).toBeVisible();
   await button(page, 'Compare').click();
   await expect(table(page, 'Admissions')).toBeVisible();

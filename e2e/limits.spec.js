@@ -100,6 +100,35 @@ test('Acceptance 8: Free visit limit', async ({ server, openDevice }) => {
   });
 });
 
+test('the limit is met before any form is filled in, and by way of a link', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp({ premium: false });
+  const [college] = await someColleges(student, 1);
+  await addNote(student, await addVisit(student, { state: 'completed' }));
+  await addVisit(student, { state: 'planned', plannedDate: '2099-03-14' });
+  const page = await openDevice(student);
+  async function expectOffer(text) {
+    await expect(upgradeSheet(page)).toContainText(text);
+    await button(upgradeSheet(page), 'Close').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await tab(page, 'Visits').click();
+  await expect(shown(page, 'No free logged visits left')).toBeVisible();
+  await button(page, 'Plan a visit').click();
+  await expectOffer('includes 1 planned visit');
+  await tab(page, 'Past').click();
+  await button(page, 'Log a past visit').click();
+  await expectOffer('includes 1 logged visit');
+
+  // The nearby prompt's link, opening an app that was closed.
+  await page.goto(`${server.url}/app/start/${college.id}`);
+  await expect(page).toHaveURL(/\/explore/);
+  await expectOffer('includes 1 logged visit');
+});
+
 test('a visit that the server holds back goes up once Premium is granted there', async ({
   server,
   openDevice,

@@ -104,6 +104,7 @@ export default function Slots({ collegeIds }) {
       <CollegePicker
         visible={isPicking}
         title="Add to Compare"
+        except={collegeIds}
         onPick={pick}
         onClose={() => setPicking(false)}
       />

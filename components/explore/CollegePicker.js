@@ -14,12 +14,16 @@ import SearchField from './SearchField';
 
 const MOST_SHOWN = 60;
 
-function Choices({ onPick }) {
+function Choices({ except, onPick }) {
   const finder = useCatalogue((state) => state.finder);
   const entries = useRecords((state) => state.records.listEntry);
   const [text, setText] = useState('');
   const q = useDeferredValue(text);
-  const colleges = savedFirst(finder.find({ q }).items, entries, MOST_SHOWN);
+  const colleges = savedFirst(
+    finder.find({ q }).items,
+    entries,
+    MOST_SHOWN
+  ).filter(({ id }) => q || !except.includes(id));
 
   return (
     <>
@@ -57,12 +61,21 @@ function Choices({ onPick }) {
   );
 }
 
-/** A sheet for choosing one college, saved ones first. `onPick` gets its summary; closing is left to the caller. */
-export default function CollegePicker({ visible, title, onPick, onClose }) {
+/**
+ * A sheet for choosing one college, saved ones first. `onPick` gets its summary;
+ * closing is left to the caller. The ids in `except` show only if searched for.
+ */
+export default function CollegePicker({
+  visible,
+  title,
+  except = [],
+  onPick,
+  onClose,
+}) {
   return (
     <Sheet visible={visible} title={title} scrolls={false} onClose={onClose}>
       <CatalogueGate>
-        <Choices onPick={onPick} />
+        <Choices except={except} onPick={onPick} />
       </CatalogueGate>
     </Sheet>
   );

@@ -5,6 +5,7 @@ import Row from '@/components/ui/Row';
 import { openLiveVisit } from '@/components/visits/openVisit';
 import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
 import { useLiveVisit } from '@/hooks/useLiveVisit';
+import { requestAllowance } from '@/stores/allowance';
 import FilingSheet from './FilingSheet';
 
 /** All that can be done with a saved `college`. Open while there is one. */
@@ -20,7 +21,7 @@ export default function SavedActions({ college, onClose }) {
 
   function startPlanning() {
     onClose();
-    setPlan({ collegeId, visible: true });
+    if (requestAllowance('visitPlan')) setPlan({ collegeId, visible: true });
   }
 
   return (

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Dock from '@/components/ui/Dock';
 import LiveVisitBar from '@/components/visits/LiveVisitBar';
+import { SPACE } from '@/constants/Layout';
 import Header from './Header';
 import StatusStrips from './StatusStrips';
 
@@ -18,7 +19,7 @@ export default function Screen({
 }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = {
-    paddingTop: top,
+    paddingTop: title === undefined ? top + SPACE.gap : top,
     paddingBottom: isTab ? 0 : bottom,
     paddingLeft: left,
     paddingRight: right,

@@ -28,7 +28,7 @@ export default function StatusStrips() {
       )}
       {demo && (
         <Notice icon="visibility" style={styles.strip}>
-          Demo: an invented family. Nothing is kept.
+          {isBrief ? 'Demo' : 'Demo: an invented family. Nothing is kept.'}
         </Notice>
       )}
       {user && isSample && (

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 
-/** Back one screen; or home, from a screen that a link opened. */
+/**
+ * Back one screen; or to Explore, from a screen that a link opened. Going by way
+ * of "/" would remount the signed-in app, and close any sheet just opened.
+ */
 export const goBack = () =>
-  router.canGoBack() ? router.back() : router.replace('/');
+  router.canGoBack() ? router.back() : router.replace('/explore');

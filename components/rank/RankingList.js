@@ -9,6 +9,7 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
 import { categoryLabel } from '@/core/ranking/wording';
 import { useRankingView } from '@/hooks/useRankingView';
+import { requestAllowance } from '@/stores/allowance';
 import HeadToHeadSheet from './headToHead/HeadToHeadSheet';
 import FirstPlaceCard from './list/FirstPlaceCard';
 import NothingToRank from './list/NothingToRank';
@@ -83,7 +84,7 @@ export default function RankingList({ header, onSetWeights }) {
           mismatch={view.mismatches.find(({ row }) => row === item)}
           onExplain={setExplainedId}
           onRate={setGaps}
-          onPlan={setPlannedId}
+          onPlan={(id) => requestAllowance('visitPlan') && setPlannedId(id)}
         />
       ) : (
         <GroupHeading {...item} style={styles.heading} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import UsesLeft from '@/components/premium/UsesLeft';
 import Button from '@/components/ui/Button';
 import ChipGroup from '@/components/ui/ChipGroup';
 import DateField from '@/components/ui/DateField';
@@ -74,6 +75,7 @@ export default function LogVisitSheet({ collegeId, onClose }) {
           ? `${countOf(uris.length, 'photo')} chosen`
           : 'Add photos'}
       </Button>
+      <UsesLeft limit="visitLog" />
     </Sheet>
   );
 }

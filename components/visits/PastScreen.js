@@ -11,6 +11,7 @@ import { searchNotes } from '@/core/visits/noteSearch';
 import { arrangeVisits } from '@/core/visits/states';
 import { countOf } from '@/core/words';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { requestAllowance } from '@/stores/allowance';
 import { useCatalogue } from '@/stores/catalogue';
 import { useRecords } from '@/stores/records';
 import FoundNote from './FoundNote';
@@ -45,7 +46,7 @@ export default function PastScreen() {
       mode={past.length > 0 ? 'text' : 'filled'}
       compact={past.length > 0}
       icon="add"
-      onPress={() => setIsPicking(true)}
+      onPress={() => setIsPicking(requestAllowance('visitLog'))}
     >
       Log a past visit
     </Button>

@@ -10,6 +10,7 @@ import Page from '@/components/ui/Page';
 import { SPACE } from '@/constants/Layout';
 import { arrangeVisits } from '@/core/visits/states';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { requestAllowance } from '@/stores/allowance';
 import { openLiveVisit } from './openVisit';
 import PlannedVisitCard from './PlannedVisitCard';
 import PlanVisitSheet from './PlanVisitSheet';
@@ -41,7 +42,7 @@ export default function PlannedScreen() {
         <Button
           mode="outlined"
           icon="event"
-          onPress={() => setPickingTo('plan')}
+          onPress={() => requestAllowance('visitPlan') && setPickingTo('plan')}
           style={styles.button}
         >
           Plan a visit
