@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 import { RECORD_TYPES } from '../../core/records.js';
@@ -48,7 +48,8 @@ function zipped(files) {
   const zip = new yazl.ZipFile();
   async function fill() {
     for await (const [path, bytes] of files) {
-      const file = Readable.from([bytes]);
+      // The zip keeps each stream to the end, so the stream must not keep its bytes.
+      const file = new PassThrough().end(bytes);
       zip.addReadStream(file, path, { compress: false });
       await finished(file);
     }
