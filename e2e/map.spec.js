@@ -56,7 +56,12 @@ test('the map works by keyboard, and shows the user only with permission', async
   const page = await openDevice(await server.signUp(), {
     geolocation: { latitude: 40.07, longitude: -82.48 },
   });
+  await expect(shown(page, /\d+ colleges/)).toBeVisible();
+  // A map that could not download comes by itself with the signal.
+  await page.context().setOffline(true);
   await tab(page, 'Map').click();
+  await expect(shown(page, 'The map hasn’t downloaded yet')).toBeVisible();
+  await page.context().setOffline(false);
   await page
     .getByRole('button', { name: /colleges around Columbus/ })
     .press('Enter');

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
+import { onReconnect } from '@/stores/connection';
 
 // Leaflet and the outlines are a download of their own, so start-up never waits for them.
 const download = () => import('./leaflet/LeafletMap');
@@ -9,7 +10,7 @@ export default function MapCanvas(props) {
   const [{ LeafletMap, hasFailed }, setOutcome] = useState({});
 
   useEffect(() => {
-    if (hasFailed) return;
+    if (hasFailed) return onReconnect(() => setOutcome({}));
     download().then(
       (loaded) => setOutcome({ LeafletMap: loaded.default }),
       () => setOutcome({ hasFailed: true })

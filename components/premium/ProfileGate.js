@@ -22,15 +22,17 @@ export default function ProfileGate() {
 
   // Once open, a profile stays open, even if Premium lapses meanwhile.
   const [openId, setOpenId] = useState(null);
-  if (isCounted && isAllowed && openId !== id) setOpenId(id);
+  const isOpen = openId === id;
+  if (isCounted && isAllowed && !isOpen) setOpenId(id);
 
   useEffect(() => {
     const isRefused =
       isCounted && !requestAllowance('profileView', { collegeId: id });
     return isRefused ? closeUpgrade : undefined;
-  }, [id, isCounted]);
+    // Asked again on opening, since midnight can lift a refusal.
+  }, [id, isCounted, isOpen]);
 
-  return isAllowed || openId === id ? (
+  return isAllowed || isOpen ? (
     <ProfileScreen />
   ) : (
     <ProfileLimitScreen collegeId={id} visits={visits} />
