@@ -1,4 +1,9 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+// Paper's Babel plugin doesn't know the themes, and would bundle all of Paper for them.
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+} from 'react-native-paper/lib/module/styles/themes';
 import { PALETTE } from './Palette';
 
 // Paper's variant names, as [size, line height, weight].
@@ -31,7 +36,7 @@ function buildFonts(paperFonts, scale) {
       ...(size && { fontSize: size * scale, lineHeight: height * scale }),
     };
   }
-  return fonts;
+  return StyleSheet.create(fonts);
 }
 
 /** Every role is set, or Paper's own purple shows through. */

@@ -1,7 +1,7 @@
-const NUMBERS = new Intl.NumberFormat('en-US');
+import { formatNumber } from './format.js';
 
 export const countOf = (count, noun, plural = `${noun}s`) =>
-  `${NUMBERS.format(count)} ${count === 1 ? noun : plural}`;
+  `${formatNumber(count)} ${count === 1 ? noun : plural}`;
 
 /** The first letters of the first and last words of a name. */
 export function initialsOf(name) {

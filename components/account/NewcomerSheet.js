@@ -4,12 +4,10 @@ import { registration } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
 import { NameField, RoleField } from './ProfileFields';
 
-const profile = registration.pick({ role: true, displayName: true });
-
 /** Asks what a provider can't tell us, the first time that someone signs in. */
 export default function NewcomerSheet({ name = '', onCreate, onClose }) {
   const form = useForm(
-    profile,
+    registration.pick({ role: true, displayName: true }),
     { role: 'student', displayName: name },
     onCreate
   );

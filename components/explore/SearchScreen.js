@@ -38,7 +38,7 @@ function Results({ search, onFile }) {
         <ResultRow college={item} view={view} onFile={onFile} />
       )}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       keyboardDismissMode={KEYBOARD_DISMISSAL}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={

@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
 import Button from '@/components/ui/Button';
 import { SPACE } from '@/constants/Layout';
+import { formatNumber } from '@/core/format';
 
 /** Offers the colleges that a filter drops only because they lack its figure. */
 export default function UnreportedToggle({ search }) {
   const { unreported, filters, changeFilters } = search;
   if (unreported === 0) return null;
   const isIncluded = Boolean(filters.includeUnreported);
-  const colleges = `${unreported.toLocaleString('en-US')} that ${unreported === 1 ? 'doesn’t' : 'don’t'} report this`;
+  const colleges = `${formatNumber(unreported)} that ${unreported === 1 ? 'doesn’t' : 'don’t'} report this`;
   return (
     <Button
       mode="text"

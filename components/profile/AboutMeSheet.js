@@ -6,10 +6,12 @@ import SubmitButton from '@/components/ui/SubmitButton';
 import Text from '@/components/ui/Text';
 import TextField from '@/components/ui/TextField';
 import { SPACE } from '@/constants/Layout';
-import { aboutMeForm, INCOMES } from '@/core/profile/aboutMe';
+import { INCOMES } from '@/core/profile/aboutMe';
+import { aboutMeForm } from '@/core/schemas/aboutMe';
 import { STATE_NAMES } from '@/core/states';
 import { useAboutMe } from '@/hooks/useAboutMe';
 import { useForm } from '@/hooks/useForm';
+import { useHasOpened } from '@/hooks/useHasOpened';
 import HomeStateField from './HomeStateField';
 
 const INCOME_CHOICES = [...INCOMES, { id: null, label: 'Rather not say' }];
@@ -66,6 +68,7 @@ function AboutMeForm({ visible, onClose, aboutMe, onSave }) {
 /** Closing it keeps what was typed for the next time it opens. */
 export default function AboutMeSheet({ visible, onClose }) {
   const [aboutMe, save] = useAboutMe();
+  if (!useHasOpened(visible)) return null;
   return (
     <AboutMeForm
       // Starts afresh from what was saved, here or on another screen.

@@ -1,5 +1,10 @@
-import { Text as PlainText } from 'react-native';
+import { Text as PlainText, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
+// In a browser a created style is a class, which is far cheaper than an inline one.
+const inks = {};
+const inkOf = (color) =>
+  (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
 /**
  * Text in one of the theme's variants. `tone` is 'muted' or the name of a theme
@@ -18,7 +23,7 @@ export default function Text({
     <PlainText
       role={heading ? 'heading' : undefined}
       aria-level={heading}
-      style={[fonts[variant], { color }, style]}
+      style={[fonts[variant], inkOf(color), style]}
       {...props}
     />
   );

@@ -9,16 +9,12 @@ import { planForm } from '@/core/schemas/visitForms';
 import { dayOf, MINUTE_MS } from '@/core/visits/times';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useHasOpened } from '@/hooks/useHasOpened';
 import { useNow } from '@/hooks/useNow';
 import { useCanEdit } from '@/hooks/useUser';
 import { planVisit } from '@/stores/visitActions';
 
-/**
- * Asks for a date and notes, and plans a visit. To edit a `plan` or propose
- * one instead, give `onSave({plannedDate, notes})`, which resolves to whether
- * it saved.
- */
-export default function PlanVisitSheet({
+function PlanForm({
   visible,
   collegeId,
   plan,
@@ -68,4 +64,13 @@ export default function PlanVisitSheet({
       )}
     </Sheet>
   );
+}
+
+/**
+ * Asks for a date and notes, and plans a visit. To edit a `plan` or propose
+ * one instead, give `onSave({plannedDate, notes})`, which resolves to whether
+ * it saved.
+ */
+export default function PlanVisitSheet(props) {
+  return useHasOpened(props.visible) ? <PlanForm {...props} /> : null;
 }

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { INCOME_BRACKETS } from '../catalogue/college.js';
 import { STATE_NAMES, US_STATES } from '../states.js';
 
@@ -31,18 +30,6 @@ export const TEST_SCALES = {
   act: { lowest: 1, highest: 36 },
 };
 
-function typedScore(name, { lowest, highest }) {
-  const error = `An ${name} score is a whole number from ${lowest} to ${highest}.`;
-  return z
-    .string()
-    .transform((typed) => typed.replace(/[\s,]/g, ''))
-    .refine((digits) => /^\d*$/.test(digits), error)
-    .transform((digits) => (digits === '' ? null : Number(digits)))
-    .pipe(
-      z.number({ error }).min(lowest, error).max(highest, error).nullable()
-    );
-}
-
 const letters = (text) => text.toLowerCase().replace(/[^a-z]/g, '');
 const isNamedBy = (typed, { id, label }) =>
   [id, label].map(letters).includes(letters(typed));
@@ -65,24 +52,12 @@ export function matchStates(typed) {
   return [...exact, ...begun];
 }
 
-function stateMeant(typed) {
+/** The one state that typed text means, if there is just one. */
+export function stateMeant(typed) {
   const [best, other] = matchStates(typed);
   if (!best) return undefined;
   return isNamedBy(typed, best) || !other ? best.id : undefined;
 }
-
-const typedState = z
-  .string()
-  .transform((typed) => (typed.trim() ? stateMeant(typed) : null))
-  .refine((id) => id !== undefined, 'Type a US state, such as Ohio or OH.');
-
-/** The form, whose state and scores are text as typed. */
-export const aboutMeForm = z.object({
-  homeState: typedState,
-  incomeBracket: z.enum(INCOME_BRACKETS).nullable(),
-  sat: typedScore('SAT', TEST_SCALES.sat),
-  act: typedScore('ACT', TEST_SCALES.act),
-});
 
 /** Such as "Ohio · Over $110,000 · SAT 1310", or '' if nothing was told. */
 export const describeAboutMe = ({ homeState, incomeBracket, sat, act }) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatNumber } from '../format.js';
 
 const withoutNul = (value) => value.replaceAll('\0', '');
 
@@ -10,7 +11,7 @@ export function text(label, { min = 0, max }) {
     .refine((value) => value.length >= min, `${label} can’t be empty.`)
     .refine(
       (value) => [...value].length <= max,
-      `${label} can be up to ${max.toLocaleString('en-US')} characters.`
+      `${label} can be up to ${formatNumber(max)} characters.`
     )
     .meta({ minLength: min, maxLength: max });
 }

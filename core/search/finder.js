@@ -5,7 +5,7 @@ import { sortColleges } from './sorts.js';
 /** Searches summaries that are in the order that prepareSearch gave them. */
 export function createFinder(summaries) {
   const open = summaries.filter((college) => !college.closed);
-  // Browsing needs no index, so the first screen doesn't wait for one.
+  // Browsing needs no matcher, so the first screen doesn't wait for one.
   let match;
 
   return {

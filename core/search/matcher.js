@@ -19,15 +19,18 @@ const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
 export function createMatcher(colleges) {
   const keys = colleges.map((college) => college.search);
   const allRows = keys.map((_, row) => row);
-  const index = createWordIndex(keys);
+  // Building it costs twenty scans, so it waits for the first typo, which needs it.
+  let index;
   const described = new Array(keys.length);
 
   function rowsMatching(words) {
-    const telling = words
-      .filter(
-        (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
-      )
-      .sort((a, b) => b.length - a.length)[0];
+    const telling =
+      index &&
+      words
+        .filter(
+          (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
+        )
+        .sort((a, b) => b.length - a.length)[0];
     let rows = telling ? index.rowsWithPrefix(telling) : allRows;
     for (const word of words) {
       if (word === telling) continue;
@@ -62,6 +65,7 @@ export function createMatcher(colleges) {
     if (first?.named || first?.score >= CONVINCING_SCORE || rest.length > 0) {
       return scored.map(({ row }) => row).concat(rest);
     }
+    index ??= createWordIndex(keys);
     // A guess is listed only where it beats everything that matches as typed.
     const guesses = looserReadings(words, index, { foundNothing: !first }).map(
       (reading) => read(reading.words, reading.cost)

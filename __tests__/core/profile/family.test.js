@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toSummary } from '../../../core/catalogue/offlineCopy.js';
 import { withDefaultWeights } from '../../../core/categories.js';
-import { aboutMeForm } from '../../../core/profile/aboutMe.js';
+import { aboutMeForm } from '../../../core/schemas/aboutMe.js';
 import { familyPrice } from '../../../core/profile/familyPrice.js';
 import { sameTrip } from '../../../core/profile/nearby.js';
 import { tourQuestions } from '../../../core/profile/tourQuestions.js';
