@@ -75,7 +75,7 @@ test('Acceptance 3: Offline notes, and a dead battery', async ({
   await expect(feedEntries(page)).toHaveCount(3);
 
   await page.unrouteAll();
-  await button(page, 'End visit').click();
+  await button(page, 'End visit').dblclick();
   await button(page, 'End and reflect').click();
   await expect(page).toHaveURL(new RegExp(`/reflect/${visit.id}`));
   await expectSynced(page);
@@ -93,6 +93,20 @@ test('a planned visit is captured, and reread on a second device', async ({
 }) => {
   const student = await server.signUp();
   const page = await openDevice(student, { permissions: ['camera'] });
+  await tab(page, 'Visits').click();
+  await test.step('a sheet closes when pulled down, or left by Back', async () => {
+    const sheet = page.getByRole('dialog');
+    await button(page, 'Plan a visit').click();
+    await sheet.getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 500, { steps: 4 });
+    await page.mouse.up();
+    await expect(sheet).toBeHidden();
+    await button(page, 'Plan a visit').click();
+    await page.goBack();
+    await expect(sheet).toBeHidden();
+  });
+
   await tab(page, 'Visits').click();
   await pickCollege(page, 'Plan a visit', FIRST);
   await field(page, 'Notes').fill('Park in lot B');
@@ -123,6 +137,15 @@ test('a planned visit is captured, and reread on a second device', async ({
   await button(page, 'Edit note').click();
   await field(page.getByRole('dialog'), 'Note').fill('Great café');
   await page.getByRole('radio', { name: 'Pro' }).click();
+  await test.step('a failed save says so over the sheet, and blocks no tap', async () => {
+    const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
+    await page.evaluate(() => delete IDBObjectStore.prototype.put);
+    await button(page, 'Save').click();
+    const toast = page.getByRole('dialog').getByRole('alert');
+    await expect(toast).toContainText('couldn’t be saved');
+    await expect(toast).toHaveCSS('pointer-events', 'none');
+    await put.evaluate((it) => void (IDBObjectStore.prototype.put = it));
+  });
   await button(page, 'Save').click();
   await writeNote(page, 'A slip of the thumb');
   await button(

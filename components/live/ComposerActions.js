@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ENTRY_LOOKS } from '@/components/visits/entryLooks';
-import { useHasLasted } from '@/hooks/useHasLasted';
+import { useIsPastDoubleTap } from '@/hooks/useIsPastDoubleTap';
 import {
   changeDraft,
   saveCaption,
@@ -16,11 +16,9 @@ const TAGS = [
   { tag: 'pro', fill: 'pro' },
 ];
 
-const DOUBLE_TAP_MS = 350;
-
 /** These take the place of the button that saved, so they sit out a double tap on it. */
 function WaysToBegin({ visit, onBegin, onPickPhotos }) {
-  const hasSettled = useHasLasted(true, DOUBLE_TAP_MS);
+  const hasSettled = useIsPastDoubleTap();
   return (
     <View style={[styles.row, !hasSettled && styles.settling]}>
       <DockButton

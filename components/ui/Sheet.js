@@ -13,14 +13,25 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
+import { useIsPastDoubleTap } from '@/hooks/useIsPastDoubleTap';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { noteSheetOpen } from '@/stores/messages';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import SheetGrip from './SheetGrip';
 import Text from './Text';
 import Toast from './Toast';
 
 const SIDE = 20;
+const PULL_TO_CLOSE = 80;
+
+const slideTo = (progress, toValue, duration) =>
+  Animated.timing(progress, {
+    toValue,
+    duration,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== 'web',
+  });
 
 function OpenSheet({
   visible,
@@ -38,20 +49,24 @@ function OpenSheet({
   const share = useHasLargeText() ? '92%' : '80%';
   const [progress] = useState(() => new Animated.Value(0));
   const id = useId();
+  const hasSettled = useIsPastDoubleTap();
 
   useEffect(() => (visible ? noteSheetOpen(id) : undefined), [visible, id]);
 
   useEffect(() => {
     const duration = visible ? 360 : 300;
-    const slide = Animated.timing(progress, {
-      toValue: Number(visible),
-      duration: isStill ? 0 : duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
+    const slide = slideTo(progress, Number(visible), isStill ? 0 : duration);
     slide.start(({ finished }) => finished && !visible && onClosed());
     return slide.stop;
   }, [visible, isStill, progress, onClosed]);
+
+  const follow = (distance) => progress.setValue(1 - distance / height);
+
+  function drop(distance) {
+    // It heads back either way, since `onClose` may ask first and keep it open.
+    slideTo(progress, 1, isStill ? 0 : 200).start();
+    if (distance > PULL_TO_CLOSE) onClose();
+  }
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -78,20 +93,19 @@ function OpenSheet({
             },
           ]}
         >
-          <View
-            style={[styles.handle, { backgroundColor: colors.outlineVariant }]}
-          />
-          <View style={styles.head}>
-            <Text variant="titleMedium" heading={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label="Close"
-              tone="muted"
-              onPress={onClose}
-            />
-          </View>
+          <SheetGrip onDrag={follow} onDrop={drop}>
+            <View style={styles.head}>
+              <Text variant="titleMedium" heading={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label="Close"
+                tone="muted"
+                onPress={onClose}
+              />
+            </View>
+          </SheetGrip>
           {scrolls ? (
             <ScrollView
               tabIndex={0}
@@ -114,7 +128,7 @@ function OpenSheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={hasSettled ? onClose : undefined}
           style={styles.scrim}
         />
         <Toast sheetId={id} />
@@ -151,13 +165,6 @@ const styles = StyleSheet.create({
     maxWidth: 600,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-  },
-  handle: {
-    width: 36,
-    height: 5,
-    alignSelf: 'center',
-    marginTop: SPACE.gap,
-    borderRadius: RADIUS.pill,
   },
   head: {
     flexDirection: 'row',
