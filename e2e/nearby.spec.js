@@ -1,6 +1,7 @@
 import { succeeded } from '../__tests__/support/visits.js';
 import { button, expectAccessible, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { feedEntries, writeNote } from './support/visits.js';
 
 const HOME = { latitude: 41.5, longitude: -81.7 };
 
@@ -65,7 +66,7 @@ test('reaching a saved college prompts once a day, and starts the visit', async 
     .toMatchObject([{ collegeId: liked.id, state: 'live' }]);
 });
 
-test('with location or notifications denied, the switch stays off and says why', async ({
+test('with location or notifications denied, the switch says why and a visit still works', async ({
   server,
   openDevice,
 }) => {
@@ -80,4 +81,8 @@ test('with location or notifications denied, the switch stays off and says why',
   await notifications.click();
   await expect(shown(page, /Notifications are blocked/)).toBeVisible();
   await expect(notifications).not.toBeChecked();
+
+  await page.goto(`${server.url}/app/start/sample-01`);
+  await writeNote(page, 'Quiet quad');
+  await expect(feedEntries(page)).toHaveCount(1);
 });
