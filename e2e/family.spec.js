@@ -193,6 +193,11 @@ test('A shared feed stays in order, holds still, and outlasts a dropped download
   await expect(photo.getByLabel(/not downloaded yet/)).toBeInViewport();
   await page.unroute('**/media/*');
   await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 64);
+
+  await page.mouse.wheel(0, 2000);
+  await expect(shown(page, 'Stop 1.')).toBeInViewport();
+  await addProNote(page, 'My own');
+  await expect(shown(page.getByTestId('feed'), 'My own')).toBeInViewport();
 });
 
 test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {

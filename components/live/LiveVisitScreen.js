@@ -27,7 +27,8 @@ export default function LiveVisitScreen({ visit }) {
   const hasLargeText = useHasLargeText();
   const isCramped = useIsKeyboardOpen() || hasLargeText;
   const feed = useRef(null);
-  const showNewest = () => feed.current?.scrollToOffset({ offset: 0 });
+  const showNewest = () =>
+    feed.current?.scrollToOffset({ offset: 0, animated: false });
 
   const timer = (
     <TimerRow visit={visit} onEnd={canEdit ? () => finishVisit(visit) : null} />

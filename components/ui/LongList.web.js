@@ -26,6 +26,15 @@ function OrderedRow({ ref, index, ...props }) {
   return <View ref={row} dataSet={{ row: index }} {...props} />;
 }
 
-export default function LongList(props) {
-  return <FlashList CellRendererComponent={OrderedRow} {...props} />;
+// The browser would chase a row that is being reused, and miss the place scrolled to.
+const UNANCHORED = { overflowAnchor: 'none' };
+
+export default function LongList({ contentContainerStyle, ...props }) {
+  return (
+    <FlashList
+      CellRendererComponent={OrderedRow}
+      contentContainerStyle={[UNANCHORED, contentContainerStyle]}
+      {...props}
+    />
+  );
 }
