@@ -16,13 +16,14 @@ export default function ScorePill({
   const scored = isTop
     ? ['primary', 'onFill']
     : ['primaryContainer', 'onPrimaryContainer'];
-  const [fill, tone] = score === null ? ['surfaceVariant', 'muted'] : scored;
+  // A dash on a fill would look like a minus button.
+  const [fill, tone] = score === null ? [null, 'muted'] : scored;
   return (
     <View
       accessible
       role="img"
       aria-label={spokenScore({ needsWeights, score })}
-      style={[styles.pill, { backgroundColor: colors[fill] }]}
+      style={[styles.pill, fill && { backgroundColor: colors[fill] }]}
     >
       <Text
         variant={needsWeights ? 'labelSmall' : variant}
