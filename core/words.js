@@ -1,7 +1,8 @@
 import { formatNumber } from './format.js';
 
+/** A fraction is kept, as in "13.3 points". */
 export const countOf = (count, noun, plural = `${noun}s`) =>
-  `${formatNumber(count)} ${count === 1 ? noun : plural}`;
+  `${count % 1 ? count : formatNumber(count)} ${count === 1 ? noun : plural}`;
 
 /** The first letters of the first and last words of a name. */
 export function initialsOf(name) {
