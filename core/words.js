@@ -4,6 +4,12 @@ import { formatNumber } from './format.js';
 export const countOf = (count, noun, plural = `${noun}s`) =>
   `${count % 1 ? count : formatNumber(count)} ${count === 1 ? noun : plural}`;
 
+/** "a", "a and b", "a, b and c". */
+export function listInWords(items) {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 /** The first letters of the first and last words of a name. */
 export function initialsOf(name) {
   const letters = name

@@ -1,9 +1,10 @@
 // What one account can hold, far above real use, so that none can fill the server.
+import { formatNumber } from '../core/format.js';
 import { tooLarge } from './errors.js';
 
 export const MAX_ENTRIES_IN_VISIT = 20_000;
-export const MAX_RECORDS = 100_000;
-export const MAX_PHOTO_GIGABYTES = 5;
+const MAX_RECORDS = 100_000;
+const MAX_PHOTO_GIGABYTES = 5;
 
 async function holdsAtLeast(account, count, match) {
   // Each record took a number from the counter, so most accounts need no query.
@@ -24,12 +25,12 @@ export async function requireRoomForRecord(account, { visitId }) {
     (await holdsAtLeast(account, MAX_ENTRIES_IN_VISIT, { visitId }))
   ) {
     throw tooLarge(
-      `A visit can hold up to ${MAX_ENTRIES_IN_VISIT.toLocaleString('en-US')} entries.`
+      `A visit can hold up to ${formatNumber(MAX_ENTRIES_IN_VISIT)} entries.`
     );
   }
   if (await holdsAtLeast(account, MAX_RECORDS, { ownerId: account.owner.id })) {
     throw tooLarge(
-      `An account can hold up to ${MAX_RECORDS.toLocaleString('en-US')} records.`
+      `An account can hold up to ${formatNumber(MAX_RECORDS)} records.`
     );
   }
 }

@@ -27,7 +27,7 @@ async function enter({ user, token, recoveryCode = null }) {
 }
 
 /** Signs out on this device. The outbox stays, for the same account's return. */
-export async function leave({ erase = false } = {}) {
+async function leave({ erase = false } = {}) {
   const isDemo = useAccount.getState().user?.isDemo;
   useAccount.setState({ user: null, recoveryCode: null });
   await Promise.all([

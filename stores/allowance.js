@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import {
   EMPTY_LEDGER,
   judgeUse,
@@ -6,6 +5,7 @@ import {
   LIMITS,
   withUse,
 } from '@/core/limits';
+import { dayOf } from '@/core/visits/times';
 import { newId } from '@/lib/device/newId';
 import { reportUse } from '@/lib/sync/operations/allowance';
 import { useAccount } from './account';
@@ -16,7 +16,7 @@ import { offerUpgrade } from './upgrade';
 export const selectLedger = ({ kept }) => kept.ledger ?? EMPTY_LEDGER;
 
 export const selectTodaysLedger = (state) =>
-  ledgerOn(selectLedger(state), format(currentTime(), 'yyyy-MM-dd'));
+  ledgerOn(selectLedger(state), dayOf(currentTime()));
 
 /**
  * Whether the user may go ahead, answered at once and offline too. If not, the

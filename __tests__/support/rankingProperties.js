@@ -54,7 +54,7 @@ export const ratedOnce = (ratings, status = 'like') => ({
  * The formula worked out apart from the app, by adding fractions one by one.
  * Gives the unrounded score as `[numerator, denominator]`, or null.
  */
-export function exactScore(visits, weights) {
+function exactScore(visits, weights) {
   let [top, bottom, most] = [0n, 1n, 0n];
   for (const { category, enabled, weight } of weights) {
     const given = visits

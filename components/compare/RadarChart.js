@@ -7,7 +7,7 @@ import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { pointOnAxis, traceStars } from '@/core/compare/radar';
-import { listInWords } from '@/core/ranking/wording';
+import { listInWords } from '@/core/words';
 import { useTextScale } from '@/hooks/useTextScale';
 import CollegeLabel from './CollegeLabel';
 import { useSeries } from './useSeries';

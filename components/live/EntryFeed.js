@@ -10,7 +10,7 @@ import PhotoViewer from './PhotoViewer';
 const keyOf = ({ id }) => id;
 const kindOf = ({ kind }) => kind;
 // Otherwise a new entry would arrive above the top of the view, unseen.
-const KEEP_POSITION = { disabled: true };
+const STAY_PUT = { disabled: true };
 
 /** A visit's `entries` in the order given, with their editor and the photo viewer. */
 export default function EntryFeed({
@@ -47,7 +47,7 @@ export default function EntryFeed({
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderEntry}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         onLoad={onLoad}

@@ -1,7 +1,7 @@
 import { TopTabs } from 'expo-router/js-top-tabs';
 import { Platform } from 'react-native';
 import SectionTabs from '@/components/ui/SectionTabs';
-import { focusedSceneLayout } from './FocusedScene';
+import { focusedSceneLayout } from './focusedSceneLayout';
 import Screen from './Screen';
 
 // Sideways swipes belong to list rows, sliders and the map.

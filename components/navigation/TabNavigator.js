@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { STACK_OPTIONS, TABS_BY_ROLE } from '@/constants/Navigation';
 import { useUser } from '@/hooks/useUser';
 import { setPreference } from '@/stores/preferences';
-import { focusedSceneLayout } from './FocusedScene';
+import { focusedSceneLayout } from './focusedSceneLayout';
 import TabBar from './TabBar';
 
 const TAB_NAMES = [

@@ -2,7 +2,7 @@ import ChipGroup from '@/components/ui/ChipGroup';
 import Section from '@/components/ui/Section';
 import { setPreference, usePreferences } from '@/stores/preferences';
 
-const THEMES = [
+const CHOICES = [
   { id: 'system', label: 'Automatic' },
   { id: 'light', label: 'Light' },
   { id: 'dark', label: 'Dark' },
@@ -14,7 +14,7 @@ export default function ThemeSection() {
     <Section title="Theme">
       <ChipGroup
         label="Theme"
-        options={THEMES}
+        options={CHOICES}
         value={theme}
         onChange={(id) => setPreference('theme', id)}
       />

@@ -18,7 +18,7 @@ import FoundNote from './FoundNote';
 import LogVisitSheet from './LogVisitSheet';
 import VisitCard from './VisitCard';
 
-const KEEP_POSITION = { disabled: true };
+const STAY_PUT = { disabled: true };
 
 /** What a query finds, or null while there is none. */
 function useFoundNotes(query) {
@@ -102,7 +102,7 @@ export default function PastScreen() {
             )}
           </View>
         )}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={summary || null}
         ListEmptyComponent={empty}

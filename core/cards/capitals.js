@@ -3,7 +3,7 @@ import { CONNECTORS, PARTICLES } from './vocabulary.js';
 const KEPT_IN_CAPITALS = /^(?:II|III|IV|A?VP|STEM|ROTC|DEI|MBA|NYC|E?OP)\W*$/i;
 const INITIALS = /^(?:\p{L}\.)+$/u;
 
-export const isInCapitals = (text) => !/\p{Ll}/u.test(text);
+const isInCapitals = (text) => !/\p{Ll}/u.test(text);
 export const isInLowerCase = (text) => !/\p{Lu}/u.test(text);
 
 const upper = (letter) => letter.toUpperCase();

@@ -22,7 +22,7 @@ export const INCOMES = INCOME_BRACKETS.map((id, index) => ({
   label: INCOME_LABELS[index],
 }));
 
-export const incomeLabel = (bracket) =>
+const incomeLabel = (bracket) =>
   INCOME_LABELS[INCOME_BRACKETS.indexOf(bracket)];
 
 export const TEST_SCALES = {

@@ -2,12 +2,6 @@ import { wholePercent } from '../format.js';
 
 export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** "a", "a and b", "a, b and c". */
-export const listInWords = (items) =>
-  items.length > 1
-    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
-    : (items[0] ?? '');
-
 /** Joins the sentences that there are. */
 export const sentences = (...parts) => parts.filter(Boolean).join(' ') || null;
 

@@ -10,11 +10,6 @@ export function ordinal(number) {
   return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
 }
 
-export function listInWords(items) {
-  if (items.length < 2) return items.join('');
-  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
-
 /** 4, 4.5 or 3.67. */
 export const starsText = (stars) => String(Math.round(stars * 100) / 100);
 

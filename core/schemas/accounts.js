@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { email, oneOf, text } from './fields.js';
 
-export const ROLES = ['student', 'parent'];
+const ROLES = ['student', 'parent'];
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 

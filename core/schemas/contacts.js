@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { collegeId, edit, email, mediaKey, text, uuid } from './fields.js';
 
-export const MAX_NAME_LENGTH = 100;
-export const MAX_TITLE_LENGTH = 150;
+const MAX_NAME_LENGTH = 100;
+const MAX_TITLE_LENGTH = 150;
 const MAX_PHONE_LENGTH = 40;
 const FEWEST_PHONE_DIGITS = 7;
 

@@ -1,5 +1,5 @@
 /** True if one added, lost, changed or swapped letter turns `a` into `b`. */
-export function isOneEditApart(a, b) {
+function isOneEditApart(a, b) {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (a[at] === b[at]) at += 1;

@@ -1,8 +1,10 @@
+import { formatNumber } from '../format.js';
+
 export const ENTRY_KINDS = ['photo', 'note', 'impression'];
 export const NOTE_TAGS = ['pro', 'con', 'neutral'];
 
 export const MAX_NOTE_LENGTH = 2000;
-export const MAX_CAPTION_LENGTH = 200;
+const MAX_CAPTION_LENGTH = 200;
 export const MAX_PHOTO_EDGE = 2048;
 export const THUMBNAIL_EDGE = 640;
 
@@ -31,7 +33,7 @@ export function entryTextProblem(kind, text) {
       ? ['A caption', MAX_CAPTION_LENGTH]
       : ['A note', MAX_NOTE_LENGTH];
   if (length > limit) {
-    return `${name} can be up to ${limit.toLocaleString('en-US')} characters. This is ${length - limit} over.`;
+    return `${name} can be up to ${formatNumber(limit)} characters. This is ${length - limit} over.`;
   }
   return kind !== 'photo' && length === 0 ? 'Write something first.' : null;
 }

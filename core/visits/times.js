@@ -52,7 +52,7 @@ export function lengthText(lengthMs) {
     .join(' ');
 }
 
-export const lengthOf = ({ startedAt, endedAt }) =>
+const lengthOf = ({ startedAt, endedAt }) =>
   Date.parse(endedAt) - Date.parse(startedAt);
 
 /** The date of a visit that has begun, and its length once it has ended. */

@@ -26,7 +26,7 @@ export const PINNED_FILES = [
 const STALL_MS = 20_000;
 const BAR_WIDTH = 24;
 
-export function drawProgress(
+function drawProgress(
   { name, received, total, done },
   output = process.stdout
 ) {

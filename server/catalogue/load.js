@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { formatNumber } from '../../core/format.js';
 import { CatalogueError } from './CatalogueError.js';
 import { downloadMissing, PINNED_FILES, SCORECARD_PAGE } from './downloads.js';
 import { findFiles } from './files/find.js';
@@ -60,9 +61,7 @@ async function importFolder(db, origin, say) {
   const catalogue = await buildCatalogue(origin.folder);
   await storeCatalogue(db, catalogue, origin);
   for (const note of catalogue.notes) say(`  ${note}`);
-  say(
-    `Imported ${catalogue.meta.count.toLocaleString('en-US')} open colleges.`
-  );
+  say(`Imported ${formatNumber(catalogue.meta.count)} open colleges.`);
 }
 
 /** Imports from `folder`, or else from where the settings say. */

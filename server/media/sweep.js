@@ -1,9 +1,10 @@
 import { subHours } from 'date-fns/subHours';
+import { HOUR_MS } from '../clock.js';
 import { purgeMedia } from './attachments.js';
 
 // A phone whose upload was swept before it could attach it uploads it again.
 const UNATTACHED_HOURS = 24;
-const SWEEP_EVERY_MS = 60 * 60 * 1000;
+const SWEEP_EVERY_MS = HOUR_MS;
 
 /** Removes uploads that were never attached, and files that a crash left behind. */
 export async function sweepMedia(services) {

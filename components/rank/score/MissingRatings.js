@@ -4,7 +4,8 @@ import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
-import { categoryLabel, listInWords } from '@/core/ranking/wording';
+import { categoryLabel } from '@/core/ranking/wording';
+import { listInWords } from '@/core/words';
 import { useCanEdit } from '@/hooks/useUser';
 import QuickRateSheet from '../QuickRateSheet';
 

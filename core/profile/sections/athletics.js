@@ -1,4 +1,5 @@
-import { listInWords, sentences, shareInWords } from '../phrases.js';
+import { listInWords } from '../../words.js';
+import { sentences, shareInWords } from '../phrases.js';
 import {
   breakdown,
   facts,

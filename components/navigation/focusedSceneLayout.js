@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
 
 /** In a browser a covered tab is still in the page, where the keyboard could reach it. */
-export default function FocusedScene({ children }) {
+function FocusedScene({ children }) {
   const isFocused = useIsFocused();
   return (
     <View style={[styles.scene, !isFocused && styles.covered]}>{children}</View>
