@@ -32,6 +32,15 @@ async function writeTable(snapshot, folder, table) {
   return count;
 }
 
+async function photoKeys(db) {
+  const photos = await db
+    .selectFrom('media')
+    .select('key')
+    .where('state', '=', 'attached')
+    .execute();
+  return photos.map(({ key }) => key);
+}
+
 async function writeTables({ db, config }, folder) {
   const tables = (await listTables(db)).filter(
     (name) => !LEFT_OUT.includes(name)
@@ -45,13 +54,26 @@ async function writeTables({ db, config }, folder) {
     const rows = {};
     for (const table of tables)
       rows[table] = await writeTable(snapshot, folder, table);
-    const photos = await snapshot
-      .selectFrom('media')
-      .select('key')
-      .where('state', '=', 'attached')
-      .execute();
-    return { rows, keys: photos.map(({ key }) => key) };
+    return { rows, keys: await photoKeys(snapshot) };
   });
+}
+
+async function copyPhotos({ db, media }, folder, keys) {
+  const copies = folderStore(mediaPath(folder));
+  const files = [];
+  const absent = new Set();
+  for (const key of keys) {
+    for (const name of IMAGE_SIZES.map((size) => fileName(key, size))) {
+      const bytes = await media.get(name);
+      if (bytes) {
+        await copies.put(name, bytes);
+        files.push({ name, bytes: bytes.length });
+      } else absent.add(key);
+    }
+  }
+  // One that its owner has deleted since the snapshot is not lost.
+  const lost = (await photoKeys(db)).filter((key) => absent.has(key));
+  return { files, lost: lost.length };
 }
 
 /** Copies one moment of the installation into a new folder, while it runs. */
@@ -64,17 +86,7 @@ export async function backUp(services, folder) {
   }
   const { rows, keys } = await writeTables(services, folder);
 
-  const copies = folderStore(mediaPath(folder));
-  const files = [];
-  for (const name of keys.flatMap((key) =>
-    IMAGE_SIZES.map((size) => fileName(key, size))
-  )) {
-    // Missing only if its owner has deleted it since the snapshot.
-    const bytes = await services.media.get(name);
-    if (!bytes) continue;
-    await copies.put(name, bytes);
-    files.push({ name, bytes: bytes.length });
-  }
+  const { files, lost } = await copyPhotos(services, folder, keys);
 
   const manifest = { migration: await lastMigration(), rows, files };
   await writeFile(manifestPath(folder), JSON.stringify(manifest), {
@@ -83,5 +95,6 @@ export async function backUp(services, folder) {
   return {
     accounts: rows.users,
     photos: Math.floor(files.length / IMAGE_SIZES.length),
+    lost,
   };
 }

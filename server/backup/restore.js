@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, readFile } from 'node:fs/promises';
 import { now } from '../clock.js';
 import { migrate, rebuildAt } from '../db/migrate.js';
+import { checkBucket } from '../media/bucketStore.js';
 import { IMAGE_SIZES } from '../media/images.js';
 import { folderStore } from '../media/stores.js';
 import {
@@ -76,7 +77,7 @@ async function withdrawAccess(db) {
 }
 
 /** Loads a backup, from either database, into an installation with no accounts. */
-export async function restore({ db, media }, folder) {
+export async function restore({ config, db, media }, folder) {
   const { migration, rows, files } = await readManifest(folder);
   if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
     throw new Error(
@@ -84,6 +85,7 @@ export async function restore({ db, media }, folder) {
     );
   }
 
+  await checkBucket({ config, media });
   await rebuildAt(db, migration, await listTables(db));
   await copyPhotos(media, folder, files);
   await db.transaction().execute(async (transaction) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 
 const TIMEOUT_MS = 30_000;
@@ -30,4 +31,18 @@ export function bucketStore(config) {
     get: (name) => call('GET', name),
     remove: (name) => call('DELETE', name),
   };
+}
+
+/** Finds a wrong bucket now, rather than at a student's first photo. */
+export async function checkBucket({ config, media }) {
+  if (!config.S3_BUCKET_URL) return;
+  const name = `check-${randomUUID()}`;
+  try {
+    await media.put(name, Buffer.from('ok'));
+    await media.remove(name);
+  } catch (error) {
+    throw new Error(
+      `Can’t store photos at S3_BUCKET_URL. Check that the bucket exists, and that S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY and S3_REGION are right. ${error.cause?.code ?? error.message}`
+    );
+  }
 }

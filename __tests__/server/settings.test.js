@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { createInstallation } from '../support/installation.js';
+import { startServer } from '../support/server.js';
+import { runCli } from '../support/serverProcess.js';
+import { addPhoto, addVisit } from '../support/visits.js';
+
+test('a wrong setting stops the server, and is named', async (t) => {
+  const { settings, remove } = await createInstallation({ embedded: true });
+  t.after(remove);
+  const refuses = (wrong, stderr) =>
+    assert.rejects(runCli({ ...settings, ...wrong }, 'serve'), { stderr });
+
+  const file = join(settings.DATA_DIR, 'file');
+  await writeFile(file, '');
+  await refuses({ DATA_DIR: file }, /DATA_DIR .*must be a folder/);
+  await refuses({ DATABASE_URL: 'mysql://db' }, /DATABASE_URL.*postgres:/);
+
+  const noBuckets = createServer((_, reply) => reply.writeHead(404).end());
+  await once(noBuckets.listen(0, '127.0.0.1').unref(), 'listening');
+  const host = `127.0.0.1:${noBuckets.address().port}`;
+  await refuses({ S3_BUCKET_URL: `http://${host}/a` }, /S3_BUCKET_URL.*404/);
+
+  noBuckets.close();
+  await refuses(
+    { DATABASE_URL: `postgres://user:secret@${host}/tracker` },
+    /^(?!.*secret).*DATABASE_URL.*ECONNREFUSED/
+  );
+});
+
+test('a backup that cannot find the photos does not pass for whole', async (t) => {
+  const server = await startServer({ DATABASE_URL: '', S3_BUCKET_URL: '' });
+  t.after(server.stop);
+  const student = await server.signUp();
+  await addPhoto(student, await addVisit(student));
+  await rm(join(server.dataDir, 'media'), { recursive: true });
+
+  await assert.rejects(
+    runCli(
+      { DATA_DIR: server.dataDir },
+      'backup',
+      join(server.dataDir, 'copy')
+    ),
+    { stdout: /Backed up 1 account/, stderr: /lacks 1 photo/ }
+  );
+});
