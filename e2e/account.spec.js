@@ -65,4 +65,5 @@ test('a revoked token leads back to sign-in', async ({
     .execute();
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(shown(page, /signed out.*safe on this device/)).toBeVisible();
 });

@@ -113,7 +113,7 @@ test('with the camera denied: junk, typing, a sideways card, editing and deletin
   const scansUsed = async () =>
     (await succeeded(student.get('/me'))).usage.cardsScanned;
   async function scanAt(collegeName) {
-    await button(page, 'Scan Card').click();
+    await button(page, 'Scan a card').click();
     await page.getByRole('dialog').getByText(collegeName).click();
     await expect(button(page, 'Enter details by hand')).toBeVisible();
   }

@@ -3,13 +3,19 @@ import { createApi } from '@/lib/api/createApi';
 import { SERVER_URL } from '@/lib/api/serverUrl';
 import { readSecret, writeSecret } from '@/lib/device/secrets';
 import { deviceDatabase } from '@/lib/deviceDatabase';
-import { showToast } from './messages';
 import { setPreference } from './preferences';
 import { closeRecords, openRecords, workspace } from './records';
 import { offerUpgrade } from './upgrade';
 
-/** `recoveryCode` stays until the user says that they have saved it. */
-export const useAccount = create(() => ({ user: null, recoveryCode: null }));
+/**
+ * `recoveryCode` stays until the user says that they have saved it.
+ * `hasExpired` says that the server, and not the user, signed them out.
+ */
+export const useAccount = create(() => ({
+  user: null,
+  recoveryCode: null,
+  hasExpired: false,
+}));
 
 export const publicApi = createApi({ baseUrl: SERVER_URL });
 
@@ -23,7 +29,7 @@ async function enter({ user, token, recoveryCode = null }) {
     { user, token },
     { onUnauthorized: expire, onHeld: ({ limit }) => offerUpgrade(limit) }
   );
-  useAccount.setState({ user, recoveryCode });
+  useAccount.setState({ user, recoveryCode, hasExpired: false });
 }
 
 /** Signs out on this device. The outbox stays, for the same account's return. */
@@ -50,9 +56,7 @@ async function expire() {
   // The token dies before a deletion is answered. Leaving now would erase nothing.
   await deletion?.catch(() => {});
   if (!workspace()) return;
-  showToast(
-    'You were signed out. Sign in again to pick up where you left off.'
-  );
+  useAccount.setState({ hasExpired: true });
   return leave();
 }
 

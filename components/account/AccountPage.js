@@ -4,13 +4,15 @@ import Screen from '@/components/navigation/Screen';
 import Page from '@/components/ui/Page';
 import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import DemoSignIn from './DemoSignIn';
 import ProviderSignIn from './ProviderSignIn';
 
 /** The frame that the sign-up, sign-in and recovery pages share. An entrance also offers the other ways in. */
 export default function AccountPage({ title, lead, isEntrance, children }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <Screen showsLiveVisit={false}>
+    <Screen name={title} showsLiveVisit={false}>
       <Page style={styles.page}>
         <View style={styles.brand}>
           <Image
@@ -23,7 +25,10 @@ export default function AccountPage({ title, lead, isEntrance, children }) {
           </Text>
         </View>
         <View style={styles.intro}>
-          <Text variant="displaySmall" heading={1}>
+          <Text
+            variant={hasLargeText ? 'headlineSmall' : 'displaySmall'}
+            heading={1}
+          >
             {title}
           </Text>
           {lead && <Text tone="muted">{lead}</Text>}

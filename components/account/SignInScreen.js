@@ -1,22 +1,30 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
+import Notice from '@/components/ui/Notice';
 import SubmitButton from '@/components/ui/SubmitButton';
 import { credentials } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
-import { signInThrough } from '@/stores/account';
+import { signInThrough, useAccount } from '@/stores/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
 
 const BLANK = { email: '', password: '' };
 
 export default function SignInScreen() {
+  const hasExpired = useAccount((state) => state.hasExpired);
   const form = useForm(credentials, BLANK, (body) =>
     signInThrough('/auth/login', body)
   );
 
   return (
     <AccountPage isEntrance title="Welcome back">
+      {hasExpired && (
+        <Notice>
+          You were signed out. Your notes and photos are safe on this device:
+          sign in again to pick up where you left off.
+        </Notice>
+      )}
       <EmailField form={form} />
       <PasswordField form={form} />
       <SubmitButton form={form}>Sign in</SubmitButton>

@@ -45,7 +45,7 @@ export default function ContactsScreen() {
         onPress={() => setAdding('card')}
         style={styles.button}
       >
-        Scan Card
+        Scan a card
       </Button>
       <Button
         mode="outlined"

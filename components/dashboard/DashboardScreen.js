@@ -25,7 +25,7 @@ export default function DashboardScreen() {
 
   if (link) {
     return (
-      <Screen title={<StudentSwitcher link={link} />} isTab>
+      <Screen name="Dashboard" title={<StudentSwitcher link={link} />} isTab>
         <StudentOverview key={link.id} link={link}>
           {notices}
         </StudentOverview>

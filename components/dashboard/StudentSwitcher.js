@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ChoiceRows from '@/components/explore/ChoiceRows';
+import HeaderTitle from '@/components/navigation/HeaderTitle';
+import ChoiceRows from '@/components/ui/ChoiceRows';
 import Icon from '@/components/ui/Icon';
 import Row from '@/components/ui/Row';
 import Sheet from '@/components/ui/Sheet';
 import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
 import { MAX_STUDENTS } from '@/core/family';
 import { useLinks } from '@/hooks/useLinks';
-import { useHasLargeText } from '@/hooks/useTextScale';
 import { chooseLink, endLink } from '@/stores/familyActions';
 import { showToast } from '@/stores/messages';
 import CodeForm from './CodeForm';
@@ -16,7 +15,6 @@ import CodeForm from './CodeForm';
 /** The Dashboard's title: the student's name, which opens the list of students. */
 export default function StudentSwitcher({ link }) {
   const { active } = useLinks();
-  const hasLargeText = useHasLargeText();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const { studentName } = link;
@@ -47,14 +45,7 @@ export default function StudentSwitcher({ link }) {
         onPress={() => setSheet('students')}
         style={styles.title}
       >
-        <Text
-          variant="titleLarge"
-          tone="primary"
-          numberOfLines={hasLargeText ? 1 : 2}
-          style={styles.name}
-        >
-          {studentName}
-        </Text>
+        <HeaderTitle style={styles.name}>{studentName}</HeaderTitle>
         <Icon name="expand-more" size={24} tone="primary" />
       </Tappable>
       <Sheet visible={sheet === 'students'} title="Students" onClose={close}>

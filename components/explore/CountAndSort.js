@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
+import ChoiceRows from '@/components/ui/ChoiceRows';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { countOf } from '@/core/words';
-import ChoiceRows from './ChoiceRows';
 
 /** The line above a list of colleges: how many, and in which of `sorts`. */
 export default function CountAndSort({ count, sorts, sort, onSort }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import ChoiceRows from '@/components/explore/ChoiceRows';
+import ChoiceRows from '@/components/ui/ChoiceRows';
 import Row from '@/components/ui/Row';
 import Sheet from '@/components/ui/Sheet';
 import { INTERESTS } from '@/core/interest';

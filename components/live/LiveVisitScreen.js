@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Screen from '@/components/navigation/Screen';
 import EmptyState from '@/components/ui/EmptyState';
-import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useHeldEntries } from '@/hooks/useHeldEntries';
@@ -33,19 +32,9 @@ export default function LiveVisitScreen({ visit }) {
   const timer = (
     <TimerRow visit={visit} onEnd={canEdit ? () => finishVisit(visit) : null} />
   );
-  const title = (
-    <Text
-      variant={hasLargeText ? 'titleSmall' : 'titleLarge'}
-      tone="primary"
-      heading={1}
-      numberOfLines={isCramped ? 1 : 2}
-    >
-      {name}
-    </Text>
-  );
 
   return (
-    <Screen title={title} showsLiveVisit={false}>
+    <Screen name={`Live Visit: ${name}`} title={name} showsLiveVisit={false}>
       {!isCramped && <View style={styles.pinned}>{timer}</View>}
       <NewEntriesButton count={heldCount} onPress={showNewest} />
       <EntryFeed

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import SyncBadge from '@/components/sync/SyncBadge';
 import IconButton from '@/components/ui/IconButton';
-import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { goBack } from './goBack';
+import HeaderTitle from './HeaderTitle';
 
 /** `title` is text or an element. A tab's header has Settings; any other has Back. */
 export default function Header({ title, isTab, actions }) {
@@ -13,14 +13,7 @@ export default function Header({ title, isTab, actions }) {
       {!isTab && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text
-            variant="titleLarge"
-            tone="primary"
-            heading={1}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
+          <HeaderTitle heading={1}>{title}</HeaderTitle>
         ) : (
           title
         )}

@@ -4,6 +4,7 @@ import ErrorState from '@/components/ui/ErrorState';
 import MessageHost from '@/components/ui/MessageHost';
 import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCampusPresence } from '@/hooks/useCampusPresence';
+import { watchGroupKeys } from '@/lib/device/groupKeys';
 import { prepareToOpenOffline } from '@/lib/device/openOffline';
 import { launch, useLaunch } from '@/stores/launch';
 import { watchServerConfig } from '@/stores/serverConfig';
@@ -20,6 +21,7 @@ export default function RootNavigator() {
       launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
   }, [isReady]);
   useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
+  useEffect(() => watchGroupKeys(), []);
   useCampusPresence(isReady);
 
   return (

@@ -4,14 +4,17 @@ import Dock from '@/components/ui/Dock';
 import LiveVisitBar from '@/components/visits/LiveVisitBar';
 import { SPACE } from '@/constants/Layout';
 import Header from './Header';
+import PageTitle from './PageTitle';
 import StatusStrips from './StatusStrips';
 
 /**
  * The frame of every screen, clear of the status bar, home bar and keyboard.
  * With no `title` it has no header. A tab leaves its foot to the tab bar.
+ * `name` is what a browser calls the page, where `title` is not that text.
  */
 export default function Screen({
   title,
+  name = typeof title === 'string' ? title : undefined,
   actions,
   isTab = false,
   showsLiveVisit = !isTab,
@@ -27,6 +30,7 @@ export default function Screen({
 
   return (
     <View style={[styles.fill, insets]}>
+      <PageTitle name={name} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
           <Header title={title} isTab={isTab} actions={actions} />

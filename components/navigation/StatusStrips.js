@@ -45,5 +45,5 @@ export default function StatusStrips() {
 
 const styles = StyleSheet.create({
   strips: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
-  strip: { marginBottom: SPACE.tight },
+  strip: { marginBottom: SPACE.gap },
 });

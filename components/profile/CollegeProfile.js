@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import HeaderTitle from '@/components/navigation/HeaderTitle';
 import NotFoundScreen from '@/components/navigation/NotFoundScreen';
 import Screen from '@/components/navigation/Screen';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
-import Text from '@/components/ui/Text';
 import { useCollege, useCollegeDetails } from '@/hooks/useCollege';
 import ProfileSheets from './ProfileSheets';
 import ProfileTabs from './ProfileTabs';
@@ -33,13 +33,13 @@ export default function CollegeProfile({ collegeId }) {
   }
 
   const title = isNameHidden ? (
-    <Text variant="titleSmall" tone="primary" numberOfLines={1} aria-hidden>
+    <HeaderTitle numberOfLines={1} aria-hidden>
       {college.name}
-    </Text>
+    </HeaderTitle>
   ) : null;
 
   return (
-    <Screen title={title}>
+    <Screen name={college.name} title={title}>
       <ProfileSheets>
         <ProfileTabs
           college={college}

@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/Layout';
 import { hideToast, useMessages } from '@/stores/messages';
 import Button from './Button';
 import Sheet from './Sheet';
+import TapShield from './TapShield';
 import Text from './Text';
 import Toast from './Toast';
 
@@ -22,6 +23,7 @@ export default function MessageHost() {
   return (
     <>
       <Toast />
+      <TapShield />
       <Sheet
         visible={Boolean(question)}
         title={question?.title}

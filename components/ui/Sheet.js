@@ -46,7 +46,8 @@ function OpenSheet({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isStill = useReducedMotion();
-  const share = useHasLargeText() ? '92%' : '80%';
+  const hasLargeText = useHasLargeText();
+  const share = hasLargeText ? '92%' : '80%';
   const [progress] = useState(() => new Animated.Value(0));
   const id = useId();
   const hasSettled = useIsPastDoubleTap();
@@ -95,7 +96,12 @@ function OpenSheet({
         >
           <SheetGrip onDrag={follow} onDrop={drop}>
             <View style={styles.head}>
-              <Text variant="titleMedium" heading={2} style={styles.title}>
+              <Text
+                variant={hasLargeText ? 'titleSmall' : 'titleMedium'}
+                heading={2}
+                numberOfLines={3}
+                style={hasLargeText ? styles.wideTitle : styles.title}
+              >
                 {title}
               </Text>
               <IconButton
@@ -162,7 +168,6 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, cursor: 'auto' },
   sheet: {
     ...READABLE_WIDTH,
-    maxWidth: 600,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
@@ -173,6 +178,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
   },
   title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
+  wideTitle: { flex: 1, marginLeft: SIDE - SPACE.gap },
   content: {
     gap: SPACE.gutter,
     paddingHorizontal: SIDE,

@@ -5,8 +5,8 @@ import Proposals from '@/components/family/Proposals';
 import UsesLeft from '@/components/premium/UsesLeft';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
-import GroupHeading from '@/components/ui/GroupHeading';
 import Page from '@/components/ui/Page';
+import Section from '@/components/ui/Section';
 import { SPACE } from '@/constants/Layout';
 import { arrangeVisits } from '@/core/visits/states';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
@@ -50,7 +50,9 @@ export default function PlannedScreen() {
       </View>
       <UsesLeft limit="visitLog" />
       <Proposals />
-      {cardsOf(planned)}
+      {planned.length > 0 && (
+        <Section title="Your plans">{cardsOf(planned)}</Section>
+      )}
       {planned.length === 0 && (
         <EmptyState
           icon="event"
@@ -59,9 +61,8 @@ export default function PlannedScreen() {
         />
       )}
       {cancelled.length > 0 && (
-        <GroupHeading title="Canceled" count={cancelled.length} />
+        <Section title="Canceled">{cardsOf(cancelled)}</Section>
       )}
-      {cardsOf(cancelled)}
       <CollegePicker
         visible={pickingTo !== null}
         title={pickingTo === 'plan' ? 'Plan a visit to…' : 'Where are you?'}

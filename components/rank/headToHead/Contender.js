@@ -4,17 +4,19 @@ import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { placeText, spokenScore } from '@/core/ranking/wording';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import ScorePill from '../ScorePill';
 
 /** One side of a head to head. Pressing it offers another college. */
 export default function Contender({ row, isAhead, isChoosing, onPress }) {
   const { name } = row.college;
+  const isStacked = useHasLargeText();
   return (
     <Card
       aria-label={`${name}, ${spokenScore(row)}, ${placeText(row)}. Change`}
       aria-expanded={isChoosing}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, !isStacked && styles.half]}
     >
       <View style={styles.head}>
         <ScorePill score={row.score} isTop={isAhead} />
@@ -34,7 +36,8 @@ export default function Contender({ row, isAhead, isChoosing, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: SPACE.tight, padding: 10 },
+  card: { gap: SPACE.tight, padding: 10 },
+  half: { flex: 1 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

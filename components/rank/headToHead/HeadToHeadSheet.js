@@ -17,7 +17,11 @@ const idOf = ({ college }) => college.collegeId;
 
 function Choices({ rows, chosen, onChoose }) {
   return (
-    <View role="radiogroup" aria-label="Choose a college">
+    <View
+      role="radiogroup"
+      aria-label="Choose a college"
+      dataSet={{ menu: true }}
+    >
       {rows.map((row) => (
         <Row
           key={idOf(row)}
@@ -38,6 +42,7 @@ function Choices({ rows, chosen, onChoose }) {
 function Matchup({ contenders, rows, onChange }) {
   const { counted } = useRanking();
   const [choosingSide, setChoosingSide] = useState(null);
+  const isStacked = useHasLargeText();
   const [left, right] = contenders;
 
   function choose(collegeId) {
@@ -51,7 +56,7 @@ function Matchup({ contenders, rows, onChange }) {
 
   return (
     <>
-      <View style={styles.contenders}>
+      <View style={[styles.contenders, !isStacked && styles.sideBySide]}>
         {contenders.map((row, side) => (
           <Contender
             key={side}
@@ -111,5 +116,6 @@ export default function HeadToHeadSheet({ pair, rows, onChange, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  contenders: { flexDirection: 'row', gap: SPACE.gap },
+  contenders: { gap: SPACE.gap },
+  sideBySide: { flexDirection: 'row' },
 });

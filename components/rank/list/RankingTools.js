@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '@/components/ui/Chip';
-import ChipGroup from '@/components/ui/ChipGroup';
+import ChoiceRows from '@/components/ui/ChoiceRows';
 import IconButton from '@/components/ui/IconButton';
 import Sheet from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/Layout';
@@ -45,7 +45,7 @@ export default function RankingTools({ view, onHeadToHead }) {
         />
       )}
       <Sheet visible={openSheet === 'sort'} title="Sort by" onClose={close}>
-        <ChipGroup
+        <ChoiceRows
           label="Sort by"
           options={[BY_SCORE, ...categories.map((id) => CATEGORY_BY_ID[id])]}
           value={category}

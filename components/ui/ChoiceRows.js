@@ -5,7 +5,7 @@ import Row from '@/components/ui/Row';
 /** A menu of `{id, label, icon?}` in which one is ticked. */
 export default function ChoiceRows({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} dataSet={{ menu: true }}>
       {options.map(({ id, label: title, icon }) => (
         <Row
           key={id}
