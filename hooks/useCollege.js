@@ -1,7 +1,16 @@
 import { useEffect, useState } from 'react';
-import { readCollege, useCatalogue } from '@/stores/catalogue';
+import { collegeAtHand, readCollege, useCatalogue } from '@/stores/catalogue';
 
 const LOADING = { status: 'loading', colleges: [], error: null };
+// Longer than a row stays during typing or a fling.
+const READ_AHEAD_MS = 600;
+
+function withoutWaiting(ids) {
+  const colleges = ids.map(collegeAtHand);
+  return colleges.every(Boolean)
+    ? { ...LOADING, status: 'ready', colleges }
+    : LOADING;
+}
 
 /** A college's summary, or undefined while the device doesn't know it. */
 export const useCollege = (id) => useCatalogue((state) => state.byId[id]);
@@ -41,11 +50,25 @@ export function useDetailsOfColleges(ids) {
     setAttempt((count) => count + 1);
   }
 
-  return { ...(result?.key === key ? result : LOADING), retry };
+  return { ...(result?.key === key ? result : withoutWaiting(ids)), retry };
 }
 
 /** The same for one: `{status, college, error, retry}`. */
 export function useCollegeDetails(id) {
   const { colleges, ...progress } = useDetailsOfColleges([id]);
   return { ...progress, college: colleges[0] ?? null };
+}
+
+/** Reads a listed college's details from the device, so that its profile opens whole. */
+export function useReadAhead(id) {
+  const isOnDevice = useCatalogue(
+    (state) => state.hasDetails && id in state.byId
+  );
+  useEffect(() => {
+    if (!isOnDevice) return;
+    // The profile reads again, and reports a failure itself.
+    const read = () => readCollege(id).catch(() => {});
+    const timer = setTimeout(read, READ_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [id, isOnDevice]);
 }

@@ -73,11 +73,23 @@ export function watchCatalogue() {
   return onReconnect(refreshCatalogue);
 }
 
+// By summary, so that a new catalogue's colleges are read afresh.
+const wholeColleges = new WeakMap();
+
+/** The whole College if it has been read from the device already. */
+export const collegeAtHand = (id) =>
+  wholeColleges.get(useCatalogue.getState().byId[id]);
+
 /** The whole College, from the device once it has the details. Null if there is none. */
 export async function readCollege(id) {
   const copy = await loadCatalogue();
   const { byId, hasDetails } = useCatalogue.getState();
-  if (hasDetails && byId[id]) return copy.readCollege(byId[id]);
+  const summary = byId[id];
+  if (hasDetails && summary) {
+    if (!wholeColleges.has(summary))
+      wholeColleges.set(summary, await copy.readCollege(summary));
+    return wholeColleges.get(summary);
+  }
   try {
     return await workspace().api.get(
       `/catalogue/details/${encodeURIComponent(id)}`

@@ -43,5 +43,7 @@ test('a queued photo shows and uploads after the documents folder moves', async 
   const uri = await files.uri('entry.full.jpg');
   expect(readFileSync(uri.replace('file://', ''), 'utf8')).toBe('pixels');
   expect(await files.formPart('entry.full.jpg')).toMatchObject({ uri });
+  expect(await files.names()).toEqual(['entry.full.jpg']);
+  expect(await openPhotoFiles('another').names()).toEqual([]);
   expect(await openPhotoFiles('another').uri('entry.full.jpg')).toBeNull();
 });

@@ -39,6 +39,7 @@ function openStorage(phone, run) {
       },
     },
     files: {
+      names: async () => [...files.keys()],
       copyIn: keep,
       write: keep,
       uri: async (name) => (files.has(name) ? `file:${name}` : null),

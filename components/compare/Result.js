@@ -1,3 +1,4 @@
+import BelowTheFold from '@/components/ui/BelowTheFold';
 import Notice from '@/components/ui/Notice';
 import { columnsOf } from '@/core/compare/names';
 import { useFollowed } from '@/hooks/useFollowing';
@@ -39,8 +40,12 @@ export default function Result({ colleges }) {
         <Notice>{absence}</Notice>
       )}
       <Statistics colleges={colleges} columns={columns} />
-      {whose && <Ratings columns={columns} whose={whose} />}
-      {whose && <ProsAndCons columns={columns} />}
+      {whose && (
+        <BelowTheFold>
+          <Ratings columns={columns} whose={whose} />
+          <ProsAndCons columns={columns} />
+        </BelowTheFold>
+      )}
     </>
   );
 }

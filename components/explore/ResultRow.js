@@ -7,6 +7,7 @@ import Text from '@/components/ui/Text';
 import { SPACE, TARGET } from '@/constants/Layout';
 import { INTEREST_BY_ID } from '@/core/interest';
 import { placeAndKind, rowFigures } from '@/core/search/rowFigures';
+import { useReadAhead } from '@/hooks/useCollege';
 import { useInterest } from '@/hooks/useInterest';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import InterestTag from './InterestTag';
@@ -37,6 +38,7 @@ export default function ResultRow({ college, view, onFile }) {
   const isStacked = useHasLargeText();
   const [status] = useInterest(college.id);
   const interest = INTEREST_BY_ID[status];
+  useReadAhead(college.id);
 
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>

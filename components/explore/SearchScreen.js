@@ -37,7 +37,8 @@ function Results({ search, onFile }) {
       renderItem={({ item }) => (
         <ResultRow college={item} view={view} onFile={onFile} />
       )}
-      initialNumToRender={8}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={3}
       keyboardDismissMode={KEYBOARD_DISMISSAL}
       keyboardShouldPersistTaps="handled"

@@ -70,6 +70,8 @@ export default function ListScreen() {
             onSort={setSort}
           />
         }
+        initialNumToRender={8}
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
       />

@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import BelowTheFold from '@/components/ui/BelowTheFold';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
@@ -53,8 +53,6 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
   const meta = useCatalogue((state) => state.meta);
   const [aboutMe] = useAboutMe();
   const section = buildSection(sectionId, college, meta, aboutMe);
-  // The top of a tab is painted first, and the rest a moment later.
-  const showsRest = useDeferredValue(true, false);
   const at = SECTIONS.findIndex(({ id }) => id === sectionId);
   const next = SECTIONS[at + 1];
   const isOverview = sectionId === 'overview';
@@ -72,30 +70,28 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
         {section.detail ? <Text tone="muted">{section.detail}</Text> : null}
       </View>
       {section.blocks.slice(0, FIRST_BLOCKS).map(drawBlock)}
-      {showsRest && (
-        <>
-          {section.blocks.slice(FIRST_BLOCKS).map(drawBlock)}
-          {isOverview && (
-            <OverviewRest
-              college={college}
-              meta={meta}
-              aboutMe={aboutMe}
-              onOpen={onOpen}
-            />
-          )}
-          <Footnotes {...section} />
-          {next && !isOverview && (
-            <Button
-              mode="text"
-              icon="arrow-forward"
-              onPress={() => onOpen(next.id)}
-              style={styles.next}
-            >
-              Next: {next.label}
-            </Button>
-          )}
-        </>
-      )}
+      <BelowTheFold>
+        {section.blocks.slice(FIRST_BLOCKS).map(drawBlock)}
+        {isOverview && (
+          <OverviewRest
+            college={college}
+            meta={meta}
+            aboutMe={aboutMe}
+            onOpen={onOpen}
+          />
+        )}
+        <Footnotes {...section} />
+        {next && !isOverview && (
+          <Button
+            mode="text"
+            icon="arrow-forward"
+            onPress={() => onOpen(next.id)}
+            style={styles.next}
+          >
+            Next: {next.label}
+          </Button>
+        )}
+      </BelowTheFold>
     </View>
   );
 }

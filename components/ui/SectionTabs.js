@@ -8,11 +8,36 @@ import Text from './Text';
 // Leaves part of the previous tab in view, to show that the row scrolls.
 const PEEK = 72;
 
+function Tab({ id, label, isSelected, onSelect, onPlaced }) {
+  const { colors } = useTheme();
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(id)}
+      onLayout={({ nativeEvent }) => onPlaced(id, nativeEvent.layout.x)}
+      style={[styles.tab, isSelected && { borderColor: colors.primary }]}
+    >
+      <Text
+        variant="labelMedium"
+        tone={isSelected ? 'primary' : 'muted'}
+        style={isSelected ? styles.active : styles.idle}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
 /** A row of top tabs, `{id, label}`. They share the width, and scroll if they need more. */
 export default function SectionTabs({ tabs, value, onChange }) {
   const { colors } = useTheme();
   const scroller = useRef(null);
   const offsets = useRef({});
+
+  function place(id, offset) {
+    offsets.current[id] = offset;
+  }
 
   useEffect(() => {
     const offset = offsets.current[value];
@@ -39,27 +64,14 @@ export default function SectionTabs({ tabs, value, onChange }) {
         contentContainerStyle={styles.tabs}
       >
         {tabs.map(({ id, label }) => (
-          <Tappable
+          <Tab
             key={id}
-            role="tab"
-            aria-selected={id === value}
-            onPress={() => onChange(id)}
-            onLayout={({ nativeEvent }) => {
-              offsets.current[id] = nativeEvent.layout.x;
-            }}
-            style={[
-              styles.tab,
-              id === value && { borderColor: colors.primary },
-            ]}
-          >
-            <Text
-              variant="labelMedium"
-              tone={id === value ? 'primary' : 'muted'}
-              style={id === value ? styles.active : styles.idle}
-            >
-              {label}
-            </Text>
-          </Tappable>
+            id={id}
+            label={label}
+            isSelected={id === value}
+            onSelect={onChange}
+            onPlaced={place}
+          />
         ))}
       </ScrollView>
     </View>

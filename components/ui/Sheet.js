@@ -10,12 +10,12 @@ import {
   View,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { useIsPastDoubleTap } from '@/hooks/useIsPastDoubleTap';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { noteSheetOpen } from '@/stores/messages';
+import { useReducedMotion } from '@/lib/device/reducedMotion';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import SheetGrip from './SheetGrip';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import CollegePicker from '@/components/explore/CollegePicker';
 import Proposals from '@/components/family/Proposals';
 import UsesLeft from '@/components/premium/UsesLeft';
+import BelowTheFold from '@/components/ui/BelowTheFold';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Page from '@/components/ui/Page';
@@ -14,6 +15,8 @@ import { requestAllowance } from '@/stores/allowance';
 import { openLiveVisit } from './openVisit';
 import PlannedVisitCard from './PlannedVisitCard';
 import PlanVisitSheet from './PlanVisitSheet';
+
+const FIRST_CARDS = 8;
 
 const cardsOf = (visits) =>
   visits.map((visit) => <PlannedVisitCard key={visit.id} visit={visit} />);
@@ -51,7 +54,10 @@ export default function PlannedScreen() {
       <UsesLeft limit="visitLog" />
       <Proposals />
       {planned.length > 0 && (
-        <Section title="Your plans">{cardsOf(planned)}</Section>
+        <Section title="Your plans">
+          {cardsOf(planned.slice(0, FIRST_CARDS))}
+          <BelowTheFold>{cardsOf(planned.slice(FIRST_CARDS))}</BelowTheFold>
+        </Section>
       )}
       {planned.length === 0 && (
         <EmptyState

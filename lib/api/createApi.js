@@ -4,6 +4,11 @@ import { ApiError } from './ApiError';
 const TIMEOUT_MS = 15_000;
 const SERVER_TIME = 'x-server-time';
 
+// The first DateTimeFormat takes a frame to build, which launch would wait for.
+const timeZone = () =>
+  globalThis.Temporal?.Now.timeZoneId() ??
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 const isOurRefusal = ({ headers, data }) =>
   SERVER_TIME in headers || typeof data?.error === 'string';
 
@@ -34,8 +39,7 @@ export function createApi({ baseUrl, token, clock, onUnauthorized, adapter }) {
   });
 
   async function send(options) {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    const headers = { 'X-Time-Zone': timeZone, ...options.headers };
+    const headers = { 'X-Time-Zone': timeZone(), ...options.headers };
     const sentAt = clock?.now();
     const response = await http.request({ ...options, headers }).catch(() => {
       throw new ApiError(0);

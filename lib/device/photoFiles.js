@@ -26,6 +26,12 @@ export function openPhotoFiles(accountId) {
 
   return {
     uri,
+    names: async () =>
+      folder().exists
+        ? folder()
+            .list()
+            .map(({ name }) => name)
+        : [],
     copyIn: (name, source) =>
       place(name, (file) => new File(source).copy(file, { overwrite: true })),
     write: (name, bytes) =>

@@ -15,6 +15,7 @@ export function openPhotoFiles(accountId, database) {
       }
       return objectUrls.get(name);
     },
+    names: async () => Object.keys(await database.readAll(collection)),
     copyIn: async (name, source) =>
       store(name, await (await fetch(source)).blob()),
     write: (name, bytes) =>

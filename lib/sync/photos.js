@@ -48,6 +48,12 @@ export function createPhotos({ api, files, keepsRecords }) {
       return downloads.get(name);
     },
 
+    /** Resolves to a test of whether a record's photo is here in every size. */
+    async listKept() {
+      const names = new Set(await files.names());
+      return ({ id }) => SIZES.every((size) => names.has(nameOf(id, size)));
+    },
+
     /** Resolves to the new media key. */
     async upload(recordId) {
       const part = await files.formPart(nameOf(recordId, 'full'));

@@ -24,6 +24,9 @@ export class Directory extends Entry {
   create({ intermediates } = {}) {
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
+  list() {
+    return fs.readdirSync(this.path).map((name) => ({ name }));
+  }
 }
 
 export class File extends Entry {
