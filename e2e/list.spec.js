@@ -18,6 +18,7 @@ const expectLines = (page, lines) =>
   ).toHaveText(lines.map((start) => new RegExp(`^${start}`)));
 
 async function swipeAndPress(page, name, action) {
+  await row(page, name).hover();
   const { y } = await row(page, name).boundingBox();
   await page.mouse.move(320, y + 20);
   await page.mouse.down();

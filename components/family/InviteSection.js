@@ -10,11 +10,13 @@ import { MINUTE_MS } from '@/core/visits/times';
 import { useInvites } from '@/hooks/useLinks';
 import { useNow } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { shareText } from '@/lib/device/shareText';
 import { createInvite } from '@/stores/familyActions';
 import { showToast } from '@/stores/messages';
 
 function InviteCard({ code, expiresAt }) {
+  const hasLargeText = useHasLargeText();
   const until = `Works once, until ${format(expiresAt, "EEEE 'at' p")}.`;
 
   async function share() {
@@ -28,7 +30,7 @@ function InviteCard({ code, expiresAt }) {
     <Card>
       <Text
         testID="invite-code"
-        variant="displaySmall"
+        variant={hasLargeText ? 'titleLarge' : 'displaySmall'}
         selectable
         style={[styles.centered, styles.code]}
       >

@@ -5,6 +5,7 @@ import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { buildSection, digestOf, SECTIONS } from '@/core/profile/sections';
 import { useAboutMe } from '@/hooks/useAboutMe';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useCatalogue } from '@/stores/catalogue';
 import Block from './blocks/Block';
 import PersonalOverview from './PersonalOverview';
@@ -50,6 +51,7 @@ const drawBlock = (block, index) => (
 
 /** One tab: a sentence, its blocks and their sources. */
 export default function ProfileSection({ sectionId, college, onOpen }) {
+  const leadVariant = useHasLargeText() ? 'titleSmall' : 'titleLarge';
   const meta = useCatalogue((state) => state.meta);
   const [aboutMe] = useAboutMe();
   const section = buildSection(sectionId, college, meta, aboutMe);
@@ -64,7 +66,7 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
       style={styles.section}
     >
       <View style={styles.opening}>
-        <Text variant={isOverview ? 'bodyLarge' : 'titleLarge'}>
+        <Text variant={isOverview ? 'bodyLarge' : leadVariant}>
           {section.lead}
         </Text>
         {section.detail ? <Text tone="muted">{section.detail}</Text> : null}

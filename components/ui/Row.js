@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -16,9 +17,11 @@ export default function Row({
 }) {
   const Container = props.onPress ? Tappable : View;
   const chevron = props.onPress && <Icon name="chevron-right" />;
+  // In large text, a row of sentences needs the icon's room.
+  const isCrowded = useHasLargeText() && Boolean(detail);
   return (
     <Container style={[styles.row, style]} {...props}>
-      {icon && (
+      {icon && !isCrowded && (
         <Icon name={icon} size={24} tone={destructive ? 'error' : 'primary'} />
       )}
       <View style={styles.words}>

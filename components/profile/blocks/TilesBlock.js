@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 import FigureButton from './FigureButton';
 
 const TILE_WIDTH = 130;
 
 export default function TilesBlock({ figures }) {
   const { colors } = useTheme();
+  const variant = useHasLargeText() ? 'titleLarge' : 'headlineSmall';
   const look = {
     backgroundColor: colors.surfaceVariant,
     flexBasis: TILE_WIDTH * useTextScale(),
@@ -25,7 +26,7 @@ export default function TilesBlock({ figures }) {
           {figure.value === null ? (
             <Text tone="muted">{figure.text}</Text>
           ) : (
-            <Text variant="headlineSmall">{figure.text}</Text>
+            <Text variant={variant}>{figure.text}</Text>
           )}
           {figure.qualifier ? (
             <Text variant="bodySmall" tone="muted">

@@ -29,8 +29,12 @@ export default function NothingToRank({ needsWeights, onSetWeights }) {
       }
     >
       {canEdit && (
-        <Button mode="outlined" onPress={() => router.navigate('/explore')}>
-          Find colleges
+        <Button
+          mode="outlined"
+          icon="search"
+          onPress={() => router.navigate('/explore')}
+        >
+          Explore colleges
         </Button>
       )}
     </EmptyState>
