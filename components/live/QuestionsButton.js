@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Row from '@/components/ui/Row';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useTextScale';
 import { useTourQuestions } from '@/hooks/useTourQuestions';
 import { useVisitEntries } from '@/hooks/useVisitParts';
 import DockButton from './DockButton';
@@ -11,7 +10,6 @@ import DockButton from './DockButton';
 function QuestionRows({ visit, onAsk }) {
   const questions = useTourQuestions(visit.collegeId);
   const entries = useVisitEntries(visit.id);
-  const isLarge = useHasLargeText();
   if (questions.length === 0) {
     return (
       <Text>
@@ -24,7 +22,7 @@ function QuestionRows({ visit, onAsk }) {
     return (
       <Row
         key={question.id}
-        icon={!isLarge && (isAsked ? 'check-circle' : 'help-outline')}
+        icon={isAsked ? 'check-circle' : 'help-outline'}
         trailing={null}
         title={question.text}
         detail={isAsked ? 'Asked' : question.reason}
