@@ -33,7 +33,9 @@ export async function attachMedia(account, user, key, recordType, recordId) {
 export async function purgeMedia({ db, media }, keys) {
   for (let start = 0; start < keys.length; start += PURGED_AT_ONCE) {
     const batch = keys.slice(start, start + PURGED_AT_ONCE);
-    const names = batch.flatMap((key) => IMAGE_SIZES.map((size) => fileName(key, size)));
+    const names = batch.flatMap((key) =>
+      IMAGE_SIZES.map((size) => fileName(key, size))
+    );
     await Promise.all(names.map((name) => media.remove(name)));
     await db.deleteFrom('media').where('key', 'in', batch).execute();
   }
