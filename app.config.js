@@ -24,6 +24,10 @@ export default {
     package: APP_ID,
     // Google's sign-in returns to the app by this scheme.
     scheme: APP_ID,
+    // The system's preferences hold the fences, and so where a student plans to go.
+    allowBackup: false,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

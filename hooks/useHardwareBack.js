@@ -1,14 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `onBack` is given, Android's Back calls it and stays on the screen. */
 export function useHardwareBack(onBack) {
+  const isWanted = Boolean(onBack) && Platform.OS !== 'web';
+  const goBack = useEffectEvent(() => onBack());
+
+  // The newest listener is asked first, so listening again would jump the queue.
   useEffect(() => {
-    if (!onBack || Platform.OS === 'web') return;
+    if (!isWanted) return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      goBack();
       return true;
     });
     return () => back.remove();
-  }, [onBack]);
+  }, [isWanted]);
 }

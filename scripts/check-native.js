@@ -103,6 +103,12 @@ function checkAndroid() {
     REMOVED,
     'Android may ask for the microphone.'
   );
+  assert.match(
+    entryFor('SYSTEM_ALERT_WINDOW'),
+    REMOVED,
+    'Android may draw over other apps.'
+  );
+  assert.match(manifest, /android:allowBackup="false"/);
 }
 
 announce('Bundling for iOS and Android');

@@ -6,13 +6,17 @@ jest.mock('@/lib/device/compressPhoto', () => ({
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: (uri) => ({
-      rotate: (degrees) => ({
+    manipulate: (source) => {
+      let uri = source;
+      return {
+        rotate: (degrees) => (uri += ` turned ${degrees}`),
         renderAsync: async () => ({
-          saveAsync: async () => ({ uri: `${uri} turned ${degrees}` }),
+          saveAsync: async () => ({ uri }),
+          release() {},
         }),
-      }),
-    }),
+        release() {},
+      };
+    },
   },
 }));
 

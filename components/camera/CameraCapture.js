@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconButton from '@/components/ui/IconButton';
@@ -51,7 +51,6 @@ export default function CameraCapture({ hint, fallback, onCapture, onClose }) {
   const [problem, setProblem] = useState(null);
 
   useEffect(() => {
-    Keyboard.dismiss();
     requestCamera().then(setIsAllowed, () => setIsAllowed(false));
   }, []);
 

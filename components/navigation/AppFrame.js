@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import Layer from '@/components/ui/Layer';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { queryClient } from '@/lib/family/queries';
 
@@ -45,7 +46,9 @@ export default function AppFrame({ children }) {
     >
       <ThemeProvider value={routerTheme(theme)}>
         <QueryClientProvider client={queryClient}>
-          <PaperProvider theme={theme}>{children}</PaperProvider>
+          <PaperProvider theme={theme}>
+            <Layer>{children}</Layer>
+          </PaperProvider>
         </QueryClientProvider>
       </ThemeProvider>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />

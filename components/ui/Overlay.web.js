@@ -1,15 +1,9 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { Modal } from 'react-native';
+import { useOnLeaving } from '@/hooks/useOnLeaving';
 
 /** In a browser, Modal brings the focus trap and the Escape key. */
 export default function Overlay({ label, onClose, children }) {
-  // The browser's Back can leave the screen that opened it.
-  const isFocused = useIsFocused();
-  const close = useEffectEvent(() => onClose());
-  useEffect(() => {
-    if (!isFocused) close();
-  }, [isFocused]);
+  useOnLeaving(onClose);
 
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>

@@ -1,10 +1,13 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
+import { editPicture } from './editPicture';
 
 /** The uri of a temporary copy, turned clockwise. */
 export async function turnPhoto(uri, degrees) {
   if (degrees === 0) return uri;
-  const turned = await ImageManipulator.manipulate(uri)
-    .rotate(degrees)
-    .renderAsync();
-  return (await turned.saveAsync({ format: SaveFormat.JPEG })).uri;
+  const turned = await editPicture(
+    uri,
+    (context) => context.rotate(degrees),
+    (image) => image.saveAsync({ format: SaveFormat.JPEG })
+  );
+  return turned.uri;
 }
