@@ -1,0 +1,78 @@
+// Drives the whole app as a phone renders it, on real timers and a real network.
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+const PATIENCE = { timeout: 20_000 };
+const TEXT_HOSTS = ['Text', 'TextInput', 'RNSVGText', 'RNSVGTSpan'];
+
+const NATIVE_ROLES = readFileSync(
+  require.resolve('react-native/Libraries/Components/View/ViewAccessibility'),
+  'utf8'
+).match(/export type Role =[^;]*/)[0];
+
+/** What a browser lets pass and a phone does not. */
+function nativeFaults({ type, props, children }) {
+  const faults = (children ?? []).flatMap((child) => {
+    if (typeof child !== 'string') return nativeFaults(child);
+    return TEXT_HOSTS.includes(type) ? [] : `“${child}” is outside a Text`;
+  });
+  if (props?.role && !NATIVE_ROLES.includes(`'${props.role}'`))
+    faults.push(`${Platform.OS} has no role “${props.role}”`);
+  return faults;
+}
+
+// renderRouter turns fake timers on. They must be off before anything mounts,
+// since Node's event loop hangs once it is asked to clear a fake immediate.
+function OnRealTimers({ children }) {
+  jest.useRealTimers();
+  return children;
+}
+
+export function launchApp() {
+  renderRouter('./app', { wrapper: OnRealTimers });
+  // Replies arrive when they will, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+
+export const until = (expectation) => waitFor(expectation, PATIENCE);
+
+/** Of several that match, the last is the one on top. */
+async function topmost(findAll) {
+  const found = await until(findAll);
+  expect(nativeFaults({ children: [screen.toJSON()].flat() })).toEqual([]);
+  return found.at(-1);
+}
+
+export const see = (text) => topmost(() => screen.getAllByText(text));
+
+export async function press(name, role = 'button') {
+  const target = await topmost(() =>
+    screen.getAllByRole(role, { name, disabled: false })
+  );
+  // Not awaited: a handler may be waiting for the next press, as a question does.
+  await act(async () => void fireEvent.press(target));
+}
+
+export const openLink = (path) => act(async () => router.push(path));
+
+export const openTab = (name) => press(name, 'tab');
+
+export async function type(label, text) {
+  const field = await topmost(() => screen.getAllByLabelText(label));
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function closeSheet() {
+  await press('Close');
+  await until(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
+}
+
+/** Opens a sheet by its button, looks for `text` in it, and closes it. */
+export async function lookInto(button, text) {
+  await press(button);
+  await see(text);
+  await closeSheet();
+}
