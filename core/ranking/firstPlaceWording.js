@@ -1,6 +1,5 @@
 // Each function here words a result of `judgeFirstPlace`, and speaks of its leader.
-import { countOf } from '../words.js';
-import { listInWords } from '../words.js';
+import { countOf, listInWords } from '../words.js';
 import { isRatedAtBoth } from './headToHead.js';
 import { CLOSE_WEIGHT_CHANGE } from './insights.js';
 import { sumOfTenths } from './tenths.js';
