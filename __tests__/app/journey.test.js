@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  arriveByLink,
   closeSheet,
   launchApp,
   lookInto,
-  openLink,
   openTab,
   press,
   see,
@@ -89,7 +89,7 @@ async function pickCollege(name) {
 async function research() {
   await lookInto(/^Filters/, /^Show \d+ colleges/);
   await openTab('Map');
-  await openLink('/college/sample-01');
+  await arriveByLink('/college/sample-01');
   await press('Love', 'checkbox');
   for (const { label } of SECTIONS) await openTab(label);
   await press('Back');
@@ -129,7 +129,7 @@ async function visitAndReflect() {
 }
 
 async function lookAtPhoto() {
-  await openLink(`/visit/${pastVisit.id}`);
+  await arriveByLink(`/visit/${pastVisit.id}`);
   await press('Open photo');
   await press('Close photo');
   await press('Back');
@@ -158,7 +158,7 @@ async function compare() {
 async function followLinkFromSheet() {
   await press('Recommend');
   await type('Search colleges', RIVAL);
-  await openLink('/college/sample-02');
+  await arriveByLink('/college/sample-02');
   await openTab('Admissions');
   await press('Back');
 }

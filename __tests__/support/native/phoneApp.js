@@ -56,7 +56,7 @@ export async function press(name, role = 'button') {
   await act(async () => void fireEvent.press(target));
 }
 
-export const openLink = (path) => act(async () => router.push(path));
+export const arriveByLink = (path) => act(async () => router.push(path));
 
 export const openTab = (name) => press(name, 'tab');
 
