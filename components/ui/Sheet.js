@@ -76,7 +76,13 @@ function OpenSheet({
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={[styles.layer, !visible && styles.leaving]}>
+      <View
+        style={[
+          styles.layer,
+          { paddingTop: insets.top },
+          !visible && styles.leaving,
+        ]}
+      >
         <Animated.View
           style={[
             StyleSheet.absoluteFill,
