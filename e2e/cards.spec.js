@@ -71,6 +71,10 @@ test('Acceptance 9: Card scan', async ({ server, openDevice }) => {
 
   await button(page, 'Scan Card').click();
   expect(requested.filter((url) => url.includes('/ocr/'))).toEqual([]);
+  // As a person does, it shoots only once the viewfinder is running.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.currentTime > 0.5
+  );
   await button(page, 'Take picture').click();
   await expectFields(page, ON_THE_CARD);
   await expectAccessible(page);
