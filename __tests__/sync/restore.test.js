@@ -108,12 +108,14 @@ before(async () => {
     await writePhoto(story.parentPhone, visitId),
   ];
 
-  // This phone sees one more note, and misses its deletion.
+  // This phone sees two more notes, and misses a deletion and an edit.
+  const revised = await writeNote(phone, visitId, 'First draft');
   const regretted = await writeNote(phone, visitId, 'Deleted again');
   await phone.settle();
   story.stalePhone = await createPhone(server.url, student);
   story.stalePhone.kill();
   await phone.write(deleteEntry, { id: regretted, visitId });
+  await phone.write(editEntry, { id: revised, visitId, text: 'Second draft' });
   await writeAfterBackup(story);
   await phone.settle();
   phone.kill();

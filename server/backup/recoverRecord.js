@@ -37,6 +37,8 @@ async function recoverCreation(
   const authorId =
     record.authorId ?? record.parentId ?? record.proposedBy ?? user.id;
   await account.create(type, whole, { authorId, at });
+  // Dates its fields, so that another phone's older copy cannot overwrite them.
+  await account.edit(await account.find(type, id), record, at);
 }
 
 async function recoverEdit(account, row, record, at) {
