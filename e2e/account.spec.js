@@ -1,4 +1,4 @@
-import { button, expectAccessible, shown, tab } from './support/app.js';
+import { button, expectAccessible, shown, signIn, tab } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -53,7 +53,7 @@ test('a parent has only a parent’s tabs, even by link', async ({
   await expect(tab(page, 'Ranking')).toBeHidden();
 });
 
-test('a revoked token leads back to sign-in', async ({
+test('a revoked token leads back to sign-in, which says why until it is used', async ({
   server,
   openDevice,
 }) => {
@@ -65,5 +65,14 @@ test('a revoked token leads back to sign-in', async ({
     .execute();
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
-  await expect(shown(page, /signed out.*safe on this device/)).toBeVisible();
+  const reason = shown(page, /signed out.*safe on this device/);
+  await expect(reason).toBeVisible();
+  await page.reload();
+  await expect(reason).toBeVisible();
+
+  await signIn(page, server, student);
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(reason).toBeHidden();
 });

@@ -7,15 +7,8 @@ import { setPreference } from './preferences';
 import { closeRecords, openRecords, workspace } from './records';
 import { offerUpgrade } from './upgrade';
 
-/**
- * `recoveryCode` stays until the user says that they have saved it.
- * `hasExpired` says that the server, and not the user, signed them out.
- */
-export const useAccount = create(() => ({
-  user: null,
-  recoveryCode: null,
-  hasExpired: false,
-}));
+/** `recoveryCode` stays until the user says that they have saved it. */
+export const useAccount = create(() => ({ user: null, recoveryCode: null }));
 
 export const publicApi = createApi({ baseUrl: SERVER_URL });
 
@@ -29,7 +22,7 @@ async function enter({ user, token, recoveryCode = null }) {
     { user, token },
     { onUnauthorized: expire, onHeld: ({ limit }) => offerUpgrade(limit) }
   );
-  useAccount.setState({ user, recoveryCode, hasExpired: false });
+  useAccount.setState({ user, recoveryCode });
 }
 
 /** Signs out on this device. The outbox stays, for the same account's return. */
@@ -56,8 +49,9 @@ async function expire() {
   // The token dies before a deletion is answered. Leaving now would erase nothing.
   await deletion?.catch(() => {});
   if (!workspace()) return;
-  useAccount.setState({ hasExpired: true });
-  return leave();
+  // Stored before the token goes: the user may not look until the next launch.
+  await setPreference('wasSignedOutByServer', true);
+  if (workspace()) await leave();
 }
 
 /** Another browser tab has changed the user, signed out, or signed in as someone else. */
@@ -90,6 +84,7 @@ export async function signInThrough(path, body) {
   await writeSecret('recoveryCode', session.recoveryCode);
   await writeSecret('token', session.token);
   await setPreference('hasSignedIn', true);
+  await setPreference('wasSignedOutByServer', false);
   await enter(session);
 }
 

@@ -7,6 +7,7 @@ export const usePreferences = create(() => ({
   theme: 'system',
   lastTab: null,
   hasSignedIn: false,
+  wasSignedOutByServer: false,
   nearbyPrompts: false,
   notifications: false,
 }));

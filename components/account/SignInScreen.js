@@ -5,21 +5,22 @@ import Notice from '@/components/ui/Notice';
 import SubmitButton from '@/components/ui/SubmitButton';
 import { credentials } from '@/core/schemas/accounts';
 import { useForm } from '@/hooks/useForm';
-import { signInThrough, useAccount } from '@/stores/account';
+import { signInThrough } from '@/stores/account';
+import { usePreferences } from '@/stores/preferences';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
 
 const BLANK = { email: '', password: '' };
 
 export default function SignInScreen() {
-  const hasExpired = useAccount((state) => state.hasExpired);
+  const wasSignedOut = usePreferences((state) => state.wasSignedOutByServer);
   const form = useForm(credentials, BLANK, (body) =>
     signInThrough('/auth/login', body)
   );
 
   return (
     <AccountPage isEntrance title="Welcome back">
-      {hasExpired && (
+      {wasSignedOut && (
         <Notice>
           You were signed out. Your notes and photos are safe on this device:
           sign in again to pick up where you left off.
