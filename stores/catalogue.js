@@ -1,16 +1,25 @@
 import { create } from 'zustand';
-import { createFinder } from '@/core/search/finder';
+import { openColumns, packColumns } from '@/core/catalogue/summaries';
+import { createFinder, indexWords } from '@/core/search/finder';
 import { openDeviceCopy } from '@/lib/catalogue/deviceCopy';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { onReconnect } from './connection';
 import { workspace } from './records';
 
-function indexed(summaries) {
-  const { version = null, meta = null, colleges = [] } = summaries ?? {};
+const NO_SUMMARIES = {
+  version: null,
+  meta: null,
+  columns: packColumns([]),
+  wordIndex: indexWords([]),
+};
+
+function indexed({ version, meta, columns, wordIndex }) {
+  const colleges = openColumns(columns);
   const byId = Object.create(null);
   for (const college of colleges) byId[college.id] = college;
-  return { version, meta, colleges, byId, finder: createFinder(colleges) };
+  const finder = createFinder(colleges, wordIndex);
+  return { version, meta, colleges, byId, finder };
 }
 
 /**
@@ -21,7 +30,7 @@ function indexed(summaries) {
 export const useCatalogue = create(() => ({
   status: 'loading',
   hasDetails: false,
-  ...indexed(null),
+  ...indexed(NO_SUMMARIES),
 }));
 
 function show({ summaries, hasDetails }) {

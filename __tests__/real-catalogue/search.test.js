@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { createFinder } from '../../core/search/finder.js';
 import { NICKNAMES } from '../../core/search/nicknames.js';
-import { prepareSearch } from '../../core/search/prepare.js';
 import { buildCatalogue } from '../../server/catalogue/build.js';
-import { namesFound } from '../support/searchColleges.js';
+import { namesFound, storedFinder } from '../support/searchColleges.js';
 
 const { colleges } = await buildCatalogue(
   process.env.CATALOGUE_DIR ?? '../shared/catalogue'
 );
-const finder = createFinder(prepareSearch(colleges));
+const finder = storedFinder(colleges);
 const search = (q) => namesFound(finder, { q });
 
 for (const file of ['search-queries.json', 'search-queries-more.json']) {

@@ -1,4 +1,5 @@
-import { createFinder } from '../../core/search/finder.js';
+import { openColumns, packColumns } from '../../core/catalogue/summaries.js';
+import { createFinder, indexWords } from '../../core/search/finder.js';
 import { prepareSearch } from '../../core/search/prepare.js';
 
 const UNREPORTED = {
@@ -27,18 +28,21 @@ const UNREPORTED = {
   applicants: null,
 };
 
-/** A finder over invented colleges, each of which reports only what is given. */
-export function finderOf(colleges) {
-  return createFinder(
-    prepareSearch(
-      colleges.map((college, at) => ({
-        ...UNREPORTED,
-        id: `c${1000 + at}`,
-        ...college,
-      }))
-    )
-  );
+/** A finder over whole colleges, by way of the form in which a device keeps them. */
+export function storedFinder(colleges) {
+  const ordered = prepareSearch(colleges);
+  return createFinder(openColumns(packColumns(ordered)), indexWords(ordered));
 }
+
+/** A finder over invented colleges, each of which reports only what is given. */
+export const finderOf = (colleges) =>
+  storedFinder(
+    colleges.map((college, at) => ({
+      ...UNREPORTED,
+      id: `c${1000 + at}`,
+      ...college,
+    }))
+  );
 
 export const namesFound = (finder, request) =>
   finder.find(request).items.map(({ name }) => name);

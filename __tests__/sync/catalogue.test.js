@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openColumns } from '../../core/catalogue/summaries.js';
 import { createApi } from '../../lib/api/createApi.js';
 import { openDeviceCopy } from '../../lib/catalogue/deviceCopy.js';
 import { importCatalogue } from '../../server/catalogue/load.js';
@@ -44,10 +45,9 @@ async function setUp(t) {
       Object.assign(device, state)
     );
     device.refresh = () => copy.refresh(api);
+    device.colleges = () => openColumns(device.summaries.columns);
     device.college = (id) =>
-      copy.readCollege(
-        device.summaries.colleges.find((college) => college.id === id)
-      );
+      copy.readCollege(device.colleges().find((college) => college.id === id));
   };
   await device.restart();
 
@@ -75,7 +75,7 @@ test('after one download, a restart reads no details and every profile is there'
   device.reads = [];
   await device.restart();
   assert.deepEqual(device.reads, ['summaries', 'detailsVersion']);
-  for (const { id } of device.summaries.colleges) {
+  for (const { id } of device.colleges()) {
     assert.deepEqual(
       await device.college(id),
       (await student.get(`/colleges/${id}`)).body
@@ -95,10 +95,7 @@ test('search works before the details, which resume after a restart', async (t) 
   device.before[DETAILS] = fail;
   await assert.rejects(device.refresh());
   await device.restart();
-  assert.deepEqual(
-    [device.summaries.colleges.length, device.hasDetails],
-    [40, false]
-  );
+  assert.deepEqual([device.colleges().length, device.hasDetails], [40, false]);
 
   device.before = {};
   await device.refresh();

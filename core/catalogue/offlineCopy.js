@@ -4,6 +4,7 @@
  * and reads one college by parsing one small shard.
  */
 import { SUMMARY_FIELDS } from './college.js';
+import { plainSummary } from './summaries.js';
 
 const SHARD_COUNT = 128;
 
@@ -11,9 +12,6 @@ const SHARD_COUNT = 128;
 export const shardOf = (id) =>
   [...id].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 65521, 0) %
   SHARD_COUNT;
-
-export const toSummary = (college) =>
-  Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, college[field]]));
 
 const isGroup = (value) => value?.constructor === Object;
 
@@ -40,7 +38,8 @@ export function packDetails(colleges) {
 }
 
 /** The whole College, from its summary and its parsed shard. */
-export function withDetails({ search, ...college }, { paths, rows }) {
+export function withDetails(summary, { paths, rows }) {
+  const college = plainSummary(summary);
   const values = rows[college.id];
   paths.forEach(([field, key], index) => {
     if (key) (college[field] ??= {})[key] = values[index];

@@ -1,10 +1,16 @@
 import { applyFilters } from './filters.js';
 import { createMatcher } from './matcher.js';
 import { sortColleges } from './sorts.js';
+import { packWordIndex } from './wordIndex.js';
 
-/** Searches summaries that are in the order that prepareSearch gave them. */
-export function createFinder(summaries) {
-  const open = summaries.filter((college) => !college.closed);
+const openOnes = (summaries) => summaries.filter((college) => !college.closed);
+
+export const indexWords = (summaries) =>
+  packWordIndex(openOnes(summaries).map((college) => college.search));
+
+/** Searches summaries in the order that prepareSearch gave them, by their `indexWords`. */
+export function createFinder(summaries, wordIndex) {
+  const open = openOnes(summaries);
   // Browsing needs no matcher, so the first screen doesn't wait for one.
   let match;
 
@@ -23,7 +29,7 @@ export function createFinder(summaries) {
     } = {}) {
       const view = { tuitionRate: filters.tuitionRate, priceFor };
       const matches =
-        q.trim() === '' ? open : (match ??= createMatcher(open))(q);
+        q.trim() === '' ? open : (match ??= createMatcher(open, wordIndex))(q);
       const { items, unreported } = applyFilters(matches, filters, view);
       return {
         items: sortColleges(items, sort, view).slice(offset, offset + limit),

@@ -1,7 +1,7 @@
 import { looserReadings } from './readings.js';
 import { createScorer, describeCollege } from './score.js';
 import { wholeNameMark } from './searchKey.js';
-import { createWordIndex } from './wordIndex.js';
+import { openWordIndex } from './wordIndex.js';
 import { queryWords } from './words.js';
 
 // Rows come best known first, so matches past these keep that order unscored.
@@ -16,21 +16,18 @@ const startsCommonWord = (typed) =>
 const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
 
 /** Returns a function from typed text to the matching colleges, best first. */
-export function createMatcher(colleges) {
+export function createMatcher(colleges, wordIndex) {
   const keys = colleges.map((college) => college.search);
   const allRows = keys.map((_, row) => row);
-  // Building it costs twenty scans, so it waits for the first typo, which needs it.
-  let index;
+  const index = openWordIndex(wordIndex);
   const described = new Array(keys.length);
 
   function rowsMatching(words) {
-    const telling =
-      index &&
-      words
-        .filter(
-          (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
-        )
-        .sort((a, b) => b.length - a.length)[0];
+    const telling = words
+      .filter(
+        (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
+      )
+      .sort((a, b) => b.length - a.length)[0];
     let rows = telling ? index.rowsWithPrefix(telling) : allRows;
     for (const word of words) {
       if (word === telling) continue;
@@ -65,7 +62,6 @@ export function createMatcher(colleges) {
     if (first?.named || first?.score >= CONVINCING_SCORE || rest.length > 0) {
       return scored.map(({ row }) => row).concat(rest);
     }
-    index ??= createWordIndex(keys);
     // A guess is listed only where it beats everything that matches as typed.
     const guesses = looserReadings(words, index, { foundNothing: !first }).map(
       (reading) => read(reading.words, reading.cost)

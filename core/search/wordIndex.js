@@ -13,8 +13,8 @@ function isOneEditApart(a, b) {
   );
 }
 
-/** Every word of the search keys, and the rows that hold it. */
-export function createWordIndex(keys) {
+/** Every word of the search keys and the rows that hold it, as text. Made at import. */
+export function packWordIndex(keys) {
   const rowsByWord = new Map();
   keys.forEach((key, row) => {
     const words = key.split(' ');
@@ -27,6 +27,13 @@ export function createWordIndex(keys) {
       else rowsByWord.set(word, [row]);
     }
   });
+  return JSON.stringify(
+    [...rowsByWord].map(([word, rows]) => [word, JSON.stringify(rows)])
+  );
+}
+
+export function openWordIndex(packed) {
+  const rowsByWord = new Map(JSON.parse(packed));
   // One string, because the engine scans it far faster than a loop could.
   const vocabulary = ` ${[...rowsByWord.keys()].join(' ')} `;
 
@@ -49,7 +56,7 @@ export function createWordIndex(keys) {
     /** The rows with a word that starts with `prefix`, in order. */
     rowsWithPrefix(prefix) {
       const rows = wordsHolding(` ${prefix}`).flatMap((word) =>
-        rowsByWord.get(word)
+        JSON.parse(rowsByWord.get(word))
       );
       return [...new Set(Uint32Array.from(rows).sort())];
     },

@@ -10,7 +10,8 @@ const shardKey = (index) => `shard-${index}`;
 
 /**
  * The catalogue as this device keeps it. `onChange` gets `{summaries, hasDetails}`,
- * where `summaries` is `{version, meta, colleges}`, or null until the first download.
+ * where `summaries` is `{version, meta, columns, wordIndex}`, or null until the first
+ * download.
  */
 export async function openDeviceCopy(database, onChange) {
   const read = (key) => database.read(COLLECTION, key);
@@ -30,7 +31,7 @@ export async function openDeviceCopy(database, onChange) {
       headers: summaries ? { 'If-None-Match': `"${summaries.version}"` } : {},
     });
     if (status === 304) return summaries;
-    if (!Array.isArray(data?.colleges))
+    if (!data?.columns)
       throw new Error('The list of colleges came incomplete.');
     return data;
   }

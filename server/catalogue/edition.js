@@ -7,19 +7,19 @@ import { createGzip, gunzip, gunzipSync } from 'node:zlib';
 import {
   packDetails,
   shardOf,
-  toSummary,
   withDetails,
 } from '../../core/catalogue/offlineCopy.js';
-import { createFinder } from '../../core/search/finder.js';
+import { openColumns, packColumns } from '../../core/catalogue/summaries.js';
+import { createFinder, indexWords } from '../../core/search/finder.js';
 import { prepareSearch } from '../../core/search/prepare.js';
 
 export const decompress = promisify(gunzip);
 
-/** `{...fields, [name]: items}` as JSON, an item at a time to spare memory. */
-function* jsonPieces(fields, name, items) {
-  yield JSON.stringify({ ...fields, [name]: [] }).slice(0, -2);
-  for (const [index, item] of items.entries()) {
-    yield (index > 0 ? ',' : '') + JSON.stringify(item);
+/** `{version, shards}` as JSON, a shard at a time to spare memory. */
+function* detailPieces(version, shards) {
+  yield `{"version":"${version}","shards":[`;
+  for (const [index, shard] of shards.entries()) {
+    yield (index > 0 ? ',' : '') + JSON.stringify(shard);
   }
   yield ']}';
 }
@@ -28,24 +28,26 @@ const compress = (pieces) => pipeline(pieces, createGzip(), buffer);
 
 export async function packEdition({ meta, colleges: unordered }) {
   const ordered = prepareSearch(unordered);
-  const colleges = ordered.map(toSummary);
+  const columns = packColumns(ordered);
+  const wordIndex = indexWords(ordered);
   const shards = packDetails(ordered);
 
   const hash = createHash('sha256');
-  for (const part of [meta, ...colleges, ...shards])
+  for (const part of [meta, columns, wordIndex, ...shards])
     hash.update(JSON.stringify(part));
   const version = hash.digest('hex').slice(0, 20);
 
   const [summaries, details] = await Promise.all([
-    compress(jsonPieces({ version, meta }, 'colleges', colleges)),
-    compress(jsonPieces({ version }, 'shards', shards)),
+    compress([JSON.stringify({ version, meta, columns, wordIndex })]),
+    compress(detailPieces(version, shards)),
   ]);
   return { version, summaries, details };
 }
 
 /** The edition, with what is needed to search it and to read its colleges. */
 export async function openEdition({ version, summaries, details }) {
-  const { meta, colleges } = JSON.parse(await decompress(summaries));
+  const { meta, columns, wordIndex } = JSON.parse(await decompress(summaries));
+  const colleges = openColumns(columns);
   const byId = new Map(colleges.map((summary) => [summary.id, summary]));
 
   let shards;
@@ -55,6 +57,6 @@ export async function openEdition({ version, summaries, details }) {
     return withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]));
   }
 
-  const finder = createFinder(colleges);
+  const finder = createFinder(colleges, wordIndex);
   return { version, summaries, details, meta, byId, finder, college };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { plainSummary } from '../../core/catalogue/summaries.js';
 import { collegesQuery, toFindRequest } from '../../core/schemas/colleges.js';
 import { collegeId } from '../../core/schemas/fields.js';
 import { notFound } from '../errors.js';
@@ -48,10 +49,7 @@ export default async function catalogueRoutes(app) {
     async (request) => {
       const { finder } = await app.catalogue.current();
       const found = finder.find(toFindRequest(request.query));
-      return {
-        ...found,
-        items: found.items.map(({ search, ...summary }) => summary),
-      };
+      return { ...found, items: found.items.map(plainSummary) };
     }
   );
 

@@ -3,21 +3,25 @@ import { test } from 'node:test';
 import {
   packDetails,
   shardOf,
-  toSummary,
   withDetails,
 } from '../../../core/catalogue/offlineCopy.js';
+import { openColumns, packColumns } from '../../../core/catalogue/summaries.js';
 import { buildSample } from '../../../server/catalogue/sample/index.js';
 
 const { colleges } = buildSample();
 
 test('a summary and its shard give back the whole college', () => {
   const shards = packDetails(colleges);
-  for (const college of colleges) {
-    const summary = toSummary(college);
-    const shard = JSON.parse(shards[shardOf(college.id)]);
-    assert.deepEqual(withDetails(summary, shard), college);
-    assert.deepEqual(summary, toSummary(college));
-  }
+  const whole = openColumns(packColumns(colleges)).map((summary) =>
+    withDetails(summary, JSON.parse(shards[shardOf(summary.id)]))
+  );
+  assert.deepEqual(whole, colleges);
+});
+
+test('a column is not parsed until one of its fields is read', () => {
+  const [first] = openColumns({ ...packColumns(colleges), city: 'not JSON' });
+  assert.equal(first.name, colleges[0].name);
+  assert.throws(() => first.city, SyntaxError);
 });
 
 test('ids spread evenly over the shards', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { toSummary } from '../../../core/catalogue/offlineCopy.js';
+import { plainSummary } from '../../../core/catalogue/summaries.js';
 import { withDefaultWeights } from '../../../core/categories.js';
 import { aboutMeForm } from '../../../core/schemas/aboutMe.js';
 import { familyPrice } from '../../../core/profile/familyPrice.js';
@@ -17,7 +17,7 @@ import {
 
 test('the family’s price comes from a summary, and says what it is', () => {
   const price = (college, aboutMe) => {
-    const { label, amount } = familyPrice(toSummary(college), told(aboutMe));
+    const { label, amount } = familyPrice(plainSummary(college), told(aboutMe));
     return [label, amount];
   };
   const incomeBracket = '30001-48000';

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { shardOf, withDetails } from '../../../core/catalogue/offlineCopy.js';
+import { openColumns } from '../../../core/catalogue/summaries.js';
 import { sampleFiles } from '../../../server/catalogue/sample/index.js';
 import { federalFolder } from '../../support/federalFiles.js';
 import { startServer } from '../../support/server.js';
@@ -58,7 +59,7 @@ test('the offline copy is compressed, cached by ETag, and equals the profiles', 
   });
   assert.equal(again.status, 304);
 
-  const [summary] = summaries.body.colleges;
+  const [summary] = openColumns(summaries.body.columns);
   const shard = JSON.parse(details.body.shards[shardOf(summary.id)]);
   assert.deepEqual(
     withDetails(summary, shard),
