@@ -39,6 +39,20 @@ test('in-state tuition differs from in-district at 269 colleges', () => {
   );
 });
 
+test('campuses with the very same earnings say that they share them', () => {
+  const seen = new Map();
+  for (const college of colleges) {
+    const { earnings6, earnings10 } = college.outcomes;
+    if (earnings6 === null || earnings10 === null) continue;
+    const twin = seen.get(`${earnings6} ${earnings10}`);
+    seen.set(`${earnings6} ${earnings10}`, college);
+    for (const { name, campus } of twin ? [twin, college] : [])
+      assert.ok(campus.sharesAidRecords, name);
+  }
+  assert.ok(named('University of Florida-Online').campus.sharesAidRecords);
+  assert.equal(MIT.campus.sharesAidRecords, false);
+});
+
 test('a price for a whole program is never a year’s tuition', () => {
   const byProgram = colleges.filter(
     ({ costs }) => costs.program?.tuition != null

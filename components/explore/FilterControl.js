@@ -13,7 +13,7 @@ function explainPrice({ incomeBracket, homeState }) {
   const whose = incomeBracket ? 'at your family’s income' : 'on average';
   const publics = homeState
     ? 'Public colleges in other states count at their out-of-state price before aid.'
-    : 'At public colleges this is for in-state students.';
+    : 'At public colleges this is for in-state or in-district students.';
   return `A year’s cost with housing, after grants, ${whose}. ${publics}`;
 }
 

@@ -69,6 +69,8 @@ export const SUMMARY_FIELDS = [
   'gradRate',
   'netPrice',
   'netPriceByIncome',
+  // How much less tuition is in its own district, which net prices then assume.
+  'districtDiscount',
   'fields',
   'closed',
   'search',

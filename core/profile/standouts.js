@@ -4,6 +4,7 @@ import { formatMoney, formatNumber, formatPercent } from '../format.js';
 import { netPriceApplies } from './familyPrice.js';
 import { FEW_STUDENTS } from './figures/admissions.js';
 import { readFigure } from './figures/index.js';
+import { acrossCampuses } from './identity.js';
 import { shareInWords } from './phrases.js';
 import { fieldInWords } from './sections/academics.js';
 import { netPriceId } from './sections/netPrice.js';
@@ -75,8 +76,11 @@ const RULES = [
     category: 'value',
     strength: (figure) =>
       above(figure, Math.max(3000, figure.median?.value * 0.15)),
-    text: ({ text }) =>
-      `Borrowers typically leave owing ${text}. How much of an aid offer is loans?`,
+    text: ({ text }, college) =>
+      acrossCampuses(
+        college,
+        `borrowers typically leave owing ${text}. How much of an aid offer is loans?`
+      ),
     reason: beside,
   },
   {
@@ -151,8 +155,11 @@ const RULES = [
     figure: 'outcomes.earnings10',
     category: 'value',
     strength: (figure) => below(figure, figure.median?.value * 0.15),
-    text: ({ text }) =>
-      `Former students typically earn ${text} after ten years. Where did last year’s graduates find work?`,
+    text: ({ text }, college) =>
+      acrossCampuses(
+        college,
+        `former students typically earn ${text} after ten years. Where did last year’s graduates find work?`
+      ),
     reason: beside,
   },
   {

@@ -29,12 +29,6 @@ export const residenciesAt = (college) =>
     );
   });
 
-/** How much less a resident of the college's own district pays than others in its state. */
-export function districtDiscount({ tuitionIn, costs: { tuitionInDistrict } }) {
-  if (tuitionIn === null || tuitionInDistrict === null) return 0;
-  return Math.max(0, tuitionIn - tuitionInDistrict);
-}
-
 /** Each way to attend whose every cost is reported: `{residency, living, paths, total}`. */
 export function stickerPrices(college) {
   return residenciesAt(college).flatMap((residency) =>

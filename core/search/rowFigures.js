@@ -1,5 +1,5 @@
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
-import { familyPrice } from '../profile/familyPrice.js';
+import { familyPrice, netPriceResidency } from '../profile/familyPrice.js';
 import { tuitionLabel } from './chosenFilters.js';
 import { FILTER_BY_ID, tuitionOf } from './filters.js';
 
@@ -15,11 +15,10 @@ const acceptance = (college) =>
 
 export function priceFigure(college, { aboutMe }) {
   const { amount, caption } = familyPrice(college, aboutMe);
-  return figure(
-    amount < 0 ? 'aid exceeds the cost' : caption,
-    amount,
-    formatMoney
-  );
+  const belowZero = [netPriceResidency(college), 'aid exceeds the cost']
+    .filter(Boolean)
+    .join(', ');
+  return figure(amount < 0 ? belowZero : caption, amount, formatMoney);
 }
 
 const OPTIONAL_FIGURES = {

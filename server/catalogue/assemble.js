@@ -1,4 +1,5 @@
 import { readCollege } from './figures/college.js';
+import { findSharedAidIds } from './figures/place.js';
 import { similarMedians } from './medians.js';
 import { describeSources, scorecardYear } from './provenance.js';
 import { SOURCES } from './sources.js';
@@ -20,8 +21,11 @@ export function assembleCatalogue(tables) {
     SOURCES.map(({ id }) => [id, tables[id]?.year ?? null])
   );
   years.scorecard = scorecardYear(joined, years.prices);
+  const sharedAidIds = findSharedAidIds(joined);
 
-  const colleges = joined.map((rows) => readCollege({ ...rows, years }));
+  const colleges = joined.map((rows) =>
+    readCollege({ ...rows, years, sharedAidIds })
+  );
   const open = colleges.filter(({ closed }) => !closed);
   return {
     meta: {

@@ -89,6 +89,19 @@ test('the family’s price and a program’s price appear only where they add so
   assert.equal(rows['costs.program.tuition'][1].isMissing, false);
 });
 
+test('an in-district price is not passed off as the state’s', () => {
+  const rows = rowsOf([{ ...STATE, districtDiscount: 900 }, STATE], {
+    homeState: 'OH',
+    incomeBracket: '0-30000',
+  });
+  const notes = (id) => rows[id].map(({ note }) => note);
+  assert.deepEqual(notes('familyPrice'), [
+    'in-district, at your income',
+    'at your income',
+  ]);
+  assert.deepEqual(notes('netPrice'), ['in-district', 'in-state']);
+});
+
 test('namesakes are told apart by their towns', () => {
   const namesakes = colleges.filter(({ name }) => name === PRIVATE.name);
   assert.deepEqual(

@@ -56,6 +56,22 @@ test('the family’s price comes from a summary, and says what it is', () => {
   ]);
 });
 
+test('a price that assumes the district says so, even to a family in the state', () => {
+  const summary = toSummary({ ...STATE, districtDiscount: 3000 });
+  const incomeBracket = '0-30000';
+  for (const aboutMe of [
+    {},
+    { homeState: 'OH' },
+    { incomeBracket },
+    { incomeBracket, homeState: 'OH' },
+  ]) {
+    const { label, caption } = familyPrice(summary, told(aboutMe));
+    assert.match(label, /in-district/i);
+    assert.match(caption, /^in-district/);
+  }
+  assert.equal(familyPrice(summary, told({ homeState: 'TX' })).kind, 'sticker');
+});
+
 const parse = (typed) =>
   aboutMeForm.safeParse({
     homeState: '',
@@ -128,6 +144,16 @@ test('a high price is asked about at the family’s own income', () => {
     told({ incomeBracket: '0-30000' })
   );
   assert.match(text, /at our income is \$90,000/);
+});
+
+test('a question about debt that campuses share says whose it is', () => {
+  const college = {
+    ...PRIVATE,
+    aidStats: { ...PRIVATE.aidStats, medianDebt: 90000 },
+    campus: { ...PRIVATE.campus, sharesAidRecords: true },
+  };
+  const [{ text }] = tourQuestions(college, meta, withDefaultWeights(), told());
+  assert.match(text, /^Across all campuses, borrowers .* \$90,000/);
 });
 
 test('a community college is not faulted for students who transfer', () => {

@@ -135,7 +135,10 @@ test('in-district tuition shows only where it differs', () => {
 });
 
 test('a family in the state may or may not be in the district', () => {
-  const college = changed(STATE, 'costs', { tuitionInDistrict: 900 });
+  const college = {
+    ...changed(STATE, 'costs', { tuitionInDistrict: 900 }),
+    districtDiscount: STATE.tuitionIn - 900,
+  };
   const family = { homeState: 'OH' };
   const costs = section('costs', college, family);
   assert.match(costs.detail, /own district pay \$900/);
@@ -144,6 +147,10 @@ test('a family in the state may or may not be in the district', () => {
   assert.match(
     block(section('netPrice', college, family), 'bars').caption,
     /assume in-district tuition/
+  );
+  assert.match(
+    section('netPrice', college, family).lead,
+    /^In-district families/
   );
 });
 
@@ -162,6 +169,10 @@ test('debt and earnings that campuses share are never one campus’s own', () =>
   assert.match(section('aid', college).lead, /^Across all campuses/);
   assert.match(
     shownFigures(section('overview', college))['outcomes.earnings10'].qualifier,
+    /all campuses/
+  );
+  assert.match(
+    shownFigures(section('aid', college)).monthlyPayment.qualifier,
     /all campuses/
   );
   assert.doesNotMatch(section('aid', STATE).lead, /campuses/);

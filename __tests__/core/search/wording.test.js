@@ -71,4 +71,8 @@ test('a row tells zero from unreported, and explains a negative price', () => {
     text: '−$1,200',
     label: 'aid exceeds the cost',
   });
+  const inDistrict = (netPrice) =>
+    figures({ type: 'public', districtDiscount: 900, netPrice })[1].label;
+  assert.equal(inDistrict(5000), 'in-district, after aid');
+  assert.equal(inDistrict(-5), 'in-district, aid exceeds the cost');
 });

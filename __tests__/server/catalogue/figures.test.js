@@ -74,6 +74,26 @@ test('in-state tuition is not the in-district price', async (t) => {
   const college = await collegeWith(t, { CHG2AY3: 15000 }, 'ic2023_ay.csv');
   assert.equal(college.tuitionIn, 15000);
   assert.equal(college.costs.tuitionInDistrict, 12400);
+  assert.equal(college.districtDiscount, 2600);
+  assert.equal((await collegeWith(t, {})).districtDiscount, 0);
+});
+
+test('campuses with one federal aid id share its records, whatever NUMBRANCH says', async (t) => {
+  const ids = ['001535', '001535', '002025', 'NA'];
+  const folder = await federalFolder(t, {
+    'scorecard.csv': sampleFiles()['scorecard.csv'].map((row, at) => ({
+      ...row,
+      NUMBRANCH: 1,
+      OPEID6: ids[at] ?? 'NA',
+    })),
+  });
+  const sharing = (await buildCatalogue(folder)).colleges.filter(
+    ({ campus }) => campus.sharesAidRecords && !campus.mainCampusId
+  );
+  assert.deepEqual(
+    sharing.map(({ id }) => id),
+    ['900001', '900002']
+  );
 });
 
 test('a college’s prices never mix two files', async (t) => {

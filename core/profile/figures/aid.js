@@ -1,16 +1,12 @@
 import { formatMoney } from '../../format.js';
 import { INCOMES } from '../aboutMe.js';
+import { netPriceResidency } from '../familyPrice.js';
 import { LOAN_TERMS, LOAN_TERMS_IN_WORDS, monthlyPayment } from '../loan.js';
-import { districtDiscount } from '../sticker.js';
 
 const NET_PRICE =
   'What students paid for a year, living costs included, after grants and scholarships. Loans are not taken off. Below zero, grants were more than the costs. At a school that charges by program, it is for up to a year of the largest one.';
 const AIDED =
   'Full-time first-years who got federal grants or loans. At a public college, only those paying in-state or in-district tuition, counted at the lower of the two.';
-
-const residencyIfPublic = (college) =>
-  college.type === 'public' &&
-  (districtDiscount(college) > 0 ? 'in-district' : 'in-state');
 
 /** Federal aid records are kept by institution, so each campus shows its whole college's. */
 export const allCampusesIfShared = ({ campus }) =>
@@ -23,7 +19,7 @@ const netPrice = (id, label) => ({
   meaning: NET_PRICE,
   covers: AIDED,
   source: 'netPrice',
-  qualifier: residencyIfPublic,
+  qualifier: netPriceResidency,
 });
 
 export const NET_PRICE_FIGURES = [
@@ -95,7 +91,10 @@ export const AID_FIGURES = [
     meaning: `Our example of paying off the median debt at ${LOAN_TERMS_IN_WORDS}. Your rate depends on the year you borrow.`,
     covers: BORROWERS,
     source: 'debt',
-    qualifier: () => `at ${LOAN_TERMS_IN_WORDS}`,
+    qualifier: (college) =>
+      [`at ${LOAN_TERMS_IN_WORDS}`, allCampusesIfShared(college)]
+        .filter(Boolean)
+        .join(', '),
     arithmetic: ({ aidStats: { medianDebt } }) =>
       `${formatMoney(medianDebt)} repaid in ${LOAN_TERMS.years * 12} equal payments, with interest of ${LOAN_TERMS.yearlyRate * 100}% a year`,
   },

@@ -4,7 +4,7 @@ import { netPriceApplies, residencyAt } from '../familyPrice.js';
 import { stickerArithmetic } from '../figures/costs.js';
 import { stateOf } from '../identity.js';
 import { capitalize, sentences } from '../phrases.js';
-import { districtDiscount, residenciesAt, stickerPrices } from '../sticker.js';
+import { residenciesAt, stickerPrices } from '../sticker.js';
 import { ask, breakdown, facts, gap, isReported, meters } from './blocks.js';
 
 /** What to say of money at an academy that reports no price. */
@@ -42,7 +42,7 @@ function byProgram({ college, read }) {
 
 // A home state doesn't tell whether a family lives in the college's district.
 const isOwnRate = (college, residency, rateId) =>
-  rateId === residency && !(rateId === 'inState' && districtDiscount(college));
+  rateId === residency && !(rateId === 'inState' && college.districtDiscount);
 
 function tuitionInWords(college, residency) {
   const { tuitionIn, tuitionOut } = college;
@@ -165,7 +165,7 @@ export function costs(context) {
     lead: tuitionInWords(college, residency),
     detail: sentences(
       residency !== 'outOfState' &&
-        districtDiscount(college) > 0 &&
+        residenciesAt(college).some(({ id }) => id === 'inDistrict') &&
         `Those who live in its own district pay ${formatMoney(college.costs.tuitionInDistrict)}.`,
       college.costs.year && `These are ${college.costs.year} prices.`,
       college.netPrice !== null &&

@@ -1,9 +1,12 @@
 import { formatMoney } from '../../format.js';
 import { INCOMES } from '../aboutMe.js';
-import { familyPrice, netPriceApplies } from '../familyPrice.js';
+import {
+  familyPrice,
+  netPriceApplies,
+  netPriceResidency,
+} from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
-import { districtDiscount } from '../sticker.js';
 import { ask, bars, isReported, links, meters, note, tiles } from './blocks.js';
 import { academyTerms } from './costs.js';
 
@@ -40,7 +43,10 @@ function priceInWords(college, aboutMe) {
   if (kind === 'sticker') return outOfStateInWords(college, amount);
   if (amount === null) return {};
   const families =
-    college.type === 'public' ? `${stateOf(college)} families` : 'Families';
+    {
+      'in-district': 'In-district families',
+      'in-state': `${stateOf(college)} families`,
+    }[netPriceResidency(college)] ?? 'Families';
   const who =
     kind === 'bracket'
       ? `${families} with your income`
@@ -65,7 +71,7 @@ function priceInWords(college, aboutMe) {
 }
 
 function residentsOnly(college) {
-  const discount = districtDiscount(college);
+  const discount = college.districtDiscount;
   return sentences(
     `For ${stateOf(college)} residents only.`,
     discount > 0 &&

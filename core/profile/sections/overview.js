@@ -2,7 +2,6 @@ import { countOf } from '../../words.js';
 import { describeAboutMe } from '../aboutMe.js';
 import { kindOf, studentNoun } from '../identity.js';
 import { sentences } from '../phrases.js';
-import { districtDiscount } from '../sticker.js';
 import { ask, isReported, meters } from './blocks.js';
 import { academyTerms } from './costs.js';
 import { familyPriceFigure } from './netPrice.js';
@@ -51,11 +50,7 @@ function priceAtAGlance(context) {
       return { ...price, qualifier: 'grants were more than the costs' };
     const period = college.costs.program ? 'up to a year' : 'a year';
     const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
-    const basis =
-      price.id !== 'stickerOut' && districtDiscount(college) > 0
-        ? 'in its district'
-        : 'with living costs';
-    return qualified(price, `${period} ${basis}`, aid);
+    return qualified(price, `${period} with living costs`, aid);
   }
   const tuition = read(isFromAway ? 'tuitionOut' : 'tuitionIn');
   const listed = [tuition, read('costs.program.price')].find(isReported);

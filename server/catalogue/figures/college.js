@@ -24,6 +24,7 @@ import { level } from './level.js';
 import { campus, lat, lon, setting } from './place.js';
 import {
   costs,
+  districtDiscount,
   netPrice,
   netPriceByIncome,
   roomBoard,
@@ -113,6 +114,7 @@ export const readCollege = group({
   gradRate: byLength(rate, 'C150_'),
   netPrice,
   netPriceByIncome,
+  districtDiscount,
   fields,
   closed: (rows) =>
     operating(rows) === 0 || active(rows) === CLOSED_IN_DIRECTORY,

@@ -25,6 +25,17 @@ const campusCount = scorecard.number('NUMBRANCH');
 const isBranch = ({ id }) => id.length > MAIN_CAMPUS_ID_LENGTH;
 const region = scorecard.number('REGION');
 
+const aidId = scorecard.text('OPEID6');
+
+/** The federal aid ids that several campuses have. Debt and earnings are kept by them. */
+export function findSharedAidIds(colleges) {
+  const seen = new Set();
+  const shared = new Set();
+  for (const id of colleges.map(aidId).filter(Boolean))
+    (seen.has(id) ? shared : seen).add(id);
+  return shared;
+}
+
 export const lat = derived([coordinates], (degrees) => degrees[0]);
 export const lon = derived([coordinates], (degrees) => degrees[1]);
 export const setting = derived(
@@ -54,5 +65,9 @@ export const campus = group({
   serviceAcademy: (rows) => region(rows) === SERVICE_SCHOOLS_REGION,
   mainCampusId: (rows) =>
     isBranch(rows) ? rows.id.slice(0, MAIN_CAMPUS_ID_LENGTH) : null,
-  sharesAidRecords: (rows) => isBranch(rows) || campusCount(rows) > 1,
+  // NUMBRANCH leaves out an online arm or a seminary that has its own UNITID.
+  sharesAidRecords: (rows) =>
+    isBranch(rows) ||
+    campusCount(rows) > 1 ||
+    rows.sharedAidIds.has(aidId(rows)),
 });

@@ -19,6 +19,13 @@ export const tuitionIn = price('CHG2AY3', 'TUITIONFEE_IN');
 export const tuitionOut = price('CHG3AY3', 'TUITIONFEE_OUT');
 export const roomBoard = price('CHG5AY3', 'ROOMBOARD_ON');
 
+const tuitionInDistrict = price('CHG1AY3', 'TUITIONFEE_IN');
+const lessInDistrict = derived(
+  [tuitionIn, tuitionInDistrict],
+  (inState, inDistrict) => Math.max(0, inState - inDistrict)
+);
+export const districtDiscount = (rows) => lessInDistrict(rows) ?? 0;
+
 const books = price('CHG4AY3', 'BOOKSUPPLY');
 const otherOnCampus = price('CHG6AY3', 'OTHEREXPENSE_ON');
 const roomBoardOffCampus = price('CHG7AY3', 'ROOMBOARD_OFF');
@@ -65,7 +72,7 @@ export const costs = group({
   year: (rows) =>
     schoolYear(hasIpedsPrices(rows) ? rows.years.prices : rows.years.scorecard),
   source: (rows) => (hasIpedsPrices(rows) ? 'prices' : 'scorecard'),
-  tuitionInDistrict: price('CHG1AY3', 'TUITIONFEE_IN'),
+  tuitionInDistrict,
   books,
   otherOnCampus,
   roomBoardOffCampus,
