@@ -11,6 +11,7 @@ import Text from '@/components/ui/Text';
 import { RADIUS, READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { requestCamera, takePicture } from '@/lib/device/camera';
 import { pickPhotos } from '@/lib/device/photoLibrary';
+import { whenRunning } from '@/lib/device/viewfinder';
 import DarkRoom from './DarkRoom';
 
 function NoCamera({ onPick, onClose, children }) {
@@ -45,6 +46,7 @@ function NoCamera({ onPick, onClose, children }) {
  */
 export default function CameraCapture({ hint, fallback, onCapture, onClose }) {
   const camera = useRef(null);
+  const viewfinder = useRef(null);
   const [isAllowed, setIsAllowed] = useState(null);
   const [isReady, setIsReady] = useState(false);
   const [isShooting, setIsShooting] = useState(false);
@@ -53,6 +55,13 @@ export default function CameraCapture({ hint, fallback, onCapture, onClose }) {
   useEffect(() => {
     requestCamera().then(setIsAllowed, () => setIsAllowed(false));
   }, []);
+
+  async function enableShutter() {
+    // Null if the camera was closed, or failed, while it was starting.
+    if (!viewfinder.current) return;
+    await whenRunning(viewfinder.current);
+    setIsReady(true);
+  }
 
   async function shoot() {
     setIsShooting(true);
@@ -77,13 +86,13 @@ export default function CameraCapture({ hint, fallback, onCapture, onClose }) {
         </NoCamera>
       ) : (
         <>
-          <View style={styles.fill}>
+          <View ref={viewfinder} style={styles.fill}>
             {isAllowed && (
               <CameraView
                 ref={camera}
                 facing="back"
                 responsiveOrientationWhenOrientationLocked
-                onCameraReady={() => setIsReady(true)}
+                onCameraReady={enableShutter}
                 onMountError={() => setIsAllowed(false)}
                 style={styles.fill}
               />
