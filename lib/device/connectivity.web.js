@@ -1,9 +1,10 @@
 // NetInfo listens only to navigator.connection, which can miss going offline.
 export function watchConnectivity(onChange) {
-  const report = () => onChange(navigator.onLine);
+  // Not navigator.onLine: after a brief drop, it is true again before either event.
+  const report = ({ type }) => onChange(type === 'online');
   const events = ['online', 'offline'];
   events.forEach((event) => window.addEventListener(event, report));
-  report();
+  onChange(navigator.onLine);
   return () =>
     events.forEach((event) => window.removeEventListener(event, report));
 }
