@@ -13,9 +13,10 @@ export async function refile({ id: collegeId, name }, status) {
   const previous =
     useRecords.getState().records.listEntry[collegeId]?.status ?? null;
   if (status === previous) return;
-  if (!(await write(fileCollege, { collegeId, status }))) return;
+  // First, or the Undo on screen would for a moment be that of the move before.
   showToast(describeMove(name, previous, status), {
     label: 'Undo',
     onPress: () => write(fileCollege, { collegeId, status: previous }),
   });
+  await write(fileCollege, { collegeId, status });
 }
