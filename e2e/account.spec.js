@@ -34,8 +34,8 @@ test('a student signs up, signs out, and resets a forgotten password', async ({
   ).toBeVisible();
 
   await button(page, 'I forgot my password').click();
-  await field(page, 'Email').fill('new.student@example.com');
   await field(page, 'Recovery code').fill(code.toLowerCase());
+  await field(page, 'Email').fill('new.student@example.com');
   await field(page, 'New password').fill('another long password');
   await button(page, 'Reset password').click();
   await button(page, 'I’ve saved it').click();

@@ -1,7 +1,14 @@
 import { startFamily } from '../__tests__/support/family.js';
 import { addRatedVisit } from '../__tests__/support/ratedVisits.js';
 import { addNote } from '../__tests__/support/visits.js';
-import { button, expectAccessible, shown, tab } from './support/app.js';
+import {
+  button,
+  expectAccessible,
+  keepToastsUp,
+  pickCollege,
+  shown,
+  tab,
+} from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const STATE = 'Alderbrook State University';
@@ -17,10 +24,7 @@ const radar = (page) => page.getByRole('img', { name: /^Radar chart/ });
 async function add(page, ...names) {
   for (const name of names) {
     await button(page, 'Add a college').click();
-    const picker = page.getByRole('dialog', { name: 'Add to Compare' });
-    await picker.locator('input').fill(name);
-    await picker.getByText(name, { exact: true }).click();
-    await expect(picker).toBeHidden();
+    await pickCollege(page, name);
   }
 }
 
@@ -35,6 +39,7 @@ test('Acceptance 4: Compare limit', async ({ server, openDevice }) => {
   await expect(shown(page, 'Remove one first')).toBeVisible();
 
   await page.goto(`${server.url}/app/college/sample-02`);
+  await keepToastsUp(page);
   await button(page, 'Add to Compare').click();
   await expect(shown(page, 'Remove one first')).toBeVisible();
   await button(page, 'Open').click();

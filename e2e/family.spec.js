@@ -9,6 +9,8 @@ import {
 import {
   button,
   expectAccessible,
+  pickCollege,
+  reconnect,
   shown,
   syncBadge,
   tab,
@@ -28,12 +30,6 @@ const PARENT_AMBER = 'rgb(138, 75, 0)';
 async function enterCode(page, code) {
   await page.getByLabel('Invite code').fill(code);
   await button(page, 'Ask to follow').click();
-}
-
-async function pickCollege(page, name) {
-  const picker = page.getByRole('dialog', { name: 'Which college?' });
-  await picker.locator('input').fill(name);
-  await picker.getByRole('button', { name }).first().click();
 }
 
 test('Acceptance 5: Invite code, then a proposal and a recommendation', async ({
@@ -128,9 +124,7 @@ test('Acceptance 7: Shared live visit, through a restart with no signal', async 
   );
   await addLibraryPhoto(parentPage, await photoBytes());
   const photo = entries(studentPage).first();
-  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 64, {
-    timeout: 5000,
-  });
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 64);
   const badge = photo.getByRole('img', { name: 'By Pat Guardian' });
   await expect(badge).toHaveText('PG');
   await expect(badge).toHaveCSS('background-color', PARENT_AMBER);
@@ -151,8 +145,7 @@ test('Acceptance 7: Shared live visit, through a restart with no signal', async 
 
   await succeeded(student.patch(`/visits/${visit.id}`, { state: 'completed' }));
   await parentPage.unroute(isApi);
-  await parentPage.context().setOffline(true);
-  await parentPage.context().setOffline(false);
+  await reconnect(parentPage);
   for (const page of [studentPage, parentPage]) {
     await expect(entries(page)).toHaveCount(3);
     await expect(page.getByRole('timer')).toHaveCount(0);
@@ -171,8 +164,8 @@ test('A shared feed stays in order, holds still, and outlasts a dropped download
   } = await openSharedVisit(server, openDevice);
   for (let stop = 1; stop <= 12; stop += 1) {
     await addNote(parent, visit, { text: `Stop ${stop}.` });
+    await expect(entries(page).first()).toContainText(`Stop ${stop}.`);
   }
-  await expect(entries(page).first()).toContainText('Stop 12.');
   const reading = entries(page).filter({ hasText: 'Stop 6.' });
   await page.getByTestId('feed').hover();
   await page.mouse.wheel(0, 400);
@@ -214,6 +207,7 @@ test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {
 
   await expect(shown(parentPage, 'This visit isn’t here')).toBeVisible();
   await parentPage.unroute('**/entries');
+  await reconnect(parentPage);
   await button(parentPage, 'Back').click();
   await expect(parentPage.getByLabel('Invite code')).toBeVisible();
   await expect(parentPage.locator('body')).not.toContainText(
@@ -222,7 +216,7 @@ test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {
 
   await syncBadge(parentPage).click();
   await expect(shown(parentPage, 'Still queued')).toBeVisible();
-  await expect(shown(parentPage, 'You don’t have access to this.')).toBeVisible(
-    { timeout: 15_000 }
-  );
+  await expect(
+    shown(parentPage, 'You don’t have access to this.')
+  ).toBeVisible();
 });

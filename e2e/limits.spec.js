@@ -23,7 +23,9 @@ async function openProfile(page, { name }) {
     .or(page.getByRole('textbox'))
     .first()
     .fill(name);
-  await shown(page, name, { exact: true }).first().click();
+  // Rows move until the results have caught up with the typing.
+  const best = page.getByRole('main').getByRole('link').first();
+  await best.getByText(name, { exact: true }).click();
 }
 
 async function someColleges(account, count) {

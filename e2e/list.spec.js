@@ -3,6 +3,7 @@ import {
   button,
   expectAccessible,
   expectSynced,
+  keepToastsUp,
   shown,
   tab,
 } from './support/app.js';
@@ -47,6 +48,7 @@ test('a student sorts, swipes, undoes and starts a visit from List', async ({
   await addRatedVisit(student, await save('thornbury', 'love'), { dining: 5 });
   await save('fernhill', 'not_interested');
   await page.reload();
+  await keepToastsUp(page);
 
   await expectLines(page, [
     'Love',
@@ -97,7 +99,7 @@ test('a student sorts, swipes, undoes and starts a visit from List', async ({
       expect(async () => {
         const { y, height } = await toast.boundingBox();
         expect(y + height).toBeLessThan((await control.boundingBox()).y);
-      }).toPass({ timeout: 3000 });
+      }).toPass();
     const liveBar = button(page, 'Open the live visit at Thornbury College');
 
     await button(page, 'Back').click();

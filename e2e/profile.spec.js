@@ -22,7 +22,6 @@ test('every tab opens offline for a college never opened, and is accessible', as
   server,
   openDevice,
 }) => {
-  test.slow();
   const page = await openDevice();
   const downloading = page.waitForResponse('**/catalogue/details');
   await signIn(page, server, await server.signUp());

@@ -138,6 +138,7 @@ test('the ranking explains itself, and follows the weights offline', async ({
 
   await test.step('one drag re-sorts as it goes, and makes one sync item', async () => {
     await button(page, 'Weights').click();
+    await slider(page, 'Academics').hover();
     const { x, y, width, height } = await slider(
       page,
       'Academics'

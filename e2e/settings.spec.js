@@ -6,27 +6,10 @@ import { addPhoto, addVisit } from '../__tests__/support/visits.js';
 import { buildDemo } from '../server/demo/index.js';
 import { button, expectAccessible, shown, tab } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { storedOnDevice } from './support/storage.js';
 
 const row = (page, name) => page.getByRole('button', { name });
 const nameField = (scope) => scope.getByRole('textbox', { name: 'Your name' });
-
-/** How many values the browser holds for accounts. */
-const storedOnDevice = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result))
-      );
-    let count = 0;
-    for (const { name } of await indexedDB.databases()) {
-      if (!name.startsWith('account-')) continue;
-      const database = await result(indexedDB.open(name));
-      count += await result(
-        database.transaction('stored').objectStore('stored').count()
-      );
-    }
-    return count;
-  });
 
 test('Settings: name, theme, Premium, export and deletion', async ({
   server,
@@ -109,6 +92,8 @@ test('signing up and in through a provider', async ({ openDevice }) => {
 
   await button(page, 'Continue with Google').click();
   await expect(tab(page, 'Dashboard')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.context().close();
   await Promise.all([server.stop(), provider.stop()]);
 });
 

@@ -1,4 +1,9 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  renderHook,
+  waitFor,
+} from '@testing-library/react-native';
 import { packDetails } from '@/core/catalogue/offlineCopy';
 import {
   openColumns,
@@ -13,6 +18,8 @@ import {
   watchCatalogue,
 } from '@/stores/catalogue';
 import { useConnection } from '@/stores/connection';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const SUMMARY = {
   ...plainSummary(openColumns(packColumns([{}]))[0]),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { after, mock, test } from 'node:test';
 import { setPremium } from '../../server/billing/premium.js';
 import { linkFamily, propose } from '../support/family.js';
 import { startServer } from '../support/server.js';
@@ -11,6 +11,9 @@ import {
   minutesAgo,
   succeeded,
 } from '../support/visits.js';
+
+// A clock that stands still, so that no day ends during a test.
+mock.timers.enable({ apis: ['Date'], now: Date.now() });
 
 const server = await startServer();
 after(server.stop);

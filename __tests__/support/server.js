@@ -5,6 +5,7 @@ import { loadAtStart } from '../../server/catalogue/load.js';
 import { readConfig } from '../../server/config.js';
 import { openServices } from '../../server/services.js';
 import { createInstallation } from './installation.js';
+import { MIDDAY_ZONE } from './midday.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -21,6 +22,7 @@ export function clientFor(url, token) {
       method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
+        'x-time-zone': MIDDAY_ZONE,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
         ...headers,

@@ -27,6 +27,33 @@ export const syncBadge = (page) =>
 export const expectSynced = (page) =>
   expect(syncBadge(page)).toHaveAccessibleName('Everything is synced');
 
+/** A brief drop in the signal, after which the app retries at once. */
+export async function reconnect(page) {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+}
+
+/** Until the page is reloaded, a toast stays however slowly the test gets to it. */
+export const keepToastsUp = (page) =>
+  page.evaluate(() => {
+    const TOAST_MS = [4000, 8000];
+    const start = window.setTimeout;
+    window.setTimeout = (action, ms, ...args) =>
+      start(action, TOAST_MS.includes(ms) ? 600_000 : ms, ...args);
+  });
+
+/** Searches the open picker for a college, and chooses it. */
+export async function pickCollege(page, name) {
+  const picker = page
+    .getByRole('dialog')
+    .filter({ has: page.getByLabel('Search colleges') });
+  await picker.getByLabel('Search colleges').fill(name);
+  // The full list gives way a moment after typing, and would take a click with it.
+  await expect(picker.getByRole('button').nth(9)).toBeHidden();
+  await picker.getByText(name, { exact: true }).first().click();
+  await expect(picker).toBeHidden();
+}
+
 /** Sets the browser's font size to 200%, for pages loaded from now on. */
 export async function enlargeText(page) {
   const session = await page.context().newCDPSession(page);

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { MIDDAY_ZONE } from '../../__tests__/support/midday.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -17,7 +18,7 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: 'en-US',
-  timezoneId: 'America/New_York',
+  timezoneId: MIDDAY_ZONE,
   reducedMotion: 'reduce',
   serviceWorkers: 'block',
 };

@@ -2,6 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import { startServer } from '../../__tests__/support/server.js';
 import { signIn } from './app.js';
 import { PHONE } from './browser.js';
+import { addJitter } from './jitter.js';
+import { storeBeforeLeaving } from './storage.js';
 
 export { expect };
 
@@ -24,6 +26,8 @@ export const test = base.extend({
     await use(async (account, options) => {
       const context = await browser.newContext({ ...PHONE, ...options });
       contexts.push(context);
+      context.on('page', storeBeforeLeaving);
+      if (process.env.JITTER) await context.addInitScript(addJitter);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
       if (account) await signIn(page, server, account);
