@@ -5,6 +5,7 @@ import { readSecret, writeSecret } from '@/lib/device/secrets';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { setPreference } from './preferences';
 import { closeRecords, openRecords, workspace } from './records';
+import { revoke } from './revocations';
 import { offerUpgrade } from './upgrade';
 
 /** `recoveryCode` stays until the user says that they have saved it. */
@@ -72,7 +73,10 @@ export async function resumeAccount() {
     readSecret('token'),
     readSecret('recoveryCode'),
   ]);
-  if (user && token) await enter({ user, token, recoveryCode });
+  if (!token) return;
+  if (user) await enter({ user, token, recoveryCode });
+  // An iPhone's keychain outlives the app, so this is from before a reinstall.
+  else await revoke(token).then(leave);
 }
 
 /** Posts to one of the /auth routes, and opens the account that it returns. */
@@ -102,8 +106,5 @@ export async function dismissRecoveryCode() {
 }
 
 export async function signOut() {
-  const { api } = workspace();
-  await leave();
-  // Offline, the token is forgotten here and never used again.
-  api.post('/auth/logout').catch(() => {});
+  await Promise.all([revoke(workspace().token), leave()]);
 }

@@ -7,6 +7,7 @@ import { useCampusPresence } from '@/hooks/useCampusPresence';
 import { watchGroupKeys } from '@/lib/device/groupKeys';
 import { prepareToOpenOffline } from '@/lib/device/openOffline';
 import { launch, useLaunch } from '@/stores/launch';
+import { watchRevocations } from '@/stores/revocations';
 import { watchServerConfig } from '@/stores/serverConfig';
 import AppFrame from './AppFrame';
 
@@ -21,6 +22,7 @@ export default function RootNavigator() {
       launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
   }, [isReady]);
   useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
+  useEffect(() => (isReady ? watchRevocations() : undefined), [isReady]);
   useEffect(() => watchGroupKeys(), []);
   useCampusPresence(isReady);
 

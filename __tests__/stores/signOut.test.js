@@ -1,0 +1,96 @@
+// Signing out on a phone, against the real server.
+import { waitFor } from '@testing-library/react-native';
+import { newPhone, restartApp } from '../support/native/appProcess';
+
+// Node's own loader, since the server's test helpers cannot run inside Jest's.
+const load = process.getBuiltinModule('node:module').createRequire(__filename);
+const { createInstallation } = load('../support/installation.js');
+const { clientFor } = load('../support/server.js');
+const { signUpAt, spawnServer } = load('../support/serverProcess.js');
+
+const keychain = require('../support/native/secureStore');
+
+let installation, server, student;
+
+beforeAll(async () => {
+  installation = await createInstallation({ embedded: true });
+  server = await spawnServer(installation.settings);
+  student = await signUpAt(server.url);
+});
+
+afterAll(async () => {
+  await server.stop();
+  await installation.remove();
+});
+
+const setOnline = (isOnline) =>
+  require('@/stores/connection').useConnection.setState({ isOnline });
+
+async function launch({ isOnline }) {
+  restartApp();
+  jest.doMock('expo-secure-store', () => keychain);
+  jest.doMock('@/lib/api/serverUrl', () => ({ SERVER_URL: server.url }));
+  setOnline(isOnline);
+  const account = require('@/stores/account');
+  await account.resumeAccount();
+  require('@/stores/revocations').watchRevocations();
+  return account;
+}
+
+/** Signs in on a new phone that believes itself offline, and so syncs nothing. */
+async function signedIn() {
+  newPhone();
+  const account = await launch({ isOnline: false });
+  await account.signInThrough('/auth/login', student.credentials);
+  return { ...account, token: await keychain.getItemAsync('token') };
+}
+
+const statusFor = async (token) =>
+  (await clientFor(server.url, token).get('/sync')).status;
+
+async function expectRevoked(token) {
+  await waitFor(
+    async () =>
+      expect(await keychain.getItemAsync('tokensToRevoke')).toBeNull(),
+    { timeout: 20_000 }
+  );
+  expect(await statusFor(token)).toBe(401);
+  expect(await keychain.getItemAsync('token')).toBeNull();
+}
+
+test('tokens given up offline are revoked when the connection returns', async () => {
+  const { signInThrough, signOut, token } = await signedIn();
+  await signOut();
+  await signInThrough('/auth/login', student.credentials);
+  const second = await keychain.getItemAsync('token');
+  await signOut();
+  expect(await statusFor(token)).toBe(200);
+
+  setOnline(true);
+  await expectRevoked(token);
+  await expectRevoked(second);
+  expect(await statusFor(student.token)).toBe(200);
+});
+
+test('or at the next launch', async () => {
+  const { signOut, token } = await signedIn();
+  await signOut();
+  await launch({ isOnline: true });
+  await expectRevoked(token);
+});
+
+test('a token that the server has already revoked is dropped', async () => {
+  const { signOut, token } = await signedIn();
+  await signOut();
+  await clientFor(server.url, token).post('/auth/logout');
+  setOnline(true);
+  await expectRevoked(token);
+});
+
+test('a token left in the keychain by a removed app is revoked', async () => {
+  const { token } = await signedIn();
+  await require('@/stores/records').closeRecords();
+  newPhone();
+  await launch({ isOnline: true });
+  await expectRevoked(token);
+});
