@@ -17,6 +17,10 @@ test('6,181 of 6,429 colleges are open', () => {
   assert.equal(named('Notre Dame College').closed, true);
 });
 
+test('the import has nothing to warn of', () => {
+  assert.deepEqual(catalogue.notes, []);
+});
+
 test('branches and territories have coordinates', () => {
   assert.equal(
     count(({ campus }) => campus.mainCampusId),

@@ -17,7 +17,7 @@ function defineSource(
   id,
   title,
   signature,
-  { gaps = IPEDS_GAPS, neverMissing = [] } = {}
+  { gaps = IPEDS_GAPS, neverMissing = [], optional = [] } = {}
 ) {
   const columns = new Map();
   const column = (name, parse) => {
@@ -31,6 +31,7 @@ function defineSource(
     signature,
     gaps: new Set(gaps),
     neverMissing,
+    optional,
     columns,
     column,
     number: (name) => column(name, parseWholeNumber),
@@ -44,7 +45,12 @@ export const scorecard = defineSource(
   'scorecard',
   'College Scorecard',
   ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'UGDS'],
-  { gaps: SCORECARD_GAPS, neverMissing: ['INSTNM', 'CITY', 'STABBR'] }
+  {
+    gaps: SCORECARD_GAPS,
+    neverMissing: ['INSTNM', 'CITY', 'STABBR'],
+    // In the official file, but an extract that leaves it out is still whole.
+    optional: ['C150_L4_PELL'],
+  }
 );
 export const directory = defineSource('directory', 'IPEDS Directory', [
   'CYACTIVE',

@@ -42,6 +42,14 @@ test('a college that gives mostly certificates is not thereby a trade school', a
   );
 });
 
+test('a two-year college’s Pell graduation rate is read where the file has it', async (t) => {
+  const { outcomes } = await collegeWith(t, {
+    C150_4_PELL: 'NA',
+    C150_L4_PELL: 0.31,
+  });
+  assert.equal(outcomes.gradRatePell, 0.31);
+});
+
 test('a net price may be negative or zero', async (t) => {
   const college = await collegeWith(t, {
     NPT41_PUB: -1200,

@@ -22,6 +22,7 @@ const build = async (t, changes) =>
 const asScorecard = (content) => ({ 'scorecard.csv': content });
 const instead = (name, content) => ({ 'scorecard.csv': null, [name]: content });
 const firstHalf = (content) => content.slice(0, content.length / 2);
+const utf16 = (text) => Buffer.from(`\uFEFF${text}`, 'utf16le');
 const reversed = (row) => Object.fromEntries(Object.entries(row).reverse());
 
 describe('the same colleges come from', () => {
@@ -51,10 +52,19 @@ describe('the same colleges come from', () => {
     'a lower-case, padded header': asScorecard(
       CSV.replace(/.*/, (header) => `${header.toLowerCase()}  `)
     ),
+    'Excel’s “Unicode Text”': instead(
+      'scorecard.txt',
+      utf16(toCsv(ROWS, { delimiter: '\t' }).replaceAll('\n', '\r\n'))
+    ),
+    'big-endian UTF-16 in a zip': instead(
+      'a.zip',
+      toZip({ 'a.csv': utf16(CSV).swap16() })
+    ),
     'decomposed accents': asScorecard(CSV.normalize('NFD')),
     'a folder with other files in it': {
       'codes.csv': 'code,label\n1,Yes\n',
       'README.md': '',
+      'read me.txt': '"Figures for 2023\n',
     },
   };
   for (const [form, changes] of Object.entries(forms)) {
@@ -76,6 +86,10 @@ describe('the message names the file and the cause for', () => {
     'a cut in a row': [
       asScorecard(CSV.slice(0, -90)),
       /^scorecard.csv: row 41: .* cut short/,
+    ],
+    'a cut in a text file': [
+      instead('a.txt', CSV.slice(0, -90)),
+      /^a.txt: row 41: .* cut short/,
     ],
     'a cut between rows': [
       asScorecard(ROWS.slice(0, 20)),
@@ -123,7 +137,7 @@ describe('the message names the file and the cause for', () => {
       asScorecard(Buffer.from(CSV, 'latin1')),
       /^scorecard.csv: row 21: .* not UTF-8/,
     ],
-    'UTF-16': [
+    'UTF-16 with no byte order mark': [
       asScorecard(Buffer.from(CSV, 'utf16le')),
       /^scorecard.csv: it is not UTF-8/,
     ],
@@ -202,4 +216,29 @@ test('the Scorecard file is enough, and the notes say what is lacking', async (t
   assert.equal(colleges[0].tuitionOut, 37200);
   assert.equal(colleges[0].athletics.division, null);
   assert.match(notes.join(), /Found no IPEDS Admissions file/);
+});
+
+test('a note is made only where something may be amiss', async (t) => {
+  const remarks = async (changes) =>
+    (await build(t, changes)).notes.filter((note) =>
+      /^(Skipped|Took)/.test(note)
+    );
+  const codes = { 'codes.csv': 'code,label\n1,Yes\n' };
+  assert.deepEqual(await remarks({ ...codes, 'copy.csv': CSV }), []);
+  assert.deepEqual(await remarks({ ...codes, 'adm2023.csv': null }), [
+    'Skipped codes.csv: it has no UNITID column.',
+  ]);
+  assert.match(
+    (await remarks({ 'new.csv': ROWS.map(({ UGDS, ...row }) => row) })).join(),
+    /^Skipped new.csv: it lacks UGDS/
+  );
+});
+
+test('a lost column is named, unless it is optional', async (t) => {
+  const { notes } = await build(
+    t,
+    asScorecard(ROWS.map(({ PCTPELL, ...row }) => row))
+  );
+  assert.match(notes.join(), /scorecard.csv lacks .*\bPCTPELL/);
+  assert.doesNotMatch(notes.join(), /C150_L4_PELL/);
 });

@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
 import yauzl from 'yauzl';
 
-const DATA_FILE = /\.(csv|tsv|xlsx|zip|csv\.gz)$/i;
+const DATA_FILE = /\.(csv|tsv|txt|xlsx|zip|csv\.gz)$/i;
 // Hidden files, Excel's lock files and the Mac's folder in a zip.
 const LITTER = /(^|[\\/])(\.|~\$|__MACOSX|node_modules)/;
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { CatalogueError } from '../CatalogueError.js';
 import { scorecard, SOURCES } from '../sources.js';
 import { yearInName } from '../years.js';
@@ -7,7 +8,7 @@ import { lackingColumns, TableReader } from './table.js';
 
 // Other files are passed over, but one with such a name was meant for us.
 const PUBLISHED_NAME =
-  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_ay)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.csv(\.gz)?$/i;
+  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_ay)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.(csv|txt)(\.gz)?$/i;
 
 const SYSTEM_CAUSES = {
   ENOENT: 'there is no such file or folder',
@@ -28,35 +29,48 @@ async function naming(name, work) {
   }
 }
 
-function whyUnknown(header) {
-  if (!header) return 'it has no UNITID column';
+/** What a header lacks to be of the kind of file that it nearly is, if there is one. */
+function nearMiss(header) {
   const nearest = SOURCES.map((source) => ({
     source,
-    lacking: lackingColumns(source, header),
+    lacking: lackingColumns(source, header ?? []),
   })).find(
     ({ source, lacking }) => lacking.length <= source.signature.length / 2
   );
-  return nearest
-    ? `it lacks ${nearest.lacking.join(' and ')}, which the ${nearest.source.title} file has`
-    : 'it has none of the columns that the catalogue uses';
+  return (
+    nearest &&
+    `it lacks ${nearest.lacking.join(' and ')}, which the ${nearest.source.title} file has`
+  );
 }
 
-async function readContent(content, notes) {
+const whyUnrelated = (header) =>
+  header
+    ? 'it has none of the columns that the catalogue uses'
+    : 'it has no UNITID column';
+
+async function readContent(content, { notes, unrelated }) {
   const { name, modified } = content;
   if (isTooLarge(content)) {
     notes.push(`Skipped ${name}: a workbook this large must be saved as CSV.`);
     return [];
   }
   const reader = new TableReader();
-  await readRows(content, (cells) => reader.add(cells));
+  // Excel's "Unicode Text" is a .txt, but so is a read-me.
+  const isProse = () =>
+    /\.txt$/i.test(name) && !reader.header && !PUBLISHED_NAME.test(name);
+  await readRows(content, (cells) => reader.add(cells)).catch((error) => {
+    if (!isProse()) throw error;
+  });
   const { header, tables, rowsRead } = reader;
 
-  if (rowsRead === 0) throw new Error('it is empty');
+  if (rowsRead === 0 && !isProse()) throw new Error('it is empty');
   if (tables[0]?.rows.size === 0)
     throw new Error('it has no rows, so it is cut short');
   if (tables.length === 0) {
-    if (PUBLISHED_NAME.test(name)) throw new Error(whyUnknown(header));
-    notes.push(`Skipped ${name}: ${whyUnknown(header)}.`);
+    const lacks = nearMiss(header);
+    const why = lacks ?? whyUnrelated(header);
+    if (PUBLISHED_NAME.test(name)) throw new Error(why);
+    (lacks ? notes : unrelated).push(`Skipped ${name}: ${why}.`);
   }
   const year = name.split(/[\\/]/).map(yearInName).findLast(Boolean) ?? null;
   return tables.map((table) => ({ ...table, name, year, modified }));
@@ -80,7 +94,7 @@ function keepNewer(tables, table, notes) {
   const { id, title } = table.source;
   const rival = tables[id];
   if (!rival || isNewer(table, rival)) tables[id] = table;
-  if (rival) {
+  if (rival && !isDeepStrictEqual(rival.rows, table.rows)) {
     const older = tables[id] === table ? rival : table;
     notes.push(
       `Took ${tables[id].name} over ${older.name}, as the newer ${title} file.`
@@ -92,16 +106,19 @@ function keepNewer(tables, table, notes) {
 export async function readTables(location) {
   const tables = {};
   const notes = [];
+  const unrelated = [];
   for (const file of await naming(location, () => findFiles(location))) {
     await naming(file.name, async () => {
       for await (const content of contentsOf(file)) {
         const found = await naming(content.name, () =>
-          readContent(content, notes)
+          readContent(content, { notes, unrelated })
         );
         for (const table of found) keepNewer(tables, table, notes);
       }
     });
   }
+  // Only then may one of them have been meant for us.
+  if (SOURCES.some(({ id }) => !tables[id])) notes.push(...unrelated);
   if (!tables.scorecard) {
     throw new CatalogueError(
       [

@@ -1,5 +1,6 @@
-import { Readable } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { DecodeStream } from 'encoding-sniffer';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 
@@ -22,9 +23,10 @@ export async function readRows(content, onRow) {
 }
 
 async function* textOf(bytes) {
-  const decoder = new TextDecoder();
-  for await (const chunk of bytes) {
-    yield decoder.decode(chunk, { stream: true }).replace(/\r\n?/g, '\n');
+  // UTF-8, unless a byte order mark says UTF-16.
+  const decoder = new DecodeStream({ userEncoding: 'utf-8' });
+  for await (const text of pipeline(bytes, decoder, () => {})) {
+    yield text.replace(/\r\n?/g, '\n');
   }
 }
 

@@ -23,7 +23,9 @@ function emptyTable(source, header) {
   return {
     source,
     columns,
-    absent: columns.filter(({ index }) => index < 0).map(({ name }) => name),
+    absent: columns
+      .filter(({ name, index }) => index < 0 && !source.optional.includes(name))
+      .map(({ name }) => name),
     rows: new Map(),
   };
 }
