@@ -57,7 +57,7 @@ test('the family’s price comes from a summary, and says what it is', () => {
 });
 
 test('a price that assumes the district says so, even to a family in the state', () => {
-  const summary = toSummary({ ...STATE, districtDiscount: 3000 });
+  const summary = plainSummary({ ...STATE, districtDiscount: 3000 });
   const incomeBracket = '0-30000';
   for (const aboutMe of [
     {},
