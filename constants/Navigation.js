@@ -14,6 +14,3 @@ export const TABS_BY_ROLE = {
     { name: 'compare', label: 'Compare', icon: 'compare-arrows' },
   ],
 };
-
-/** Screens draw their own header, which grows with the text. */
-export const STACK_OPTIONS = { headerShown: false };

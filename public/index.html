@@ -32,14 +32,6 @@
       #root {
         display: flex;
       }
-      /* The router hides a covered screen with display: none, in which every row
-         measures nothing, so a long list would draw them all. This keeps its layout. */
-      @supports (content-visibility: hidden) {
-        #root [aria-hidden='true'][style*='display: none'] {
-          display: flex !important;
-          content-visibility: hidden;
-        }
-      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Divider } from 'react-native-paper';
 import CatalogueGate from '@/components/explore/CatalogueGate';
 import CountAndSort from '@/components/explore/CountAndSort';
@@ -50,31 +51,37 @@ export default function ListScreen() {
 
   return (
     <CatalogueGate>
-      <SectionList
-        sections={groups.map(({ interest, colleges }) => ({
-          key: interest.id,
-          interest,
-          data: colleges,
-        }))}
-        keyExtractor={(college) => college.id}
-        renderSectionHeader={heading}
-        renderItem={({ item, section }) => (
-          <SavedRow college={item} status={section.key} onMore={setActingOn} />
-        )}
-        ItemSeparatorComponent={Separator}
-        ListHeaderComponent={
-          <CountAndSort
-            count={count}
-            sorts={LIST_SORTS}
-            sort={sort}
-            onSort={setSort}
-          />
-        }
-        initialNumToRender={8}
-        windowSize={5}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={styles.content}
-      />
+      <GestureHandlerRootView>
+        <SectionList
+          sections={groups.map(({ interest, colleges }) => ({
+            key: interest.id,
+            interest,
+            data: colleges,
+          }))}
+          keyExtractor={(college) => college.id}
+          renderSectionHeader={heading}
+          renderItem={({ item, section }) => (
+            <SavedRow
+              college={item}
+              status={section.key}
+              onMore={setActingOn}
+            />
+          )}
+          ItemSeparatorComponent={Separator}
+          ListHeaderComponent={
+            <CountAndSort
+              count={count}
+              sorts={LIST_SORTS}
+              sort={sort}
+              onSort={setSort}
+            />
+          }
+          initialNumToRender={8}
+          windowSize={5}
+          stickySectionHeadersEnabled={false}
+          contentContainerStyle={styles.content}
+        />
+      </GestureHandlerRootView>
       <SavedActions college={actingOn} onClose={() => setActingOn(null)} />
     </CatalogueGate>
   );

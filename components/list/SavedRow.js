@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
 import FitScoreBadge from '@/components/rank/FitScoreBadge';
 import IconButton from '@/components/ui/IconButton';
@@ -16,6 +15,7 @@ import { useAboutMe } from '@/hooks/useAboutMe';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { refile } from '@/stores/refile';
+import Swipeable from './Swipeable';
 import SwipeActions from './SwipeActions';
 
 const REMOVE = { id: 'remove', label: 'Remove', icon: 'delete-outline' };

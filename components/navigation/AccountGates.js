@@ -1,11 +1,11 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { Redirect, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import RecoveryCodeScreen from '@/components/account/RecoveryCodeScreen';
-import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useUser } from '@/hooks/useUser';
 import { useAccount } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
 import { useReturnPath } from '@/stores/returnPath';
+import ScreenStack from './ScreenStack';
 
 function ToSignIn() {
   const pathname = usePathname();
@@ -37,7 +37,7 @@ export function SignedOutGate() {
   const recoveryCode = useAccount((state) => state.recoveryCode);
   const returnPath = useReturnPath((state) => state.path);
 
-  if (!user) return <Stack screenOptions={STACK_OPTIONS} />;
+  if (!user) return <ScreenStack />;
   return recoveryCode ? (
     <RecoveryCodeScreen code={recoveryCode} />
   ) : (

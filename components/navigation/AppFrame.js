@@ -3,8 +3,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import Layer from '@/components/ui/Layer';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -41,9 +40,7 @@ export default function AppFrame({ children }) {
   }, [background]);
 
   return (
-    <GestureHandlerRootView
-      style={[styles.frame, { backgroundColor: background }]}
-    >
+    <View style={[styles.frame, { backgroundColor: background }]}>
       <ThemeProvider value={routerTheme(theme)}>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={theme}>
@@ -52,7 +49,7 @@ export default function AppFrame({ children }) {
         </QueryClientProvider>
       </ThemeProvider>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

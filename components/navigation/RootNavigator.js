@@ -1,8 +1,7 @@
-import { SplashScreen, Stack } from 'expo-router';
+import { Slot, SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import ErrorState from '@/components/ui/ErrorState';
 import MessageHost from '@/components/ui/MessageHost';
-import { STACK_OPTIONS } from '@/constants/Navigation';
 import { useCampusPresence } from '@/hooks/useCampusPresence';
 import { watchGroupKeys } from '@/lib/device/groupKeys';
 import { prepareToOpenOffline } from '@/lib/device/openOffline';
@@ -28,7 +27,7 @@ export default function RootNavigator() {
 
   return (
     <AppFrame>
-      {isReady && <Stack screenOptions={STACK_OPTIONS} />}
+      {isReady && <Slot />}
       {hasFailed && (
         <ErrorState
           title="Can’t open this device’s storage"

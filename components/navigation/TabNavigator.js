@@ -1,48 +1,34 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { STACK_OPTIONS, TABS_BY_ROLE } from '@/constants/Navigation';
+import { TABS_BY_ROLE } from '@/constants/Navigation';
 import { useUser } from '@/hooks/useUser';
 import { setPreference } from '@/stores/preferences';
-import { focusedSceneLayout } from './focusedSceneLayout';
 import TabBar from './TabBar';
+import TabScenes from './TabScenes';
 
-const TAB_NAMES = [
-  ...new Set(
-    Object.values(TABS_BY_ROLE)
-      .flat()
-      .map(({ name }) => name)
-  ),
-];
+const namesOf = (tabs) => [...new Set(tabs.map(({ name }) => name))];
+const ALL_NAMES = namesOf(Object.values(TABS_BY_ROLE).flat());
 
-/** The bottom tabs of the user's role. The other role's cannot be reached, even by link. */
+/** The bottom tabs of the user's role. */
 export default function TabNavigator() {
   const tabs = TABS_BY_ROLE[useUser()?.role] ?? [];
+  const names = namesOf(tabs);
 
-  const tabBar = ({ state, navigation }) => (
+  const tabBar = (current, select) => (
     <TabBar
       tabs={tabs}
-      current={state.routes[state.index].name}
+      current={current}
       onSelect={(name) => {
-        navigation.navigate(name);
+        select(name);
         setPreference('lastTab', name);
       }}
     />
   );
 
   return (
-    <Tabs
-      screenOptions={STACK_OPTIONS}
-      screenLayout={focusedSceneLayout}
-      tabBar={tabBar}
+    <TabScenes
+      names={names}
+      barred={ALL_NAMES.filter((name) => !names.includes(name))}
       backBehavior="history"
-    >
-      {TAB_NAMES.map((name) => (
-        <Tabs.Protected
-          key={name}
-          guard={tabs.some((tab) => tab.name === name)}
-        >
-          <Tabs.Screen name={name} />
-        </Tabs.Protected>
-      ))}
-    </Tabs>
+      barBelow={tabBar}
+    />
   );
 }

@@ -1,5 +1,5 @@
-import MaterialIcons from '@react-native-vector-icons/material-icons';
 import { useTheme } from 'react-native-paper';
+import { MaterialIcons } from '@/lib/device/iconFont';
 
 /** A Material icon. It is decoration: words beside it or on its button say what it means. */
 export default function Icon({ name, size = 20, tone = 'muted', style }) {

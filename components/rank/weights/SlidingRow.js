@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { placeText, spokenScore } from '@/core/ranking/wording';
 import PlaceNumber from '../PlaceNumber';
 import ScorePill from '../ScorePill';
+import Sliding from './Sliding';
 
-// withTiming jumps straight to the end where the system asks for less motion.
-const SLIDE = { duration: 240 };
+const SLIDE_MS = 240;
 
 /** A row that slides to `top`. `climb` is the places it has gained, or lost. */
 export default function SlidingRow({
@@ -25,24 +21,18 @@ export default function SlidingRow({
   climb,
 }) {
   const { colors } = useTheme();
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateY: withTiming(top, SLIDE) }] }),
-    [top]
-  );
   const moved =
     climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
   const tone = climb > 0 ? 'pro' : 'muted';
 
   return (
-    <Animated.View
+    <Sliding
+      top={top}
+      duration={SLIDE_MS}
       accessible
       role="listitem"
       aria-label={`${placeText({ place, tied })}, ${name}, ${spokenScore({ score })}${moved}`}
-      style={[
-        styles.row,
-        { height, backgroundColor: colors.background },
-        slide,
-      ]}
+      style={[styles.row, { height, backgroundColor: colors.background }]}
     >
       <PlaceNumber place={place} />
       <Text
@@ -66,7 +56,7 @@ export default function SlidingRow({
         </View>
       )}
       <ScorePill score={score} isTop={place === 1} variant="titleSmall" />
-    </Animated.View>
+    </Sliding>
   );
 }
 

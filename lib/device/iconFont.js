@@ -1,0 +1,1 @@
+export { MaterialIcons } from '@react-native-vector-icons/material-icons';
