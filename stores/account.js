@@ -4,6 +4,7 @@ import { SERVER_URL } from '@/lib/api/serverUrl';
 import { readSecret, writeSecret } from '@/lib/device/secrets';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { setPreference } from './preferences';
+import { afterQuietStart } from './quietStart';
 import { closeRecords, openRecords, workspace } from './records';
 import { revoke } from './revocations';
 import { offerUpgrade } from './upgrade';
@@ -11,7 +12,10 @@ import { offerUpgrade } from './upgrade';
 /** `recoveryCode` stays until the user says that they have saved it. */
 export const useAccount = create(() => ({ user: null, recoveryCode: null }));
 
-export const publicApi = createApi({ baseUrl: SERVER_URL });
+export const publicApi = createApi({
+  baseUrl: SERVER_URL,
+  beforeSending: afterQuietStart,
+});
 
 async function storeUser(value) {
   const database = await deviceDatabase();

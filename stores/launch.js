@@ -1,16 +1,42 @@
 import { create } from 'zustand';
 import { TABS_BY_ROLE } from '@/constants/Navigation';
 import { resumeAccount, useAccount } from './account';
-import { loadCatalogue } from './catalogue';
+import { loadCatalogue, useCatalogue } from './catalogue';
 import { loadPreferences, usePreferences } from './preferences';
+import { beginQuietStart } from './quietStart';
+
+// Long enough to paint, and over before a thumb has reached the keyboard.
+const QUIET_MS = 750;
 
 export const useLaunch = create(() => ({ isReady: false, hasFailed: false }));
 
+/** The tab that was open last, if this user's role has it. */
+export function openingPath() {
+  const tabs = TABS_BY_ROLE[useAccount.getState().user?.role];
+  const { lastTab } = usePreferences.getState();
+  return tabs?.some(({ name }) => name === lastTab)
+    ? `/${lastTab}`
+    : '/explore';
+}
+
+/** A parent's device keeps the colleges, but nothing of their student's. */
+function opensWithoutServer() {
+  const { user } = useAccount.getState();
+  if (!user || useCatalogue.getState().status !== 'ready') return false;
+  return user.role === 'student' || openingPath() === '/explore';
+}
+
 let reading;
+let endQuietStart;
 
 /** Reads what the first screen needs from the device. Never waits on a network. */
 export function readDevice() {
-  reading ??= Promise.all([loadPreferences(), resumeAccount(), loadCatalogue()]);
+  endQuietStart ??= beginQuietStart();
+  reading ??= Promise.all([
+    loadPreferences(),
+    resumeAccount(),
+    loadCatalogue(),
+  ]);
   reading.catch(() => (reading = null));
   return reading;
 }
@@ -24,13 +50,8 @@ export async function launch() {
     console.error(error);
     useLaunch.setState({ hasFailed: true });
   }
-}
-
-/** The tab that was open last, if this user's role has it. */
-export function openingPath() {
-  const tabs = TABS_BY_ROLE[useAccount.getState().user?.role];
-  const { lastTab } = usePreferences.getState();
-  return tabs?.some(({ name }) => name === lastTab)
-    ? `/${lastTab}`
-    : '/explore';
+  // The outer timer fires once React has drawn the screens.
+  if (opensWithoutServer())
+    setTimeout(() => setTimeout(endQuietStart, QUIET_MS));
+  else endQuietStart();
 }

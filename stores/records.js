@@ -8,6 +8,7 @@ import { NOBODY } from '@/lib/family/following';
 import { openWorkspace } from '@/lib/sync/workspace';
 import { onReconnect, useConnection } from './connection';
 import { reportUnsaved } from './messages';
+import { afterQuietStart } from './quietStart';
 
 const CLOSED = {
   records: indexRecords(),
@@ -46,7 +47,14 @@ export async function openRecords({ user, token }, listeners) {
     openWorkspace({
       user,
       token,
-      device: { database, files, newId, isOnline, serverUrl: SERVER_URL },
+      device: {
+        database,
+        files,
+        newId,
+        isOnline,
+        serverUrl: SERVER_URL,
+        beforeSending: afterQuietStart,
+      },
       listeners: {
         ...listeners,
         onChange: useRecords.setState,

@@ -8,10 +8,6 @@ import { queryWords } from './words.js';
 const SCORED_MATCHES = 120;
 // A match this good is taken as meant, and no typo is looked for.
 const CONVINCING_SCORE = 3;
-// Shorter or commoner words are in so many rows that scanning beats the index.
-const SHORTEST_LOOKUP = 3;
-const startsCommonWord = (typed) =>
-  ['university', 'college'].some((word) => word.startsWith(typed));
 
 const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
 
@@ -23,14 +19,12 @@ export function createMatcher(colleges, wordIndex) {
   const described = new Array(keys.length);
 
   function rowsMatching(words) {
-    const telling = words
-      .filter(
-        (word) => word.length >= SHORTEST_LOOKUP && !startsCommonWord(word)
-      )
-      .sort((a, b) => b.length - a.length)[0];
-    let rows = telling ? index.rowsWithPrefix(telling) : allRows;
+    let rows = allRows;
     for (const word of words) {
-      if (word === telling) continue;
+      const likely = index.rowsStartingLike(word);
+      if (likely?.length < rows.length) rows = likely;
+    }
+    for (const word of words) {
       const start = ` ${word}`;
       rows = rows.filter((row) => keys[row].includes(start));
     }

@@ -13,29 +13,38 @@ function isOneEditApart(a, b) {
   );
 }
 
-/** Every word of the search keys and the rows that hold it, as text. Made at import. */
+const START_LENGTH = 3;
+
+/**
+ * The words of the search keys, and the rows in which a word has each start, as
+ * text. The words are one string, which the engine scans faster than a loop could.
+ */
 export function packWordIndex(keys) {
-  const rowsByWord = new Map();
+  const words = new Set();
+  const rowsByStart = new Map();
   keys.forEach((key, row) => {
-    const words = key.split(' ');
     // The first part is the fame, not a word.
-    for (let at = 1; at < words.length; at += 1) {
-      const word = words[at];
-      if (word.length < 2) continue;
-      const rows = rowsByWord.get(word);
-      if (rows) rows.push(row);
-      else rowsByWord.set(word, [row]);
+    for (const word of key.split(' ').slice(1)) {
+      if (word.length > 1) words.add(word);
+      if (word.length < START_LENGTH) continue;
+      const start = word.slice(0, START_LENGTH);
+      if (!rowsByStart.has(start)) rowsByStart.set(start, new Set());
+      rowsByStart.get(start).add(row);
     }
   });
-  return JSON.stringify(
-    [...rowsByWord].map(([word, rows]) => [word, JSON.stringify(rows)])
-  );
+  return {
+    vocabulary: ` ${[...words].join(' ')} `,
+    starts: JSON.stringify(
+      [...rowsByStart].map(([start, rows]) => [
+        start,
+        JSON.stringify([...rows]),
+      ])
+    ),
+  };
 }
 
-export function openWordIndex(packed) {
-  const rowsByWord = new Map(JSON.parse(packed));
-  // One string, because the engine scans it far faster than a loop could.
-  const vocabulary = ` ${[...rowsByWord.keys()].join(' ')} `;
+export function openWordIndex({ vocabulary, starts }) {
+  const rowsByStart = new Map(JSON.parse(starts));
 
   function wordsHolding(fragment) {
     const words = [];
@@ -49,16 +58,13 @@ export function openWordIndex(packed) {
   }
 
   return {
-    hasWord: (word) => rowsByWord.has(word),
-    hasPrefix: (prefix) =>
-      rowsByWord.has(prefix) || vocabulary.includes(` ${prefix}`),
+    hasWord: (word) => vocabulary.includes(` ${word} `),
+    hasPrefix: (prefix) => vocabulary.includes(` ${prefix}`),
 
-    /** The rows with a word that starts with `prefix`, in order. */
-    rowsWithPrefix(prefix) {
-      const rows = wordsHolding(` ${prefix}`).flatMap((word) =>
-        JSON.parse(rowsByWord.get(word))
-      );
-      return [...new Set(Uint32Array.from(rows).sort())];
+    /** The rows, in order, with a word that starts as `typed` does. Null if it is too short to tell. */
+    rowsStartingLike(typed) {
+      if (typed.length < START_LENGTH) return null;
+      return JSON.parse(rowsByStart.get(typed.slice(0, START_LENGTH)) ?? '[]');
     },
 
     /** Words one typo away from `typed`, or, if it is unfinished, whose start is. */

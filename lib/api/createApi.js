@@ -29,21 +29,33 @@ function errorFor(response) {
  * A client for one token, or none. `send` takes axios' options and resolves to
  * the response; the others resolve to its body. All reject with an ApiError.
  */
-export function createApi({ baseUrl, token, clock, onUnauthorized, adapter }) {
-  const http = axios.create({
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    validateStatus: null,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-    ...(adapter && { adapter }),
-  });
-
+export function createApi({
+  baseUrl,
+  token,
+  clock,
+  onUnauthorized,
+  adapter,
+  beforeSending,
+}) {
   async function send(options) {
-    const headers = { 'X-Time-Zone': timeZone(), ...options.headers };
+    await beforeSending?.();
     const sentAt = clock?.now();
-    const response = await http.request({ ...options, headers }).catch(() => {
-      throw new ApiError(0);
-    });
+    const response = await axios
+      .request({
+        baseURL: baseUrl,
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+        adapter,
+        ...options,
+        headers: {
+          'X-Time-Zone': timeZone(),
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...options.headers,
+        },
+      })
+      .catch(() => {
+        throw new ApiError(0);
+      });
 
     const serverTime = response.headers[SERVER_TIME];
     if (serverTime) clock?.correct(Date.parse(serverTime), sentAt);
