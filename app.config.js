@@ -36,7 +36,7 @@ export default {
   },
   web: { output: 'single', favicon: './assets/mark.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     'expo-sqlite',
     'expo-font',
