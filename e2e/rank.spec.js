@@ -178,7 +178,14 @@ test('the ranking explains itself, and follows the weights offline', async ({
     await expect(liveRows(page).first()).toHaveAccessibleName(
       /Wrenfield College, Fit Score 75/
     );
+  });
+
+  await test.step('Back and Done both fold the weights away', async () => {
+    await page.goBack();
+    await expect(button(page, 'Weights')).toBeFocused();
+    await button(page, 'Weights').click();
     await button(page, 'Done').click();
+    await expect(page).toHaveURL(/\/rank$/);
   });
 
   await test.step('the suggested swap can be tried and undone', async () => {
@@ -282,7 +289,7 @@ test('with no weights the profile leads to them, and three picks set them', asyn
   await expect(liveRows(page)).toHaveAccessibleName(/Fit Score 59/);
   await expect(button(page, 'Rate Value at 1 college')).toBeVisible();
 
-  await expect(page).toHaveURL(/weights=sliders/);
+  await expect(page).toHaveURL(/\/rank\/weights$/);
 
   await button(page, 'Reset to defaults').click();
   await expect(liveRows(page)).toHaveAccessibleName(/Fit Score 60/);

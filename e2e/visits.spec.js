@@ -159,7 +159,7 @@ test('a planned visit is captured, and reread on a second device', async ({
   await expect(shown(page, 'No visits planned')).toBeVisible();
   await button(page, 'Start a visit').click();
   await pickCollege(page, SECOND);
-  await button(page, `End ${FIRST} and start ${SECOND}`).click();
+  await button(page, 'End it and start').click();
   await expect(page.getByRole('heading', { name: SECOND })).toBeVisible();
   await expectSynced(page);
 

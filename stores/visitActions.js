@@ -45,8 +45,8 @@ async function offerToSwitch(live, collegeId) {
   const [running, next] = [nameOf(live.collegeId), nameOf(collegeId)];
   const agreed = await askToConfirm({
     title: 'A visit is still running',
-    message: `Only one visit can be live. Everything from ${running} is kept, and you can rate it later under Past.`,
-    confirmLabel: `End ${running} and start ${next}`,
+    message: `Starting at ${next} ends your visit to ${running}. Everything from it is kept, and you can rate it later under Past.`,
+    confirmLabel: 'End it and start',
   });
   return agreed && endVisit(live);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import Card from '@/components/ui/Card';
+import EmailAddress from '@/components/ui/EmailAddress';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
 import Photo from '@/components/ui/Photo';
@@ -12,7 +13,7 @@ import { useHasLargeText } from '@/hooks/useTextScale';
 import { showToast } from '@/stores/messages';
 import EditContactSheet from './EditContactSheet';
 
-function ContactLink({ icon, verb, text, url }) {
+function ContactLink({ icon, verb, text, url, children = text }) {
   const open = () =>
     Linking.openURL(url).catch(() =>
       showToast(`No app on this device can ${verb.toLowerCase()} ${text}.`)
@@ -26,7 +27,7 @@ function ContactLink({ icon, verb, text, url }) {
     >
       <Icon name={icon} tone="primary" />
       <Text tone="primary" style={styles.words}>
-        {text}
+        {children}
       </Text>
     </Tappable>
   );
@@ -80,7 +81,9 @@ export default function ContactCard({ contact, style }) {
           verb="Email"
           text={email}
           url={emailLink(email)}
-        />
+        >
+          <EmailAddress address={email} />
+        </ContactLink>
       )}
       <EditContactSheet
         contact={contact}

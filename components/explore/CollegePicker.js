@@ -6,6 +6,7 @@ import Sheet from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { savedFirst } from '@/core/list';
 import { cityAndState } from '@/core/search/rowFigures';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useCatalogue } from '@/stores/catalogue';
 import { useRecords } from '@/stores/records';
 import CatalogueGate from './CatalogueGate';
@@ -18,6 +19,7 @@ function Choices({ except, onPick }) {
   const finder = useCatalogue((state) => state.finder);
   const entries = useRecords((state) => state.records.listEntry);
   const [text, setText] = useState('');
+  const hasLargeText = useHasLargeText();
   const q = useDeferredValue(text);
   const colleges = savedFirst(
     finder.find({ q }).items,
@@ -37,7 +39,7 @@ function Choices({ except, onPick }) {
             title={item.name}
             detail={cityAndState(item)}
             trailing={
-              entries[item.id] ? (
+              entries[item.id] && !hasLargeText ? (
                 <InterestTag
                   status={entries[item.id].status}
                   style={styles.tag}

@@ -9,6 +9,7 @@ import Text from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useAboutMe } from '@/hooks/useAboutMe';
 import { useKeptState } from '@/hooks/useKeptState';
+import { useHasLargeText } from '@/hooks/useTextScale';
 
 const TONE = 'onPrimaryContainer';
 
@@ -20,20 +21,23 @@ export default function PricePrompt() {
     'explore.pricePromptDismissed',
     false
   );
+  const hasLargeText = useHasLargeText();
   const [isAsking, setIsAsking] = useState(false);
   if (isDismissed || homeState || incomeBracket) return null;
 
   return (
     <View style={[styles.prompt, { backgroundColor: colors.primaryContainer }]}>
       <Tappable onPress={() => setIsAsking(true)} style={styles.offer}>
-        <Icon name="payments" size={24} tone={TONE} />
+        {!hasLargeText && <Icon name="payments" size={24} tone={TONE} />}
         <View style={styles.words}>
           <Text variant="labelMedium" tone={TONE}>
             See what your family would pay
           </Text>
-          <Text variant="bodySmall" tone={TONE}>
-            Add your state and income range.
-          </Text>
+          {!hasLargeText && (
+            <Text variant="bodySmall" tone={TONE}>
+              Add your state and income range.
+            </Text>
+          )}
         </View>
       </Tappable>
       <IconButton

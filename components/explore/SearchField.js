@@ -2,9 +2,11 @@ import { useRef } from 'react';
 import IconButton from '@/components/ui/IconButton';
 import TextField from '@/components/ui/TextField';
 import { MAX_QUERY_LENGTH } from '@/core/search/words';
+import { useHasLargeText } from '@/hooks/useTextScale';
 
 export default function SearchField({ value, onChangeText, ...props }) {
   const input = useRef(null);
+  const hasLargeText = useHasLargeText();
 
   function clear() {
     onChangeText('');
@@ -17,7 +19,9 @@ export default function SearchField({ value, onChangeText, ...props }) {
       label="Search colleges"
       hideLabel
       icon="search"
-      placeholder="Name, nickname, city or state"
+      placeholder={
+        hasLargeText ? 'Name or place' : 'Name, nickname, city or state'
+      }
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_QUERY_LENGTH}

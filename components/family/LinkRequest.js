@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import EmailAddress from '@/components/ui/EmailAddress';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { useRequest } from '@/hooks/useRequest';
@@ -19,7 +20,7 @@ export default function LinkRequest({ link }) {
           {link.parentName} wants to follow you
         </Text>
         <Text variant="bodyMedium" tone="muted">
-          {link.parentEmail}
+          <EmailAddress address={link.parentEmail} />
         </Text>
       </View>
       <Text variant="bodyMedium">

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
+import EmailAddress from '@/components/ui/EmailAddress';
 import Text from '@/components/ui/Text';
 import { endLink } from '@/stores/familyActions';
 import ButtonRow from './ButtonRow';
@@ -19,7 +20,7 @@ export default function LinkedParent({ link }) {
       <View>
         <Text variant="titleSmall">{parentName}</Text>
         <Text variant="bodyMedium" tone="muted">
-          {parentEmail}
+          <EmailAddress address={parentEmail} />
         </Text>
       </View>
       <ButtonRow>

@@ -41,7 +41,7 @@ function SyncMark({ state }) {
 function EntryAction({ entry, onEdit }) {
   const isOwn = useUser()?.id === entry.authorId;
   const canEdit = useCanEdit();
-  if (!isOwn && !canEdit) return null;
+  if (!isOwn && !canEdit) return <View style={styles.margin} />;
   return (
     <IconButton
       icon={isOwn ? 'edit' : 'delete-outline'}
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.tight,
   },
+  margin: { width: SPACE.tight },
   markLabel: { flexShrink: 1 },
   body: { gap: 6, paddingRight: SPACE.wide, paddingBottom: SPACE.wide },
   photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.dense },

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.tight,
   },
-  title: { flex: 1, outlineWidth: 0 },
+  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,18 +1,35 @@
+import { useWindowDimensions } from 'react-native';
 import Text from '@/components/ui/Text';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 
-// About as many as fit on one line of a phone's header.
-const LONGEST_LARGE_TITLE = 24;
+const BUTTONS_WIDTH = 2 * (TARGET + SPACE.tight);
+// A bold letter's usual width, at 100% text.
+const LETTER_WIDTH = { titleLarge: 11, titleSmall: 9 };
+// The app's own titles are no longer than this, so only names are set small.
+const LONGEST_TITLE = 14;
+// Two such lines fit the header's least height.
+const NAME = { fontSize: 16, largestFontSize: 19, lineHeight: 22 };
 
-/** A header's words. They step down in size where they would make the header taller. */
-export default function HeaderTitle({ children, ...props }) {
-  const hasLargeText = useHasLargeText();
-  const isSmaller = hasLargeText || children?.length > LONGEST_LARGE_TITLE;
+/** A header's words. A name too long for one line is set smaller, and wraps. */
+export default function HeaderTitle({ style, children, ...props }) {
+  const { width } = useWindowDimensions();
+  const scale = useTextScale();
+  const variant = useHasLargeText() ? 'titleSmall' : 'titleLarge';
+  const room = Math.min(width, READABLE_WIDTH.maxWidth) - BUTTONS_WIDTH;
+  const lettersInLine = room / (LETTER_WIDTH[variant] * scale);
+  const wraps = children?.length > Math.max(LONGEST_TITLE, lettersInLine);
+  const nameSize = {
+    fontSize: Math.min(NAME.fontSize * scale, NAME.largestFontSize),
+    lineHeight: NAME.lineHeight,
+  };
+
   return (
     <Text
-      variant={isSmaller ? 'titleSmall' : 'titleLarge'}
+      variant={wraps ? 'titleSmall' : variant}
       tone="primary"
-      numberOfLines={hasLargeText ? 1 : 2}
+      allowFontScaling={!wraps}
+      style={[wraps && nameSize, style]}
       {...props}
     >
       {children}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
+import EmailAddress from '@/components/ui/EmailAddress';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
@@ -18,7 +19,7 @@ export default function PurchaseActions() {
       {isGranted ? (
         <Text selectable>
           To get Premium, ask whoever runs this server. Your account is{' '}
-          {user?.email ?? user?.id}.
+          <EmailAddress address={user?.email ?? user?.id} />.
         </Text>
       ) : (
         <>

@@ -33,7 +33,7 @@ export default function CollegeProfile({ collegeId }) {
   }
 
   const title = isNameHidden ? (
-    <HeaderTitle numberOfLines={1} aria-hidden>
+    <HeaderTitle numberOfLines={2} aria-hidden>
       {college.name}
     </HeaderTitle>
   ) : null;

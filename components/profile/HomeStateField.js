@@ -15,7 +15,7 @@ export default function HomeStateField({ value, error, onChangeText }) {
     <View>
       <TextField
         label="Home state"
-        placeholder="Such as Ohio or OH"
+        placeholder="Ohio or OH"
         hint="Decides which tuition applies at a public college."
         autoCorrect={false}
         maxLength={40}

@@ -17,8 +17,11 @@ export default function ProfileHeader({ college, onLayout }) {
   return (
     <View style={styles.header} onLayout={onLayout}>
       <View style={hasLargeText ? styles.stacked : styles.top}>
-        <View style={!hasLargeText && styles.names}>
-          <Text variant="headlineSmall" heading={1}>
+        <View style={hasLargeText ? styles.wide : styles.names}>
+          <Text
+            variant={hasLargeText ? 'titleMedium' : 'headlineSmall'}
+            heading={1}
+          >
             {college.name}
           </Text>
           <Text variant="bodyMedium" tone="muted">
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.tight,
   },
   stacked: { alignItems: 'flex-start', gap: SPACE.gap },
+  wide: { alignSelf: 'stretch' },
   names: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
 });

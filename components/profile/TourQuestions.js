@@ -5,21 +5,25 @@ import Section from '@/components/ui/Section';
 import Text from '@/components/ui/Text';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useQuestionsAbout } from '@/hooks/useTourQuestions';
 
 export default function TourQuestions({ college }) {
   const questions = useQuestionsAbout(college);
+  const hasLargeText = useHasLargeText();
   if (questions.length === 0) return null;
   return (
     <Section title="Questions to ask on the tour">
       <Card role="list" style={styles.card}>
         {questions.map(({ id, category, text, reason }) => (
           <View key={id} role="listitem" style={styles.question}>
-            <Icon
-              name={CATEGORY_BY_ID[category].icon}
-              size={22}
-              tone="primary"
-            />
+            {!hasLargeText && (
+              <Icon
+                name={CATEGORY_BY_ID[category].icon}
+                size={22}
+                tone="primary"
+              />
+            )}
             <View style={styles.words}>
               <Text>{text}</Text>
               <Text variant="bodySmall" tone="muted">

@@ -1,42 +1,29 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RankingList from './RankingList';
 import WeightsDock from './weights/WeightsDock';
-import WeightsView from './weights/WeightsView';
 
-const showWeights = (weights) => router.setParams({ weights });
+const WEIGHTS_PATH = '/rank/weights';
 
-/** The ranking; or with `?weights=sliders` or `?weights=priorities`, the weights. */
 export default function RankScreen() {
-  const { weights } = useLocalSearchParams();
-  const isFocused = useIsFocused();
-  const [hasClosedWeights, setHasClosedWeights] = useState(false);
+  const isUnderWeights = usePathname() === WEIGHTS_PATH;
+  const [hasOpenedWeights, setHasOpenedWeights] = useState(false);
 
-  function closeWeights() {
-    setHasClosedWeights(true);
-    showWeights(undefined);
+  function openWeights(params) {
+    setHasOpenedWeights(true);
+    router.navigate({ pathname: WEIGHTS_PATH, params });
   }
 
-  if (weights) {
-    return (
-      <WeightsView
-        isPicking={weights === 'priorities'}
-        isInFront={isFocused}
-        onPickingChange={(isPicking) =>
-          showWeights(isPicking ? 'priorities' : 'sliders')
-        }
-        onDone={closeWeights}
-      />
-    );
-  }
+  // Out of sight, the list would be drawn again at every change of a weight.
+  if (isUnderWeights) return null;
   return (
     <View style={styles.screen}>
-      <RankingList onSetWeights={() => showWeights('sliders')} />
+      <RankingList onSetWeights={openWeights} />
       <WeightsDock
-        takesFocus={hasClosedWeights}
-        onOpen={() => showWeights('sliders')}
-        onPickPriorities={() => showWeights('priorities')}
+        takesFocus={hasOpenedWeights}
+        onOpen={openWeights}
+        onPickPriorities={() => openWeights({ pick: 'priorities' })}
       />
     </View>
   );

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import GroupHeading from '@/components/ui/GroupHeading';
 import LongList from '@/components/ui/LongList';
+import Page from '@/components/ui/Page';
 import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
 import { categoryLabel } from '@/core/ranking/wording';
 import { useRankingView } from '@/hooks/useRankingView';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { requestAllowance } from '@/stores/allowance';
 import HeadToHeadSheet from './headToHead/HeadToHeadSheet';
 import FirstPlaceCard from './list/FirstPlaceCard';
@@ -41,6 +43,7 @@ function withUnratedHeading({ sortedRows, category, needsWeights }) {
 export default function RankingList({ header, onSetWeights }) {
   const view = useRankingView();
   const { rows, counted, needsWeights, ruledOutCount, showsRuledOut } = view;
+  const hasLargeText = useHasLargeText();
   const [explainedId, setExplainedId] = useState(null);
   const [pair, setPair] = useState(null);
   const [gaps, setGaps] = useState(null);
@@ -92,18 +95,18 @@ export default function RankingList({ header, onSetWeights }) {
     </View>
   );
 
+  const nothingToRank = (needsWeights || rows.length === 0) && (
+    <NothingToRank needsWeights={needsWeights} onSetWeights={onSetWeights} />
+  );
+  const firstPlace = !view.category && (
+    <FirstPlaceCard rows={rows} weights={view.weights} onOpen={setPair} />
+  );
+
   const top = (
     <View style={[styles.column, styles.top]}>
       {header}
-      {(needsWeights || rows.length === 0) && (
-        <NothingToRank
-          needsWeights={needsWeights}
-          onSetWeights={onSetWeights}
-        />
-      )}
-      {!view.category && (
-        <FirstPlaceCard rows={rows} weights={view.weights} onOpen={setPair} />
-      )}
+      {nothingToRank}
+      {!hasLargeText && firstPlace}
       {scored.length > 0 && (
         <RankingTools
           view={view}
@@ -113,15 +116,32 @@ export default function RankingList({ header, onSetWeights }) {
     </View>
   );
 
-  const foot = ruledOutCount > 0 && (
+  const ruledOutToggle = ruledOutCount > 0 && (
     <Button
       mode="text"
       compact
       onPress={() => view.setShowsRuledOut(!showsRuledOut)}
-      style={styles.foot}
+      style={styles.toggle}
     >
       {showsRuledOut ? 'Hide' : 'Show'} {ruledOutCount} Not Interested
     </Button>
+  );
+
+  if (rows.length === 0 && !header) {
+    return (
+      <Page>
+        {nothingToRank}
+        {ruledOutToggle}
+      </Page>
+    );
+  }
+
+  // In large text the card would fill the first screen, so it follows the rows.
+  const foot = (
+    <View style={[styles.column, styles.foot]}>
+      {ruledOutToggle}
+      {hasLargeText && firstPlace}
+    </View>
   );
 
   return (
@@ -133,7 +153,7 @@ export default function RankingList({ header, onSetWeights }) {
         getItemType={typeOf}
         maintainVisibleContentPosition={STAY_PUT}
         ListHeaderComponent={top}
-        ListFooterComponent={foot || null}
+        ListFooterComponent={foot}
       />
       <ScoreSheet
         collegeId={explainedId}
@@ -162,5 +182,6 @@ const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
   top: { gap: SPACE.gap, paddingTop: SPACE.wide, paddingBottom: SPACE.tight },
   heading: { marginTop: SPACE.gutter },
-  foot: { alignSelf: 'center', marginVertical: SPACE.gap },
+  foot: { gap: SPACE.gap, paddingVertical: SPACE.wide },
+  toggle: { alignSelf: 'center' },
 });

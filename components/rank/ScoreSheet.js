@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/Layout';
 import { coverageText, standingText } from '@/core/ranking/wording';
 import { useCollege } from '@/hooks/useCollege';
 import { useFitScore } from '@/hooks/useRanking';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import MissingRatings from './score/MissingRatings';
 import NoScoreYet from './score/NoScoreYet';
 import PointsTable from './score/PointsTable';
@@ -58,7 +59,8 @@ export default function ScoreSheet({
   actions,
 }) {
   const college = useCollege(collegeId);
-  const footer = actions && (
+  const pinsActions = !useHasLargeText();
+  const buttons = actions && (
     <View style={styles.actions}>
       {actions.map(({ label, icon, onPress }) => (
         <Button
@@ -79,13 +81,14 @@ export default function ScoreSheet({
       visible={visible}
       title={college?.name ?? 'Fit Score'}
       onClose={onClose}
-      footer={footer}
+      footer={pinsActions && buttons}
     >
       <ScoreDetails
         collegeId={collegeId}
         standing={standing}
         onClose={onClose}
       />
+      {!pinsActions && buttons}
     </Sheet>
   );
 }

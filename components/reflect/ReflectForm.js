@@ -14,6 +14,7 @@ import { dayText } from '@/core/visits/times';
 import { useCollege } from '@/hooks/useCollege';
 import { currentFit, useRanking } from '@/hooks/useRanking';
 import { useReflection } from '@/hooks/useReflection';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { askToConfirm, showToast } from '@/stores/messages';
 import CategoryRating from './CategoryRating';
 import GeneralNotes from './GeneralNotes';
@@ -33,6 +34,7 @@ export default function ReflectForm({ visit }) {
   const college = useCollege(collegeId);
   const reflection = useReflection(visit.id);
   const [isSaving, setIsSaving] = useState(false);
+  const hasLargeText = useHasLargeText();
   const page = useRef(null);
   const categories = useRanking()
     .weights.filter(({ enabled }) => enabled)
@@ -66,7 +68,10 @@ export default function ReflectForm({ visit }) {
     <>
       <Page ref={page}>
         <View style={styles.intro}>
-          <Text variant="headlineSmall" heading={2}>
+          <Text
+            variant={hasLargeText ? 'titleMedium' : 'headlineSmall'}
+            heading={2}
+          >
             How was {college?.name ?? 'your visit'}?
           </Text>
           <Text variant="bodyMedium" tone="muted">

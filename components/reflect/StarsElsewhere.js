@@ -54,11 +54,7 @@ export default function StarsElsewhere({ collegeId, category }) {
       </View>
       {shown.map((other) => (
         <View key={other.collegeId} style={styles.line}>
-          <Text
-            variant="bodySmall"
-            numberOfLines={isFolded ? 1 : undefined}
-            style={styles.name}
-          >
+          <Text variant="bodySmall" style={styles.name}>
             {other.name}
           </Text>
           <StarFigure stars={other.stars} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import AboutMeSheet from '@/components/profile/AboutMeSheet';
+import EmailAddress from '@/components/ui/EmailAddress';
 import Row from '@/components/ui/Row';
 import Section from '@/components/ui/Section';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -19,9 +20,13 @@ export default function AccountSection({ user }) {
         <Row
           icon="account-circle"
           title={user.displayName}
-          detail={[ROLE_NAMES[user.role], user.email]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={
+            <>
+              {ROLE_NAMES[user.role]}
+              {user.email && ' · '}
+              <EmailAddress address={user.email} />
+            </>
+          }
           accessibilityHint="Changes your name"
           onPress={() => setSheet('name')}
         />

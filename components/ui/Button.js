@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -30,6 +31,7 @@ export default function Button({
   ...props
 }) {
   const { colors } = useTheme();
+  const hasRoomForIcon = !useHasLargeText();
   const { tone, ...look } = lookOf(
     mode,
     destructive ? 'error' : 'primary',
@@ -48,7 +50,7 @@ export default function Button({
       {...props}
     >
       {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
-      {!busy && icon && <Icon name={icon} tone={tone} />}
+      {!busy && icon && hasRoomForIcon && <Icon name={icon} tone={tone} />}
       <Text
         variant={compact ? 'labelMedium' : 'labelLarge'}
         tone={tone}

@@ -2,6 +2,10 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useEchoedValue } from '@/hooks/useEchoedValue';
 
+// What react-native-web makes of the font family 'System'.
+const SYSTEM_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 /** The browser's own picker, which also takes typing. */
 export default function DateInput({
   label,
@@ -31,7 +35,7 @@ export default function DateInput({
         background: 'none',
         color: colors.onSurface,
         colorScheme: dark ? 'dark' : 'light',
-        font: `${fonts.bodyLarge.fontSize}px system-ui, sans-serif`,
+        font: `${fonts.bodyLarge.fontSize}px ${SYSTEM_FONT}`,
       }}
     />
   );

@@ -1,18 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/Layout';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import Icon from './Icon';
 import Text from './Text';
 
 /** Says why there is nothing here. Its children are buttons for what to do next. */
 export default function EmptyState({ icon, title, message, children }) {
+  // In large text it is tighter, to keep its button near the first screen.
+  const isTight = useHasLargeText();
   return (
-    <View style={styles.empty}>
-      {icon && <Icon name={icon} size={36} tone="primary" />}
-      <Text variant="titleLarge" heading={2} style={styles.centered}>
+    <View style={[styles.empty, isTight && styles.tight]}>
+      {icon && !isTight && <Icon name={icon} size={36} tone="primary" />}
+      <Text
+        variant={isTight ? 'titleMedium' : 'titleLarge'}
+        heading={2}
+        style={styles.centered}
+      >
         {title}
       </Text>
       {message ? (
-        <Text tone="muted" style={styles.centered}>
+        <Text
+          variant={isTight ? 'bodyMedium' : 'bodyLarge'}
+          tone="muted"
+          style={styles.centered}
+        >
           {message}
         </Text>
       ) : null}
@@ -29,6 +40,7 @@ const styles = StyleSheet.create({
     gap: SPACE.gap,
     padding: SPACE.section,
   },
+  tight: { padding: SPACE.gap },
   centered: { maxWidth: 420, textAlign: 'center' },
   actions: {
     width: '100%',

@@ -49,6 +49,7 @@ function OpenSheet({
   const hasLargeText = useHasLargeText();
   const share = hasLargeText ? '92%' : '80%';
   const [progress] = useState(() => new Animated.Value(0));
+  const [isScrolled, setIsScrolled] = useState(false);
   const id = useId();
   const hasSettled = useIsPastDoubleTap();
 
@@ -69,6 +70,7 @@ function OpenSheet({
     if (distance > PULL_TO_CLOSE) onClose();
   }
 
+  const rule = { borderColor: colors.outlineVariant };
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [height, 0],
@@ -101,7 +103,7 @@ function OpenSheet({
           ]}
         >
           <SheetGrip onDrag={follow} onDrop={drop}>
-            <View style={styles.head}>
+            <View style={[styles.head, isScrolled && rule]}>
               <Text
                 variant={hasLargeText ? 'titleSmall' : 'titleMedium'}
                 heading={2}
@@ -122,6 +124,10 @@ function OpenSheet({
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
+              scrollEventThrottle={100}
+              onScroll={({ nativeEvent }) =>
+                setIsScrolled(nativeEvent.contentOffset.y > 0)
+              }
               contentContainerStyle={styles.content}
             >
               {children}
@@ -129,13 +135,7 @@ function OpenSheet({
           ) : (
             <View style={styles.filling}>{children}</View>
           )}
-          {footer ? (
-            <View
-              style={[styles.footer, { borderColor: colors.outlineVariant }]}
-            >
-              {footer}
-            </View>
-          ) : null}
+          {footer ? <View style={[styles.footer, rule]}>{footer}</View> : null}
         </Animated.View>
         <Pressable
           aria-hidden
@@ -182,6 +182,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
   },
   title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
   wideTitle: { flex: 1, marginLeft: SIDE - SPACE.gap },

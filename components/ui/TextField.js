@@ -3,8 +3,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useEchoedValue } from '@/hooks/useEchoedValue';
+import { useTextScale } from '@/hooks/useTextScale';
 import Icon from './Icon';
 import Text from './Text';
+
+const THREE_LINES = 72;
 
 /** A labeled input with its error beneath. `hideLabel` leaves the label to screen readers. */
 export default function TextField({
@@ -26,6 +29,7 @@ export default function TextField({
   const [shown, type] = useEchoedValue(value, onChangeText);
   const [isFocused, setIsFocused] = useState(false);
   const resting = isFocused ? colors.primary : colors.surfaceVariant;
+  const tall = { minHeight: 2 * SPACE.wide + THREE_LINES * useTextScale() };
   const note = error ?? hint;
 
   return (
@@ -62,7 +66,7 @@ export default function TextField({
           style={[
             styles.input,
             { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize },
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, tall],
             inputStyle,
           ]}
           {...props}
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

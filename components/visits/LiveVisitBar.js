@@ -8,11 +8,13 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useLiveVisit } from '@/hooks/useLiveVisit';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { openVisit } from './openVisit';
 
 function Bar({ visit }) {
   const { colors } = useTheme();
   const name = useCollegeName(visit.collegeId);
+  const hasLargeText = useHasLargeText();
   return (
     <Tappable
       aria-label={`Open the live visit at ${name}`}
@@ -27,7 +29,7 @@ function Bar({ visit }) {
           numberOfLines={1}
           style={styles.name}
         >
-          Live at {name}
+          {hasLargeText ? 'Live Visit' : `Live at ${name}`}
         </Text>
         <VisitTimer
           startedAt={visit.startedAt}

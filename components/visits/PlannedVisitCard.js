@@ -9,6 +9,7 @@ import { isPlanned } from '@/core/visits/states';
 import { dayOf, MINUTE_MS, planDayText } from '@/core/visits/times';
 import { useCollegeName } from '@/hooks/useCollegeName';
 import { useNow } from '@/hooks/useNow';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useCanEdit } from '@/hooks/useUser';
 import { openLiveVisit, openVisit } from './openVisit';
 
@@ -17,17 +18,20 @@ export default function PlannedVisitCard({ visit, showsCollege = true }) {
   const name = useCollegeName(visit.collegeId);
   const now = useNow(MINUTE_MS);
   const canEdit = useCanEdit();
+  const hasLargeText = useHasLargeText();
   const isToday = isPlanned(visit) && visit.plannedDate === dayOf(now);
   const when = planDayText(visit, now);
 
   return (
     <Card style={styles.card}>
       <Tappable onPress={() => openVisit(visit.id)} style={styles.plan}>
-        <Icon
-          name={isPlanned(visit) ? 'event' : 'event-busy'}
-          size={24}
-          tone={isPlanned(visit) ? 'primary' : 'muted'}
-        />
+        {!hasLargeText && (
+          <Icon
+            name={isPlanned(visit) ? 'event' : 'event-busy'}
+            size={24}
+            tone={isPlanned(visit) ? 'primary' : 'muted'}
+          />
+        )}
         <View style={styles.words}>
           <Text variant="titleSmall">{showsCollege ? name : when}</Text>
           {showsCollege && (

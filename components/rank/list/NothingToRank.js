@@ -29,11 +29,7 @@ export default function NothingToRank({ needsWeights, onSetWeights }) {
       }
     >
       {canEdit && (
-        <Button
-          mode="outlined"
-          icon="search"
-          onPress={() => router.navigate('/explore')}
-        >
+        <Button icon="search" onPress={() => router.navigate('/explore')}>
           Explore colleges
         </Button>
       )}

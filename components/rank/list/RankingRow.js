@@ -20,7 +20,7 @@ import {
 } from '@/core/ranking/wording';
 import { useAboutMe } from '@/hooks/useAboutMe';
 import { useCollege } from '@/hooks/useCollege';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 import Meter from '../Meter';
 import PlaceNumber, { PLACE_WIDTH } from '../PlaceNumber';
 import ScorePill from '../ScorePill';
@@ -50,6 +50,7 @@ export default function RankingRow({
 }) {
   const { colors } = useTheme();
   const scale = useTextScale();
+  const isStacked = useHasLargeText();
   const { college, score, place } = row;
   const needsWeights = counted.length === 0;
   const interest = INTEREST_BY_ID[college.status];
@@ -69,7 +70,7 @@ export default function RankingRow({
     standing,
     price,
   ];
-  const indent = { marginLeft: place ? PLACE_WIDTH * scale : 0 };
+  const indent = { marginLeft: place && !isStacked ? PLACE_WIDTH * scale : 0 };
 
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
@@ -80,16 +81,23 @@ export default function RankingRow({
         onPress={() => onExplain(college.collegeId)}
         style={styles.main}
       >
-        {place && (
+        {place && !isStacked && (
           <View style={styles.place}>
             <PlaceNumber place={place} tied={row.tied} />
           </View>
         )}
         <View style={styles.details}>
-          <View style={styles.top}>
-            <Text variant="titleSmall" style={styles.name}>
-              {college.name}
-            </Text>
+          {isStacked && <Text variant="titleSmall">{college.name}</Text>}
+          <View style={[styles.top, isStacked && styles.underName]}>
+            {isStacked ? (
+              <Text variant="labelMedium" tone="muted" style={styles.fill}>
+                {place ? placeText(row) : 'Fit Score'}
+              </Text>
+            ) : (
+              <Text variant="titleSmall" style={styles.name}>
+                {college.name}
+              </Text>
+            )}
             {stars && <StarFigure stars={stars} style={styles.stars} />}
             <ScorePill
               score={score}
@@ -155,6 +163,8 @@ const styles = StyleSheet.create({
   place: { paddingTop: LEVEL_WITH_PILL },
   details: { flex: 1, gap: SPACE.tight },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gap },
+  underName: { alignItems: 'center' },
+  fill: { flex: 1 },
   name: { flex: 1, paddingTop: LEVEL_WITH_PILL },
   facts: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import Sheet from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { categoryLabel } from '@/core/ranking/wording';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { useCanEdit } from '@/hooks/useUser';
 import ShareRankingSheet from './ShareRankingSheet';
 
@@ -16,6 +17,7 @@ const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };
 export default function RankingTools({ view, onHeadToHead }) {
   const { category, categories, sortBy } = view;
   const canEdit = useCanEdit();
+  const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState(null);
   const close = () => setOpenSheet(null);
   const order = category ? `Best ${categoryLabel(category)}` : 'Best fit';
@@ -29,7 +31,14 @@ export default function RankingTools({ view, onHeadToHead }) {
         selected={category !== null}
         onPress={() => setOpenSheet('sort')}
       />
-      {onHeadToHead && (
+      {onHeadToHead && hasLargeText && (
+        <IconButton
+          icon="compare-arrows"
+          label="Head to head"
+          onPress={onHeadToHead}
+        />
+      )}
+      {onHeadToHead && !hasLargeText && (
         <Chip
           label="Head to head"
           icon="compare-arrows"

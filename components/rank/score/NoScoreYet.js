@@ -10,7 +10,7 @@ export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {
 
   function openWeights() {
     if (router.canDismiss()) router.dismissAll();
-    onLeave('/rank?weights=sliders');
+    onLeave('/rank/weights');
   }
 
   if (needsWeights) {

@@ -12,7 +12,6 @@ import {
   pointsText,
   spokenPoints,
   spokenStars,
-  starsText,
 } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import CategoryEvidence from './CategoryEvidence';
@@ -41,7 +40,7 @@ function PointsLine({ line, largest, isOpen, onPress }) {
         />
         {isStacked && (
           <Text variant="bodySmall" tone="muted">
-            Weight {weight} · {starsText(stars)} ★
+            {`Weight ${weight}\n${spokenStars(stars)}`}
           </Text>
         )}
       </View>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored, rankColleges } from '@/core/ranking/rank';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 import SlidingRow from './SlidingRow';
 
 // Only rows this near the view are drawn, so a drag costs the same for any list.
@@ -15,6 +15,7 @@ const placesOf = (rows) =>
 /** A one-line-a-college ranking, with how far each has moved since it appeared. */
 export default function LiveRanking({ colleges, weights }) {
   const rowHeight = 20 + 22 * useTextScale();
+  const hasLargeText = useHasLargeText();
   const ranking = rankColleges(colleges, weights);
   const rows = ranking.rows.filter(isScored);
   const [startingPlaces] = useState(() => placesOf(rows));
@@ -27,11 +28,13 @@ export default function LiveRanking({ colleges, weights }) {
         <Text variant="titleSmall">
           {ranking.needsWeights ? 'Set weights' : 'No scores yet'}
         </Text>
-        <Text variant="bodyMedium" tone="muted" style={styles.centered}>
-          {ranking.needsWeights
-            ? 'Give at least one category a weight above 0.'
-            : 'Once you rate a visit, your ranking re-sorts here as you slide.'}
-        </Text>
+        {!hasLargeText && (
+          <Text variant="bodyMedium" tone="muted" style={styles.centered}>
+            {ranking.needsWeights
+              ? 'Give at least one category a weight above 0.'
+              : 'Once you rate a visit, your ranking re-sorts here as you slide.'}
+          </Text>
+        )}
       </View>
     );
   }
@@ -64,6 +67,7 @@ export default function LiveRanking({ colleges, weights }) {
               top={(first + index) * rowHeight}
               height={rowHeight}
               name={college.name}
+              nameLines={hasLargeText ? 2 : 1}
               score={score}
               place={place}
               tied={tied}

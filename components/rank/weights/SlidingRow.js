@@ -15,6 +15,7 @@ export default function SlidingRow({
   top,
   height,
   name,
+  nameLines,
   score,
   place,
   tied,
@@ -36,8 +37,8 @@ export default function SlidingRow({
     >
       <PlaceNumber place={place} />
       <Text
-        variant="labelMedium"
-        numberOfLines={1}
+        variant={nameLines > 1 ? 'labelSmall' : 'labelMedium'}
+        numberOfLines={nameLines}
         ellipsizeMode="middle"
         style={styles.name}
       >

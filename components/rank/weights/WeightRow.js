@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID, MAX_WEIGHT } from '@/core/categories';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { countOf } from '@/core/words';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 import WeightSlider from './WeightSlider';
 
 /** Offers to rate a category at the colleges that were scored without it. */
@@ -41,15 +41,16 @@ export default function WeightRow({
 }) {
   const { colors } = useTheme();
   const minWidth = 38 * useTextScale();
+  const hasLargeText = useHasLargeText();
   const { label, icon, covers } = CATEGORY_BY_ID[category];
   const setWeight = (to) => onChange(category, { weight: to });
 
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
       <SwitchRow
-        icon={icon}
+        icon={hasLargeText ? null : icon}
         title={label}
-        detail={covers}
+        detail={hasLargeText ? null : covers}
         value={enabled}
         onChange={(isOn) => onChange(category, { enabled: isOn })}
         style={enabled && styles.switchOn}

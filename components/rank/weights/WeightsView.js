@@ -12,7 +12,6 @@ import {
   weightShares,
   weightsFromPriorities,
 } from '@/core/ranking/weights';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRanking } from '@/hooks/useRanking';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { useWeightEditor } from '@/hooks/useWeightEditor';
@@ -23,19 +22,13 @@ import PrioritiesSheet from './PrioritiesSheet';
 import WeightRow from './WeightRow';
 
 /** The sliders, under a ranking that re-sorts as they move. */
-export default function WeightsView({
-  isPicking,
-  isInFront,
-  onPickingChange,
-  onDone,
-}) {
+export default function WeightsView({ isPicking, onPickingChange, onDone }) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   const colleges = useRanking().colleges.filter(isInTheRunning);
   const { weights, canUndo, preview, change, apply, undo } = useWeightEditor();
   const [gaps, setGaps] = useState(null);
   const shares = weightShares(weights);
-  useHardwareBack(isInFront && !isPicking && !gaps ? onDone : null);
 
   function pick(priorities) {
     onPickingChange(false);

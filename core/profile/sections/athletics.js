@@ -59,7 +59,7 @@ export function athletics({ college, read }) {
     detail: sentences(level && playing),
     blocks: [
       share.value >= 0.01 &&
-        hundred('Of 100 full-time undergraduates', share, [
+        hundred('Of 100 full-time undergrads', share, [
           { mark: 'full', share: share.value, label: 'on a varsity team' },
           { mark: 'empty', label: 'not on one' },
         ]),

@@ -1,7 +1,7 @@
 import SectionNavigator from '@/components/navigation/SectionNavigator';
 
 const SECTIONS = [
-  { id: 'index', label: 'Ranking' },
+  { id: '(ranking)', label: 'Ranking' },
   { id: 'compare', label: 'Compare' },
 ];
 
