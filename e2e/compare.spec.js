@@ -110,7 +110,7 @@ test('a parent sees the student’s ratings, chart, pros and cons', async ({
     shown(page, 'A chart appears once 3 categories are rated.')
   ).toBeVisible();
   const notes = page.getByRole('group', { name: `Pros and cons of ${STATE}` });
-  await expect(notes).toContainText(/Pro Bright library.*Con Long lunch lines/);
+  await expect(notes).toContainText(/Pro · Bright library.*Con · Long lunch/);
   await expect(notes).not.toContainText('Parked on Elm');
 
   await addRatedVisit(student, 'sample-08', {

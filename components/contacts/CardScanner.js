@@ -39,7 +39,7 @@ export default function CardScanner({ college, byHand }) {
     <CameraCapture
       hint="Fill the frame with the card."
       fallback={
-        <Button icon="edit" onPress={showForm}>
+        <Button mode="outlined" icon="edit" onPress={showForm}>
           Enter details by hand
         </Button>
       }

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import Button from '@/components/ui/Button';
 import Section from '@/components/ui/Section';
 import { SPACE } from '@/constants/Layout';
 import { isOpenProposal } from '@/core/family';
@@ -7,7 +6,7 @@ import { byCreation } from '@/core/order';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
 import { useNow } from '@/hooks/useNow';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { acceptProposal, declineProposal } from '@/stores/familyActions';
+import ProposalAnswers from './ProposalAnswers';
 import SuggestionCard from './SuggestionCard';
 
 /** The proposals that the student has yet to answer. With none it shows nothing. */
@@ -24,16 +23,7 @@ export default function Proposals() {
           detail={`${planDayText(visit, now)}\nFrom ${visit.proposedByName}`}
           note={visit.notes}
         >
-          <Button compact onPress={() => acceptProposal(visit)}>
-            Accept
-          </Button>
-          <Button
-            mode="outlined"
-            compact
-            onPress={() => declineProposal(visit)}
-          >
-            Decline
-          </Button>
+          <ProposalAnswers visit={visit} />
         </SuggestionCard>
       ))}
     </Section>

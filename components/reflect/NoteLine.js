@@ -13,7 +13,8 @@ export default function NoteLine({ entry }) {
       <Text variant="bodyMedium" style={styles.text}>
         <Text variant="labelMedium" tone={tone}>
           {label}
-        </Text>{' '}
+        </Text>
+        {' · '}
         {entry.text}
         {entry.authorRole === 'parent' && (
           <Text variant="bodyMedium" tone="parent">

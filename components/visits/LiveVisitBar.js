@@ -26,7 +26,7 @@ function Bar({ visit }) {
         <Text
           variant="labelMedium"
           tone="onFill"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.name}
         >
           {hasLargeText ? 'Live Visit' : `Live at ${name}`}

@@ -5,6 +5,7 @@ import SearchField from '@/components/explore/SearchField';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import LongList from '@/components/ui/LongList';
+import Page from '@/components/ui/Page';
 import Text from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { searchNotes } from '@/core/visits/noteSearch';
@@ -51,7 +52,8 @@ export default function PastScreen() {
       Log a past visit
     </Button>
   );
-  const summary = (found ?? past).length > 0 && (
+  const items = found ?? past;
+  const summary = (
     <View style={styles.summary}>
       <Text variant="bodyMedium" tone="muted" role="status">
         {found
@@ -89,24 +91,27 @@ export default function PastScreen() {
           />
         </View>
       )}
-      <LongList
-        key={query}
-        data={found ?? past}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            {found ? (
-              <FoundNote found={item} query={query} />
-            ) : (
-              <VisitCard visit={item} />
-            )}
-          </View>
-        )}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={summary || null}
-        ListEmptyComponent={empty}
-      />
+      {items.length === 0 ? (
+        <Page>{empty}</Page>
+      ) : (
+        <LongList
+          key={query}
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              {found ? (
+                <FoundNote found={item} query={query} />
+              ) : (
+                <VisitCard visit={item} />
+              )}
+            </View>
+          )}
+          maintainVisibleContentPosition={STAY_PUT}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={summary}
+        />
+      )}
       <CollegePicker
         visible={isPicking}
         title="Where did you go?"

@@ -1,9 +1,12 @@
 import { useState } from 'react';
+import ButtonRow from '@/components/family/ButtonRow';
+import ProposalAnswers from '@/components/family/ProposalAnswers';
 import PlanNotes from '@/components/live/PlanNotes';
 import Screen from '@/components/navigation/Screen';
 import Button from '@/components/ui/Button';
 import Page from '@/components/ui/Page';
 import Row from '@/components/ui/Row';
+import { isOpenProposal } from '@/core/family';
 import { isPlanned } from '@/core/visits/states';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
 import { useNow } from '@/hooks/useNow';
@@ -21,7 +24,8 @@ function titleOf(visit) {
 /** A visit that has not begun. */
 export default function PlanScreen({ visit }) {
   const now = useNow(MINUTE_MS);
-  const isOpenToChange = useCanEdit() && isPlanned(visit);
+  const canEdit = useCanEdit();
+  const isOpenToChange = canEdit && isPlanned(visit);
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -29,6 +33,11 @@ export default function PlanScreen({ visit }) {
       <Page>
         <VisitHeading visit={visit} when={planDayText(visit, now)} />
         <PlanNotes visit={visit} />
+        {canEdit && isOpenProposal(visit) && (
+          <ButtonRow>
+            <ProposalAnswers visit={visit} />
+          </ButtonRow>
+        )}
         {isOpenToChange && (
           <Button
             icon="play-arrow"

@@ -130,7 +130,7 @@ export default function RecapScreen({ visit }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.gutter, paddingVertical: SPACE.gap },
+  header: { gap: SPACE.section, paddingVertical: SPACE.gap },
   cover: { width: '100%', aspectRatio: 2, borderRadius: RADIUS.card },
   last: { gap: 0 },
 });

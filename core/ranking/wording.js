@@ -75,9 +75,13 @@ export const spokenStars = (stars) =>
     ? 'not rated'
     : `${starsText(stars)} ${stars === 1 ? 'star' : 'stars'}`;
 
-/** "Academics 10, Dining 5", heaviest first. */
-export const weightsText = (counted) =>
-  [...counted]
+/** "Academics 10, Dining 5", heaviest first. Past `most` of them, "and 3 more". */
+export function weightsText(counted, most = counted.length) {
+  const named = [...counted]
     .sort((a, b) => b.weight - a.weight)
+    .slice(0, most)
     .map(({ category, weight }) => `${categoryLabel(category)} ${weight}`)
     .join(', ');
+  const rest = counted.length - most;
+  return rest > 0 ? `${named} and ${rest} more` : named;
+}

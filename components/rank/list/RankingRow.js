@@ -110,12 +110,14 @@ export default function RankingRow({
             <ScoreBar score={score} {...scoreRange(row, counted)} />
           )}
           <View style={styles.facts}>
-            <View style={styles.line}>
-              {interest && <Icon name={interest.icon} size={14 * scale} />}
-              <Text variant="bodySmall" tone="muted" style={styles.shrinks}>
-                {standing}
-              </Text>
-            </View>
+            {standing !== '' && (
+              <View style={styles.line}>
+                {interest && <Icon name={interest.icon} size={14 * scale} />}
+                <Text variant="bodySmall" tone="muted" style={styles.shrinks}>
+                  {standing}
+                </Text>
+              </View>
+            )}
             {price && (
               <Text variant="bodySmall" tone="muted" style={styles.shrinks}>
                 {price}

@@ -47,7 +47,7 @@ export default function RankingTools({ view, onHeadToHead }) {
       )}
       {canEdit && (
         <IconButton
-          icon="ios-share"
+          icon="share"
           label="Share ranking"
           onPress={() => setOpenSheet('share')}
           style={styles.share}

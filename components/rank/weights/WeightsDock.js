@@ -20,7 +20,7 @@ export default function WeightsDock({ takesFocus, onOpen, onPickPriorities }) {
   const isUntouched = useRecordsOf('weight').length === 0;
   const summary = isUntouched
     ? 'Everything counts the same'
-    : weightsText(counted);
+    : weightsText(counted, 2);
 
   return (
     <Dock style={[panelLook(colors), styles.dock]}>
@@ -35,7 +35,7 @@ export default function WeightsDock({ takesFocus, onOpen, onPickPriorities }) {
         <View style={styles.words}>
           <Text variant="titleSmall">Weights</Text>
           {!hasLargeText && (
-            <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+            <Text variant="bodySmall" tone="muted">
               {summary || 'None set'}
             </Text>
           )}

@@ -47,7 +47,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
               Weights
             </Text>
             {!hasLargeText && (
-              <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+              <Text variant="bodySmall" tone="muted">
                 0 to 10, and % of the score
               </Text>
             )}
