@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import ChipGroup from '@/components/ui/ChipGroup';
-import { SPACE } from '@/constants/Layout';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { INTERESTS } from '@/core/interest';
 import { VISIT_FILTERS } from '@/core/map/ownColleges';
 
@@ -33,7 +33,7 @@ export default function MapFilters({ filter, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
+  bar: { ...READABLE_WIDTH, flexGrow: 0, flexShrink: 0 },
   groups: {
     gap: SPACE.gap,
     paddingHorizontal: SPACE.gutter,

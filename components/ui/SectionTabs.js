@@ -60,7 +60,7 @@ export default function SectionTabs({ tabs, value, onChange }) {
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        style={READABLE_WIDTH}
+        style={[READABLE_WIDTH, tabs.length > 2 && styles.many]}
         contentContainerStyle={styles.tabs}
       >
         {tabs.map(({ id, label }) => (
@@ -80,6 +80,8 @@ export default function SectionTabs({ tabs, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
+  // A mouse can't scroll sideways, so a laptop shows all of a profile's tabs.
+  many: { maxWidth: 1040 },
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

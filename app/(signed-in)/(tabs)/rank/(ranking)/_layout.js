@@ -1,11 +1,8 @@
-import { Stack } from 'expo-router';
-import { STACK_OPTIONS } from '@/constants/Navigation';
+import ScreenStack from '@/components/navigation/ScreenStack';
 
 export const unstable_settings = { anchor: 'index' };
 
-// The weights unfold in place. They are a route so that Back folds them away.
-const OPTIONS = { ...STACK_OPTIONS, animation: 'none' };
-
+/** The weights unfold in place. They are a route so that Back folds them away. */
 export default function RankingSection() {
-  return <Stack screenOptions={OPTIONS} />;
+  return <ScreenStack animation="none" />;
 }
