@@ -57,3 +57,15 @@ test('every nickname finds its college', () => {
     for (const q of nicknames.split(', ')) assert.equal(search(q)[0], name, q);
   }
 });
+
+test('a kind of college at a place finds those that aren’t named so', () => {
+  const AMONG_FIRST_FIVE = {
+    'community college seattle': 'Seattle Central College',
+    'community colleges near austin': 'Austin Community College District',
+    'nursing school tampa': 'Galen College of Nursing-Tampa Bay',
+    'hbcu atlanta': 'Spelman College',
+    'womens colleges in massachusetts': 'Wellesley College',
+  };
+  for (const [q, name] of Object.entries(AMONG_FIRST_FIVE))
+    assert.ok(search(q).slice(0, 5).includes(name), q);
+});

@@ -1,3 +1,6 @@
+import { ofKindsAt } from './kindAtPlace.js';
+import { splitKinds } from './kinds.js';
+import { createPlaceFinder } from './places.js';
 import { looserReadings } from './readings.js';
 import { createScorer, describeCollege } from './score.js';
 import { wholeNameMark } from './searchKey.js';
@@ -9,13 +12,18 @@ const SCORED_MATCHES = 120;
 // A match this good is taken as meant, and no typo is looked for.
 const CONVINCING_SCORE = 3;
 
+const NEAR = /\bnear\b/i;
+
 const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
+const rowsOf = (scored) => scored.map(({ row }) => row);
+const unique = (items) => [...new Set(items)];
 
 /** Returns a function from typed text to the matching colleges, best first. */
 export function createMatcher(colleges, wordIndex) {
   const keys = colleges.map((college) => college.search);
   const allRows = keys.map((_, row) => row);
   const index = openWordIndex(wordIndex);
+  let findPlace;
   const described = new Array(keys.length);
 
   function rowsMatching(words) {
@@ -44,37 +52,68 @@ export function createMatcher(colleges, wordIndex) {
     const scoreOf = createScorer(words, { guessed: cost > 0 });
     const scored = leading.map((row) => {
       described[row] ??= describeCollege(keys[row]);
-      const { score, named } = scoreOf(described[row]);
-      return { row, named, score: score - cost };
+      const { score, named, begun } = scoreOf(described[row]);
+      return { row, named, begun, score: score - cost };
     });
     return { scored: scored.sort(bestFirst), rest };
   }
 
-  function rankedRows(words) {
-    const { scored, rest } = read(words);
-    const [first] = scored;
-    if (first?.named || first?.score >= CONVINCING_SCORE || rest.length > 0) {
-      return scored.map(({ row }) => row).concat(rest);
-    }
+  const atRows = (rows) => rows.map((row) => colleges[row]);
+
+  /** For "community college seattle" or "colleges near austin". */
+  function ofKindAtPlace(words, saysNear) {
+    const { kinds, rest } = splitKinds(words);
+    if (kinds.length === 0 && !saysNear) return null;
+    findPlace ??= createPlaceFinder((typed) => atRows(rowsMatching(typed)));
+    const place = findPlace(rest);
+    const found = place ? ofKindsAt(place, kinds, colleges) : [];
+    return found.length > 0 ? { ...place, found, saysNear } : null;
+  }
+
+  /** Matches by name, around the colleges of a kind at a place if some were asked for. */
+  function listed({ scored, rest }, atPlace) {
+    const byName = atRows(rowsOf(scored).concat(rest));
+    if (!atPlace) return byName;
+    // "Ohio Business" starts a name, and half a place may be half a name.
+    const names = scored.filter(
+      ({ named, begun }) =>
+        atPlace.isUnfinished || ((named || begun) && !atPlace.saysNear)
+    );
+    return unique([...atRows(rowsOf(names)), ...atPlace.found, ...byName]);
+  }
+
+  function ranked(words, saysNear) {
+    const asTyped = read(words);
+    const [first] = asTyped.scored;
+    const atPlace = ofKindAtPlace(words, saysNear);
+    if (
+      atPlace ||
+      first?.named ||
+      first?.score >= CONVINCING_SCORE ||
+      asTyped.rest.length > 0
+    )
+      return listed(asTyped, atPlace);
+
+    const readings = looserReadings(words, index, { foundNothing: !first });
     // A guess is listed only where it beats everything that matches as typed.
-    const guesses = looserReadings(words, index, { foundNothing: !first }).map(
-      (reading) => read(reading.words, reading.cost)
+    const guesses = readings.map((reading) =>
+      read(reading.words, reading.cost)
     );
     const better = guesses
       .flatMap((guess) => guess.scored)
       .filter(({ score }) => !first || score > first.score);
-    const ranked = better
-      .sort(bestFirst)
-      .concat(scored)
-      .map(({ row }) => row);
-    const unranked = first ? [] : guesses.flatMap((guess) => guess.rest);
-    return [...new Set(ranked.concat(unranked))];
+    const scored = better.sort(bestFirst).concat(asTyped.scored);
+    if (first) return unique(atRows(rowsOf(scored)));
+
+    const respelled = readings
+      .map((reading) => ofKindAtPlace(reading.words, saysNear))
+      .find((found) => found && !found.isUnfinished);
+    const rest = guesses.flatMap((guess) => guess.rest);
+    return unique(listed({ scored, rest }, respelled));
   }
 
   return (text) => {
     const words = queryWords(text);
-    return words.length === 0
-      ? []
-      : rankedRows(words).map((row) => colleges[row]);
+    return words.length === 0 ? [] : ranked(words, NEAR.test(text));
   };
 }

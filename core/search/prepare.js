@@ -1,5 +1,6 @@
 import { ascending } from '../order.js';
 import { STATE_NAMES } from '../states.js';
+import { mainFieldsOf } from './kinds.js';
 import { NICKNAMES } from './nicknames.js';
 import { foldText } from './normalize.js';
 import { packSearchKey } from './searchKey.js';
@@ -99,6 +100,7 @@ function searchKeyOf(college, fame) {
   const name = withoutMainCampus(college.name);
   return packSearchKey({
     fame,
+    mainFields: mainFieldsOf(college),
     name: phrase(name),
     nicknames: NICKNAMES_BY_NAME.get(foldText(college.name)) ?? [],
     aliases: aliasesOf(college, name),

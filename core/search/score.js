@@ -85,7 +85,8 @@ function wordFit(college, { start, whole }) {
 
 /**
  * Scores colleges that are known to match every word. `named` says that the
- * query is one of the college's names, and `guessed` that we respelled it.
+ * query is one of the college's names, `begun` that its name starts that way,
+ * and `guessed` that we respelled the query.
  */
 export function createScorer(words, { guessed }) {
   const nicknamePoints = guessed ? POINTS.exactName : POINTS.nickname;
@@ -106,12 +107,13 @@ export function createScorer(words, { guessed }) {
       wholeQueryPoints(college, query, nicknamePoints),
       namedWithPlace(college, cuts) ? POINTS.beforePlace : 0
     );
+    const begun = college.phrase.startsWith(query.phrase);
     const score =
       POINTS.fame * college.fame +
       naming +
-      (college.phrase.startsWith(query.phrase) ? POINTS.nameStart : 0) +
+      (begun ? POINTS.nameStart : 0) +
       (POINTS.wordMatch * fit) / terms.length +
       POINTS.nameCovered * Math.min(1, inName / college.words.length);
-    return { score, named: naming > 0 };
+    return { score, named: naming > 0, begun };
   };
 }

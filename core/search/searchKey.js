@@ -4,9 +4,16 @@
 const packPhrases = (phrases) => ` ${phrases.join(' , ')} `;
 const unpackPhrases = (part) => part.trim().split(' , ').filter(Boolean);
 
-export const packSearchKey = ({ fame, name, nicknames, aliases, place }) =>
+export const packSearchKey = ({
+  fame,
+  mainFields,
+  name,
+  nicknames,
+  aliases,
+  place,
+}) =>
   [
-    Math.round(fame * 100),
+    [Math.round(fame * 100), ...mainFields].join(':'),
     ` ${name} `,
     packPhrases(nicknames),
     packPhrases(aliases),
@@ -16,10 +23,15 @@ export const packSearchKey = ({ fame, name, nicknames, aliases, place }) =>
 /** Text that a key holds only if this is the college's whole name or alias. */
 export const wholeNameMark = (phrase) => `| ${phrase} |`;
 
+export const fameIn = (key) => parseInt(key, 10) / 100;
+
+export const hasMainField = (key, field) =>
+  key.lastIndexOf(`:${field}`, key.indexOf('|')) >= 0;
+
 export function unpackSearchKey(key) {
-  const [fame, name, nicknames, aliases, place] = key.split('|');
+  const [, name, nicknames, aliases, place] = key.split('|');
   return {
-    fame: Number(fame) / 100,
+    fame: fameIn(key),
     name: name.trim(),
     nicknames: unpackPhrases(nicknames),
     aliases: unpackPhrases(aliases),

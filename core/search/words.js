@@ -42,7 +42,9 @@ export function nameWords(name) {
 /** As nameWords, but the last word may be unfinished ("Ohio St"). */
 export function queryWords(query) {
   const typed = foldWords(
-    query.slice(0, MAX_QUERY_LENGTH).replace(/\bmain campus\b|\.edu\b/gi, ' ')
+    query
+      .slice(0, MAX_QUERY_LENGTH)
+      .replace(/\b(main campus|near me)\b|\.edu\b/gi, ' ')
   );
   const words = typed.filter((word) => !QUERY_FILLERS.has(word));
   if (typed.at(-1) === 'in') words.push('in'); // Indiana, or Institute
