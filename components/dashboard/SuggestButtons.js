@@ -3,6 +3,7 @@ import CollegePicker from '@/components/explore/CollegePicker';
 import Button from '@/components/ui/Button';
 import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
 import { useChosenLink } from '@/hooks/useLinks';
+import { useCanEdit } from '@/hooks/useUser';
 import { proposeVisit, recommendCollege } from '@/stores/familyActions';
 import { showToast } from '@/stores/messages';
 import RecommendSheet from './RecommendSheet';
@@ -61,12 +62,16 @@ function ButtonsFor({ link, collegeId: given, ...look }) {
   );
 }
 
+function ForChosenStudent(props) {
+  const link = useChosenLink();
+  // Keyed, so that a sheet open for one student never passes to the next.
+  return link ? <ButtonsFor key={link.id} link={link} {...props} /> : null;
+}
+
 /**
  * A parent's Propose and Recommend, for a row of buttons. With no `collegeId`
  * each first asks for a college. Anyone not following a student gets neither.
  */
 export default function SuggestButtons(props) {
-  const link = useChosenLink();
-  // Keyed, so that a sheet open for one student never passes to the next.
-  return link ? <ButtonsFor key={link.id} link={link} {...props} /> : null;
+  return useCanEdit() ? null : <ForChosenStudent {...props} />;
 }

@@ -1,3 +1,4 @@
+import { loadIconFont } from '@/components/ui/iconFont.web';
 import { openingPath, readDevice } from '@/stores/launch';
 
 const HOME = process.env.EXPO_BASE_URL ?? '';
@@ -15,5 +16,5 @@ function start() {
 queueMicrotask(() => {
   // After a failure, launch tries again and reports it.
   readDevice().then(start, start);
-  require('@/lib/device/iconFont');
+  loadIconFont();
 });

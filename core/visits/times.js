@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { countOf } from '../words.js';
 
@@ -11,7 +12,7 @@ const LONGEST_PAUSE_MS = 6 * HOUR_MS;
 const WRAP_UP_MS = 15 * MINUTE_MS;
 
 /** The local day and time of day, as date and time fields hold them. */
-export const dayOf = (time) => format(time, 'yyyy-MM-dd');
+export const dayOf = (time) => formatISO(time, { representation: 'date' });
 export const timeOfDay = (time) => format(time, 'HH:mm');
 export const instantOf = (day, time) =>
   parseISO(`${day}T${time}`).toISOString();

@@ -1,1 +1,0 @@
-export { MaterialIcons } from '@react-native-vector-icons/material-icons';
