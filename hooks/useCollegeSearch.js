@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { chosenFilters } from '@/core/search/chosenFilters';
 import { figureOfInterest } from '@/core/search/rowFigures';
 import { useCatalogue } from '@/stores/catalogue';
@@ -7,15 +7,12 @@ import { useKeptState } from './useKeptState';
 
 const NO_FILTERS = {};
 
-/** Explore's text, filters and order, and the colleges that they leave. */
-export function useCollegeSearch() {
+/** Explore's filters and order, and the colleges that they leave of those matching `q`. */
+export function useCollegeSearch(q) {
   const finder = useCatalogue((state) => state.finder);
   const { priceFor, aboutMe } = useFamilyPrice();
-  const [text, setText] = useState('');
   const [sort, setSort] = useState('best');
   const [filters, setFilters] = useKeptState('explore.filters', NO_FILTERS);
-  // A letter shows in the field without waiting for the rows.
-  const q = useDeferredValue(text);
 
   const found = useMemo(
     () => finder.find({ q, filters, sort, priceFor }),
@@ -38,8 +35,7 @@ export function useCollegeSearch() {
 
   return {
     ...found,
-    text,
-    setText,
+    q,
     sort,
     setSort,
     filters,

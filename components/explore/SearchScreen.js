@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import FilingSheet from '@/components/list/FilingSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
@@ -19,13 +19,16 @@ const byPlace = (_, at) => String(at);
 // A browser counts the scroll back to the top as a drag, and would blur the field.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-function Results({ search, onFile }) {
+function Results({ search, onClearText, onFile }) {
   const { items, view } = search;
-  const isBrowsing = search.text === '' && search.chosen.length === 0;
+  const isBrowsing = search.q === '' && search.chosen.length === 0;
   const list = useRef(null);
+  const offset = useRef(0);
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout, even when there is nowhere to go.
+    if (offset.current > 0)
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [items]);
 
   return (
@@ -37,9 +40,12 @@ function Results({ search, onFile }) {
       renderItem={({ item }) => (
         <ResultRow college={item} view={view} onFile={onFile} />
       )}
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={3}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
       keyboardDismissMode={KEYBOARD_DISMISSAL}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
@@ -54,28 +60,40 @@ function Results({ search, onFile }) {
           <UnreportedToggle search={search} />
         </>
       }
-      ListEmptyComponent={<NoMatches search={search} />}
+      ListEmptyComponent={
+        <NoMatches search={search} onClearText={onClearText} />
+      }
     />
   );
 }
 
-export default function SearchScreen() {
-  const search = useCollegeSearch();
+function Matches({ q, onClearText }) {
+  const search = useCollegeSearch(q);
   const canEdit = useCanEdit();
   const [filing, setFiling] = useState(null);
 
   return (
-    <View style={styles.screen}>
-      <SearchField
-        value={search.text}
-        onChangeText={search.setText}
-        style={styles.field}
+    <CatalogueGate>
+      <FilterBar search={search} />
+      <Results
+        search={search}
+        onClearText={onClearText}
+        onFile={canEdit ? setFiling : undefined}
       />
-      <CatalogueGate>
-        <FilterBar search={search} />
-        <Results search={search} onFile={canEdit ? setFiling : undefined} />
-      </CatalogueGate>
       <FilingSheet college={filing} onClose={() => setFiling(null)} />
+    </CatalogueGate>
+  );
+}
+
+export default function SearchScreen() {
+  const [text, setText] = useState('');
+  // A letter shows in the field without waiting for the rows.
+  const q = useDeferredValue(text);
+
+  return (
+    <View style={styles.screen}>
+      <SearchField value={text} onChangeText={setText} style={styles.field} />
+      <Matches q={q} onClearText={() => setText('')} />
     </View>
   );
 }

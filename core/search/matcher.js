@@ -21,7 +21,7 @@ const unique = (items) => [...new Set(items)];
 /** Returns a function from typed text to the matching colleges, best first. */
 export function createMatcher(colleges, wordIndex) {
   const keys = colleges.map((college) => college.search);
-  const allRows = keys.map((_, row) => row);
+  const allRows = [...keys.keys()];
   const index = openWordIndex(wordIndex);
   let findPlace;
   const described = new Array(keys.length);
