@@ -32,10 +32,30 @@
       #root {
         display: flex;
       }
+      /* In the app's own fonts, so that they are ready when its first screen is. */
+      .splash {
+        display: grid;
+        gap: 4px;
+        margin: auto;
+        font:
+          1rem -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: center;
+      }
+      .splash b {
+        font-size: 1.25rem;
+      }
     </style>
   </head>
   <body>
     <noscript>College Visit Tracker needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p class="splash"><b>College Visit Tracker</b> Opening…</p>
+    </div>
   </body>
 </html>

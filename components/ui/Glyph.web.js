@@ -1,16 +1,12 @@
 import CODES from '@react-native-vector-icons/material-icons/glyphmaps/MaterialIcons.json';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { ICON_FONT } from './iconFont.web';
-import PlainText from './PlainText';
 
 export default function Glyph({ name, size, color, style, ...props }) {
   return (
-    <PlainText
-      style={[styles.glyph, { fontSize: size, color }, style]}
-      {...props}
-    >
+    <Text style={[styles.glyph, { fontSize: size, color }, style]} {...props}>
       {String.fromCodePoint(CODES[name])}
-    </PlainText>
+    </Text>
   );
 }
 

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { Text as PlainText, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import PlainText from './PlainText';
 
 // In a browser a created style is a class, which is far cheaper than an inline one.
 const inks = {};
