@@ -1,5 +1,10 @@
 import { useEffect, useState } from 'react';
-import { collegeAtHand, readCollege, useCatalogue } from '@/stores/catalogue';
+import {
+  collegeAtHand,
+  readAhead,
+  readCollege,
+  useCatalogue,
+} from '@/stores/catalogue';
 
 const LOADING = { status: 'loading', colleges: [], error: null };
 // Longer than a row stays during typing or a fling.
@@ -59,16 +64,10 @@ export function useCollegeDetails(id) {
   return { ...progress, college: colleges[0] ?? null };
 }
 
-/** Reads a listed college's details from the device, so that its profile opens whole. */
+/** Reads a listed college's details from the device, so that a tap needn't wait for them. */
 export function useReadAhead(id) {
-  const isOnDevice = useCatalogue(
-    (state) => state.hasDetails && id in state.byId
-  );
   useEffect(() => {
-    if (!isOnDevice) return;
-    // The profile reads again, and reports a failure itself.
-    const read = () => readCollege(id).catch(() => {});
-    const timer = setTimeout(read, READ_AHEAD_MS);
+    const timer = setTimeout(readAhead, READ_AHEAD_MS, id);
     return () => clearTimeout(timer);
-  }, [id, isOnDevice]);
+  }, [id]);
 }

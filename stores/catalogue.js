@@ -108,3 +108,9 @@ export async function readCollege(id) {
     throw error;
   }
 }
+
+/** Puts a college at hand if the device has it. A profile reads again, and reports a failure. */
+export async function readAhead(id) {
+  const { byId, hasDetails } = useCatalogue.getState();
+  if (hasDetails && id in byId) await readCollege(id).catch(() => {});
+}

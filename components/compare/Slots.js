@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import CollegePicker from '@/components/explore/CollegePicker';
+import { openProfile } from '@/components/profile/openProfile';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconButton from '@/components/ui/IconButton';
@@ -34,7 +34,7 @@ function Slot({ collegeId, series }) {
       <SeriesKey series={series} />
       <Tappable
         role="link"
-        onPress={() => router.push(`/college/${collegeId}`)}
+        onPress={() => openProfile(collegeId)}
         style={styles.college}
       >
         <Text variant="titleSmall">{name}</Text>

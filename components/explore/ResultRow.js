@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { openProfile } from '@/components/profile/openProfile';
 import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
@@ -44,7 +44,7 @@ export default function ResultRow({ college, view, onFile }) {
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
       <Tappable
         role="link"
-        onPress={() => router.push(`/college/${college.id}`)}
+        onPress={() => openProfile(college.id)}
         style={styles.main}
       >
         <View style={onFile && styles.besideButton}>

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { openProfile } from '@/components/profile/openProfile';
 import Card from '@/components/ui/Card';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
@@ -14,7 +14,7 @@ export default function SuggestionCard({ collegeId, detail, note, children }) {
       <Row
         title={<Text variant="titleSmall">{useCollegeName(collegeId)}</Text>}
         detail={detail}
-        onPress={() => router.push(`/college/${collegeId}`)}
+        onPress={() => openProfile(collegeId)}
       />
       {note ? <Text variant="bodyMedium">{note}</Text> : null}
       <ButtonRow>{children}</ButtonRow>

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { openProfile } from '@/components/profile/openProfile';
 import FitScoreBadge from '@/components/rank/FitScoreBadge';
 import IconButton from '@/components/ui/IconButton';
 import Tag from '@/components/ui/Tag';
@@ -55,7 +55,7 @@ export default function SavedRow({ college, status, onMore }) {
   const move = (id) => refile(college, id === REMOVE.id ? null : id);
 
   function open() {
-    if (!isSwiping.current) router.push(`/college/${college.id}`);
+    if (!isSwiping.current) openProfile(college.id);
   }
 
   return (

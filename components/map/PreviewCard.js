@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { openProfile } from '@/components/profile/openProfile';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import IconButton from '@/components/ui/IconButton';
@@ -45,11 +45,7 @@ export default function PreviewCard({ colleges, ownById, onClose }) {
             {title}
           </Text>
           {only && !hasLargeText && (
-            <Button
-              mode="text"
-              compact
-              onPress={() => router.push(`/college/${only.id}`)}
-            >
+            <Button mode="text" compact onPress={() => openProfile(only.id)}>
               View profile
             </Button>
           )}

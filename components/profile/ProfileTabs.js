@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
@@ -29,6 +29,8 @@ function Waiting({ status, retry }) {
 /** The header scrolls away, and the tabs stay. `onNameHidden` is told whether the name is out of sight. */
 export default function ProfileTabs({ college, details, onNameHidden }) {
   const [sectionId, setSectionId] = useState(SECTIONS[0].id);
+  // Taking the last section apart waits until the new one has been painted.
+  const lastId = useDeferredValue(sectionId);
   const [height, setHeight] = useState(0);
   const scroller = useRef(null);
   const headerHeight = useRef(0);
@@ -63,12 +65,11 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
       {/* Tall enough that the tabs stay put on a short section. */}
       <View style={[styles.page, { minHeight: Math.max(0, height - TARGET) }]}>
         {details.college ? (
-          <ProfileSection
-            key={sectionId}
-            sectionId={sectionId}
-            college={college}
-            onOpen={open}
-          />
+          [...new Set([lastId, sectionId])].map((id) => (
+            <View key={id} style={id !== sectionId && styles.gone}>
+              <ProfileSection sectionId={id} college={college} onOpen={open} />
+            </View>
+          ))
         ) : (
           <View>
             <Waiting {...details} />
@@ -81,4 +82,5 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
 
 const styles = StyleSheet.create({
   page: { ...READABLE_WIDTH, padding: SPACE.gutter },
+  gone: { display: 'none' },
 });

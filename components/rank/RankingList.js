@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openProfile } from '@/components/profile/openProfile';
 import Button from '@/components/ui/Button';
 import GroupHeading from '@/components/ui/GroupHeading';
 import LongList from '@/components/ui/LongList';
@@ -72,7 +72,7 @@ export default function RankingList({ header, onSetWeights }) {
       icon: 'school',
       onPress() {
         setExplainedId(null);
-        router.push(`/college/${explainedId}`);
+        openProfile(explainedId);
       },
     },
   ].filter(Boolean);

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { goBack } from '@/components/navigation/goBack';
+import { openProfile } from '@/components/profile/openProfile';
 import Row from '@/components/ui/Row';
 import { useCanEdit } from '@/hooks/useUser';
 import { deleteVisit } from '@/stores/visitActions';
@@ -13,7 +13,7 @@ export default function VisitLinks({ visit, children }) {
       <Row
         icon="school"
         title="College profile"
-        onPress={() => router.push(`/college/${visit.collegeId}`)}
+        onPress={() => openProfile(visit.collegeId)}
       />
       {children}
       {canEdit && (

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Row from '@/components/ui/Row';
 import { useCollege } from '@/hooks/useCollege';
 import { showToast } from '@/stores/messages';
+import { openProfile } from '../openProfile';
 
 const leaveFor = (url) =>
   Linking.openURL(url).catch(() =>
@@ -18,7 +18,7 @@ export default function LinkRow({ label, url, collegeId, ...props }) {
       <Row
         title={label}
         detail={college?.name}
-        onPress={() => router.push(`/college/${collegeId}`)}
+        onPress={() => openProfile(collegeId)}
         {...props}
       />
     );
