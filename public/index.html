@@ -37,6 +37,7 @@
         display: grid;
         gap: 4px;
         margin: auto;
+        padding: 16px;
         font:
           1rem -apple-system,
           BlinkMacSystemFont,
