@@ -90,6 +90,8 @@ export function figureAt(college, path) {
   return path.split('.').reduce((value, key) => value?.[key], college) ?? null;
 }
 
+export const isFourYear = ({ level }) => level === 'four_year';
+
 /** Colleges are similar when they share a level and a type. */
 export function similarityKey({ level, type }) {
   return level && type ? `${level}:${type}` : null;

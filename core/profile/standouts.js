@@ -1,5 +1,6 @@
 // Questions that a college's own figures raise. Each rule gives a strength, where
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
+import { isFourYear } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
 import { netPriceApplies } from './familyPrice.js';
 import { FEW_STUDENTS } from './figures/admissions.js';
@@ -14,7 +15,6 @@ const above = ({ value, median }, step) =>
 const below = (figure, step) => -above(figure, step);
 const beside = ({ median }) => `Similar colleges: ${median.text}`;
 
-const isFourYear = ({ level }) => level === 'four_year';
 const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 
 // A rate near zero is more likely a reporting slip than a fact.

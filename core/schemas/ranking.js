@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from '../visits/entries.js';
 import { REFLECTION_QUESTIONS } from '../visits/questions.js';
 import { edit, oneOf, text, wholeNumber } from './fields.js';
 
-const category = oneOf('A category', CATEGORY_IDS);
+export const category = oneOf('A category', CATEGORY_IDS);
 const idsOf = (items) => items.map(({ id }) => id);
 
 /** Values by id. An unknown id is answered with the ones that there are. */

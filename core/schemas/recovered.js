@@ -1,6 +1,6 @@
 // Whole records, as a phone hands them back to a server restored from a backup.
 import { z } from 'zod';
-import { CATEGORY_IDS, MAX_STARS, MAX_WEIGHT } from '../categories.js';
+import { MAX_STARS, MAX_WEIGHT } from '../categories.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from '../visits/entries.js';
 import { VISIT_STATES } from '../visits/states.js';
 import { displayName, role } from './accounts.js';
@@ -13,10 +13,9 @@ import {
   uuid,
   wholeNumber,
 } from './fields.js';
-import { answer, listEdit, questionId } from './ranking.js';
+import { answer, category, listEdit, questionId } from './ranking.js';
 
 const words = text('Text', { max: MAX_NOTE_LENGTH }).nullish();
-const category = z.enum(CATEGORY_IDS);
 
 const SHAPES = {
   listEntry: { userId: uuid, collegeId, status: listEdit.shape.status },

@@ -1,3 +1,4 @@
+import { isFourYear } from '../catalogue/college.js';
 import { FILTER_BY_ID } from './filters.js';
 import { hasMainField } from './searchKey.js';
 
@@ -16,7 +17,6 @@ const ENGLISH_SOCIAL_SCIENCE_HISTORY = ['23', '45', '54'];
 const MAIN_FIELD_SHARE = 0.05;
 const LARGEST_LIBERAL_ARTS = 3500;
 
-const isFourYear = ({ level }) => level === 'four_year';
 const isTwoYear = ({ level }) => level === 'two_year';
 const isPublic = ({ type }) => type === 'public';
 

@@ -1,5 +1,5 @@
 import { US_STATES } from '../states.js';
-import { nameWords } from './words.js';
+import { phrase } from './words.js';
 
 const SHORTEST_CITY = 3;
 
@@ -14,7 +14,6 @@ const OTHER_NAMES = new Map([
   ['vegas', 'las vegas'],
 ]);
 
-const phrase = (text) => nameWords(text).join(' ');
 const students = (colleges) =>
   colleges.reduce((sum, { size }) => sum + (size ?? 0), 0);
 

@@ -4,12 +4,11 @@ import { mainFieldsOf } from './kinds.js';
 import { NICKNAMES } from './nicknames.js';
 import { foldText } from './normalize.js';
 import { packSearchKey } from './searchKey.js';
-import { nameWords, queryWords } from './words.js';
+import { nameWords, phrase, queryWords } from './words.js';
 
 const BROWSE_LEVELS = ['four_year', 'two_year', 'graduate', 'certificate'];
 const LONGEST_ALIAS = 6;
 
-const phrase = (text) => nameWords(text).join(' ');
 const initials = (words) => words.map((word) => word[0]).join('');
 const withoutMainCampus = (name) => name.replace(/\W+main campus$/i, '');
 // A query's last word is read differently: "Wash U" is not yet "wash university".

@@ -23,7 +23,7 @@ export function packWordIndex(keys) {
   const words = new Set();
   const rowsByStart = new Map();
   keys.forEach((key, row) => {
-    // The first part is the fame, not a word.
+    // The first part is the fame and fields, not a word.
     for (const word of key.split(' ').slice(1)) {
       if (word.length > 1) words.add(word);
       if (word.length < START_LENGTH) continue;

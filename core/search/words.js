@@ -39,6 +39,8 @@ export function nameWords(name) {
   return words.length === 0 ? [] : pairInitials(words).map(spellOut);
 }
 
+export const phrase = (text) => nameWords(text).join(' ');
+
 /** As nameWords, but the last word may be unfinished ("Ohio St"). */
 export function queryWords(query) {
   const typed = foldWords(

@@ -1,5 +1,6 @@
 import { joinTables } from './assemble.js';
 import { CatalogueError } from './CatalogueError.js';
+import { operating } from './figures/college.js';
 import {
   admissions,
   athletics,
@@ -15,7 +16,6 @@ import {
 const LEAST_SHARE = 0.85;
 const FEWEST_TO_JUDGE = 20;
 
-const operating = scorecard.number('CURROPER');
 const isOpenMainCampus = (rows) =>
   rows.id.length === 6 && operating(rows) !== 0;
 const reports = (read) => (rows) =>

@@ -5,7 +5,7 @@ import { indexRecords } from '@/core/records';
 import { disk } from './disk';
 import { resetSystem } from './system';
 
-export const STUDENT = { id: 'student', role: 'student' };
+const STUDENT = { id: 'student', role: 'student' };
 
 let root;
 

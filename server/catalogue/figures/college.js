@@ -50,7 +50,7 @@ import { academics, fields } from './studies.js';
 const { number, rate, text } = scorecard;
 
 const CLOSED_IN_DIRECTORY = 3;
-const operating = number('CURROPER');
+export const operating = number('CURROPER');
 const active = directory.number('CYACTIVE');
 
 const aliasCell = scorecard.column('ALIAS', parseRawText);
