@@ -65,7 +65,7 @@ function buildColors(own, other) {
   };
 }
 
-export function buildTheme(scheme, textScale) {
+function buildTheme(scheme, fonts) {
   const isDark = scheme === 'dark';
   const paper = isDark ? MD3DarkTheme : MD3LightTheme;
   const colors = buildColors(
@@ -75,6 +75,11 @@ export function buildTheme(scheme, textScale) {
   return {
     ...paper,
     colors: { ...paper.colors, ...colors },
-    fonts: buildFonts(paper.fonts, textScale),
+    fonts,
   };
+}
+
+export function buildThemes(textScale) {
+  const fonts = buildFonts(MD3LightTheme.fonts, textScale);
+  return { light: buildTheme('light', fonts), dark: buildTheme('dark', fonts) };
 }

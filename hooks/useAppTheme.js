@@ -1,12 +1,9 @@
 import { useColorScheme } from 'react-native';
-import { buildTheme } from '@/constants/Theme';
+import { buildThemes } from '@/constants/Theme';
 import { THEME_TEXT_SCALE } from '@/lib/device/textScale';
 import { usePreferences } from '@/stores/preferences';
 
-export const THEMES = {
-  light: buildTheme('light', THEME_TEXT_SCALE),
-  dark: buildTheme('dark', THEME_TEXT_SCALE),
-};
+export const THEMES = buildThemes(THEME_TEXT_SCALE);
 
 /** The system's theme, unless the user chose one. Components read Paper's useTheme. */
 export function useAppTheme() {

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/Text';
 import { RADIUS, TARGET } from '@/constants/Layout';
-import { buildTheme } from '@/constants/Theme';
+import { buildThemes } from '@/constants/Theme';
 import { isOwnPin } from './markLayout';
 import Pin from './Pin';
 
 // A count has to fit its circle. The mark's label and card say it at any size.
-const COUNT_FONT = buildTheme('light', 1).fonts.labelSmall;
+const COUNT_FONT = buildThemes(1).light.fonts.labelSmall;
 
 function Cluster({ count }) {
   const { colors } = useTheme();

@@ -1,36 +1,51 @@
 /*
- * Summaries are kept by column, each as JSON text that is parsed when a field is
- * first read. Launch then pays for the few figures on screen, and not for all.
+ * Summaries are kept by column, in pieces of JSON text that are parsed when first
+ * read. Launch and a search then pay for the few figures on screen, and not for all.
  */
 import { SUMMARY_FIELDS } from './college.js';
 
 const COLLEGE_FIELDS = SUMMARY_FIELDS.filter((field) => field !== 'search');
 
+const ROWS_PER_PIECE = 256;
+
+const packColumn = (values) =>
+  Array.from(
+    { length: Math.ceil(values.length / ROWS_PER_PIECE) },
+    (_, piece) =>
+      JSON.stringify(
+        values.slice(piece * ROWS_PER_PIECE, (piece + 1) * ROWS_PER_PIECE)
+      )
+  );
+
 export const packColumns = (colleges) =>
   Object.fromEntries(
     SUMMARY_FIELDS.map((field) => [
       field,
-      JSON.stringify(colleges.map((college) => college[field])),
+      packColumn(colleges.map((college) => college[field])),
     ])
   );
 
 /** The summaries in order. Their fields are getters: copy one with `plainSummary`. */
-export function openColumns(columns) {
+export function openColumns({ id: ids, ...columns }) {
   class Summary {
-    constructor(row) {
-      this.row = row;
+    constructor(id, piece, place) {
+      this.id = id;
+      this.piece = piece;
+      this.place = place;
     }
   }
-  for (const [field, text] of Object.entries(columns)) {
-    let values;
+  for (const [field, pieces] of Object.entries(columns)) {
+    const parsed = new Array(pieces.length);
     Object.defineProperty(Summary.prototype, field, {
       get() {
-        values ??= JSON.parse(text);
-        return values[this.row];
+        const { piece, place } = this;
+        return (parsed[piece] ??= JSON.parse(pieces[piece]))[place];
       },
     });
   }
-  return JSON.parse(columns.id).map((_, row) => new Summary(row));
+  return ids.flatMap((text, piece) =>
+    JSON.parse(text).map((id, place) => new Summary(id, piece, place))
+  );
 }
 
 /** A summary as a plain object, less its search key. */

@@ -20,8 +20,9 @@ const unique = (items) => [...new Set(items)];
 
 /** Returns a function from typed text to the matching colleges, best first. */
 export function createMatcher(colleges, wordIndex) {
-  const keys = colleges.map((college) => college.search);
-  const allRows = [...keys.keys()];
+  const allRows = [...colleges.keys()];
+  // Filled as rows are looked at, since reading a summary's key may mean parsing it.
+  const keys = new Array(colleges.length);
   const index = openWordIndex(wordIndex);
   let findPlace;
   const described = new Array(keys.length);
@@ -34,7 +35,9 @@ export function createMatcher(colleges, wordIndex) {
     }
     for (const word of words) {
       const start = ` ${word}`;
-      rows = rows.filter((row) => keys[row].includes(start));
+      rows = rows.filter((row) =>
+        (keys[row] ??= colleges[row].search).includes(start)
+      );
     }
     return rows;
   }

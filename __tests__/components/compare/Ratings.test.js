@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from 'react-native-paper';
 import Ratings from '@/components/compare/Ratings';
-import { buildTheme } from '@/constants/Theme';
+import { buildThemes } from '@/constants/Theme';
 import { useRecords } from '@/stores/records';
 import { recordsOf } from '../../support/rankingRecords';
 
@@ -21,7 +21,7 @@ test('on a phone the chart draws each rating, and each cell names its college', 
     }),
   });
   render(
-    <ThemeProvider theme={buildTheme('dark', 1)}>
+    <ThemeProvider theme={buildThemes(1).dark}>
       <Ratings columns={COLUMNS} whose="Your" />
     </ThemeProvider>
   );

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import Supercluster from 'supercluster';
 import MapScreen from '@/components/map/MapScreen';
-import { buildTheme } from '@/constants/Theme';
+import { buildThemes } from '@/constants/Theme';
 import {
   currentPosition,
   requestLocationPermission,
@@ -48,7 +48,7 @@ const save = (colleges) =>
 
 async function openMap() {
   render(
-    <ThemeProvider theme={buildTheme('light', 1)}>
+    <ThemeProvider theme={buildThemes(1).light}>
       <MapScreen />
     </ThemeProvider>
   );

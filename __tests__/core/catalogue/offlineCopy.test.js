@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   packDetails,
   shardOf,
   withDetails,
 } from '../../../core/catalogue/offlineCopy.js';
-import { openColumns, packColumns } from '../../../core/catalogue/summaries.js';
+import {
+  openColumns,
+  packColumns,
+  plainSummary,
+} from '../../../core/catalogue/summaries.js';
 import { buildSample } from '../../../server/catalogue/sample/index.js';
 
 const { colleges } = buildSample();
@@ -18,8 +23,23 @@ test('a summary and its shard give back the whole college', () => {
   assert.deepEqual(whole, colleges);
 });
 
+test('any number of summaries come back whole and in order', () => {
+  const summaries = fc.integer({ min: 0, max: 600 }).map((length) =>
+    Array.from({ length }, (_, at) => ({
+      ...plainSummary(colleges[at % colleges.length]),
+      id: String(at),
+    }))
+  );
+  fc.assert(
+    fc.property(summaries, (given) =>
+      assert.deepEqual(openColumns(packColumns(given)).map(plainSummary), given)
+    ),
+    { seed: 1, numRuns: 20 }
+  );
+});
+
 test('a column is not parsed until one of its fields is read', () => {
-  const [first] = openColumns({ ...packColumns(colleges), city: 'not JSON' });
+  const [first] = openColumns({ ...packColumns(colleges), city: ['not JSON'] });
   assert.equal(first.name, colleges[0].name);
   assert.throws(() => first.city, SyntaxError);
 });
