@@ -8,7 +8,12 @@ import { beginQuietStart } from './quietStart';
 // Long enough to paint, and over before a thumb has reached the keyboard.
 const QUIET_MS = 750;
 
-export const useLaunch = create(() => ({ isReady: false, hasFailed: false }));
+/** `isSettled` says that work which the first screen doesn't need may begin. */
+export const useLaunch = create(() => ({
+  isReady: false,
+  isSettled: false,
+  hasFailed: false,
+}));
 
 /** The tab that was open last, if this user's role has it. */
 export function openingPath() {
@@ -41,6 +46,11 @@ export function readDevice() {
   return reading;
 }
 
+function settle() {
+  endQuietStart();
+  useLaunch.setState({ isSettled: true });
+}
+
 /** Lets the screens show. Call it once the router is mounted, since they may navigate. */
 export async function launch() {
   try {
@@ -51,7 +61,6 @@ export async function launch() {
     useLaunch.setState({ hasFailed: true });
   }
   // The outer timer fires once React has drawn the screens.
-  if (opensWithoutServer())
-    setTimeout(() => setTimeout(endQuietStart, QUIET_MS));
-  else endQuietStart();
+  if (opensWithoutServer()) setTimeout(() => setTimeout(settle, QUIET_MS));
+  else settle();
 }

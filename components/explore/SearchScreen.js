@@ -4,6 +4,7 @@ import FilingSheet from '@/components/list/FilingSheet';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
 import { useCollegeSearch } from '@/hooks/useCollegeSearch';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { useCanEdit } from '@/hooks/useUser';
 import CatalogueGate from './CatalogueGate';
 import CountAndSort from './CountAndSort';
@@ -22,6 +23,7 @@ const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 function Results({ search, onClearText, onFile }) {
   const { items, view } = search;
   const isBrowsing = search.q === '' && search.chosen.length === 0;
+  const isSettled = useIsSettled();
   const list = useRef(null);
   const offset = useRef(0);
 
@@ -42,7 +44,8 @@ function Results({ search, onClearText, onFile }) {
       )}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      // At launch, rows out of sight would delay the first answer.
+      windowSize={isSettled ? 3 : 1}
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
       }}

@@ -14,7 +14,7 @@ SplashScreen.preventAutoHideAsync();
 
 /** Draws nothing until the theme and the account are known, so that nothing flashes. */
 export default function RootNavigator() {
-  const { isReady, hasFailed } = useLaunch();
+  const { isReady, isSettled, hasFailed } = useLaunch();
 
   useEffect(() => {
     if (!isReady)
@@ -23,7 +23,7 @@ export default function RootNavigator() {
   useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
   useEffect(() => (isReady ? watchRevocations() : undefined), [isReady]);
   useEffect(() => watchGroupKeys(), []);
-  useCampusPresence(isReady);
+  useCampusPresence(isReady && isSettled);
 
   return (
     <AppFrame>

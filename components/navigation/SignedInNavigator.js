@@ -2,9 +2,21 @@ import FamilyConnection from '@/components/family/FamilyConnection';
 import OverlongPrompt from '@/components/live/OverlongPrompt';
 import PlanHost from '@/components/premium/PlanHost';
 import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { useNearbyTaps } from '@/hooks/useNearbyTaps';
 import { SignedInGate } from './AccountGates';
 import ScreenStack from './ScreenStack';
+
+function OnceSettled() {
+  return (
+    useIsSettled() && (
+      <>
+        <FamilyConnection />
+        <OverlongPrompt />
+      </>
+    )
+  );
+}
 
 /** Every screen of a signed-in user, and beside them what must run on all of them. */
 export default function SignedInNavigator() {
@@ -13,8 +25,7 @@ export default function SignedInNavigator() {
   return (
     <SignedInGate>
       <ScreenStack />
-      <FamilyConnection />
-      <OverlongPrompt />
+      <OnceSettled />
       <PlanHost />
     </SignedInGate>
   );

@@ -1,0 +1,3 @@
+import { useLaunch } from '@/stores/launch';
+
+export const useIsSettled = () => useLaunch((state) => state.isSettled);
