@@ -44,8 +44,11 @@ test('two tabs show each other’s writes, and one sends what the other left', a
   await context.setOffline(true);
   await writeNote(first, 'From the first');
   await expect(feedEntries(second)).toHaveCount(2);
+  // The tabs share one draft, which is cleared just after its note is saved.
+  await expect(field(second, 'Note')).toHaveValue('');
   await writeNote(second, 'From the second');
   await expect(feedEntries(first)).toHaveCount(3);
+  await expect(field(first, 'Note')).toHaveValue('');
   await field(first, 'Note').fill('Half typed');
   await expect(field(second, 'Note')).toHaveValue('Half typed');
   await expect(syncBadge(second)).toContainText('2');
