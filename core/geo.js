@@ -2,6 +2,7 @@ export const METERS_PER_MILE = 1609.344;
 const EARTH_RADIUS_METERS = 6371008.8;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
+const METERS_PER_DEGREE = EARTH_RADIUS_METERS * radians(1);
 
 /** (0, 0) is how some sources say "unknown". */
 export const hasCoordinates = ({ lat, lon }) =>
@@ -25,7 +26,10 @@ export function nearestCampuses(
 ) {
   if (!hasCoordinates(from)) return [];
   const found = [];
+  const latitudeSpan = withinMeters / METERS_PER_DEGREE;
   for (const college of colleges) {
+    // Rules out most of the country with no trigonometry.
+    if (Math.abs(college.lat - from.lat) > latitudeSpan) continue;
     if (college.closed || !hasCoordinates(college)) continue;
     const meters = metersBetween(from, college);
     if (meters <= withinMeters) found.push({ college, meters });

@@ -7,13 +7,13 @@ const POINTS = { namedForKind: 0.7, inCity: 0.25, perMile: -0.01 };
 
 const isNamedFor = ({ named }, college) => named?.test(college.name);
 
-function around(city, ofKind, colleges) {
+function around(city, isOfKind, colleges) {
   const center = city.find(hasCoordinates) ?? city[0];
-  const near = nearestCampuses(ofKind(colleges), center, {
+  const near = nearestCampuses(colleges, center, {
     withinMeters: NEARBY_MILES * METERS_PER_MILE,
-  });
+  }).filter(({ college }) => isOfKind(college));
   return [
-    ...ofKind(city).map((college) => [college, POINTS.inCity]),
+    ...city.filter(isOfKind).map((college) => [college, POINTS.inCity]),
     ...near.map(({ college, meters }) => [
       college,
       (POINTS.perMile * meters) / METERS_PER_MILE,
@@ -26,15 +26,13 @@ function around(city, ofKind, colleges) {
  * `cities` and then in its namesakes, best first. One may be listed twice.
  */
 export function ofKindsAt({ state, cities = [] }, kinds, colleges) {
-  const ofKind = (some) =>
-    some.filter((college) =>
-      kinds.every((kind) => kind.test(college) || isNamedFor(kind, college))
-    );
+  const isOfKind = (college) =>
+    kinds.every((kind) => kind.test(college) || isNamedFor(kind, college));
   const there = state
-    ? ofKind(colleges.filter((college) => college.state === state)).map(
-        (college) => [college, 0]
-      )
-    : around(cities[0], ofKind, colleges);
+    ? colleges
+        .filter((college) => college.state === state && isOfKind(college))
+        .map((college) => [college, 0])
+    : around(cities[0], isOfKind, colleges);
 
   return there
     .map(([college, points]) => {
@@ -45,5 +43,5 @@ export function ofKindsAt({ state, cities = [] }, kinds, colleges) {
     })
     .sort((a, b) => b.score - a.score)
     .map(({ college }) => college)
-    .concat(ofKind(cities.slice(1).flat()));
+    .concat(cities.slice(1).flat().filter(isOfKind));
 }

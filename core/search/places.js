@@ -14,6 +14,13 @@ const OTHER_NAMES = new Map([
   ['vegas', 'las vegas'],
 ]);
 
+// Folding a name is slow, and each keystroke meets the same cities again.
+const foldedCities = new Map();
+function foldCity(city) {
+  if (!foldedCities.has(city)) foldedCities.set(city, phrase(city));
+  return foldedCities.get(city);
+}
+
 const students = (colleges) =>
   colleges.reduce((sum, { size }) => sum + (size ?? 0), 0);
 
@@ -26,7 +33,7 @@ function citiesWhere(fit, colleges) {
     else cities.set(key, [college]);
   }
   return [...cities.values()]
-    .filter(([{ city, state }]) => fit(phrase(city), state))
+    .filter(([{ city, state }]) => fit(foldCity(city), state))
     .sort((a, b) => students(b) - students(a));
 }
 
