@@ -9,6 +9,8 @@ import {
 const LOADING = { status: 'loading', colleges: [], error: null };
 // Longer than a row stays during typing or a fling.
 const READ_AHEAD_MS = 600;
+// A search's first answer is usually the one that is wanted.
+const READ_LIKELY_MS = 50;
 
 function withoutWaiting(ids) {
   const colleges = ids.map(collegeAtHand);
@@ -65,9 +67,10 @@ export function useCollegeDetails(id) {
 }
 
 /** Reads a listed college's details from the device, so that a tap needn't wait for them. */
-export function useReadAhead(id) {
+export function useReadAhead(id, isLikely = false) {
   useEffect(() => {
-    const timer = setTimeout(readAhead, READ_AHEAD_MS, id);
+    const delay = isLikely ? READ_LIKELY_MS : READ_AHEAD_MS;
+    const timer = setTimeout(readAhead, delay, id);
     return () => clearTimeout(timer);
-  }, [id]);
+  }, [id, isLikely]);
 }

@@ -33,12 +33,12 @@ function Figure({ label, text, isStacked, isWide }) {
 }
 
 /** A college in Explore. Without `onFile`, as for a parent, it can't be saved. */
-export default function ResultRow({ college, view, onFile }) {
+export default function ResultRow({ college, view, isFirstAnswer, onFile }) {
   const { colors } = useTheme();
   const isStacked = useHasLargeText();
   const [status] = useInterest(college.id);
   const interest = INTEREST_BY_ID[status];
-  useReadAhead(college.id);
+  useReadAhead(college.id, isFirstAnswer);
 
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>

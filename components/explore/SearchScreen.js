@@ -39,8 +39,13 @@ function Results({ search, onClearText, onFile }) {
       ref={list}
       data={items}
       keyExtractor={byPlace}
-      renderItem={({ item }) => (
-        <ResultRow college={item} view={view} onFile={onFile} />
+      renderItem={({ item, index }) => (
+        <ResultRow
+          college={item}
+          view={view}
+          isFirstAnswer={index === 0 && search.q !== ''}
+          onFile={onFile}
+        />
       )}
       initialNumToRender={5}
       maxToRenderPerBatch={4}

@@ -12,6 +12,7 @@ import { INTERESTS } from '@/core/interest';
 import { visitStanding } from '@/core/list';
 import { cityAndState, priceFigure } from '@/core/search/rowFigures';
 import { useAboutMe } from '@/hooks/useAboutMe';
+import { useReadAhead } from '@/hooks/useCollege';
 import { useRecordsOf } from '@/hooks/useRecordsOf';
 import { useHasLargeText } from '@/hooks/useTextScale';
 import { refile } from '@/stores/refile';
@@ -49,6 +50,7 @@ function Facts({ college }) {
 export default function SavedRow({ college, status, onMore }) {
   const { colors } = useTheme();
   const isStacked = useHasLargeText();
+  useReadAhead(college.id);
   // In a browser, letting go of a swipe also presses the row.
   const isSwiping = useRef(false);
   const moves = [...INTERESTS.filter(({ id }) => id !== status), REMOVE];
