@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { raiseTapShield } from './tapShield';
 
 export const useMessages = create(() => ({
   toast: null,
@@ -21,10 +22,12 @@ export function selectToast({ toast, sheetIds }, id) {
 /** Returns the way to say that it has closed. */
 export function noteSheetOpen(id) {
   useMessages.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, id] }));
-  return () =>
+  return () => {
     useMessages.setState(({ sheetIds }) => ({
       sheetIds: sheetIds.filter((other) => other !== id),
     }));
+    raiseTapShield();
+  };
 }
 
 export const hideToast = () => useMessages.setState({ toast: null });

@@ -1,21 +1,8 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '@/hooks/useIsPastDoubleTap';
-import { useMessages } from '@/stores/messages';
+import { useTapShield } from '@/stores/tapShield';
 
-/** Takes the second half of a double tap that closed a sheet, which would hit the screen beneath. */
+/** Takes the second half of a double tap that closed a sheet or opened a profile. */
 export default function TapShield() {
-  const [isUp, setIsUp] = useState(false);
-
-  useEffect(() => {
-    let timer;
-    return useMessages.subscribe((now, before) => {
-      if (now.sheetIds.length >= before.sheetIds.length) return;
-      setIsUp(true);
-      clearTimeout(timer);
-      timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS);
-    });
-  }, []);
-
+  const { isUp } = useTapShield();
   return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
