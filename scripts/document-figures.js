@@ -17,7 +17,7 @@ Every figure on a college's profile. \`node scripts/document-figures.js\` writes
 - **A gap** reads "Not reported", never 0. A rate that rests on fewer than 30 people says so.
 - **About me** (home state, family income, SAT, ACT) stays on the device. It picks the tuition and net price that apply, and marks scores on the ranges. The app never predicts admission.
 - **The family's price**, on the profile and in lists, is the net price for its income, or else the average. A public college reports net prices for its own state's residents only, so a family from another state sees the out-of-state sticker price, labeled as that.
-- **Questions for the tour** are up to three from figures that stand out, then the student's most heavily weighted categories, five in all.
+- **Questions for the tour** are up to three from figures that stand out (at most two about money), then the student's most heavily weighted categories, five in all.
 `;
 
 export function figuresPage() {

@@ -1,8 +1,10 @@
 import { formatMoney } from '../format.js';
 import { familyPrice } from '../profile/familyPrice.js';
 import { FIGURE_GROUPS, readFigure } from '../profile/figures/index.js';
+import { TIME_ALLOWED } from '../profile/sections/outcomes.js';
 
 const FAMILY_PRICE = 'familyPrice';
+const DISTRICT_TUITION = 'costs.tuitionInDistrict';
 
 /** Which of the profile's figures are compared, by the id of their group. */
 const COMPARED = {
@@ -15,6 +17,7 @@ const COMPARED = {
   costs: [
     FAMILY_PRICE,
     'netPrice',
+    DISTRICT_TUITION,
     'tuitionIn',
     'tuitionOut',
     'costs.program.tuition',
@@ -34,12 +37,18 @@ const NEGATIVE_PRICE = 'aid exceeds the cost';
 
 const noteOf = (...parts) => parts.filter(Boolean).join(', ') || null;
 const distinct = (values) => [...new Set(values.filter(Boolean))];
+const hasDistrictRate = ({ districtDiscount }) => districtDiscount > 0;
 
 function figureRow(id, colleges, meta) {
   const figures = colleges.map((college) => readFigure(id, college, meta));
   const reported = figures.filter(({ value }) => value !== null);
   // Only trade schools are priced by program.
   if (reported.length === 0 && id.startsWith('costs.program')) return null;
+  if (id === DISTRICT_TUITION && !colleges.some(hasDistrictRate)) return null;
+  // Graduating in three years and in six look alike unless each says so.
+  const mixesTimes =
+    id === 'gradRate' &&
+    distinct(colleges.map(({ level }) => level)).length > 1;
 
   const { label, meaning, covers } = figures[0];
   const years = distinct(reported.map(({ year }) => year));
@@ -54,10 +63,11 @@ function figureRow(id, colleges, meta) {
       source: distinct(reported.map(({ source }) => source)).join('; '),
       year: years.join(' and '),
     },
-    cells: figures.map(({ value, text, qualifier, year }) => ({
+    cells: figures.map(({ value, text, qualifier, year }, at) => ({
       text,
       isMissing: value === null,
       note: noteOf(
+        value !== null && mixesTimes && TIME_ALLOWED[colleges[at].level],
         qualifier,
         value < 0 && NEGATIVE_PRICE,
         value !== null && years.length > 1 && year

@@ -2,7 +2,7 @@
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
 import { isFourYear } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
-import { netPriceApplies } from './familyPrice.js';
+import { netPriceApplies, residencyAt } from './familyPrice.js';
 import { FEW_STUDENTS } from './figures/admissions.js';
 import { readFigure } from './figures/index.js';
 import { acrossCampuses } from './identity.js';
@@ -14,6 +14,7 @@ const above = ({ value, median }, step) =>
   median && (value - median.value) / step;
 const below = (figure, step) => -above(figure, step);
 const beside = ({ median }) => `Similar colleges: ${median.text}`;
+const whose = ({ qualifier }) => (qualifier ? `${qualifier} ` : '');
 
 const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 
@@ -24,7 +25,21 @@ const someStay = ({ value }) => value >= 0.05;
 const plannedTransfers = ({ level, outcomes }) =>
   level === 'two_year' ? (outcomes.transferRate ?? 0) : 0;
 
-const riseOf = (trend) => trend.at(-1).inState / trend[0].inState - 1;
+/** How the tuition that this family would pay has moved, and what to call it. */
+function tuitionRise({ value: trend }, college, aboutMe) {
+  const isFromAway = residencyAt(college, aboutMe) === 'outOfState';
+  const [from, to] = [trend[0], trend.at(-1)].map((year) =>
+    isFromAway ? year.outOfState : year.inState
+  );
+  const rate = isFromAway ? 'Out-of-state tuition' : 'In-state tuition';
+  return {
+    name: college.tuitionIn === college.tuitionOut ? 'Tuition' : rate,
+    share: from > 0 ? to / from - 1 : 0,
+    since: trend[0].year,
+    from,
+    to,
+  };
+}
 
 const RULES = [
   {
@@ -89,8 +104,8 @@ const RULES = [
     strength: (figure, college, aboutMe) =>
       netPriceApplies(college, aboutMe) &&
       above(figure, figure.median?.value * 0.3),
-    text: ({ id, text, qualifier }) =>
-      `The average ${qualifier ? `${qualifier} ` : ''}price after grants${id === 'netPrice' ? '' : ' at our income'} is ${text}. Which scholarships could lower it?`,
+    text: (figure) =>
+      `The average ${whose(figure)}price after grants${figure.id === 'netPrice' ? '' : ' at our income'} is ${figure.text}. Which scholarships could lower it?`,
     reason: beside,
   },
   {
@@ -102,24 +117,31 @@ const RULES = [
       college.netPrice !== null &&
       value - college.netPrice >= 15000 &&
       (1 - college.netPrice / value) / 0.5,
-    text: () =>
-      'Grants cover at least half of the sticker price, on average. Would mine stay the same every year?',
+    text: (figure) =>
+      `Grants cover at least half of the ${whose(figure)}sticker price, on average. Would mine stay the same every year?`,
     reason: ({ text }, { netPrice }) =>
       `${text} before grants, ${formatMoney(netPrice)} after`,
   },
   {
     figure: 'costs.trend',
     category: 'value',
-    strength: ({ value }, { aidStats }) =>
-      aidStats.tuitionGuarantee !== true &&
-      value[0].inState > 0 &&
-      // Tuition that doubled was more likely reported another way.
-      riseOf(value) < 0.95 &&
-      Math.min(riseOf(value) / 0.15, 1.5),
-    text: ({ value }) =>
-      `Tuition has risen ${formatPercent(riseOf(value))} since ${value[0].year}. Do scholarships rise with it?`,
-    reason: ({ value }) =>
-      `From ${formatMoney(value[0].inState)} to ${formatMoney(value.at(-1).inState)}`,
+    strength(figure, college, aboutMe) {
+      const { share } = tuitionRise(figure, college, aboutMe);
+      return (
+        college.aidStats.tuitionGuarantee !== true &&
+        // Tuition that doubled was more likely reported another way.
+        share < 0.95 &&
+        Math.min(share / 0.15, 1.5)
+      );
+    },
+    text(...context) {
+      const { name, share, since } = tuitionRise(...context);
+      return `${name} has risen ${formatPercent(share)} since ${since}. Do scholarships rise with it?`;
+    },
+    reason(...context) {
+      const { from, to } = tuitionRise(...context);
+      return `From ${formatMoney(from)} to ${formatMoney(to)}`;
+    },
   },
   {
     figure: 'size',
@@ -220,7 +242,7 @@ export function standouts(college, meta, aboutMe) {
     .map(({ rule, figure }) => ({
       id: figure.id,
       category: rule.category,
-      text: rule.text(figure, college),
-      reason: rule.reason(figure, college),
+      text: rule.text(figure, college, aboutMe),
+      reason: rule.reason(figure, college, aboutMe),
     }));
 }

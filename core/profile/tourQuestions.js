@@ -3,6 +3,8 @@ import { standouts } from './standouts.js';
 
 const MOST_QUESTIONS = 5;
 const MOST_FROM_FIGURES = 3;
+// A college's prices tend to stand out together, and would crowd out all else.
+const MOST_ABOUT_MONEY = 2;
 
 const hasHousing = ({ housing }) => housing.offered === true;
 
@@ -75,10 +77,13 @@ function fromWeights(college, weights) {
  */
 export function tourQuestions(college, meta, weights, aboutMe) {
   if (college.closed || college.academics.onlineOnly) return [];
-  const fromFigures = standouts(college, meta, aboutMe).slice(
-    0,
-    MOST_FROM_FIGURES
-  );
+  const striking = standouts(college, meta, aboutMe);
+  const surplus = striking
+    .filter(({ category }) => category === 'value')
+    .slice(MOST_ABOUT_MONEY);
+  const fromFigures = striking
+    .filter((question) => !surplus.includes(question))
+    .slice(0, MOST_FROM_FIGURES);
   // One question about rooms is enough.
   const isNew = ({ category }) =>
     category !== 'housing' ||

@@ -16,6 +16,7 @@ import { readFigure } from '../../../core/profile/figures/index.js';
 import {
   BEAUTY,
   colleges,
+  COMMUNITY,
   meta,
   PRIVATE,
   STATE,
@@ -159,4 +160,19 @@ test('on the chart an unrated category has no point and no line', () => {
       assert.equal(path.split('L').length - 1, joined.length);
     }
   );
+});
+
+test('beside a community college, in-district tuition and the time to graduate are spelled out', () => {
+  const mixed = rowsOf([COMMUNITY, STATE]);
+  assert.notEqual(
+    mixed['costs.tuitionInDistrict'][0].text,
+    mixed.tuitionIn[0].text
+  );
+  assert.deepEqual(
+    mixed.gradRate.map(({ note }) => note),
+    ['within three years', 'within six years']
+  );
+  const alike = rowsOf([PRIVATE, STATE]);
+  assert.equal(alike['costs.tuitionInDistrict'], undefined);
+  assert.equal(alike.gradRate[0].note, null);
 });

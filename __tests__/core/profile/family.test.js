@@ -146,6 +146,47 @@ test('a high price is asked about at the family’s own income', () => {
   assert.match(text, /at our income is \$90,000/);
 });
 
+const questionsAt = (college, aboutMe) =>
+  tourQuestions(college, meta, withDefaultWeights(), told(aboutMe));
+
+test('a question about a public college’s price says whose price it is', () => {
+  const trend = [
+    { year: '2020–21', inState: 10000, outOfState: 30000 },
+    { year: '2023–24', inState: 13000, outOfState: 36000 },
+  ];
+  const college = {
+    ...STATE,
+    size: 5000,
+    netPrice: 9000,
+    costs: { ...STATE.costs, trend, attendance: 30000 },
+    aidStats: { ...STATE.aidStats, tuitionGuarantee: false },
+  };
+  const asked = (aboutMe) =>
+    questionsAt(college, aboutMe)
+      .map(({ text, reason }) => `${text} ${reason}`)
+      .join('\n');
+  assert.match(asked(), /half of the in-state sticker price/);
+  assert.match(asked(), /In-state tuition has risen 30%.*\$10,000 to \$13,000/);
+  assert.match(
+    asked({ homeState: 'TX' }),
+    /Out-of-state tuition has risen 20%.*\$30,000 to \$36,000/
+  );
+  assert.doesNotMatch(asked({ homeState: 'TX' }), /in-state/i);
+});
+
+test('money takes at most two of the questions that figures raise', () => {
+  const college = {
+    ...PRIVATE,
+    netPrice: 90000,
+    aidStats: { ...PRIVATE.aidStats, medianDebt: 90000 },
+    outcomes: { ...PRIVATE.outcomes, earnings10: 9000 },
+  };
+  const aboutMoney = questionsAt(college).filter(
+    ({ id, category }) => category === 'value' && id !== category
+  );
+  assert.equal(aboutMoney.length, 2);
+});
+
 test('a question about debt that campuses share says whose it is', () => {
   const college = {
     ...PRIVATE,

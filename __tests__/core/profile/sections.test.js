@@ -271,3 +271,16 @@ test('a median says who it is taken from', () => {
 test('docs/figures.md is current: run scripts/document-figures.js', async () => {
   assert.equal(await readFile(FIGURES_PAGE, 'utf8'), await figuresPage());
 });
+
+test('a tuition that everyone pays is not called in-state or out-of-state', () => {
+  const college = { ...PRIVATE, netPrice: null };
+  for (const homeState of [null, college.state, 'TX']) {
+    const overview = buildSection(
+      'overview',
+      college,
+      meta,
+      told({ homeState })
+    );
+    assert.equal(shownFigures(overview).tuitionIn.label, 'Tuition and fees');
+  }
+});

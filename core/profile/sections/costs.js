@@ -136,6 +136,18 @@ function trendLines(trend) {
   return { years, lines };
 }
 
+/** The tuition of a college where everyone pays the same, and else null. */
+export function singleTuition({ college, read }) {
+  if (residenciesAt(college).length !== 1 || college.tuitionOut === null)
+    return null;
+  return {
+    ...read('tuitionIn'),
+    label: 'Tuition and fees',
+    meaning:
+      'A school year’s tuition and required fees, before aid, wherever you live.',
+  };
+}
+
 export function costs(context) {
   const { college, read, aboutMe } = context;
   if (college.costs.program)
@@ -145,17 +157,10 @@ export function costs(context) {
 
   const residency = residencyAt(college, aboutMe);
   const rates = residenciesAt(college);
-  const hasOneRate = rates.length === 1 && college.tuitionOut !== null;
+  const single = singleTuition(context);
   const dependsOnState = college.tuitionIn !== college.tuitionOut;
-  const tuitions = hasOneRate
-    ? [
-        {
-          ...read('tuitionIn'),
-          label: 'Tuition and fees',
-          meaning:
-            'A school year’s tuition and required fees, before aid, wherever you live.',
-        },
-      ]
+  const tuitions = single
+    ? [single]
     : rates.map(({ id, path }) => ({
         ...read(path),
         isOwn: isOwnRate(college, residency, id),
@@ -177,7 +182,7 @@ export function costs(context) {
       dependsOnState &&
         !residency &&
         ask('Add your home state to see which tuition is yours'),
-      meters(hasOneRate ? null : 'Tuition and fees', tuitions, {
+      meters(single ? null : 'Tuition and fees', tuitions, {
         sharesScale: true,
       }),
       college.costs.trend.length > 1

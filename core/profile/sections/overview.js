@@ -3,7 +3,7 @@ import { describeAboutMe } from '../aboutMe.js';
 import { kindOf, studentNoun } from '../identity.js';
 import { sentences } from '../phrases.js';
 import { ask, isReported, meters } from './blocks.js';
-import { academyTerms } from './costs.js';
+import { academyTerms, singleTuition } from './costs.js';
 import { familyPriceFigure } from './netPrice.js';
 import { TIME_ALLOWED } from './outcomes.js';
 
@@ -52,7 +52,8 @@ function priceAtAGlance(context) {
     const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
     return qualified(price, `${period} with living costs`, aid);
   }
-  const tuition = read(isFromAway ? 'tuitionOut' : 'tuitionIn');
+  const tuition =
+    singleTuition(context) ?? read(isFromAway ? 'tuitionOut' : 'tuitionIn');
   const listed = [tuition, read('costs.program.price')].find(isReported);
   if (listed) return { ...listed, qualifier: 'before aid' };
   return academyTerms(college) ? null : price;
