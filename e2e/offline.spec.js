@@ -21,7 +21,7 @@ test('the web app installs, and reopens with no network', async ({
   await session.send('Network.clearBrowserCache');
   await context.setOffline(true);
   const reopened = await context.newPage();
-  await reopened.goto(`${server.url}/app/`);
+  await reopened.goto(`${server.url}/app`);
   await expect(tab(reopened, 'Explore')).toBeVisible();
   await expect(shown(reopened, /\d+ colleges/)).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { openDatabase } from '@/lib/device/database';
-
-let opening;
+import { onceUnlessFailed } from '@/lib/onceUnlessFailed';
 
 /** What belongs to no one account: preferences, the catalogue, who is signed in. */
-export const deviceDatabase = () => (opening ??= openDatabase('device'));
+export const deviceDatabase = onceUnlessFailed(() => openDatabase('device'));

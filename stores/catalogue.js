@@ -3,6 +3,7 @@ import { openColumns, packColumns } from '@/core/catalogue/summaries';
 import { createFinder, indexWords } from '@/core/search/finder';
 import { openDeviceCopy } from '@/lib/catalogue/deviceCopy';
 import { deviceDatabase } from '@/lib/deviceDatabase';
+import { onceUnlessFailed } from '@/lib/onceUnlessFailed';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { onReconnect } from './connection';
 import { workspace } from './records';
@@ -43,16 +44,10 @@ function show({ summaries, hasDetails }) {
   });
 }
 
-let opening;
-
 /** Reads the summaries that the device has. Waits on no network. */
-export function loadCatalogue() {
-  opening ??= deviceDatabase().then((database) =>
-    openDeviceCopy(database, show)
-  );
-  opening.catch(() => (opening = null));
-  return opening;
-}
+export const loadCatalogue = onceUnlessFailed(async () =>
+  openDeviceCopy(await deviceDatabase(), show)
+);
 
 function setStatusUnlessReady(status) {
   if (useCatalogue.getState().status !== 'ready')

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { TABS_BY_ROLE } from '@/constants/Navigation';
+import { onceUnlessFailed } from '@/lib/onceUnlessFailed';
 import { resumeAccount, useAccount } from './account';
 import { loadCatalogue, useCatalogue } from './catalogue';
 import { loadPreferences, usePreferences } from './preferences';
@@ -24,32 +25,36 @@ export function openingPath() {
     : '/explore';
 }
 
-/** A parent's device keeps the colleges, but nothing of their student's. */
-function opensWithoutServer() {
-  const { user } = useAccount.getState();
-  if (!user || useCatalogue.getState().status !== 'ready') return false;
-  return user.role === 'student' || openingPath() === '/explore';
-}
-
-let reading;
+const readPreferences = onceUnlessFailed(loadPreferences);
+const readAccount = onceUnlessFailed(resumeAccount);
 let endQuietStart;
 
 /** Reads what the first screen needs from the device. Never waits on a network. */
 export function readDevice() {
   endQuietStart ??= beginQuietStart();
-  reading ??= Promise.all([
-    loadPreferences(),
-    resumeAccount(),
-    loadCatalogue(),
-  ]);
-  reading.catch(() => (reading = null));
-  return reading;
+  return Promise.all([readPreferences(), readAccount(), loadCatalogue()]);
 }
 
 function settle() {
   endQuietStart();
   useLaunch.setState({ isSettled: true });
 }
+
+// A parent's device keeps the colleges, but nothing of their student's. A
+// student's has no links, and may lack a visit that another device began.
+const NEEDS_SERVER = {
+  student: /^\/(family|visit\/)/,
+  parent: /^\/(?!explore)./,
+};
+
+/** Ends the wait early for a screen that would be empty or wrong without the server. */
+export function settleFor(pathname) {
+  const { user } = useAccount.getState();
+  if (NEEDS_SERVER[user?.role]?.test(pathname)) settle();
+}
+
+const opensWithoutServer = () =>
+  useAccount.getState().user && useCatalogue.getState().status === 'ready';
 
 /** Lets the screens show. Call it once the router is mounted, since they may navigate. */
 export async function launch() {

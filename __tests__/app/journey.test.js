@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   arriveByLink,
   closeSheet,
@@ -88,7 +89,9 @@ async function pickCollege(name) {
 
 async function research() {
   await lookInto(/^Filters/, /^Show \d+ colleges/);
+  const hideKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await openTab('Map');
+  expect(hideKeyboard).toHaveBeenCalled();
   await arriveByLink('/college/sample-01');
   await press('Love', 'checkbox');
   for (const { label } of SECTIONS) await openTab(label);

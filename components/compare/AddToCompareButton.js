@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { openTab } from '@/components/navigation/openTab';
 import Button from '@/components/ui/Button';
 import { useComparison } from '@/hooks/useComparison';
 import { useCanEdit } from '@/hooks/useUser';
@@ -9,7 +9,7 @@ import { showToast } from '@/stores/messages';
 export default function AddToCompareButton({ collegeId, ...look }) {
   const isAdded = useComparison().collegeIds.includes(collegeId);
   const path = useCanEdit() ? '/rank/compare' : '/compare';
-  const open = () => router.dismissTo(path);
+  const open = () => openTab(path);
 
   function add() {
     if (addToComparison(collegeId)) showToast('Added to Compare');

@@ -1,6 +1,6 @@
 import { Navigator } from 'expo-router';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 /** Drawn when it is first in front, and kept from then on with its place and its text. */
 function Scene({ isInFront, descriptor }) {
@@ -23,7 +23,13 @@ export default function Scenes({ barAbove, barBelow }) {
   const { state, descriptors, navigation, NavigationContent } =
     Navigator.useContext();
   const front = state.routes[state.index];
-  const select = (name) => navigation.navigate(name);
+
+  function select(name) {
+    // On a phone, a covered field would keep the keyboard and what is typed on it.
+    Keyboard.dismiss();
+    navigation.navigate(name);
+  }
+
   return (
     <NavigationContent>
       {barAbove?.(front.name, select)}

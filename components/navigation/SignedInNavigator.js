@@ -1,20 +1,28 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import FamilyConnection from '@/components/family/FamilyConnection';
 import OverlongPrompt from '@/components/live/OverlongPrompt';
 import PlanHost from '@/components/premium/PlanHost';
 import { useCatalogueUpdates } from '@/hooks/useCatalogueUpdates';
 import { useIsSettled } from '@/hooks/useIsSettled';
 import { useNearbyTaps } from '@/hooks/useNearbyTaps';
+import { settleFor } from '@/stores/launch';
 import { SignedInGate } from './AccountGates';
 import ScreenStack from './ScreenStack';
 
+function UntilSettled() {
+  const pathname = usePathname();
+  useEffect(() => settleFor(pathname), [pathname]);
+  return null;
+}
+
 function OnceSettled() {
+  if (!useIsSettled()) return <UntilSettled />;
   return (
-    useIsSettled() && (
-      <>
-        <FamilyConnection />
-        <OverlongPrompt />
-      </>
-    )
+    <>
+      <FamilyConnection />
+      <OverlongPrompt />
+    </>
   );
 }
 

@@ -17,9 +17,9 @@ function ScoreDetails({ collegeId, standing, onClose }) {
   const fit = useFitScore(collegeId);
   const { row, counted, score } = fit;
 
-  function leaveFor(href) {
+  function leaveFor(href, open = router.navigate) {
     onClose();
-    router.navigate(href);
+    open(href);
   }
 
   if (score === null) return <NoScoreYet fit={fit} onLeave={leaveFor} />;

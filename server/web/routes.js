@@ -15,6 +15,12 @@ export default async function webRoutes(app) {
   });
   const options = { config: { public: true }, schema: { hide: true } };
 
+  // Lets the service worker answer for /app as well as for what lies under it.
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.params['*'] === 'service-worker.js')
+      reply.header('service-worker-allowed', '/app');
+  });
+
   const sendFile = ({ params: { '*': path = '' } }, reply) =>
     HASHED_FILE.test(path)
       ? reply.sendFile(path, { maxAge: '1y', immutable: true })

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { openTab } from '@/components/navigation/openTab';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { latestVisit } from '@/core/ranking/tally';
@@ -8,10 +8,7 @@ import { useCanEdit } from '@/hooks/useUser';
 export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {
   const canEdit = useCanEdit();
 
-  function openWeights() {
-    if (router.canDismiss()) router.dismissAll();
-    onLeave('/rank/weights');
-  }
+  const openWeights = () => onLeave('/rank/weights', openTab);
 
   if (needsWeights) {
     return (
