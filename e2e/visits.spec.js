@@ -249,12 +249,15 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
   });
   const page = await openDevice(student, { timezoneId: 'UTC' });
   const forgotten = await addVisit(student, { startedAt: minutesAgo(13 * 60) });
+  await page.reload();
+  await expect(shown(page, 'When did this visit end?')).toBeVisible();
+
+  const guess = page.getByLabel('Time', { exact: true });
+  const firstGuess = await guess.inputValue();
   const { createdAt } = await addNote(student, forgotten, {
     createdAt: minutesAgo(12 * 60),
   });
-
-  await page.reload();
-  await expect(shown(page, 'When did this visit end?')).toBeVisible();
+  await expect(guess).not.toHaveValue(firstGuess);
   await button(page, 'End and reflect').click();
   await expect(page).toHaveURL(/\/reflect\//);
   await expectSynced(page);

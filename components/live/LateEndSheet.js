@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import DateField from '@/components/ui/DateField';
@@ -8,7 +9,7 @@ import Text from '@/components/ui/Text';
 import { lateEndForm } from '@/core/schemas/visitForms';
 import { dayOf, likelyEnd, timeOfDay } from '@/core/visits/times';
 import { useCollegeName } from '@/hooks/useCollegeName';
-import { useForm } from '@/hooks/useForm';
+import { useFormOn } from '@/hooks/useForm';
 import { useVisitEntries } from '@/hooks/useVisitParts';
 import { currentTime } from '@/stores/records';
 
@@ -16,9 +17,12 @@ import { currentTime } from '@/stores/records';
 export default function LateEndSheet({ visit, now, onEnd, onClose }) {
   const name = useCollegeName(visit.collegeId);
   const suggested = likelyEnd(visit, useVisitEntries(visit.id), now);
-  const form = useForm(
+  // Until it is changed, the guess follows notes that arrive from other devices.
+  const [changed, setChanged] = useState({});
+  const form = useFormOn(
     lateEndForm(visit.startedAt, currentTime),
-    { day: dayOf(suggested), time: timeOfDay(suggested) },
+    { day: dayOf(suggested), time: timeOfDay(suggested), ...changed },
+    (field, value) => setChanged((before) => ({ ...before, [field]: value })),
     onEnd
   );
 
