@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import {
   arriveByLink,
@@ -7,10 +8,12 @@ import {
   lookInto,
   openTab,
   press,
+  relaunchApp,
   see,
   type,
   until,
 } from '../support/native/phoneApp';
+import { system } from '../support/native/system';
 import { SECTIONS } from '@/core/profile/sections';
 
 jest.mock('react-native-maps', () => require('../support/native/maps'));
@@ -157,6 +160,23 @@ async function compare() {
   await lookInto('Graduation rate', 'Graduation rate');
 }
 
+const goBack = () => act(async () => router.back());
+
+/** `goBack` is what Android's Back does when no sheet is open. */
+async function launchFromOutside() {
+  relaunchApp('/rank/weights');
+  await see('Done');
+  await goBack();
+  await until(() => screen.getByRole('button', { name: 'Weights' }));
+
+  const data = { collegeId: 'sample-02' };
+  system.lastTap = { notification: { request: { content: { data } } } };
+  relaunchApp();
+  await see('What do you notice?');
+  await goBack();
+  await openTab('List');
+}
+
 /** A link from outside must not open its screen beneath a sheet. */
 async function followLinkFromSheet() {
   await press('Recommend');
@@ -179,6 +199,7 @@ test('a student, then a parent, go through every screen on a phone', async () =>
   await compare();
   await openTab('Family');
   await see('Test parent');
+  await launchFromOutside();
   await signOut();
 
   await signIn(parent);

@@ -31,10 +31,19 @@ function OnRealTimers({ children }) {
   return children;
 }
 
-export function launchApp() {
-  renderRouter('./app', { wrapper: OnRealTimers });
+export function launchApp(initialUrl) {
+  renderRouter('./app', { wrapper: OnRealTimers, initialUrl });
   // Replies arrive when they will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+
+/** Starts from the splash screen again, with the same account. */
+export function relaunchApp(initialUrl) {
+  // Not imported, since the server's address is mocked after the imports have run.
+  const { useLaunch } = require('@/stores/launch');
+  screen.unmount();
+  useLaunch.setState(useLaunch.getInitialState());
+  launchApp(initialUrl);
 }
 
 export const until = (expectation) => waitFor(expectation, PATIENCE);
