@@ -53,7 +53,9 @@ export function tallyColleges({ listEntry, visit, rating }, catalogueName) {
     starsByVisit.set(record.id, college.stars);
   }
 
-  for (const { visitId, category, stars } of Object.values(rating)) {
+  // With thousands of ratings and no JIT, Object.values takes twice as long.
+  for (const id in rating) {
+    const { visitId, category, stars } = rating[id];
     const byCategory = starsByVisit.get(visitId);
     if (!byCategory) continue;
     const sum = byCategory[category];
