@@ -4,11 +4,6 @@ import { ApiError } from './ApiError';
 const TIMEOUT_MS = 15_000;
 const SERVER_TIME = 'x-server-time';
 
-// The first DateTimeFormat takes a frame to build, which launch would wait for.
-const timeZone = () =>
-  globalThis.Temporal?.Now.timeZoneId() ??
-  Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 const isOurRefusal = ({ headers, data }) =>
   SERVER_TIME in headers || typeof data?.error === 'string';
 
@@ -39,6 +34,7 @@ export function createApi({
 }) {
   async function send(options) {
     await beforeSending?.();
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     const sentAt = clock?.now();
     const response = await axios
       .request({
@@ -48,7 +44,7 @@ export function createApi({
         adapter,
         ...options,
         headers: {
-          'X-Time-Zone': timeZone(),
+          'X-Time-Zone': timeZone,
           ...(token && { Authorization: `Bearer ${token}` }),
           ...options.headers,
         },
