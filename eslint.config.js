@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 // Each folder, and the only folders of ours that it may import.
@@ -14,13 +14,46 @@ const MAY_IMPORT = {
   server: ['core'],
 };
 
-const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+// The folders of components/. Each may import only those that come after it.
+const ROOMS = [
+  'shell',
+  ...['settings', 'account', 'profile', 'dashboard', 'explore', 'map', 'list'],
+  ...['compare', 'rank', 'reflect', 'visits', 'live', 'contacts', 'family'],
+  'frame',
+  ...[
+    'score',
+    'visit',
+    'sync',
+    'premium',
+    'college',
+    'aboutMe',
+    'camera',
+    'charts',
+  ].map((part) => `shared/${part}`),
+  'ui',
+].map((room) => `./components/${room}`);
+
+const roomZones = ROOMS.slice(1).map((target, at) => ({
+  target,
+  from: ROOMS.slice(0, at + 1),
+  message: 'Imports in components/ only point down ROOMS in eslint.config.js.',
+}));
+
+const writeZone = {
+  target: ['./app', './components', './hooks'],
+  from: './lib/sync/operations',
+  message: 'Screens write through stores/actions.',
+};
+
+const layerZones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   target: `./${folder}`,
   from: Object.keys(MAY_IMPORT)
     .filter((other) => other !== folder && !allowed.includes(other))
     .map((other) => `./${other}`),
   message: 'Imports only point down the table in docs/architecture.md.',
 }));
+
+const zones = [...layerZones, ...roomZones, writeZone];
 
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
@@ -38,6 +71,20 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: [
+            'builtin',
+            'external',
+            'internal',
+            'parent',
+            ['sibling', 'index'],
+          ],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-undef': 'error',
       'prefer-const': 'error',
     },

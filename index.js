@@ -1,5 +1,5 @@
 // A geofence can wake the app with no screen, so its task is defined here.
 import './lib/nearby/background';
 // Before the router, which would keep a sign-in token in the address bar.
-import './lib/device/providerReply';
-import './components/navigation/startRouter';
+import './lib/device/signIn/providerReply';
+import './components/shell/startRouter';

@@ -1,1 +1,1 @@
-export { default } from '@/components/navigation/NotFoundScreen';
+export { default } from '@/components/frame/NotFoundScreen';

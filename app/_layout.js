@@ -1,2 +1,2 @@
-export { default as ErrorBoundary } from '@/components/navigation/CrashScreen';
-export { default } from '@/components/navigation/RootNavigator';
+export { default as ErrorBoundary } from '@/components/shell/CrashScreen';
+export { default } from '@/components/shell/RootNavigator';

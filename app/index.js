@@ -1,1 +1,1 @@
-export { default } from '@/components/navigation/OpeningRedirect';
+export { default } from '@/components/shell/OpeningRedirect';

@@ -1,7 +1,7 @@
 import { readAtBestAngle } from '@/core/cards';
-import { compressPhoto } from '@/lib/device/compressPhoto';
-import { recognizeLines } from '@/lib/device/textRecognition';
-import { turnPhoto } from '@/lib/device/turnPhoto';
+import { compressPhoto } from '@/lib/device/photos/compressPhoto';
+import { recognizeLines } from '@/lib/device/photos/textRecognition';
+import { turnPhoto } from '@/lib/device/photos/turnPhoto';
 
 /** Resolves to `{card, photo}`, the photo turned upright; or null if it shows no card. */
 export async function scanCard(uri, collegeName) {

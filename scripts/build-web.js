@@ -23,7 +23,7 @@ const SOURCES = [
     'package-lock.json',
   ],
 ];
-// What lib/device/textRecognition.web.js loads when a card is first scanned.
+// What lib/device/photos/textRecognition.web.js loads when a card is first scanned.
 const CARD_READER = [
   'tesseract.js/dist/worker.min.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { TABS_BY_ROLE } from '@/constants/Navigation';
 import { onceUnlessFailed } from '@/lib/onceUnlessFailed';
-import { resumeAccount, useAccount } from './account';
+import { resumeAccount, useAccount } from '@/stores/account/account';
 import { loadCatalogue, useCatalogue } from './catalogue';
 import { loadPreferences, usePreferences } from './preferences';
 import { beginQuietStart } from './quietStart';

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import { ON_DEVICE } from '@/constants/StoredKeys';
 import { deviceDatabase } from '@/lib/deviceDatabase';
-import { reportUnsaved } from './messages';
+import { reportUnsaved } from '@/stores/ui/messages';
 
 /** Settings of this device, whoever is signed in. */
 export const usePreferences = create(() => ({
@@ -14,13 +15,13 @@ export const usePreferences = create(() => ({
 
 export async function loadPreferences() {
   const database = await deviceDatabase();
-  usePreferences.setState(await database.readAll('preferences'));
+  usePreferences.setState(await database.readAll(ON_DEVICE.preferences));
 }
 
 export async function setPreference(key, value) {
   usePreferences.setState({ [key]: value });
   const database = await deviceDatabase();
   await database
-    .commit([{ collection: 'preferences', key, value }])
+    .commit([{ collection: ON_DEVICE.preferences, key, value }])
     .catch(reportUnsaved);
 }

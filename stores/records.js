@@ -1,13 +1,14 @@
 import { create } from 'zustand';
+import { DATABASES, IN_ACCOUNT } from '@/constants/StoredKeys';
 import { indexRecords } from '@/core/records';
 import { SERVER_URL } from '@/lib/api/serverUrl';
-import { openDatabase } from '@/lib/device/database';
 import { newId } from '@/lib/device/newId';
-import { openPhotoFiles } from '@/lib/device/photoFiles';
+import { openDatabase } from '@/lib/device/storage/database';
+import { openPhotoFiles } from '@/lib/device/storage/photoFiles';
 import { NOBODY } from '@/lib/family/following';
 import { openWorkspace } from '@/lib/sync/workspace';
+import { reportUnsaved } from '@/stores/ui/messages';
 import { onReconnect, useConnection } from './connection';
-import { reportUnsaved } from './messages';
 import { afterQuietStart } from './quietStart';
 
 const CLOSED = {
@@ -38,12 +39,14 @@ function showKept(writes) {
 }
 
 export async function openRecords({ user, token }, listeners) {
-  const database = await openDatabase(`account-${user.id}`);
+  const database = await openDatabase(DATABASES.account(user.id));
   const files = openPhotoFiles(user.id, database);
   const isOnline = () => useConnection.getState().isOnline;
-  database.watch('kept', showKept);
+  database.watch(IN_ACCOUNT.kept, showKept);
   const [, opened] = await Promise.all([
-    database.readAll('kept').then((kept) => useRecords.setState({ kept })),
+    database
+      .readAll(IN_ACCOUNT.kept)
+      .then((kept) => useRecords.setState({ kept })),
     openWorkspace({
       user,
       token,
@@ -98,6 +101,6 @@ export function keep(key, value) {
   if (!current) return;
   showKept([{ key, value }]);
   current.database
-    .commit([{ collection: 'kept', key, value }])
+    .commit([{ collection: IN_ACCOUNT.kept, key, value }])
     .catch(reportUnsaved);
 }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
+import { SECTIONS } from '@/core/profile/sections';
 import {
   arriveByLink,
   closeSheet,
@@ -14,7 +15,6 @@ import {
   until,
 } from '../support/native/phoneApp';
 import { system } from '../support/native/system';
-import { SECTIONS } from '@/core/profile/sections';
 
 jest.mock('react-native-maps', () => require('../support/native/maps'));
 jest.mock('@shopify/flash-list', () => ({

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
-import DateField from '@/components/ui/DateField';
-import { THEMES } from '@/hooks/useAppTheme';
+import DateField from '@/components/ui/forms/DateField';
+import { THEMES } from '@/hooks/screen/useAppTheme';
 
 jest.mock(
   'react-native-safe-area-context',

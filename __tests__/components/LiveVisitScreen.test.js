@@ -3,11 +3,11 @@ import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PaperProvider } from 'react-native-paper';
 import LiveVisitScreen from '@/components/live/LiveVisitScreen';
-import { THEMES } from '@/hooks/useAppTheme';
-import { useAccount } from '@/stores/account';
+import { THEMES } from '@/hooks/screen/useAppTheme';
+import { useAccount } from '@/stores/account/account';
+import { startVisit } from '@/stores/actions/visits';
 import { useConnection } from '@/stores/connection';
 import { closeRecords, openRecords, useRecords } from '@/stores/records';
-import { startVisit } from '@/stores/visitActions';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -20,7 +20,7 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: () => ({}),
 }));
-jest.mock('@/components/navigation/StatusStrips', () => () => null);
+jest.mock('@/components/frame/StatusStrips', () => () => null);
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
 }));

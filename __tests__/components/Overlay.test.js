@@ -1,8 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Layer from '@/components/ui/Layer';
-import Overlay from '@/components/ui/Overlay';
+import Layer from '@/components/ui/overlays/Layer';
+import Overlay from '@/components/ui/overlays/Overlay';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 

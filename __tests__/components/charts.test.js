@@ -1,13 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Circle, Path, Rect } from 'react-native-svg';
-import Bar from '@/components/charts/Bar';
-import Dots from '@/components/charts/Dots';
-import RangeBar from '@/components/charts/RangeBar';
-import Ring from '@/components/charts/Ring';
-import StackedBar from '@/components/charts/StackedBar';
-import TrendLine from '@/components/charts/TrendLine';
-import { THEMES } from '@/hooks/useAppTheme';
+import Bar from '@/components/shared/charts/Bar';
+import Dots from '@/components/shared/charts/Dots';
+import RangeBar from '@/components/shared/charts/RangeBar';
+import Ring from '@/components/shared/charts/Ring';
+import StackedBar from '@/components/shared/charts/StackedBar';
+import TrendLine from '@/components/shared/charts/TrendLine';
+import { THEMES } from '@/hooks/screen/useAppTheme';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -10,7 +10,7 @@ import {
   packColumns,
   plainSummary,
 } from '@/core/catalogue/summaries';
-import { useCollege, useCollegeDetails } from '@/hooks/useCollege';
+import { useCollege, useCollegeDetails } from '@/hooks/colleges/useCollege';
 import { ApiError } from '@/lib/api/ApiError';
 import {
   refreshCatalogue,

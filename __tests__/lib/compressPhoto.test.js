@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '@/core/visits/entries';
-import { compressPhoto } from '@/lib/device/compressPhoto';
+import { compressPhoto } from '@/lib/device/photos/compressPhoto';
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },

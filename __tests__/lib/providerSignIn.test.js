@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { askProvider } from '@/lib/device/providerSignIn';
+import { askProvider } from '@/lib/device/signIn/providerSignIn';
 
 jest.mock('expo-constants', () => ({
   expoConfig: require('@/app.config').default,

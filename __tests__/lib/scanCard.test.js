@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 
-jest.mock('@/lib/device/compressPhoto', () => ({
+jest.mock('@/lib/device/photos/compressPhoto', () => ({
   compressPhoto: async () => ({ full: 'full', thumbnail: 'thumbnail' }),
 }));
 jest.mock('expo-image-manipulator', () => ({

@@ -1,7 +1,7 @@
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openDatabase } from '@/lib/device/database';
-import { openPhotoFiles } from '@/lib/device/photoFiles';
+import { openDatabase } from '@/lib/device/storage/database';
+import { openPhotoFiles } from '@/lib/device/storage/photoFiles';
 import { disk } from '../support/native/disk';
 
 const note = (key, value) => ({ collection: 'notes', key, value });

@@ -3,7 +3,8 @@ import {
   saveCaption,
   saveNote,
   selectDraft,
-} from '@/stores/composer';
+} from '@/stores/actions/composer';
+import { endVisit, startVisit } from '@/stores/actions/visits';
 import { useConnection } from '@/stores/connection';
 import {
   closeRecords,
@@ -11,7 +12,6 @@ import {
   useRecords,
   workspace,
 } from '@/stores/records';
-import { endVisit, startVisit } from '@/stores/visitActions';
 
 const user = { id: 's', displayName: 'A B', role: 'student', premium: true };
 const open = () => openRecords({ user, token: 'unused' }, {});

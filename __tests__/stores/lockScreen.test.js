@@ -57,7 +57,7 @@ async function launchAt(time, options) {
     records: visitRecords(),
     ...options,
   });
-  require('@/stores/lockScreen').followLiveVisit();
+  require('@/stores/presence/lockScreen').mirrorLiveVisit();
   await settle();
   return app;
 }

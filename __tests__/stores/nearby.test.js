@@ -39,8 +39,8 @@ async function launch(colleges = COLLEGES) {
     colleges: COLLEGES,
     records: saved(colleges),
   });
-  const nearby = require('@/stores/nearby');
-  nearby.followCampuses();
+  const nearby = require('@/stores/presence/nearby');
+  nearby.mirrorCampuses();
   await settle();
   return { ...app, ...nearby };
 }
@@ -49,7 +49,7 @@ async function launchAndTurnOn(colleges) {
   const app = await launch(colleges);
   const turningOn = app.setNearbyPrompts(true);
   await settle();
-  require('@/stores/messages').useMessages.getState().question?.answer(true);
+  require('@/stores/ui/messages').useMessages.getState().question?.answer(true);
   const isOn = await turningOn;
   await settle();
   return { ...app, isOn };
@@ -171,7 +171,7 @@ test.each([
 
 test('a tap is reported once, even the one that launched the app', () => {
   wake();
-  const { Notifier } = require('@/lib/device/Notifier');
+  const { Notifier } = require('@/lib/device/presence/Notifier');
   const { tap } = require('expo-notifications');
   const opened = jest.fn();
 

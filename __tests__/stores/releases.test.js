@@ -15,7 +15,7 @@ test.each(readdirSync(RELEASES))(
     const { disk } = require('../support/native/disk');
     disk.root = mkdtempSync(join(tmpdir(), 'visit-tracker-release-'));
     cpSync(join(RELEASES, release, 'phone'), disk.root, { recursive: true });
-    await require('@/lib/device/secrets').writeSecret(
+    await require('@/lib/device/storage/secrets').writeSecret(
       'token',
       'kept in the keychain'
     );

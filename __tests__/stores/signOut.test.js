@@ -31,9 +31,9 @@ async function launch({ isOnline }) {
   jest.doMock('expo-secure-store', () => keychain);
   jest.doMock('@/lib/api/serverUrl', () => ({ SERVER_URL: server.url }));
   setOnline(isOnline);
-  const account = require('@/stores/account');
+  const account = require('@/stores/account/account');
   await account.resumeAccount();
-  require('@/stores/revocations').watchRevocations();
+  require('@/stores/account/revocations').watchRevocations();
   return account;
 }
 

@@ -1,1 +1,1 @@
-export { default } from '@/components/navigation/SignedInNavigator';
+export { default } from '@/components/shell/SignedInNavigator';

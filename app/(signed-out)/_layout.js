@@ -1,1 +1,1 @@
-export { SignedOutGate as default } from '@/components/navigation/AccountGates';
+export { SignedOutGate as default } from '@/components/shell/AccountGates';

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import Screen from '@/components/navigation/Screen';
-import Page from '@/components/ui/Page';
-import Text from '@/components/ui/Text';
+import Screen from '@/components/frame/Screen';
+import Text from '@/components/ui/content/Text';
+import Page from '@/components/ui/layout/Page';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import DemoSignIn from './DemoSignIn';
 import ProviderSignIn from './ProviderSignIn';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import IconButton from '@/components/ui/IconButton';
-import TextField from '@/components/ui/TextField';
+import IconButton from '@/components/ui/controls/IconButton';
+import TextField from '@/components/ui/forms/TextField';
 import { MIN_PASSWORD_LENGTH } from '@/core/schemas/accounts';
 
 export function EmailField({ form }) {

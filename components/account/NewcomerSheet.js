@@ -1,7 +1,7 @@
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { registration } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { NameField, RoleField } from './ProfileFields';
 
 /** Asks what a provider can't tell us, the first time that someone signs in. */

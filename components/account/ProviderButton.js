@@ -1,4 +1,4 @@
-import Button from '@/components/ui/Button';
+import Button from '@/components/ui/controls/Button';
 
 export default function ProviderButton({ provider, ...props }) {
   return (

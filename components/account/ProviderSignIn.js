@@ -1,12 +1,12 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import Notice from '@/components/ui/Notice';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Notice from '@/components/ui/feedback/Notice';
 import { SPACE } from '@/constants/Layout';
-import { useProviderSignIn } from '@/hooks/useProviderSignIn';
-import { useServerConfig } from '@/stores/serverConfig';
+import { useServerConfig } from '@/stores/account/serverConfig';
 import AppleButton from './AppleButton';
 import NewcomerSheet from './NewcomerSheet';
 import ProviderButton from './ProviderButton';
+import { useProviderSignIn } from './useProviderSignIn';
 
 /** A button for each provider that the server has set up for this platform. */
 export default function ProviderSignIn() {

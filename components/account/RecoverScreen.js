@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Button from '@/components/ui/Button';
-import SubmitButton from '@/components/ui/SubmitButton';
-import TextField from '@/components/ui/TextField';
+import Button from '@/components/ui/controls/Button';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import TextField from '@/components/ui/forms/TextField';
 import { recovery } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/useForm';
-import { signInThrough } from '@/stores/account';
+import { useForm } from '@/hooks/forms/useForm';
+import { signInThrough } from '@/stores/account/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
 

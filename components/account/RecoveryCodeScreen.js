@@ -1,10 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
-import { dismissRecoveryCode } from '@/stores/account';
-import { showToast } from '@/stores/messages';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
+import { dismissRecoveryCode } from '@/stores/account/account';
+import { showToast } from '@/stores/ui/messages';
 import AccountPage from './AccountPage';
 
 export default function RecoveryCodeScreen({ code }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 const ROLES = [
   {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Notice from '@/components/ui/Notice';
-import SubmitButton from '@/components/ui/SubmitButton';
+import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
 import { credentials } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/useForm';
-import { signInThrough } from '@/stores/account';
+import { useForm } from '@/hooks/forms/useForm';
+import { signInThrough } from '@/stores/account/account';
 import { usePreferences } from '@/stores/preferences';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import Button from '@/components/ui/Button';
-import SubmitButton from '@/components/ui/SubmitButton';
+import Button from '@/components/ui/controls/Button';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
 import { registration } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/useForm';
-import { signInThrough } from '@/stores/account';
+import { useForm } from '@/hooks/forms/useForm';
+import { signInThrough } from '@/stores/account/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
 import { NameField, RoleField } from './ProfileFields';

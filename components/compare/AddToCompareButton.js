@@ -1,9 +1,9 @@
-import { openTab } from '@/components/navigation/openTab';
-import Button from '@/components/ui/Button';
-import { useComparison } from '@/hooks/useComparison';
-import { useCanEdit } from '@/hooks/useUser';
-import { addToComparison, reportFull } from '@/stores/comparison';
-import { showToast } from '@/stores/messages';
+import { openTab } from '@/components/frame/openTab';
+import Button from '@/components/ui/controls/Button';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { addToComparison, reportFull } from '@/stores/actions/comparison';
+import { showToast } from '@/stores/ui/messages';
+import { useComparison } from './useComparison';
 
 /** For a profile. Once the college is in a slot, it leads to Compare. */
 export default function AddToCompareButton({ collegeId, ...look }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import SeriesKey from './SeriesKey';
 

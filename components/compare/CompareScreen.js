@@ -1,14 +1,14 @@
-import CatalogueGate from '@/components/explore/CatalogueGate';
-import ErrorState from '@/components/ui/ErrorState';
-import LoadingState from '@/components/ui/LoadingState';
-import Notice from '@/components/ui/Notice';
-import Page from '@/components/ui/Page';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import ErrorState from '@/components/ui/feedback/ErrorState';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import Notice from '@/components/ui/feedback/Notice';
+import Page from '@/components/ui/layout/Page';
 import { hasResult } from '@/core/compare/slots';
-import { useDetailsOfColleges } from '@/hooks/useCollege';
-import { useComparison } from '@/hooks/useComparison';
+import { useDetailsOfColleges } from '@/hooks/colleges/useCollege';
 import Result from './Result';
 import RunButton from './RunButton';
 import Slots from './Slots';
+import { useComparison } from './useComparison';
 
 /** The figures are read before the press, so that no free run is spent on an error. */
 function Outcome({ comparison }) {

@@ -1,4 +1,4 @@
-import Screen from '@/components/navigation/Screen';
+import Screen from '@/components/frame/Screen';
 import CompareScreen from './CompareScreen';
 
 /** A parent's Compare is a tab of its own. A student's is a section of Rank. */

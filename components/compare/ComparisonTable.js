@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { RADIUS, READABLE_WIDTH, SPACE } from '@/constants/Layout';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/screen/useTextScale';
 import SeriesKey from './SeriesKey';
 import TableRow from './TableRow';
 

@@ -1,7 +1,7 @@
-import ScorePill from '@/components/rank/ScorePill';
-import Section from '@/components/ui/Section';
+import ScorePill from '@/components/shared/score/ScorePill';
+import Section from '@/components/ui/layout/Section';
 import { coverageText, spokenScore } from '@/core/ranking/wording';
-import { useRanking } from '@/hooks/useRanking';
+import { useRanking } from '@/hooks/records/useRanking';
 import ComparisonTable from './ComparisonTable';
 
 export default function FitScores({ columns, whose }) {

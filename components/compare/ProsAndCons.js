@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import NoteLine from '@/components/reflect/NoteLine';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import NoteLine from '@/components/shared/visit/NoteLine';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
+import Section from '@/components/ui/layout/Section';
 import { compareNotes } from '@/core/compare/impressions';
 import { useRecords } from '@/stores/records';
 import CollegeLabel from './CollegeLabel';

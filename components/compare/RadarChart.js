@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { pointOnAxis, traceStars } from '@/core/compare/radar';
 import { listInWords } from '@/core/words';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/screen/useTextScale';
 import CollegeLabel from './CollegeLabel';
 import { useSeries } from './useSeries';
 

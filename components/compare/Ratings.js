@@ -1,10 +1,10 @@
-import StarFigure from '@/components/rank/StarFigure';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import StarFigure from '@/components/shared/score/StarFigure';
+import Text from '@/components/ui/content/Text';
+import Section from '@/components/ui/layout/Section';
 import { compareRatings } from '@/core/compare/impressions';
 import { FEWEST_AXES } from '@/core/compare/radar';
 import { spokenStars } from '@/core/ranking/wording';
-import { useRanking } from '@/hooks/useRanking';
+import { useRanking } from '@/hooks/records/useRanking';
 import ComparisonTable from './ComparisonTable';
 import RadarChart from './RadarChart';
 

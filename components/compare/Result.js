@@ -1,9 +1,9 @@
-import BelowTheFold from '@/components/ui/BelowTheFold';
-import Notice from '@/components/ui/Notice';
+import Notice from '@/components/ui/feedback/Notice';
+import BelowTheFold from '@/components/ui/layout/BelowTheFold';
 import { columnsOf } from '@/core/compare/names';
-import { useFollowed } from '@/hooks/useFollowing';
-import { useChosenLink } from '@/hooks/useLinks';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useFollowed } from '@/hooks/family/useFollowing';
+import { useChosenLink } from '@/hooks/family/useLinks';
 import FitScores from './FitScores';
 import ProsAndCons from './ProsAndCons';
 import Ratings from './Ratings';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import UsesLeft from '@/components/premium/UsesLeft';
-import Button from '@/components/ui/Button';
-import Text from '@/components/ui/Text';
+import UsesLeft from '@/components/shared/premium/UsesLeft';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { canRun, FEWEST_COMPARED } from '@/core/compare/slots';
-import { runComparison } from '@/stores/comparison';
+import { runComparison } from '@/stores/actions/comparison';
 
 export default function RunButton({ comparison, isLoading }) {
   const hasEnough = canRun(comparison);

@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import CollegePicker from '@/components/explore/CollegePicker';
-import { openProfile } from '@/components/profile/openProfile';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import IconButton from '@/components/ui/IconButton';
-import Section from '@/components/ui/Section';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import CollegePicker from '@/components/shared/college/CollegePicker';
+import { openProfile } from '@/components/shared/college/openProfile';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import IconButton from '@/components/ui/controls/IconButton';
+import Tappable from '@/components/ui/controls/Tappable';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { MOST_COMPARED } from '@/core/compare/slots';
 import { cityAndState } from '@/core/search/rowFigures';
-import { useCollege } from '@/hooks/useCollege';
-import { useCollegeName } from '@/hooks/useCollegeName';
+import { useCollege } from '@/hooks/colleges/useCollege';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import {
   addToComparison,
   removeFromComparison,
   reportFull,
-} from '@/stores/comparison';
-import { showToast } from '@/stores/messages';
+} from '@/stores/actions/comparison';
+import { showToast } from '@/stores/ui/messages';
 import SeriesKey from './SeriesKey';
 
 function Slot({ collegeId, series }) {

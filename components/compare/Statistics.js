@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import FigureSheet from '@/components/profile/FigureSheet';
-import Section from '@/components/ui/Section';
+import FigureSheet from '@/components/shared/college/FigureSheet';
+import Section from '@/components/ui/layout/Section';
 import { compareStatistics } from '@/core/compare/statistics';
-import { useAboutMe } from '@/hooks/useAboutMe';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCatalogue } from '@/stores/catalogue';
 import ComparisonTable from './ComparisonTable';
 

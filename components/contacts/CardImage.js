@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Photo from '@/components/ui/Photo';
+import Photo from '@/components/ui/content/Photo';
 import { RADIUS } from '@/constants/Layout';
 
 export default function CardImage({ record }) {

@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import CameraCapture from '@/components/camera/CameraCapture';
-import { goBack } from '@/components/navigation/goBack';
-import Button from '@/components/ui/Button';
-import LoadingState from '@/components/ui/LoadingState';
-import { useKeptState } from '@/hooks/useKeptState';
-import { requestAllowance } from '@/stores/allowance';
-import { draftKeyFor, scanIntoDraft } from '@/stores/contactActions';
+import { goBack } from '@/components/frame/goBack';
+import CameraCapture from '@/components/shared/camera/CameraCapture';
+import Button from '@/components/ui/controls/Button';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import { DRAFTS } from '@/constants/StoredKeys';
+import { useKeptState } from '@/hooks/records/useKeptState';
+import { scanIntoDraft } from '@/stores/actions/contacts';
+import { requestAllowance } from '@/stores/premium/allowance';
 import NewContactForm from './NewContactForm';
 
 /** Camera, reading, then the form. It opens on the form `byHand`, or to resume a draft. */
 export default function CardScanner({ college, byHand }) {
-  const [draft] = useKeptState(draftKeyFor(college.id));
+  const [draft] = useKeptState(DRAFTS.newContact(college.id));
   const [step, setStep] = useState(byHand || draft ? 'form' : 'camera');
   const [outcome, setOutcome] = useState(null);
 

@@ -1,9 +1,9 @@
-import Button from '@/components/ui/Button';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Section from '@/components/ui/layout/Section';
 import { byContactName } from '@/core/contacts';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import ContactCard from './ContactCard';
 import { openContactForm } from './openScanner';
 

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import Card from '@/components/ui/Card';
-import EmailAddress from '@/components/ui/EmailAddress';
-import Icon from '@/components/ui/Icon';
-import IconButton from '@/components/ui/IconButton';
-import Photo from '@/components/ui/Photo';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import EmailAddress from '@/components/ui/content/EmailAddress';
+import Icon from '@/components/ui/content/Icon';
+import Photo from '@/components/ui/content/Photo';
+import Text from '@/components/ui/content/Text';
+import IconButton from '@/components/ui/controls/IconButton';
+import Tappable from '@/components/ui/controls/Tappable';
+import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { callLink, emailLink, formatPhone } from '@/core/contacts';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { showToast } from '@/stores/messages';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { showToast } from '@/stores/ui/messages';
 import EditContactSheet from './EditContactSheet';
 
 function ContactLink({ icon, verb, text, url, children = text }) {

@@ -1,4 +1,4 @@
-import TextField from '@/components/ui/TextField';
+import TextField from '@/components/ui/forms/TextField';
 
 // These are someone else's details, so the device must not offer the user's own.
 const PLAIN = { autoComplete: 'off', autoCorrect: false };

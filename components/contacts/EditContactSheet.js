@@ -1,16 +1,17 @@
-import Button from '@/components/ui/Button';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
+import Button from '@/components/ui/controls/Button';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
+import { DRAFTS } from '@/constants/StoredKeys';
 import { contactFormValues } from '@/core/contacts';
 import { contactDetails } from '@/core/schemas/contacts';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { deleteContact, editContact } from '@/stores/contactActions';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { deleteContact, editContact } from '@/stores/actions/contacts';
 import CardImage from './CardImage';
 import ContactFields from './ContactFields';
 
 export default function EditContactSheet({ contact, visible, onClose }) {
   const form = useDraftForm(
-    `contact:${contact.id}`,
+    DRAFTS.contact(contact.id),
     contactDetails,
     contactFormValues(contact),
     save

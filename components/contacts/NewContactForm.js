@@ -1,21 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/components/navigation/goBack';
-import UsesLeft from '@/components/premium/UsesLeft';
-import Button from '@/components/ui/Button';
-import Notice from '@/components/ui/Notice';
-import Page from '@/components/ui/Page';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
+import { goBack } from '@/components/frame/goBack';
+import UsesLeft from '@/components/shared/premium/UsesLeft';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { DRAFTS } from '@/constants/StoredKeys';
 import { contactFormValues } from '@/core/contacts';
 import { contactDetails } from '@/core/schemas/contacts';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import {
-  addContact,
-  discardContactDraft,
-  draftKeyFor,
-} from '@/stores/contactActions';
-import { showToast } from '@/stores/messages';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { addContact, discardContactDraft } from '@/stores/actions/contacts';
+import { showToast } from '@/stores/ui/messages';
 import CardImage from './CardImage';
 import ContactFields from './ContactFields';
 
@@ -36,7 +33,7 @@ const NOTICES = {
 /** `outcome` is that of the scan just made, if any. */
 export default function NewContactForm({ college, outcome, onScan }) {
   const form = useDraftForm(
-    draftKeyFor(college.id),
+    DRAFTS.newContact(college.id),
     contactDetails,
     contactFormValues({}),
     save

@@ -1,5 +1,5 @@
-import Button from '@/components/ui/Button';
-import { useCanEdit } from '@/hooks/useUser';
+import Button from '@/components/ui/controls/Button';
+import { useCanEdit } from '@/hooks/account/useUser';
 import { openScanner } from './openScanner';
 
 export default function ScanCardButton({ collegeId }) {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import CatalogueGate from '@/components/explore/CatalogueGate';
-import NotFoundScreen from '@/components/navigation/NotFoundScreen';
-import Screen from '@/components/navigation/Screen';
-import { useCollege } from '@/hooks/useCollege';
-import { useCanEdit } from '@/hooks/useUser';
+import NotFoundScreen from '@/components/frame/NotFoundScreen';
+import Screen from '@/components/frame/Screen';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useCollege } from '@/hooks/colleges/useCollege';
 import { useCatalogue } from '@/stores/catalogue';
 import CardScanner from './CardScanner';
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { requestAllowance } from '@/stores/allowance';
+import { requestAllowance } from '@/stores/premium/allowance';
 
 export function openScanner(collegeId) {
   if (requestAllowance('cardScan')) router.push(`/scan/${collegeId}`);

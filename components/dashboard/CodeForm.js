@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
-import TextField from '@/components/ui/TextField';
+import Text from '@/components/ui/content/Text';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import TextField from '@/components/ui/forms/TextField';
 import { SPACE } from '@/constants/Layout';
 import { linkRequest } from '@/core/schemas/family';
-import { useForm } from '@/hooks/useForm';
-import { requestLink } from '@/stores/familyActions';
+import { useForm } from '@/hooks/forms/useForm';
+import { requestLink } from '@/stores/actions/family';
 
 export default function CodeForm({ onSent }) {
   const form = useForm(linkRequest, { code: '' }, async (values) => {

@@ -1,9 +1,9 @@
 import LinksPlaceholder from '@/components/family/LinksPlaceholder';
-import Screen from '@/components/navigation/Screen';
-import Page from '@/components/ui/Page';
-import Section from '@/components/ui/Section';
-import { useJoinedVisit } from '@/hooks/useFollowing';
-import { useChosenLink, useLinks } from '@/hooks/useLinks';
+import Screen from '@/components/frame/Screen';
+import Page from '@/components/ui/layout/Page';
+import Section from '@/components/ui/layout/Section';
+import { useJoinedVisit } from '@/hooks/family/useFollowing';
+import { useChosenLink, useLinks } from '@/hooks/family/useLinks';
 import CodeForm from './CodeForm';
 import JoinBanner from './JoinBanner';
 import PendingRequest from './PendingRequest';

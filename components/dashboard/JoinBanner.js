@@ -1,8 +1,8 @@
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
-import { openVisit } from '@/components/visits/openVisit';
-import { useCollegeName } from '@/hooks/useCollegeName';
+import { openVisit } from '@/components/shared/visit/openVisit';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 
 /** With no `studentName`, the visit is one joined earlier that cannot be reached now. */
 export default function JoinBanner({ visit, studentName }) {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import Button from '@/components/ui/Button';
-import Notice from '@/components/ui/Notice';
-import { endLink } from '@/stores/familyActions';
+import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
+import { endLink } from '@/stores/actions/family';
 
 const QUESTION = {
   title: 'Withdraw your request?',

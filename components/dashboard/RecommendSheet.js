@@ -1,10 +1,10 @@
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
-import TextField from '@/components/ui/TextField';
+import Text from '@/components/ui/content/Text';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import TextField from '@/components/ui/forms/TextField';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { recommendationNote } from '@/core/schemas/family';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
 
 /** `onSave({note})` resolves to whether it saved. */
 export default function RecommendSheet({

@@ -1,8 +1,8 @@
 import SuggestionCard from '@/components/family/SuggestionCard';
-import Tag from '@/components/ui/Tag';
+import Tag from '@/components/ui/content/Tag';
 import { suggestionsBy } from '@/core/family';
 import { dayText } from '@/core/visits/times';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import ShortList from './ShortList';
 
 const UNANSWERED = { label: 'No answer yet', icon: 'schedule' };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import Button from '@/components/ui/Button';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Section from '@/components/ui/layout/Section';
 
 const MORE_AT_A_TIME = 10;
 

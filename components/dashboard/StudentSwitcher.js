@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import HeaderTitle from '@/components/navigation/HeaderTitle';
-import ChoiceRows from '@/components/ui/ChoiceRows';
-import Icon from '@/components/ui/Icon';
-import Row from '@/components/ui/Row';
-import Sheet from '@/components/ui/Sheet';
-import Tappable from '@/components/ui/Tappable';
+import HeaderTitle from '@/components/frame/HeaderTitle';
+import Icon from '@/components/ui/content/Icon';
+import ChoiceRows from '@/components/ui/controls/ChoiceRows';
+import Row from '@/components/ui/controls/Row';
+import Tappable from '@/components/ui/controls/Tappable';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { MAX_STUDENTS } from '@/core/family';
-import { useLinks } from '@/hooks/useLinks';
-import { chooseLink, endLink } from '@/stores/familyActions';
-import { showToast } from '@/stores/messages';
+import { useLinks } from '@/hooks/family/useLinks';
+import { chooseLink, endLink } from '@/stores/actions/family';
+import { showToast } from '@/stores/ui/messages';
 import CodeForm from './CodeForm';
 
 /** The Dashboard's title: the student's name, which opens the list of students. */

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import CollegePicker from '@/components/explore/CollegePicker';
-import Button from '@/components/ui/Button';
-import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
-import { useChosenLink } from '@/hooks/useLinks';
-import { useCanEdit } from '@/hooks/useUser';
-import { proposeVisit, recommendCollege } from '@/stores/familyActions';
-import { showToast } from '@/stores/messages';
+import CollegePicker from '@/components/shared/college/CollegePicker';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Button from '@/components/ui/controls/Button';
+import { DRAFTS } from '@/constants/StoredKeys';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useChosenLink } from '@/hooks/family/useLinks';
+import { proposeVisit, recommendCollege } from '@/stores/actions/family';
+import { showToast } from '@/stores/ui/messages';
 import RecommendSheet from './RecommendSheet';
 
 function ButtonsFor({ link, collegeId: given, ...look }) {
@@ -15,7 +16,7 @@ function ButtonsFor({ link, collegeId: given, ...look }) {
   const sheetFor = (sheetKind, send) => ({
     visible: kind === sheetKind && Boolean(collegeId),
     collegeId,
-    draftKey: `${sheetKind}:${studentId}:${collegeId}`,
+    draftKey: DRAFTS.suggestion(sheetKind, studentId, collegeId),
     onClose: close,
     async onSave(values) {
       const isSaved = await send({ ...values, studentId, collegeId });

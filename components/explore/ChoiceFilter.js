@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Button from '@/components/ui/Button';
-import ChipGroup from '@/components/ui/ChipGroup';
+import Button from '@/components/ui/controls/Button';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
 
 const LONG_LIST = 8;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import Chip from '@/components/ui/Chip';
+import Chip from '@/components/ui/controls/Chip';
 import { SPACE } from '@/constants/Layout';
 import { FILTER_BY_ID } from '@/core/search/filters';
 import FilterSheet from './FilterSheet';

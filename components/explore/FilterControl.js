@@ -1,8 +1,8 @@
-import ChipGroup from '@/components/ui/ChipGroup';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
 import { rangeChange, rangeOf } from '@/core/search/chosenFilters';
 import { TUITION_RATES } from '@/core/search/filters';
-import { useAboutMe } from '@/hooks/useAboutMe';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCatalogue } from '@/stores/catalogue';
 import ChoiceFilter from './ChoiceFilter';
 import RangeFilter from './RangeFilter';

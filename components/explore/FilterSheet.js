@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Section from '@/components/ui/Section';
-import Sheet from '@/components/ui/Sheet';
-import SwitchRow from '@/components/ui/SwitchRow';
+import Button from '@/components/ui/controls/Button';
+import SwitchRow from '@/components/ui/controls/SwitchRow';
+import Section from '@/components/ui/layout/Section';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { FILTERS } from '@/core/search/filters';
 import { countOf } from '@/core/words';

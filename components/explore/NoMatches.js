@@ -1,5 +1,5 @@
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
 import { countOf } from '@/core/words';
 
 function advice({ q, hiddenByFilters }) {

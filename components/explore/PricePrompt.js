@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import AboutMeSheet from '@/components/profile/AboutMeSheet';
-import Icon from '@/components/ui/Icon';
-import IconButton from '@/components/ui/IconButton';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import IconButton from '@/components/ui/controls/IconButton';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { useAboutMe } from '@/hooks/useAboutMe';
-import { useKeptState } from '@/hooks/useKeptState';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { KEPT } from '@/constants/StoredKeys';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
+import { useKeptState } from '@/hooks/records/useKeptState';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 const TONE = 'onPrimaryContainer';
 
@@ -18,7 +19,7 @@ export default function PricePrompt() {
   const { colors } = useTheme();
   const [{ homeState, incomeBracket }] = useAboutMe();
   const [isDismissed, setIsDismissed] = useKeptState(
-    'explore.pricePromptDismissed',
+    KEPT.pricePromptDismissed,
     false
   );
   const hasLargeText = useHasLargeText();

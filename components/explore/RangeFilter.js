@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Chip from '@/components/ui/Chip';
-import Text from '@/components/ui/Text';
-import TextField from '@/components/ui/TextField';
+import Text from '@/components/ui/content/Text';
+import Chip from '@/components/ui/controls/Chip';
+import TextField from '@/components/ui/forms/TextField';
 import { SPACE } from '@/constants/Layout';
 import { boundAsTyped, describeRange, readBound } from '@/core/search/ranges';
 

@@ -1,19 +1,19 @@
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import FilingSheet from '@/components/list/FilingSheet';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import CountAndSort from '@/components/shared/college/CountAndSort';
+import FilingSheet from '@/components/shared/college/FilingSheet';
+import ResultRow from '@/components/shared/college/ResultRow';
+import SearchField from '@/components/ui/forms/SearchField';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
-import { useCollegeSearch } from '@/hooks/useCollegeSearch';
-import { useIsSettled } from '@/hooks/useIsSettled';
-import { useCanEdit } from '@/hooks/useUser';
-import CatalogueGate from './CatalogueGate';
-import CountAndSort from './CountAndSort';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useIsSettled } from '@/hooks/screen/useIsSettled';
 import FilterBar from './FilterBar';
 import NoMatches from './NoMatches';
 import PricePrompt from './PricePrompt';
-import ResultRow from './ResultRow';
-import SearchField from './SearchField';
 import UnreportedToggle from './UnreportedToggle';
+import { useCollegeSearch } from './useCollegeSearch';
 
 // Keyed by place, a keystroke updates the rows on screen and mounts none.
 const byPlace = (_, at) => String(at);

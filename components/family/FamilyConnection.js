@@ -1,10 +1,10 @@
+import { useCanEdit } from '@/hooks/account/useUser';
 import {
   useAnnounceLinks,
   useFollowChosenStudent,
   useRememberJoinedVisit,
-} from '@/hooks/useFollowing';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useCanEdit } from '@/hooks/useUser';
+} from '@/hooks/family/useFollowing';
+import { useLiveUpdates } from './useLiveUpdates';
 
 function Following() {
   useFollowChosenStudent();

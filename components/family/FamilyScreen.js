@@ -1,7 +1,7 @@
-import Screen from '@/components/navigation/Screen';
-import Page from '@/components/ui/Page';
-import Section from '@/components/ui/Section';
-import { useLinks } from '@/hooks/useLinks';
+import Screen from '@/components/frame/Screen';
+import Page from '@/components/ui/layout/Page';
+import Section from '@/components/ui/layout/Section';
+import { useLinks } from '@/hooks/family/useLinks';
 import InviteSection from './InviteSection';
 import LinkedParent from './LinkedParent';
 import LinkRequest from './LinkRequest';

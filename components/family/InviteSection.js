@@ -1,19 +1,19 @@
 import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Section from '@/components/ui/Section';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Card from '@/components/ui/layout/Card';
+import Section from '@/components/ui/layout/Section';
 import { INVITE_HOURS } from '@/core/family';
 import { MINUTE_MS } from '@/core/visits/times';
-import { useInvites } from '@/hooks/useLinks';
-import { useNow } from '@/hooks/useNow';
-import { useRequest } from '@/hooks/useRequest';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { shareText } from '@/lib/device/shareText';
-import { createInvite } from '@/stores/familyActions';
-import { showToast } from '@/stores/messages';
+import { useInvites } from '@/hooks/family/useLinks';
+import { useNow } from '@/hooks/screen/useNow';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { shareText } from '@/lib/device/sharing/shareText';
+import { createInvite } from '@/stores/actions/family';
+import { showToast } from '@/stores/ui/messages';
+import { useRequest } from './useRequest';
 
 function InviteCard({ code, expiresAt }) {
   const hasLargeText = useHasLargeText();

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import EmailAddress from '@/components/ui/EmailAddress';
-import Notice from '@/components/ui/Notice';
-import Text from '@/components/ui/Text';
-import { useRequest } from '@/hooks/useRequest';
-import { approveLink, declineLink } from '@/stores/familyActions';
-import ButtonRow from './ButtonRow';
+import EmailAddress from '@/components/ui/content/EmailAddress';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
+import ButtonRow from '@/components/ui/layout/ButtonRow';
+import Card from '@/components/ui/layout/Card';
+import { approveLink, declineLink } from '@/stores/actions/family';
+import { useRequest } from './useRequest';
 import WhatParentsSee from './WhatParentsSee';
 
 export default function LinkRequest({ link }) {

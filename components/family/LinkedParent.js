@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import EmailAddress from '@/components/ui/EmailAddress';
-import Text from '@/components/ui/Text';
-import { endLink } from '@/stores/familyActions';
-import ButtonRow from './ButtonRow';
+import EmailAddress from '@/components/ui/content/EmailAddress';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import ButtonRow from '@/components/ui/layout/ButtonRow';
+import Card from '@/components/ui/layout/Card';
+import { endLink } from '@/stores/actions/family';
 
 export default function LinkedParent({ link }) {
   const { parentName, parentEmail } = link;

@@ -1,6 +1,6 @@
-import ErrorState from '@/components/ui/ErrorState';
-import LoadingState from '@/components/ui/LoadingState';
-import { useLinks } from '@/hooks/useLinks';
+import ErrorState from '@/components/ui/feedback/ErrorState';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import { useLinks } from '@/hooks/family/useLinks';
 import { refreshQueries } from '@/lib/family/queries';
 
 /** Stands in for the family links until the server has sent them. */

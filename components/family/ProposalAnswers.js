@@ -1,5 +1,5 @@
-import Button from '@/components/ui/Button';
-import { acceptProposal, declineProposal } from '@/stores/familyActions';
+import Button from '@/components/ui/controls/Button';
+import { acceptProposal, declineProposal } from '@/stores/actions/family';
 
 /** The student's two answers to a proposed visit, for a row of buttons. */
 export default function ProposalAnswers({ visit }) {

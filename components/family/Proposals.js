@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import Section from '@/components/ui/Section';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { isOpenProposal } from '@/core/family';
 import { byCreation } from '@/core/order';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
-import { useNow } from '@/hooks/useNow';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
+import { useNow } from '@/hooks/screen/useNow';
 import ProposalAnswers from './ProposalAnswers';
 import SuggestionCard from './SuggestionCard';
 

@@ -1,10 +1,10 @@
-import Button from '@/components/ui/Button';
-import Section from '@/components/ui/Section';
+import Button from '@/components/ui/controls/Button';
+import Section from '@/components/ui/layout/Section';
 import { isNewRecommendation } from '@/core/family';
 import { byCreation } from '@/core/order';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { answerRecommendation } from '@/stores/familyActions';
-import { showToast } from '@/stores/messages';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
+import { answerRecommendation } from '@/stores/actions/family';
+import { showToast } from '@/stores/ui/messages';
 import SuggestionCard from './SuggestionCard';
 
 async function save(recommendation) {

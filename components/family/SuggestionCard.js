@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { openProfile } from '@/components/profile/openProfile';
-import Card from '@/components/ui/Card';
-import Row from '@/components/ui/Row';
-import Text from '@/components/ui/Text';
+import { openProfile } from '@/components/shared/college/openProfile';
+import Text from '@/components/ui/content/Text';
+import Row from '@/components/ui/controls/Row';
+import ButtonRow from '@/components/ui/layout/ButtonRow';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import ButtonRow from './ButtonRow';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 
 /** A proposal or recommendation. Its children are the answers, or the outcome. */
 export default function SuggestionCard({ collegeId, detail, note, children }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Row from '@/components/ui/Row';
+import Row from '@/components/ui/controls/Row';
 
 export default function WhatParentsSee() {
   return (

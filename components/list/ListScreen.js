@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Divider } from 'react-native-paper';
-import CatalogueGate from '@/components/explore/CatalogueGate';
-import CountAndSort from '@/components/explore/CountAndSort';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import GroupHeading from '@/components/ui/GroupHeading';
-import Page from '@/components/ui/Page';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import CountAndSort from '@/components/shared/college/CountAndSort';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import GroupHeading from '@/components/ui/layout/GroupHeading';
+import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { KEPT } from '@/constants/StoredKeys';
 import { LIST_SORTS } from '@/core/list';
-import { useKeptState } from '@/hooks/useKeptState';
-import { useSavedColleges } from '@/hooks/useSavedColleges';
+import { useKeptState } from '@/hooks/records/useKeptState';
 import SavedActions from './SavedActions';
 import SavedRow from './SavedRow';
+import { useSavedColleges } from './useSavedColleges';
 
 const Separator = () => <Divider style={styles.inset} />;
 
@@ -28,7 +29,7 @@ const heading = ({ section: { interest, data } }) => (
 );
 
 export default function ListScreen() {
-  const [sort, setSort] = useKeptState('list.sort', LIST_SORTS[0].id);
+  const [sort, setSort] = useKeptState(KEPT.listSort, LIST_SORTS[0].id);
   const groups = useSavedColleges(sort);
   const [actingOn, setActingOn] = useState(null);
   const count = groups.reduce((sum, { colleges }) => sum + colleges.length, 0);

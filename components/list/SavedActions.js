@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import Row from '@/components/ui/Row';
-import { openLiveVisit } from '@/components/visits/openVisit';
-import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
-import { useLiveVisit } from '@/hooks/useLiveVisit';
-import { requestAllowance } from '@/stores/allowance';
-import FilingSheet from './FilingSheet';
+import FilingSheet from '@/components/shared/college/FilingSheet';
+import { openLiveVisit } from '@/components/shared/visit/openVisit';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Row from '@/components/ui/controls/Row';
+import { useLiveVisit } from '@/hooks/records/useLiveVisit';
+import { requestAllowance } from '@/stores/premium/allowance';
 
 /** All that can be done with a saved `college`. Open while there is one. */
 export default function SavedActions({ college, onClose }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { RADIUS } from '@/constants/Layout';
 import { initialsOf } from '@/core/words';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/screen/useTextScale';
 
 const SIZE = 28;
 

@@ -2,24 +2,24 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import CameraCapture from '@/components/camera/CameraCapture';
-import Dock from '@/components/ui/Dock';
-import IconButton from '@/components/ui/IconButton';
-import Text from '@/components/ui/Text';
+import CameraCapture from '@/components/shared/camera/CameraCapture';
+import Text from '@/components/ui/content/Text';
+import IconButton from '@/components/ui/controls/IconButton';
+import Dock from '@/components/ui/layout/Dock';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { countOf } from '@/core/words';
-import { usePhotoCapture } from '@/hooks/usePhotoCapture';
-import { confirmSaved } from '@/lib/device/confirmSaved';
+import { confirmSaved } from '@/lib/device/screen/confirmSaved';
 import {
   changeDraft,
   choosePlace,
   draftProblem,
   selectDraft,
-} from '@/stores/composer';
+} from '@/stores/actions/composer';
 import { useRecords } from '@/stores/records';
 import ComposerActions from './ComposerActions';
 import ComposerField from './ComposerField';
 import PlaceChips from './PlaceChips';
+import { usePhotoCapture } from './usePhotoCapture';
 
 /** Acts once on a link's `?compose=photo|note`, as sent by the lock screen. */
 function useComposeLink(actions) {

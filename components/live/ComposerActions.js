@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { ENTRY_LOOKS } from '@/components/visits/entryLooks';
-import { useIsPastDoubleTap } from '@/hooks/useIsPastDoubleTap';
+import { ENTRY_LOOKS } from '@/components/shared/visit/entryLooks';
+import { useIsPastDoubleTap } from '@/hooks/screen/useIsPastDoubleTap';
 import {
   changeDraft,
   saveCaption,
   saveImpression,
   saveNote,
-} from '@/stores/composer';
+} from '@/stores/actions/composer';
 import DockButton from './DockButton';
 import QuestionsButton from './QuestionsButton';
 

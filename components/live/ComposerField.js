@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
-import TextField from '@/components/ui/TextField';
+import TextField from '@/components/ui/forms/TextField';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 
 const LINE_HEIGHT = 20;
 

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import IconButton from '@/components/ui/IconButton';
-import Photo from '@/components/ui/Photo';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
-import { lookOf } from '@/components/visits/entryLooks';
+import { lookOf } from '@/components/shared/visit/entryLooks';
+import Icon from '@/components/ui/content/Icon';
+import Photo from '@/components/ui/content/Photo';
+import Text from '@/components/ui/content/Text';
+import IconButton from '@/components/ui/controls/IconButton';
+import Tappable from '@/components/ui/controls/Tappable';
+import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { entryTimeText } from '@/core/visits/times';
-import { useIsWaitWorthShowing } from '@/hooks/useIsWaitWorthShowing';
-import { useCanEdit, useUser } from '@/hooks/useUser';
-import { deleteEntry } from '@/stores/entryActions';
+import { useCanEdit, useUser } from '@/hooks/account/useUser';
+import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
+import { deleteEntry } from '@/stores/actions/entries';
 import AuthorBadge from './AuthorBadge';
 
 const SYNC_LOOKS = {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import LongList from '@/components/ui/LongList';
+import PhotoViewer from '@/components/shared/visit/PhotoViewer';
+import LongList from '@/components/ui/layout/LongList';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isPhoto } from '@/core/visits/digest';
 import EntryCard from './EntryCard';
 import EntrySheet from './EntrySheet';
-import PhotoViewer from './PhotoViewer';
 
 const keyOf = ({ id }) => id;
 const kindOf = ({ kind }) => kind;

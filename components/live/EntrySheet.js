@@ -1,16 +1,17 @@
 import { View } from 'react-native';
-import Button from '@/components/ui/Button';
-import ChipGroup from '@/components/ui/ChipGroup';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
-import TextField from '@/components/ui/TextField';
-import { ENTRY_LOOKS, TEXT_LABELS } from '@/components/visits/entryLooks';
+import { ENTRY_LOOKS, TEXT_LABELS } from '@/components/shared/visit/entryLooks';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import TextField from '@/components/ui/forms/TextField';
+import Sheet from '@/components/ui/overlays/Sheet';
+import { DRAFTS } from '@/constants/StoredKeys';
 import { CATEGORIES } from '@/core/categories';
 import { entryForm } from '@/core/schemas/visitForms';
 import { NOTE_TAGS } from '@/core/visits/entries';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { deleteEntry, editEntry } from '@/stores/entryActions';
+import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { deleteEntry, editEntry } from '@/stores/actions/entries';
 
 const TAG_OPTIONS = NOTE_TAGS.map((id) => ({ id, ...ENTRY_LOOKS[id] }));
 const CATEGORY_OPTIONS = [
@@ -32,7 +33,7 @@ export default function EntrySheet({ entry, onClose }) {
   }
 
   const form = useDraftForm(
-    `entry:${entry.id}`,
+    DRAFTS.entry(entry.id),
     entryForm(kind),
     { text: entry.text ?? '', tag, category },
     save

@@ -1,16 +1,16 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Button from '@/components/ui/Button';
-import DateField from '@/components/ui/DateField';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import DateField from '@/components/ui/forms/DateField';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { lateEndForm } from '@/core/schemas/visitForms';
 import { dayOf, likelyEnd, timeOfDay } from '@/core/visits/times';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { useFormOn } from '@/hooks/useForm';
-import { useVisitEntries } from '@/hooks/useVisitParts';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import { useFormOn } from '@/hooks/forms/useForm';
+import { useVisitEntries } from '@/hooks/records/useVisitParts';
 import { currentTime } from '@/stores/records';
 
 /** Asks when a visit that was left running really ended. `onEnd` gets the instant. */

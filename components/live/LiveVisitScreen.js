@@ -1,20 +1,20 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Screen from '@/components/navigation/Screen';
-import EmptyState from '@/components/ui/EmptyState';
+import Screen from '@/components/frame/Screen';
+import PlanNotes from '@/components/shared/visit/PlanNotes';
+import EmptyState from '@/components/ui/feedback/EmptyState';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { useHeldEntries } from '@/hooks/useHeldEntries';
-import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { useCanEdit } from '@/hooks/useUser';
-import { useVisitEntries } from '@/hooks/useVisitParts';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import { useVisitEntries } from '@/hooks/records/useVisitParts';
+import { useIsKeyboardOpen } from '@/hooks/screen/useIsKeyboardOpen';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Composer from './Composer';
 import EntryFeed from './EntryFeed';
 import { finishVisit } from './finishVisit';
 import NewEntriesButton from './NewEntriesButton';
-import PlanNotes from './PlanNotes';
 import TimerRow from './TimerRow';
+import { useHeldEntries } from './useHeldEntries';
 
 /** A running visit: the timer above, the newest entry first, and the composer under the thumb. */
 export default function LiveVisitScreen({ visit }) {

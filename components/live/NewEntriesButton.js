@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { countOf } from '@/core/words';
 

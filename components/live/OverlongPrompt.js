@@ -1,18 +1,18 @@
 import { router, usePathname } from 'expo-router';
+import { KEPT } from '@/constants/StoredKeys';
 import { isOverlong, mayAskAgain } from '@/core/visits/states';
 import { MINUTE_MS } from '@/core/visits/times';
-import { useKeptState } from '@/hooks/useKeptState';
-import { useLiveVisit } from '@/hooks/useLiveVisit';
-import { useNow } from '@/hooks/useNow';
-import { useCanEdit } from '@/hooks/useUser';
-import { endVisit } from '@/stores/visitActions';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useKeptState } from '@/hooks/records/useKeptState';
+import { useLiveVisit } from '@/hooks/records/useLiveVisit';
+import { useNow } from '@/hooks/screen/useNow';
+import { endVisit } from '@/stores/actions/visits';
 import LateEndSheet from './LateEndSheet';
-import { LATE_END_PUT_OFF } from './finishVisit';
 
 function Prompt({ visit }) {
   const now = useNow(MINUTE_MS);
   const isOnItsScreen = usePathname() === `/visit/${visit.id}`;
-  const [putOffAt, setPutOffAt] = useKeptState(LATE_END_PUT_OFF, 0);
+  const [putOffAt, setPutOffAt] = useKeptState(KEPT.lateEndPutOff, 0);
   if (!isOverlong(visit, now) || !mayAskAgain(putOffAt, now)) return null;
 
   async function end(endedAt) {

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Chip from '@/components/ui/Chip';
+import Chip from '@/components/ui/controls/Chip';
 import { SPACE } from '@/constants/Layout';
-import { PLACES } from '@/core/visits/places';
+import { PLACES } from '@/core/visits/campusPlaces';
 
 /** The first of the two taps that make a note. A second tap on a place clears it. */
 export default function PlaceChips({ value, onChange }) {

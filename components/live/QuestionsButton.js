@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Row from '@/components/ui/Row';
-import Sheet from '@/components/ui/Sheet';
-import Text from '@/components/ui/Text';
-import { useTourQuestions } from '@/hooks/useTourQuestions';
-import { useVisitEntries } from '@/hooks/useVisitParts';
+import Text from '@/components/ui/content/Text';
+import Row from '@/components/ui/controls/Row';
+import Sheet from '@/components/ui/overlays/Sheet';
+import { useTourQuestions } from '@/hooks/colleges/useTourQuestions';
+import { useVisitEntries } from '@/hooks/records/useVisitParts';
 import DockButton from './DockButton';
 
 function QuestionRows({ visit, onAsk }) {

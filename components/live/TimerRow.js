@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import VisitTimer from '@/components/shared/visit/VisitTimer';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import VisitTimer from './VisitTimer';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** The running timer and, with `onEnd`, the way to stop it. */
 export default function TimerRow({ visit, onEnd }) {

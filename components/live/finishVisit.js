@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
+import { KEPT } from '@/constants/StoredKeys';
 import { isOverlong } from '@/core/visits/states';
-import { askToConfirm } from '@/stores/messages';
+import { endVisit } from '@/stores/actions/visits';
 import { currentTime, keep } from '@/stores/records';
-import { endVisit } from '@/stores/visitActions';
-
-/** Keeps the time at which the student last put off OverlongPrompt. */
-export const LATE_END_PUT_OFF = 'lateEndPutOff';
+import { askToConfirm } from '@/stores/ui/messages';
 
 /** Ends a visit if the student agrees, and opens Reflect in place of its screen. */
 export async function finishVisit(visit) {
   if (isOverlong(visit, currentTime())) {
     // Brings the prompt back, since "now" is probably not when it ended.
-    keep(LATE_END_PUT_OFF, undefined);
+    keep(KEPT.lateEndPutOff, undefined);
     return;
   }
   const agreed = await askToConfirm({

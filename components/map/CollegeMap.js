@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/Layout';
 import { boundsOf, LOWER_48 } from '@/core/map/frame';
 import { isFiltering, matchText, NO_FILTER } from '@/core/map/ownColleges';
-import { useCollegeMap } from '@/hooks/useCollegeMap';
-import { useUserPosition } from '@/hooks/useUserPosition';
 import FilterResult from './FilterResult';
 import MapButton from './MapButton';
 import MapCanvas from './MapCanvas';
 import MapFilters from './MapFilters';
 import MapLegend from './MapLegend';
 import PreviewCard from './PreviewCard';
+import { useCollegeMap } from './useCollegeMap';
+import { useUserPosition } from './useUserPosition';
 
 // The least that is framed, in degrees: for a filter, the user and a cluster.
 const REGION = 3;

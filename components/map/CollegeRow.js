@@ -1,5 +1,5 @@
-import ResultRow from '@/components/explore/ResultRow';
-import { useAboutMe } from '@/hooks/useAboutMe';
+import ResultRow from '@/components/shared/college/ResultRow';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 
 /** A college as Explore lists it, leading to its profile. */
 export default function CollegeRow({ college }) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 
 /** What the chips found, and the way back to every college. */

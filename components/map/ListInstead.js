@@ -1,12 +1,12 @@
 import { SectionList, StyleSheet } from 'react-native';
-import EmptyState from '@/components/ui/EmptyState';
-import GroupHeading from '@/components/ui/GroupHeading';
-import Notice from '@/components/ui/Notice';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import Notice from '@/components/ui/feedback/Notice';
+import GroupHeading from '@/components/ui/layout/GroupHeading';
 import { SPACE } from '@/constants/Layout';
 import { PIN_KINDS } from '@/core/map/ownColleges';
-import { useCollegeMap } from '@/hooks/useCollegeMap';
 import CollegeRow from './CollegeRow';
 import MapFilters from './MapFilters';
+import { useCollegeMap } from './useCollegeMap';
 
 /** The student's own colleges, for a build that can't draw a map. */
 export default function ListInstead() {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import IconButton from '@/components/ui/IconButton';
+import IconButton from '@/components/ui/controls/IconButton';
 
 /** A round button that floats on the map. */
 export default function MapButton(props) {

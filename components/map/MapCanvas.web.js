@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import ErrorState from '@/components/ui/ErrorState';
-import LoadingState from '@/components/ui/LoadingState';
+import ErrorState from '@/components/ui/feedback/ErrorState';
+import LoadingState from '@/components/ui/feedback/LoadingState';
 import { onReconnect } from '@/stores/connection';
 
 // Leaflet and the outlines are a download of their own, so start-up never waits for them.

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import ChipGroup from '@/components/ui/ChipGroup';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { INTERESTS } from '@/core/interest';
 import { VISIT_FILTERS } from '@/core/map/ownColleges';

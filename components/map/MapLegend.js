@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { PIN_KINDS } from '@/core/map/ownColleges';
-import { useChosenLink } from '@/hooks/useLinks';
+import { useChosenLink } from '@/hooks/family/useLinks';
 import Pin from './Pin';
 
 export default function MapLegend() {

@@ -1,5 +1,5 @@
-import CatalogueGate from '@/components/explore/CatalogueGate';
-import { canShowMap } from '@/lib/device/mapSupport';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import { canShowMap } from '@/lib/device/presence/mapSupport';
 import { useCatalogue } from '@/stores/catalogue';
 import CollegeMap from './CollegeMap';
 import ListInstead from './ListInstead';

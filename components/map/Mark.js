@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { RADIUS, TARGET } from '@/constants/Layout';
 import { buildThemes } from '@/constants/Theme';
 import { isOwnPin } from './markLayout';

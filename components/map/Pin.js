@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import Icon from '@/components/ui/Icon';
+import Icon from '@/components/ui/content/Icon';
 import { INTEREST_BY_ID } from '@/core/interest';
 
 const WIDTH = 34;

@@ -1,15 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { openProfile } from '@/components/profile/openProfile';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import IconButton from '@/components/ui/IconButton';
-import Text from '@/components/ui/Text';
+import { openProfile } from '@/components/shared/college/openProfile';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import IconButton from '@/components/ui/controls/IconButton';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { statusText } from '@/core/map/ownColleges';
 import { countOf } from '@/core/words';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { lendFocus } from '@/lib/device/focus';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { lendFocus } from '@/lib/device/screen/focus';
 import CollegeRow from './CollegeRow';
 import Pin from './Pin';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import HeaderTitle from '@/components/navigation/HeaderTitle';
-import NotFoundScreen from '@/components/navigation/NotFoundScreen';
-import Screen from '@/components/navigation/Screen';
-import ErrorState from '@/components/ui/ErrorState';
-import LoadingState from '@/components/ui/LoadingState';
-import { useCollege, useCollegeDetails } from '@/hooks/useCollege';
+import HeaderTitle from '@/components/frame/HeaderTitle';
+import NotFoundScreen from '@/components/frame/NotFoundScreen';
+import Screen from '@/components/frame/Screen';
+import ErrorState from '@/components/ui/feedback/ErrorState';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import { useCollege, useCollegeDetails } from '@/hooks/colleges/useCollege';
 import ProfileSheets from './ProfileSheets';
 import ProfileTabs from './ProfileTabs';
 

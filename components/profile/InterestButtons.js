@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Tag from '@/components/ui/Tag';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { INTEREST_BY_ID, INTERESTS } from '@/core/interest';
-import { useInterest } from '@/hooks/useInterest';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useInterest } from '@/hooks/colleges/useInterest';
 
 /** Love, Like and Not Interested. Pressing the chosen one takes the college off the list. */
 export default function InterestButtons({ collegeId }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import UsesLeft from '@/components/premium/UsesLeft';
-import Notice from '@/components/ui/Notice';
-import Tag from '@/components/ui/Tag';
-import Text from '@/components/ui/Text';
+import UsesLeft from '@/components/shared/premium/UsesLeft';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
+import Notice from '@/components/ui/feedback/Notice';
 import VisitButtons from '@/components/visits/VisitButtons';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { identityOf } from '@/core/profile/identity';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import InterestButtons from './InterestButtons';
 import ProfileActions from './ProfileActions';
 import ProfileScore from './ProfileScore';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import FitScoreBadge from '@/components/rank/FitScoreBadge';
 import ScoreSheet from '@/components/rank/ScoreSheet';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import FitScoreBadge from '@/components/shared/score/FitScoreBadge';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
-import { useFitScore } from '@/hooks/useRanking';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useFitScore } from '@/hooks/records/useRanking';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** The Fit Score with its place in the ranking. It opens the reasons. */
 export default function ProfileScore({ collegeId }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import BelowTheFold from '@/components/ui/BelowTheFold';
-import Button from '@/components/ui/Button';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import BelowTheFold from '@/components/ui/layout/BelowTheFold';
 import { SPACE } from '@/constants/Layout';
 import { buildSection, digestOf, SECTIONS } from '@/core/profile/sections';
-import { useAboutMe } from '@/hooks/useAboutMe';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { useCatalogue } from '@/stores/catalogue';
 import Block from './blocks/Block';
 import PersonalOverview from './PersonalOverview';

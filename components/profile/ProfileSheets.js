@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import AboutMeSheet from './AboutMeSheet';
-import FigureSheet from './FigureSheet';
+import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
+import FigureSheet from '@/components/shared/college/FigureSheet';
 
 const SheetsContext = createContext(null);
 

@@ -1,8 +1,8 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import ErrorState from '@/components/ui/ErrorState';
-import LoadingState from '@/components/ui/LoadingState';
-import SectionTabs from '@/components/ui/SectionTabs';
+import SectionTabs from '@/components/ui/controls/SectionTabs';
+import ErrorState from '@/components/ui/feedback/ErrorState';
+import LoadingState from '@/components/ui/feedback/LoadingState';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { SECTIONS } from '@/core/profile/sections';
 import { useCatalogue } from '@/stores/catalogue';

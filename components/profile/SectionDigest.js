@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Section from '@/components/ui/Section';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
+import Card from '@/components/ui/layout/Card';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 
 /** The opening sentence of each tab, which leads to it. */

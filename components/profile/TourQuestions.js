@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { useQuestionsAbout } from '@/hooks/useTourQuestions';
+import { useQuestionsAbout } from '@/hooks/colleges/useTourQuestions';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 export default function TourQuestions({ college }) {
   const questions = useQuestionsAbout(college);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '@/components/ui/Text';
-import { useTextScale } from '@/hooks/useTextScale';
+import Text from '@/components/ui/content/Text';
+import { useTextScale } from '@/hooks/screen/useTextScale';
 
 export const PLACE_WIDTH = 28;
 

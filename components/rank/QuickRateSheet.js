@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import StarPicker from '@/components/reflect/StarPicker';
-import VisitNotes from '@/components/reflect/VisitNotes';
-import Button from '@/components/ui/Button';
-import Sheet from '@/components/ui/Sheet';
-import Text from '@/components/ui/Text';
+import StarPicker from '@/components/shared/score/StarPicker';
+import VisitNotes from '@/components/shared/visit/VisitNotes';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { categoryLabel } from '@/core/ranking/wording';
 import { visitPartId } from '@/core/records';
-import { useRecord } from '@/hooks/useRecordsOf';
-import { rateVisit } from '@/lib/sync/operations/ranking';
-import { write } from '@/stores/records';
+import { useRecord } from '@/hooks/records/useRecordsOf';
+import { saveRatings } from '@/stores/actions/ranking';
 
 function Gap({ gap: { visitId, category }, title }) {
   const rating = useRecord('rating', visitPartId(visitId, category));
@@ -19,9 +18,7 @@ function Gap({ gap: { visitId, category }, title }) {
         title={title}
         category={category}
         stars={rating?.stars}
-        onChange={(stars) =>
-          write(rateVisit, { visitId, ratings: { [category]: stars } })
-        }
+        onChange={(stars) => saveRatings(visitId, { [category]: stars })}
       />
       <VisitNotes visitId={visitId} category={category} />
     </View>

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openProfile } from '@/components/profile/openProfile';
-import Button from '@/components/ui/Button';
-import GroupHeading from '@/components/ui/GroupHeading';
-import LongList from '@/components/ui/LongList';
-import Page from '@/components/ui/Page';
-import PlanVisitSheet from '@/components/visits/PlanVisitSheet';
+import { openProfile } from '@/components/shared/college/openProfile';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Button from '@/components/ui/controls/Button';
+import GroupHeading from '@/components/ui/layout/GroupHeading';
+import LongList from '@/components/ui/layout/LongList';
+import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
 import { categoryLabel } from '@/core/ranking/wording';
-import { useRankingView } from '@/hooks/useRankingView';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { requestAllowance } from '@/stores/allowance';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { requestAllowance } from '@/stores/premium/allowance';
 import HeadToHeadSheet from './headToHead/HeadToHeadSheet';
 import FirstPlaceCard from './list/FirstPlaceCard';
 import NothingToRank from './list/NothingToRank';
@@ -19,6 +18,7 @@ import RankingRow from './list/RankingRow';
 import RankingTools from './list/RankingTools';
 import QuickRateSheet from './QuickRateSheet';
 import ScoreSheet from './ScoreSheet';
+import { useRankingView } from './useRankingView';
 
 // Rows change places, and the list must not scroll to follow one.
 const STAY_PUT = { disabled: true };

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Sheet from '@/components/ui/Sheet';
-import Text from '@/components/ui/Text';
+import ScorePill from '@/components/shared/score/ScorePill';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { coverageText, standingText } from '@/core/ranking/wording';
-import { useCollege } from '@/hooks/useCollege';
-import { useFitScore } from '@/hooks/useRanking';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useCollege } from '@/hooks/colleges/useCollege';
+import { useFitScore } from '@/hooks/records/useRanking';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import MissingRatings from './score/MissingRatings';
 import NoScoreYet from './score/NoScoreYet';
 import PointsTable from './score/PointsTable';
-import ScorePill from './ScorePill';
 
 function ScoreDetails({ collegeId, standing, onClose }) {
   const fit = useFitScore(collegeId);

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import Card from '@/components/ui/Card';
+import StarPicker from '@/components/shared/score/StarPicker';
+import VisitNotes from '@/components/shared/visit/VisitNotes';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
-import StarPicker from './StarPicker';
 import StarsElsewhere from './StarsElsewhere';
-import VisitNotes from './VisitNotes';
 
 /** One category of Reflect: its stars, and what helps to choose them. */
 export default function CategoryRating({ visit, category, stars, onChange }) {

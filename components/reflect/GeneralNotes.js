@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Row from '@/components/ui/Row';
+import { useCategoryEntries } from '@/components/shared/visit/useCategoryEntries';
+import VisitNotes from '@/components/shared/visit/VisitNotes';
+import Icon from '@/components/ui/content/Icon';
+import Row from '@/components/ui/controls/Row';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { useCategoryEntries } from '@/hooks/useCategoryEntries';
-import VisitNotes from './VisitNotes';
 
 /** What was captured under no category, folded away until it is wanted. */
 export default function GeneralNotes({ visitId }) {

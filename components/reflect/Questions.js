@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import TextField from '@/components/ui/TextField';
+import TextField from '@/components/ui/forms/TextField';
 import { SPACE } from '@/constants/Layout';
 import { REFLECTION_QUESTIONS } from '@/core/visits/questions';
-import { answerProblem } from '@/hooks/useReflection';
+import { answerProblem } from './useReflection';
 
 export default function Questions({ answers, onChange }) {
   return (

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import NotFoundScreen from '@/components/navigation/NotFoundScreen';
-import Screen from '@/components/navigation/Screen';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import { useRecord } from '@/hooks/useRecordsOf';
-import { useCanEdit } from '@/hooks/useUser';
+import NotFoundScreen from '@/components/frame/NotFoundScreen';
+import Screen from '@/components/frame/Screen';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useRecord } from '@/hooks/records/useRecordsOf';
 import ReflectForm from './ReflectForm';
 
 export default function ReflectScreen() {

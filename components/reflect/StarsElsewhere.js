@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import StarFigure from '@/components/rank/StarFigure';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import StarFigure from '@/components/shared/score/StarFigure';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { starsElsewhere } from '@/core/ranking/reflection';
-import { useRanking } from '@/hooks/useRanking';
+import { useRanking } from '@/hooks/records/useRanking';
 
 const FOLDED_COUNT = 3;
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import AboutMeSheet from '@/components/profile/AboutMeSheet';
-import EmailAddress from '@/components/ui/EmailAddress';
-import Row from '@/components/ui/Row';
-import Section from '@/components/ui/Section';
-import { useSignOut } from '@/hooks/useSignOut';
+import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
+import EmailAddress from '@/components/ui/content/EmailAddress';
+import Row from '@/components/ui/controls/Row';
+import Section from '@/components/ui/layout/Section';
 import NameSheet from './NameSheet';
+import { useSignOut } from './useSignOut';
 
 const ROLE_NAMES = { student: 'Student', parent: 'Parent' };
 

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Section from '@/components/ui/layout/Section';
 import { useCatalogue } from '@/stores/catalogue';
 
 /** Credits whichever sources the server's catalogue was built from. */

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import OutboxList from '@/components/sync/OutboxList';
-import { describeOutbox } from '@/components/sync/SyncBadge';
-import Notice from '@/components/ui/Notice';
-import Row from '@/components/ui/Row';
-import Section from '@/components/ui/Section';
-import Sheet from '@/components/ui/Sheet';
+import OutboxList from '@/components/shared/sync/OutboxList';
+import { describeOutbox } from '@/components/shared/sync/SyncBadge';
+import Row from '@/components/ui/controls/Row';
+import Notice from '@/components/ui/feedback/Notice';
+import Section from '@/components/ui/layout/Section';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { countOf } from '@/core/words';
-import { useOutbox } from '@/hooks/useOutbox';
-import { deleteAccount, exportAccount } from '@/stores/accountData';
-import { askToConfirm } from '@/stores/messages';
+import { useOutbox } from '@/hooks/records/useOutbox';
+import { deleteAccount, exportAccount } from '@/stores/account/accountData';
+import { askToConfirm } from '@/stores/ui/messages';
 
 const WHAT_GOES = {
   student:

@@ -1,9 +1,9 @@
 import { NameField } from '@/components/account/ProfileFields';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { accountEdit } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/useForm';
-import { rename } from '@/stores/accountData';
+import { useForm } from '@/hooks/forms/useForm';
+import { rename } from '@/stores/account/accountData';
 
 export default function NameSheet({ visible, displayName, onClose }) {
   const form = useForm(accountEdit, { displayName }, (fields) =>

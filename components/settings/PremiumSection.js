@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
-import AllowanceTable from '@/components/premium/AllowanceTable';
-import PurchaseActions from '@/components/premium/PurchaseActions';
-import Row from '@/components/ui/Row';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
-import { useIsPremium } from '@/hooks/useAllowance';
+import AllowanceTable from '@/components/shared/premium/AllowanceTable';
+import PurchaseActions from '@/components/shared/premium/PurchaseActions';
+import Text from '@/components/ui/content/Text';
+import Row from '@/components/ui/controls/Row';
+import Section from '@/components/ui/layout/Section';
+import { useIsPremium } from '@/hooks/account/useAllowance';
 
 export default function PremiumSection({ user: { premiumUntil } }) {
   const isPremium = useIsPremium();

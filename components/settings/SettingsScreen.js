@@ -1,10 +1,10 @@
-import Screen from '@/components/navigation/Screen';
-import NearbySettings from '@/components/nearby/NearbySettings';
-import Page from '@/components/ui/Page';
-import { useUser } from '@/hooks/useUser';
+import Screen from '@/components/frame/Screen';
+import Page from '@/components/ui/layout/Page';
+import { useUser } from '@/hooks/account/useUser';
 import AccountSection from './AccountSection';
 import CreditSection from './CreditSection';
 import DataSection from './DataSection';
+import NearbySettings from './NearbySettings';
 import PremiumSection from './PremiumSection';
 import ThemeSection from './ThemeSection';
 

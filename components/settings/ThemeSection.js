@@ -1,5 +1,5 @@
-import ChipGroup from '@/components/ui/ChipGroup';
-import Section from '@/components/ui/Section';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
+import Section from '@/components/ui/layout/Section';
 import { setPreference, usePreferences } from '@/stores/preferences';
 
 const CHOICES = [

@@ -1,9 +1,9 @@
-import Section from '@/components/ui/Section';
+import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
+import VisitCard from '@/components/shared/visit/VisitCard';
+import Section from '@/components/ui/layout/Section';
 import { arrangeVisits } from '@/core/visits/states';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { useCanEdit } from '@/hooks/useUser';
-import PlannedVisitCard from './PlannedVisitCard';
-import VisitCard from './VisitCard';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 
 /** The visits to one college, under their own heading. With none it shows nothing. */
 export default function CollegeVisits({ collegeId }) {

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
+import { lookOf } from '@/components/shared/visit/entryLooks';
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { excerptOf } from '@/core/visits/noteSearch';
 import { dayText } from '@/core/visits/times';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { lookOf } from './entryLooks';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 
 // More than four lines can hold, so that a long note costs no more than a short one.
 const MOST_WORDS = 80;

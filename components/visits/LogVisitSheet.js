@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import UsesLeft from '@/components/premium/UsesLeft';
-import Button from '@/components/ui/Button';
-import ChipGroup from '@/components/ui/ChipGroup';
-import DateField from '@/components/ui/DateField';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
-import Text from '@/components/ui/Text';
+import { choosePhotos } from '@/components/live/usePhotoCapture';
+import UsesLeft from '@/components/shared/premium/UsesLeft';
+import { openVisit } from '@/components/shared/visit/openVisit';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import ChipGroup from '@/components/ui/controls/ChipGroup';
+import DateField from '@/components/ui/forms/DateField';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { pastVisitForm } from '@/core/schemas/visitForms';
 import { dayOf, lengthText, MINUTE_MS } from '@/core/visits/times';
 import { countOf } from '@/core/words';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { useForm } from '@/hooks/useForm';
-import { useNow } from '@/hooks/useNow';
-import { choosePhotos } from '@/hooks/usePhotoCapture';
-import { addPhotos } from '@/stores/entryActions';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import { useForm } from '@/hooks/forms/useForm';
+import { useNow } from '@/hooks/screen/useNow';
+import { addPhotos } from '@/stores/actions/entries';
+import { logPastVisit } from '@/stores/actions/visits';
 import { currentTime } from '@/stores/records';
-import { logPastVisit } from '@/stores/visitActions';
-import { openVisit } from './openVisit';
 
 const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
   id: minutes,

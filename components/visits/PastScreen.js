@@ -1,23 +1,23 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CollegePicker from '@/components/explore/CollegePicker';
-import SearchField from '@/components/explore/SearchField';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import LongList from '@/components/ui/LongList';
-import Page from '@/components/ui/Page';
-import Text from '@/components/ui/Text';
+import CollegePicker from '@/components/shared/college/CollegePicker';
+import VisitCard from '@/components/shared/visit/VisitCard';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import SearchField from '@/components/ui/forms/SearchField';
+import LongList from '@/components/ui/layout/LongList';
+import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { searchNotes } from '@/core/visits/noteSearch';
 import { arrangeVisits } from '@/core/visits/states';
 import { countOf } from '@/core/words';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { requestAllowance } from '@/stores/allowance';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useCatalogue } from '@/stores/catalogue';
+import { requestAllowance } from '@/stores/premium/allowance';
 import { useRecords } from '@/stores/records';
 import FoundNote from './FoundNote';
 import LogVisitSheet from './LogVisitSheet';
-import VisitCard from './VisitCard';
 
 const STAY_PUT = { disabled: true };
 

@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import ButtonRow from '@/components/family/ButtonRow';
 import ProposalAnswers from '@/components/family/ProposalAnswers';
-import PlanNotes from '@/components/live/PlanNotes';
-import Screen from '@/components/navigation/Screen';
-import Button from '@/components/ui/Button';
-import Page from '@/components/ui/Page';
-import Row from '@/components/ui/Row';
+import Screen from '@/components/frame/Screen';
+import PlanNotes from '@/components/shared/visit/PlanNotes';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Button from '@/components/ui/controls/Button';
+import Row from '@/components/ui/controls/Row';
+import ButtonRow from '@/components/ui/layout/ButtonRow';
+import Page from '@/components/ui/layout/Page';
 import { isOpenProposal } from '@/core/family';
 import { isPlanned } from '@/core/visits/states';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
-import { useNow } from '@/hooks/useNow';
-import { useCanEdit } from '@/hooks/useUser';
-import { cancelPlan, editVisit, startVisit } from '@/stores/visitActions';
-import PlanVisitSheet from './PlanVisitSheet';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useNow } from '@/hooks/screen/useNow';
+import { cancelPlan, editVisit, startVisit } from '@/stores/actions/visits';
 import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
 

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CollegePicker from '@/components/explore/CollegePicker';
 import Proposals from '@/components/family/Proposals';
-import UsesLeft from '@/components/premium/UsesLeft';
-import BelowTheFold from '@/components/ui/BelowTheFold';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import Page from '@/components/ui/Page';
-import Section from '@/components/ui/Section';
+import CollegePicker from '@/components/shared/college/CollegePicker';
+import UsesLeft from '@/components/shared/premium/UsesLeft';
+import { openLiveVisit } from '@/components/shared/visit/openVisit';
+import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import BelowTheFold from '@/components/ui/layout/BelowTheFold';
+import Page from '@/components/ui/layout/Page';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { arrangeVisits } from '@/core/visits/states';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { requestAllowance } from '@/stores/allowance';
-import { openLiveVisit } from './openVisit';
-import PlannedVisitCard from './PlannedVisitCard';
-import PlanVisitSheet from './PlanVisitSheet';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
+import { requestAllowance } from '@/stores/premium/allowance';
 
 const FIRST_CARDS = 8;
 

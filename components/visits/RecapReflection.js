@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Section from '@/components/ui/Section';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
+import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID, MAX_STARS } from '@/core/categories';
 import { questionText } from '@/core/visits/questions';
-import { useCanEdit } from '@/hooks/useUser';
-import { useVisitAnswers, useVisitRatings } from '@/hooks/useVisitParts';
+import { useCanEdit } from '@/hooks/account/useUser';
+import {
+  useVisitAnswers,
+  useVisitRatings,
+} from '@/hooks/records/useVisitParts';
 
 function RatingRow({ category, stars }) {
   return (

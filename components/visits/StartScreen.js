@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import CatalogueGate from '@/components/explore/CatalogueGate';
-import { goBack } from '@/components/navigation/goBack';
-import NotFoundScreen from '@/components/navigation/NotFoundScreen';
-import Screen from '@/components/navigation/Screen';
-import LoadingState from '@/components/ui/LoadingState';
-import { useCollege } from '@/hooks/useCollege';
-import { useCanEdit } from '@/hooks/useUser';
+import { goBack } from '@/components/frame/goBack';
+import NotFoundScreen from '@/components/frame/NotFoundScreen';
+import Screen from '@/components/frame/Screen';
+import CatalogueGate from '@/components/shared/college/CatalogueGate';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useCollege } from '@/hooks/colleges/useCollege';
+import { startVisit } from '@/stores/actions/visits';
 import { useCatalogue } from '@/stores/catalogue';
-import { startVisit } from '@/stores/visitActions';
 
 function Starter({ collegeId }) {
   const hasAsked = useRef(false);

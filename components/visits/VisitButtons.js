@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
+import { openLiveVisit } from '@/components/shared/visit/openVisit';
+import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { dayText } from '@/core/visits/times';
-import { useLiveVisit } from '@/hooks/useLiveVisit';
-import { useCanEdit } from '@/hooks/useUser';
-import { requestAllowance } from '@/stores/allowance';
-import { showToast } from '@/stores/messages';
-import { planVisit } from '@/stores/visitActions';
-import { openLiveVisit } from './openVisit';
-import PlanVisitSheet from './PlanVisitSheet';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useLiveVisit } from '@/hooks/records/useLiveVisit';
+import { planVisit } from '@/stores/actions/visits';
+import { requestAllowance } from '@/stores/premium/allowance';
+import { showToast } from '@/stores/ui/messages';
 
 /** A profile's Start Live Visit and Plan Visit. A parent gets neither. */
 export default function VisitButtons({ collegeId }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
-import { useCollegeName } from '@/hooks/useCollegeName';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 export default function VisitHeading({ visit, when, action }) {
   const name = useCollegeName(visit.collegeId);

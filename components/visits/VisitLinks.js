@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { goBack } from '@/components/navigation/goBack';
-import { openProfile } from '@/components/profile/openProfile';
-import Row from '@/components/ui/Row';
-import { useCanEdit } from '@/hooks/useUser';
-import { deleteVisit } from '@/stores/visitActions';
+import { goBack } from '@/components/frame/goBack';
+import { openProfile } from '@/components/shared/college/openProfile';
+import Row from '@/components/ui/controls/Row';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { deleteVisit } from '@/stores/actions/visits';
 
 /** The rows that close a plan or a recap. `children` are further rows. */
 export default function VisitLinks({ visit, children }) {

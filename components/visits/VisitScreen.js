@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
+import NotFoundScreen from '@/components/frame/NotFoundScreen';
+import Screen from '@/components/frame/Screen';
 import LiveVisitScreen from '@/components/live/LiveVisitScreen';
-import NotFoundScreen from '@/components/navigation/NotFoundScreen';
-import Screen from '@/components/navigation/Screen';
-import LoadingState from '@/components/ui/LoadingState';
-import { useIsAwaitingStudent, useJoinedVisit } from '@/hooks/useFollowing';
-import { useRecord } from '@/hooks/useRecordsOf';
+import LoadingState from '@/components/ui/feedback/LoadingState';
+import {
+  useIsAwaitingStudent,
+  useJoinedVisit,
+} from '@/hooks/family/useFollowing';
+import { useRecord } from '@/hooks/records/useRecordsOf';
 import PlanScreen from './PlanScreen';
 import RecapScreen from './RecapScreen';
 

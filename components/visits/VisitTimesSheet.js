@@ -1,12 +1,12 @@
-import DateField from '@/components/ui/DateField';
-import Sheet from '@/components/ui/Sheet';
-import SubmitButton from '@/components/ui/SubmitButton';
+import DateField from '@/components/ui/forms/DateField';
+import SubmitButton from '@/components/ui/forms/SubmitButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { visitTimesForm, visitTimesOf } from '@/core/schemas/visitForms';
 import { dayOf, MINUTE_MS } from '@/core/visits/times';
-import { useForm } from '@/hooks/useForm';
-import { useNow } from '@/hooks/useNow';
+import { useForm } from '@/hooks/forms/useForm';
+import { useNow } from '@/hooks/screen/useNow';
+import { editVisit } from '@/stores/actions/visits';
 import { currentTime } from '@/stores/records';
-import { editVisit } from '@/stores/visitActions';
 
 /** Corrects when a completed visit began and ended. */
 export default function VisitTimesSheet({ visit, onClose }) {

@@ -1,5 +1,5 @@
 import { INCOME_BRACKETS } from '../catalogue/college.js';
-import { STATE_NAMES, US_STATES } from '../states.js';
+import { STATE_NAMES, US_STATES } from '../usStates.js';
 
 /** What a family may tell the app. It never leaves the device. */
 export const NOTHING_ABOUT_ME = {

@@ -1,4 +1,4 @@
-import { STATE_NAMES } from '../states.js';
+import { STATE_NAMES } from '../usStates.js';
 import { capitalize } from './phrases.js';
 
 const TYPES = {

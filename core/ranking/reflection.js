@@ -4,8 +4,6 @@ import { visitPartId } from '../records.js';
 import { REFLECTION_QUESTIONS } from '../visits/questions.js';
 import { averageStars } from './tally.js';
 
-export const reflectionDraftKey = (visitId) => `reflection:${visitId}`;
-
 /** A visit's saved `{ratings, answers}`. An unrated category is undefined. */
 export function savedReflection({ rating, reflection }, visitId) {
   const pick = (records, ids, field) =>

@@ -1,5 +1,5 @@
-import { FIELDS_OF_STUDY } from '../catalogue/fields.js';
-import { US_STATES } from '../states.js';
+import { FIELDS_OF_STUDY } from '../catalogue/fieldsOfStudy.js';
+import { US_STATES } from '../usStates.js';
 
 const options = (labels) =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));

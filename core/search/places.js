@@ -1,4 +1,4 @@
-import { US_STATES } from '../states.js';
+import { US_STATES } from '../usStates.js';
 import { phrase } from './words.js';
 
 const SHORTEST_CITY = 3;

@@ -1,5 +1,5 @@
 import { ascending } from '../order.js';
-import { STATE_NAMES } from '../states.js';
+import { STATE_NAMES } from '../usStates.js';
 import { mainFieldsOf } from './kinds.js';
 import { NICKNAMES } from './nicknames.js';
 import { foldText } from './normalize.js';

@@ -2,7 +2,7 @@ import { CATEGORIES } from '../categories.js';
 import { byCreation } from '../order.js';
 import { visitPartId } from '../records.js';
 import { countOf } from '../words.js';
-import { isBarePlace } from './places.js';
+import { isBarePlace } from './campusPlaces.js';
 import { REFLECTION_QUESTIONS } from './questions.js';
 
 const MIDDLE_STARS = 3;

@@ -1,6 +1,7 @@
+import { ON_DEVICE } from '@/constants/StoredKeys';
 import { shardOf, withDetails } from '@/core/catalogue/offlineCopy';
 
-const COLLECTION = 'catalogue';
+const COLLECTION = ON_DEVICE.catalogue;
 // Long enough for one bar of signal.
 const SUMMARIES_TIMEOUT_MS = 120_000;
 const DETAILS_TIMEOUT_MS = 600_000;

@@ -1,4 +1,5 @@
 // Runs with or without a screen, so all that it knows is in the device's database.
+import { ON_DEVICE } from '@/constants/StoredKeys';
 import {
   campusAt,
   chooseFences,
@@ -7,16 +8,16 @@ import {
   shouldPrompt,
 } from '@/core/nearby';
 import { dayOf } from '@/core/visits/times';
-import { listenToFences, setFences } from '@/lib/device/geofences';
+import { listenToFences, setFences } from '@/lib/device/presence/geofences';
 import {
   currentPosition,
   hasBackgroundLocationPermission,
-} from '@/lib/device/location';
-import { Notifier } from '@/lib/device/Notifier';
+} from '@/lib/device/presence/location';
+import { Notifier } from '@/lib/device/presence/Notifier';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { inTurns } from '@/lib/inTurns';
 
-const collection = 'nearby';
+const collection = ON_DEVICE.nearby;
 const NOTHING = {
   campuses: [],
   notifies: false,

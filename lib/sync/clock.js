@@ -1,8 +1,10 @@
+import { IN_ACCOUNT } from '@/constants/StoredKeys';
+
 const TOLERANCE_MS = 1000;
 
 /** The device's time, corrected by the server's. The correction is kept. */
 export async function openClock(database, deviceNow = Date.now) {
-  let offset = (await database.read('sync', 'clockOffset')) ?? 0;
+  let offset = (await database.read(IN_ACCOUNT.sync, 'clockOffset')) ?? 0;
   const now = () => deviceNow() + offset;
 
   return {
@@ -15,7 +17,9 @@ export async function openClock(database, deviceNow = Date.now) {
       if (isPlausible) return;
       offset = serverTime - deviceNow();
       database
-        .commit([{ collection: 'sync', key: 'clockOffset', value: offset }])
+        .commit([
+          { collection: IN_ACCOUNT.sync, key: 'clockOffset', value: offset },
+        ])
         // Unsaved, it is measured again from the next reply.
         .catch(() => {});
     },

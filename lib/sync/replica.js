@@ -1,15 +1,24 @@
+import { IN_ACCOUNT } from '@/constants/StoredKeys';
 import { indexRecords } from '@/core/records';
 import { inSendingOrder } from './outboxRules';
 import { keyOf, overlay } from './overlay';
 
 const changesOf = (items) => items.flatMap((item) => item.changes);
-const itemWrite = (key, value) => ({ collection: 'outbox', key, value });
+const itemWrite = (key, value) => ({
+  collection: IN_ACCOUNT.outbox,
+  key,
+  value,
+});
 const recordWrite = (change, value) => ({
-  collection: 'records',
+  collection: IN_ACCOUNT.records,
   key: keyOf(change),
   value,
 });
-const cursorWrite = (value) => ({ collection: 'sync', key: 'cursor', value });
+const cursorWrite = (value) => ({
+  collection: IN_ACCOUNT.sync,
+  key: 'cursor',
+  value,
+});
 
 const isLater = (change, known) => change.seq > (known?.seq ?? 0);
 const isUnsent = (item) => item !== undefined && item.status !== 'sent';
@@ -30,13 +39,15 @@ export async function openReplica(
   // Watching begins before reading, so that no write falls between the two.
   const heardEarly = [];
   let hear = (takeIn) => heardEarly.push(takeIn);
-  database.watch('records', (writes) => hear(() => confirm(valuesOf(writes))));
-  database.watch('outbox', (writes) => hear(() => adoptItems(writes)));
+  database.watch(IN_ACCOUNT.records, (writes) =>
+    hear(() => confirm(valuesOf(writes)))
+  );
+  database.watch(IN_ACCOUNT.outbox, (writes) => hear(() => adoptItems(writes)));
 
-  let cursor = await database.read('sync', 'cursor');
+  let cursor = await database.read(IN_ACCOUNT.sync, 'cursor');
   const [stored, outbox] = await Promise.all([
-    database.readAll('records'),
-    database.readAll('outbox'),
+    database.readAll(IN_ACCOUNT.records),
+    database.readAll(IN_ACCOUNT.outbox),
   ]);
   const confirmed = new Map(Object.entries(stored));
   const unsaved = new Set();

@@ -6,8 +6,8 @@ import {
 } from '../../core/visits/states.js';
 import { editTime } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
-import { chargeForVisit, refundIfEmpty } from '../limits/charges.js';
 import { answerProposal, requireAccepted } from '../family/proposals.js';
+import { chargeForVisit, refundIfEmpty } from '../limits/charges.js';
 import { releaseMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { findRows } from '../records/read.js';

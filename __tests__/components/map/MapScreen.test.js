@@ -9,19 +9,21 @@ import { buildThemes } from '@/constants/Theme';
 import {
   currentPosition,
   requestLocationPermission,
-} from '@/lib/device/location';
+} from '@/lib/device/presence/location';
 import { useCatalogue } from '@/stores/catalogue';
-import { useMessages } from '@/stores/messages';
 import { useRecords } from '@/stores/records';
+import { useMessages } from '@/stores/ui/messages';
 import { byIdOf, collegeAt, FIVE_AT_ONE_SPOT } from '../../support/mapColleges';
 import { camera } from '../../support/native/maps';
 import { recordsOf } from '../../support/rankingRecords';
 
 jest.mock('react-native-maps', () => require('../../support/native/maps'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('@/lib/device/location');
-jest.mock('@/lib/device/focus');
-jest.mock('@/hooks/useLinks', () => ({ useChosenLink: () => undefined }));
+jest.mock('@/lib/device/presence/location');
+jest.mock('@/lib/device/screen/focus');
+jest.mock('@/hooks/family/useLinks', () => ({
+  useChosenLink: () => undefined,
+}));
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),

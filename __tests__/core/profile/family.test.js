@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plainSummary } from '../../../core/catalogue/summaries.js';
 import { withDefaultWeights } from '../../../core/categories.js';
-import { aboutMeForm } from '../../../core/schemas/aboutMe.js';
 import { familyPrice } from '../../../core/profile/familyPrice.js';
 import { sameTrip } from '../../../core/profile/nearby.js';
 import { tourQuestions } from '../../../core/profile/tourQuestions.js';
+import { aboutMeForm } from '../../../core/schemas/aboutMe.js';
 import {
   colleges,
   COMMUNITY,

@@ -28,7 +28,7 @@ export function restartApp() {
 
 /** Fills the stores as a launch would, and returns ways to change them. */
 export async function openAccount({ user = STUDENT, colleges, records }) {
-  const { useAccount } = require('@/stores/account');
+  const { useAccount } = require('@/stores/account/account');
   const { useRecords } = require('@/stores/records');
   await require('@/stores/preferences').loadPreferences();
   require('@/stores/catalogue').useCatalogue.setState({

@@ -1,1 +1,1 @@
-export { default } from '@/components/navigation/TabNavigator';
+export { default } from '@/components/shell/TabNavigator';

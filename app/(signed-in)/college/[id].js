@@ -1,1 +1,1 @@
-export { default } from '@/components/premium/ProfileGate';
+export { default } from '@/components/profile/ProfileGate';

@@ -14,7 +14,7 @@ import Supercluster from 'supercluster';
 import { SPACE, TARGET } from '@/constants/Layout';
 import { clearOfPins, spreadPins } from '@/core/map/crowding';
 import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
-import { useReducedMotion } from '@/lib/device/reducedMotion';
+import { useReducedMotion } from '@/lib/device/screen/reducedMotion';
 import MapButton from '../MapButton';
 import Mark from '../Mark';
 import { createMap, latLngBoundsOf, latLngOf, SNUG, viewOf } from './createMap';

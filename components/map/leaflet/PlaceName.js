@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { TARGET } from '@/constants/Layout';
 import { isOwnPin } from '../markLayout';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Icon from '@/components/ui/Icon';
+import Icon from '@/components/ui/content/Icon';
 import { TARGET } from '@/constants/Layout';
 import LeafletMarker from './LeafletMarker';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useProfileSheets } from '../ProfileSheets';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Bar from '@/components/charts/Bar';
+import Bar from '@/components/shared/charts/Bar';
 import { SPACE } from '@/constants/Layout';
 import { barOf, fullScale } from './barScale';
 import BlockCard from './BlockCard';

@@ -1,4 +1,4 @@
-import Notice from '@/components/ui/Notice';
+import Notice from '@/components/ui/feedback/Notice';
 import AskBlock from './AskBlock';
 import BarsBlock from './BarsBlock';
 import ChecksBlock from './ChecksBlock';

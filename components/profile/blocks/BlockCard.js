@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '@/components/ui/Card';
-import IconButton from '@/components/ui/IconButton';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import IconButton from '@/components/ui/controls/IconButton';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { useProfileSheets } from '../ProfileSheets';
 

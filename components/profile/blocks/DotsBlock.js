@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Dots from '@/components/charts/Dots';
-import Text from '@/components/ui/Text';
+import Dots from '@/components/shared/charts/Dots';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import BlockCard from './BlockCard';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import BlockCard from './BlockCard';
 import FigureButton from './FigureButton';
 import LinkRow from './LinkRow';

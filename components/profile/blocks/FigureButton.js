@@ -1,4 +1,4 @@
-import Tappable from '@/components/ui/Tappable';
+import Tappable from '@/components/ui/controls/Tappable';
 import { standingInWords } from '@/core/profile/figures';
 import { useProfileSheets } from '../ProfileSheets';
 

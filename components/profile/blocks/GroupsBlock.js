@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Icon from '@/components/ui/Icon';
-import Tag from '@/components/ui/Tag';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import BlockCard from './BlockCard';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Tag from '@/components/ui/Tag';
-import Text from '@/components/ui/Text';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** A label with its value at the end of the line, or beneath it when text is large. */
 export default function LabeledValue({

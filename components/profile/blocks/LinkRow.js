@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
-import Icon from '@/components/ui/Icon';
-import Row from '@/components/ui/Row';
-import { useCollege } from '@/hooks/useCollege';
-import { showToast } from '@/stores/messages';
-import { openProfile } from '../openProfile';
+import { openProfile } from '@/components/shared/college/openProfile';
+import Icon from '@/components/ui/content/Icon';
+import Row from '@/components/ui/controls/Row';
+import { useCollege } from '@/hooks/colleges/useCollege';
+import { showToast } from '@/stores/ui/messages';
 
 const leaveFor = (url) =>
   Linking.openURL(url).catch(() =>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Card from '@/components/ui/Card';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import LinkRow from './LinkRow';
 

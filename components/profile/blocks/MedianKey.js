@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 
 /** The key to a bar's tick, or to a ring's thin arc. */
 export default function MedianKey({ isArc, children }) {

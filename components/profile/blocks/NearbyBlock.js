@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { INTEREST_BY_ID } from '@/core/interest';
 import { distanceInWords, sameTrip, TRIP_MILES } from '@/core/profile/nearby';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import RangeBar from '@/components/charts/RangeBar';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import RangeBar from '@/components/shared/charts/RangeBar';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
 import BlockCard from './BlockCard';
 import FigureButton from './FigureButton';
 import LabeledValue from './LabeledValue';

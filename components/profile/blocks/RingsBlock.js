@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Ring from '@/components/charts/Ring';
-import Text from '@/components/ui/Text';
+import Ring from '@/components/shared/charts/Ring';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import BlockCard from './BlockCard';
 import FigureButton from './FigureButton';
 import MedianKey from './MedianKey';

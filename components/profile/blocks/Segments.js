@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** Two or three `{id, label}` in one track, which switch what a chart shows. */
 export default function Segments({ label, options, value, onChange }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Bar from '@/components/charts/Bar';
-import Button from '@/components/ui/Button';
+import Bar from '@/components/shared/charts/Bar';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import BlockCard from './BlockCard';
 import LabeledValue from './LabeledValue';

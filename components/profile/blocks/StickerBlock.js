@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import StackedBar from '@/components/charts/StackedBar';
-import Swatch from '@/components/charts/Swatch';
-import Text from '@/components/ui/Text';
+import StackedBar from '@/components/shared/charts/StackedBar';
+import Swatch from '@/components/shared/charts/Swatch';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import BlockCard from './BlockCard';
 import FigureButton from './FigureButton';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import FigureButton from './FigureButton';
 
 const TILE_WIDTH = 130;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import TrendLine from '@/components/charts/TrendLine';
-import Text from '@/components/ui/Text';
+import TrendLine from '@/components/shared/charts/TrendLine';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { formatMoney } from '@/core/format';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import BlockCard from './BlockCard';
 
 export default function TrendBlock({ years, lines, ...frame }) {

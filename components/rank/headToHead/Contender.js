@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '@/components/ui/Card';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import ScorePill from '@/components/shared/score/ScorePill';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { placeText, spokenScore } from '@/core/ranking/wording';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import ScorePill from '../ScorePill';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** One side of a head to head. Pressing it offers another college. */
 export default function Contender({ row, isAhead, isChoosing, onPress }) {

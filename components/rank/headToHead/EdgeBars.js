@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/Text';
+import StarFigure from '@/components/shared/score/StarFigure';
+import Text from '@/components/ui/content/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { isRatedAtBoth } from '@/core/ranking/headToHead';
 import {
@@ -9,9 +10,8 @@ import {
   spokenPoints,
   spokenStars,
 } from '@/core/ranking/wording';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Meter from '../Meter';
-import StarFigure from '../StarFigure';
 
 function spokenEdge({ category, tenths, stars }, names) {
   const lead =

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Text from '@/components/ui/Text';
+import { useWeightEditor } from '@/components/rank/weights/useWeightEditor';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { countedWeights } from '@/core/ranking/fitScore';
 import { smallestSwap } from '@/core/ranking/headToHead';
@@ -12,8 +13,7 @@ import {
   noSwapText,
   swapOutcomeText,
 } from '@/core/ranking/wording';
-import { useCanEdit } from '@/hooks/useUser';
-import { useWeightEditor } from '@/hooks/useWeightEditor';
+import { useCanEdit } from '@/hooks/account/useUser';
 
 function describe({ tried, swap, leader, rival, weights }) {
   if (tried) {

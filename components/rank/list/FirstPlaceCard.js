@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import {
   firmnessText,
@@ -10,7 +10,7 @@ import {
   leadText,
 } from '@/core/ranking/firstPlaceWording';
 import { judgeFirstPlace } from '@/core/ranking/insights';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/screen/useTextScale';
 
 const VERDICTS = {
   safe: { icon: 'verified', title: 'First place is safe' },

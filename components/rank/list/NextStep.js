@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { latestVisit } from '@/core/ranking/tally';
 import { categoryLabel } from '@/core/ranking/wording';
 import { findLiveVisit, findPlannedVisit } from '@/core/visits/states';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 
 const opens = (href) => () => router.push(href);
 

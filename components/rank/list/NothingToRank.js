@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
-import { useCanEdit } from '@/hooks/useUser';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
+import { useCanEdit } from '@/hooks/account/useUser';
 
 export default function NothingToRank({ needsWeights, onSetWeights }) {
   const canEdit = useCanEdit();

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import ScorePill from '@/components/shared/score/ScorePill';
+import StarFigure from '@/components/shared/score/StarFigure';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { formatMoney } from '@/core/format';
@@ -18,13 +20,11 @@ import {
   spokenScore,
   spokenStars,
 } from '@/core/ranking/wording';
-import { useAboutMe } from '@/hooks/useAboutMe';
-import { useCollege } from '@/hooks/useCollege';
-import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
+import { useCollege } from '@/hooks/colleges/useCollege';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import Meter from '../Meter';
 import PlaceNumber, { PLACE_WIDTH } from '../PlaceNumber';
-import ScorePill from '../ScorePill';
-import StarFigure from '../StarFigure';
 import NextStep from './NextStep';
 import ScoreBar from './ScoreBar';
 

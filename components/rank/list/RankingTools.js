@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Chip from '@/components/ui/Chip';
-import ChoiceRows from '@/components/ui/ChoiceRows';
-import IconButton from '@/components/ui/IconButton';
-import Sheet from '@/components/ui/Sheet';
+import Chip from '@/components/ui/controls/Chip';
+import ChoiceRows from '@/components/ui/controls/ChoiceRows';
+import IconButton from '@/components/ui/controls/IconButton';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { categoryLabel } from '@/core/ranking/wording';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import ShareRankingSheet from './ShareRankingSheet';
 
 const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import Row from '@/components/ui/Row';
-import Sheet from '@/components/ui/Sheet';
+import Row from '@/components/ui/controls/Row';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { familyPrice } from '@/core/profile/familyPrice';
 import { rankingAsCsv, rankingAsText } from '@/core/ranking/share';
-import { useAboutMe } from '@/hooks/useAboutMe';
-import { shareFile } from '@/lib/device/shareFile';
-import { shareText } from '@/lib/device/shareText';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
+import { shareFile } from '@/lib/device/sharing/shareFile';
+import { shareText } from '@/lib/device/sharing/shareText';
 import { useCatalogue } from '@/stores/catalogue';
-import { showToast } from '@/stores/messages';
+import { showToast } from '@/stores/ui/messages';
 
 export default function ShareRankingSheet({ ranking, visible, onClose }) {
   const byId = useCatalogue((state) => state.byId);

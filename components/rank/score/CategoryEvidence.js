@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import VisitNotes from '@/components/reflect/VisitNotes';
-import Button from '@/components/ui/Button';
-import Text from '@/components/ui/Text';
+import StarFigure from '@/components/shared/score/StarFigure';
+import VisitNotes from '@/components/shared/visit/VisitNotes';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
 import { SPACE, TARGET } from '@/constants/Layout';
 import { visitPartId } from '@/core/records';
 import { byStart } from '@/core/visits/states';
 import { dayText } from '@/core/visits/times';
-import { useRecord } from '@/hooks/useRecordsOf';
-import { useCanEdit } from '@/hooks/useUser';
-import StarFigure from '../StarFigure';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useRecord } from '@/hooks/records/useRecordsOf';
 
 function VisitEvidence({ visit, category, onLeave }) {
   const canEdit = useCanEdit();

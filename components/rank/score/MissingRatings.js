@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Card from '@/components/ui/layout/Card';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { categoryLabel } from '@/core/ranking/wording';
 import { listInWords } from '@/core/words';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
 import QuickRateSheet from '../QuickRateSheet';
 
 /** For a partly rated college: what is missing, and where the score could still land. */

@@ -1,8 +1,8 @@
-import { openTab } from '@/components/navigation/openTab';
-import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
+import { openTab } from '@/components/frame/openTab';
+import Button from '@/components/ui/controls/Button';
+import EmptyState from '@/components/ui/feedback/EmptyState';
 import { latestVisit } from '@/core/ranking/tally';
-import { useCanEdit } from '@/hooks/useUser';
+import { useCanEdit } from '@/hooks/account/useUser';
 
 /** Why a college has no score, from `useFitScore`, and the way to get one. */
 export default function NoScoreYet({ fit: { needsWeights, row }, onLeave }) {

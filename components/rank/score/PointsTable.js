@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import StarFigure from '@/components/shared/score/StarFigure';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { scoreBreakdown } from '@/core/ranking/breakdown';
@@ -13,10 +14,9 @@ import {
   spokenPoints,
   spokenStars,
 } from '@/core/ranking/wording';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import CategoryEvidence from './CategoryEvidence';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Meter from '../Meter';
-import StarFigure from '../StarFigure';
+import CategoryEvidence from './CategoryEvidence';
 
 const COLUMNS = ['Weight', 'Stars', 'Points'];
 

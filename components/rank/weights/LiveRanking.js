@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored, rankColleges } from '@/core/ranking/rank';
-import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import SlidingRow from './SlidingRow';
 
 // Only rows this near the view are drawn, so a drag costs the same for any list.

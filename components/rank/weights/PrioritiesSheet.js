@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/Button';
-import Icon from '@/components/ui/Icon';
-import Row from '@/components/ui/Row';
-import Sheet from '@/components/ui/Sheet';
-import Tag from '@/components/ui/Tag';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Row from '@/components/ui/controls/Row';
+import Sheet from '@/components/ui/overlays/Sheet';
 import { CATEGORIES } from '@/core/categories';
 import { PRIORITY_COUNT } from '@/core/ranking/weights';
 import { ordinal } from '@/core/ranking/wording';

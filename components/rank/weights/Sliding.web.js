@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useReducedMotion } from '@/lib/device/reducedMotion';
+import { useReducedMotion } from '@/lib/device/screen/reducedMotion';
 
 export default function Sliding({ top, duration, style, ...props }) {
   const slide = {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/Icon';
-import Text from '@/components/ui/Text';
+import ScorePill from '@/components/shared/score/ScorePill';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { placeText, spokenScore } from '@/core/ranking/wording';
 import PlaceNumber from '../PlaceNumber';
-import ScorePill from '../ScorePill';
 import Sliding from './Sliding';
 
 const SLIDE_MS = 240;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Button from '@/components/ui/Button';
-import IconButton from '@/components/ui/IconButton';
-import SwitchRow from '@/components/ui/SwitchRow';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import IconButton from '@/components/ui/controls/IconButton';
+import SwitchRow from '@/components/ui/controls/SwitchRow';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID, MAX_WEIGHT } from '@/core/categories';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { countOf } from '@/core/words';
-import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import WeightSlider from './WeightSlider';
 
 /** Offers to rate a category at the colleges that were scored without it. */

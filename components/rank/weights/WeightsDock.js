@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Button from '@/components/ui/Button';
-import Dock from '@/components/ui/Dock';
-import Icon from '@/components/ui/Icon';
-import Tappable from '@/components/ui/Tappable';
-import Text from '@/components/ui/Text';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import Tappable from '@/components/ui/controls/Tappable';
+import Dock from '@/components/ui/layout/Dock';
 import { SPACE } from '@/constants/Layout';
 import { weightsText } from '@/core/ranking/wording';
-import { useRanking } from '@/hooks/useRanking';
-import { useRecordsOf } from '@/hooks/useRecordsOf';
-import { useHasLargeText } from '@/hooks/useTextScale';
+import { useRanking } from '@/hooks/records/useRanking';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { panelLook, takeFocus } from './panel';
 
 /** The weights, folded down to one line. A first-time student is offered a quicker start. */

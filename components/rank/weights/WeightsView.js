@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Button from '@/components/ui/Button';
-import IconButton from '@/components/ui/IconButton';
-import Text from '@/components/ui/Text';
+import Text from '@/components/ui/content/Text';
+import Button from '@/components/ui/controls/Button';
+import IconButton from '@/components/ui/controls/IconButton';
 import { SPACE } from '@/constants/Layout';
 import { withDefaultWeights } from '@/core/categories';
 import { isInTheRunning } from '@/core/ranking/rank';
@@ -12,13 +12,13 @@ import {
   weightShares,
   weightsFromPriorities,
 } from '@/core/ranking/weights';
-import { useRanking } from '@/hooks/useRanking';
-import { useHasLargeText } from '@/hooks/useTextScale';
-import { useWeightEditor } from '@/hooks/useWeightEditor';
+import { useRanking } from '@/hooks/records/useRanking';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import QuickRateSheet from '../QuickRateSheet';
 import LiveRanking from './LiveRanking';
 import { panelLook, takeFocus } from './panel';
 import PrioritiesSheet from './PrioritiesSheet';
+import { useWeightEditor } from './useWeightEditor';
 import WeightRow from './WeightRow';
 
 /** The sliders, under a ranking that re-sorts as they move. */

@@ -1,4 +1,4 @@
-import { fieldLabel } from '../../catalogue/fields.js';
+import { fieldLabel } from '../../catalogue/fieldsOfStudy.js';
 import { formatPercent } from '../../format.js';
 import { sentences } from '../phrases.js';
 import { breakdown, checks, facts, tiles } from './blocks.js';

@@ -1,4 +1,4 @@
-import { FIELDS_OF_STUDY } from '../../../core/catalogue/fields.js';
+import { FIELDS_OF_STUDY } from '../../../core/catalogue/fieldsOfStudy.js';
 import { offerings, scorecard } from '../sources.js';
 import { CALENDARS } from './codes.js';
 import {

@@ -1,4 +1,4 @@
-import SectionNavigator from '@/components/navigation/SectionNavigator';
+import SectionNavigator from '@/components/shell/SectionNavigator';
 
 const SECTIONS = [
   { id: 'index', label: 'Colleges' },

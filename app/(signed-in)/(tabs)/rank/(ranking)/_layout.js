@@ -1,4 +1,4 @@
-import ScreenStack from '@/components/navigation/ScreenStack';
+import ScreenStack from '@/components/shell/ScreenStack';
 
 export const unstable_settings = { anchor: 'index' };
 

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import Notice from '@/components/ui/feedback/Notice';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useUser } from '@/hooks/account/useUser';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { useServerConfig } from '@/stores/account/serverConfig';
+import { useCatalogue } from '@/stores/catalogue';
+import { useConnection } from '@/stores/connection';
+import NearbyPrompt from './NearbyPrompt';
+
+/** What every screen says about the state of the app, beneath its header. */
+export default function StatusStrips() {
+  const isOnline = useConnection((state) => state.isOnline);
+  const isSample = useCatalogue((state) => state.meta?.sample);
+  const user = useUser();
+  const { demo } = useServerConfig();
+  // Whole sentences in large text would leave a small phone no room for the screen.
+  const isBrief = useHasLargeText();
+  const offlineAdvice = user
+    ? 'Changes are saved on this device.'
+    : 'Connect to sign in.';
+  return (
+    <View style={styles.strips}>
+      {!isOnline && (
+        <Notice icon="cloud-off" style={styles.strip}>
+          {isBrief ? 'Offline' : `Offline. ${offlineAdvice}`}
+        </Notice>
+      )}
+      {demo && (
+        <Notice icon="visibility" style={styles.strip}>
+          {isBrief ? 'Demo' : 'Demo: an invented family. Nothing is kept.'}
+        </Notice>
+      )}
+      {user && isSample && (
+        <Notice icon="science" style={styles.strip}>
+          {isBrief
+            ? 'Sample data'
+            : 'Sample data: these colleges are invented.'}
+        </Notice>
+      )}
+      <NearbyPrompt style={styles.strip} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strips: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
+  strip: { marginBottom: SPACE.gap },
+});

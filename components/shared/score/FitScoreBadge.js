@@ -1,0 +1,10 @@
+import { useFitScore } from '@/hooks/records/useRanking';
+import ScorePill from './ScorePill';
+
+/** A college's score, "—" or "Set weights". It is read, not pressed. */
+export default function FitScoreBadge({ collegeId, variant }) {
+  const { score, needsWeights } = useFitScore(collegeId);
+  return (
+    <ScorePill score={score} needsWeights={needsWeights} variant={variant} />
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import Icon from '@/components/ui/content/Icon';
+import Text from '@/components/ui/content/Text';
+import { SPACE } from '@/constants/Layout';
+import { lookOf } from './entryLooks';
+
+/** A note on one line, after its tag. A parent's is signed. */
+export default function NoteLine({ entry }) {
+  const { icon, tone, label } = lookOf(entry);
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={16} tone={tone} style={styles.icon} />
+      <Text variant="bodyMedium" style={styles.text}>
+        <Text variant="labelMedium" tone={tone}>
+          {label}
+        </Text>
+        {' · '}
+        {entry.text}
+        {entry.authorRole === 'parent' && (
+          <Text variant="bodyMedium" tone="parent">
+            {' '}
+            — {entry.authorName}
+          </Text>
+        )}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: SPACE.gap },
+  icon: { marginTop: 2 },
+  text: { flex: 1 },
+});

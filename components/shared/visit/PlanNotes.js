@@ -1,0 +1,15 @@
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
+
+/** What was written when the visit was planned, if anything. */
+export default function PlanNotes({ visit }) {
+  if (!visit.notes) return null;
+  return (
+    <Card>
+      <Text variant="labelMedium" tone="muted">
+        Notes from the plan
+      </Text>
+      <Text selectable>{visit.notes}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import Icon from '@/components/ui/content/Icon';
+import Photo from '@/components/ui/content/Photo';
+import Tag from '@/components/ui/content/Tag';
+import Text from '@/components/ui/content/Text';
+import Card from '@/components/ui/layout/Card';
+import { SPACE } from '@/constants/Layout';
+import { contentsText, isPhoto, strongestNote } from '@/core/visits/digest';
+import { whenText } from '@/core/visits/times';
+import { useCollegeName } from '@/hooks/colleges/useCollegeName';
+import {
+  useVisitEntries,
+  useVisitRatings,
+} from '@/hooks/records/useVisitParts';
+import { lookOf } from './entryLooks';
+import { openVisit } from './openVisit';
+
+function Highlight({ note }) {
+  const { icon, tone, label } = lookOf(note);
+  return (
+    <View style={styles.highlight}>
+      <Icon name={icon} size={16} tone={tone} style={styles.icon} />
+      <Text variant="bodyMedium" numberOfLines={2} style={styles.note}>
+        <Text variant="labelMedium" tone={tone}>
+          {label}
+        </Text>
+        {` · ${note.text}`}
+      </Text>
+    </View>
+  );
+}
+
+function Standing({ visit, ratings }) {
+  if (visit.state === 'live') {
+    return <Tag icon="sensors" label="Live now" tone="primary" />;
+  }
+  if (ratings.length === 0) {
+    return <Tag icon="star-outline" label="Not rated yet" />;
+  }
+  const total = ratings.reduce((sum, { stars }) => sum + stars, 0);
+  const label = `${(total / ratings.length).toFixed(1)} average`;
+  return <Tag icon="star" label={label} tone="primary" />;
+}
+
+/** A visit that has begun, as what tells it from the others. It opens the recap. */
+export default function VisitCard({ visit, showsCollege = true }) {
+  const name = useCollegeName(visit.collegeId);
+  const entries = useVisitEntries(visit.id);
+  const ratings = useVisitRatings(visit.id);
+  const cover = entries.find(isPhoto);
+  const highlights = ['pro', 'con']
+    .map((tag) => strongestNote(entries, ratings, tag))
+    .filter(Boolean);
+
+  return (
+    <Card onPress={() => openVisit(visit.id)} style={styles.card}>
+      {cover && (
+        <Photo record={cover} label="Cover photo" style={styles.cover} />
+      )}
+      <View style={styles.body}>
+        <View>
+          <Text variant="titleSmall">
+            {showsCollege ? name : whenText(visit)}
+          </Text>
+          {showsCollege && (
+            <Text variant="bodyMedium" tone="muted">
+              {whenText(visit)}
+            </Text>
+          )}
+        </View>
+        {highlights.map((note) => (
+          <Highlight key={note.id} note={note} />
+        ))}
+        <View style={styles.foot}>
+          <Standing visit={visit} ratings={ratings} />
+          <Text variant="bodySmall" tone="muted" style={styles.contents}>
+            {contentsText(entries)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  cover: { width: '100%', aspectRatio: 5 / 2 },
+  body: { gap: SPACE.gap, padding: SPACE.gutter },
+  highlight: { flexDirection: 'row', gap: SPACE.gap },
+  icon: { marginTop: 2 },
+  note: { flex: 1 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.gap,
+  },
+  contents: { flexShrink: 1 },
+});

@@ -1,0 +1,60 @@
+// Every name under which a device stores something. Released apps have written
+// to them, so none may change without a migration.
+
+export const DATABASES = {
+  device: 'device',
+  account: (userId) => `account-${userId}`,
+};
+
+/** Collections of the device's own database. */
+export const ON_DEVICE = {
+  account: 'account',
+  catalogue: 'catalogue',
+  lockScreen: 'lockScreen',
+  nearby: 'nearby',
+  preferences: 'preferences',
+};
+
+/** Collections of an account's database. `photos` is used only in a browser. */
+export const IN_ACCOUNT = {
+  kept: 'kept',
+  outbox: 'outbox',
+  photos: 'photos',
+  records: 'records',
+  sync: 'sync',
+};
+
+/** Choices and counts in an account's `kept` collection. */
+export const KEPT = {
+  aboutMe: 'aboutMe',
+  chosenLink: 'chosenLink',
+  comparison: 'comparison',
+  filters: 'explore.filters',
+  joinedVisit: 'joinedVisit',
+  lateEndPutOff: 'lateEndPutOff',
+  ledger: 'ledger',
+  listSort: 'list.sort',
+  pricePromptDismissed: 'explore.pricePromptDismissed',
+};
+
+/** Unsaved typing in the same collection. */
+export const DRAFTS = {
+  composer: (visitId) => `composer:${visitId}`,
+  contact: (contactId) => `contact:${contactId}`,
+  entry: (entryId) => `entry:${entryId}`,
+  newContact: (collegeId) => `newContact:${collegeId}`,
+  plan: (planOrCollegeId) => `plan:${planOrCollegeId}`,
+  reflection: (visitId) => `reflection:${visitId}`,
+  suggestion: (kind, studentId, collegeId) =>
+    `${kind}:${studentId}:${collegeId}`,
+};
+
+/** In the keychain, or a browser's local storage. */
+export const SECRETS = {
+  recoveryCode: 'recoveryCode',
+  token: 'token',
+  tokensToRevoke: 'tokensToRevoke',
+};
+
+/** In a browser tab's own storage, while it is away at Apple or Google. */
+export const PROVIDER_ATTEMPT = 'providerSignIn';

@@ -1,5 +1,0 @@
-import { useVisitEntries } from './useVisitParts';
-
-/** A visit's entries in one category, or with null in none. */
-export const useCategoryEntries = (visitId, category) =>
-  useVisitEntries(visitId).filter((entry) => entry.category === category);

@@ -1,5 +1,0 @@
-import { selectComparison } from '@/stores/comparison';
-import { useRecords } from '@/stores/records';
-
-/** `{collegeIds, ranWith}`, for the rules in core/compare/slots.js. */
-export const useComparison = () => useRecords(selectComparison);
