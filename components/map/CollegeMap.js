@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/Layout';
-import { boundsOf, LOWER_48 } from '@/core/map/frame';
+import { boundsOf, viewOfPins } from '@/core/map/frame';
 import { isFiltering, matchText, NO_FILTER } from '@/core/map/ownColleges';
 import FilterResult from './FilterResult';
 import MapButton from './MapButton';
@@ -10,10 +10,10 @@ import MapFilters from './MapFilters';
 import MapLegend from './MapLegend';
 import PreviewCard from './PreviewCard';
 import { useCollegeMap } from './useCollegeMap';
+import { useOpeningView } from './useOpeningView';
 import { useUserPosition } from './useUserPosition';
 
-// The least that is framed, in degrees: for a filter, the user and a cluster.
-const REGION = 3;
+// The least that is framed, in degrees: for the user, and for a cluster.
 const TOWN = 0.3;
 const BLOCK = 0.002;
 
@@ -31,26 +31,27 @@ export default function CollegeMap() {
   const { position, locate } = useUserPosition();
   const canvas = useRef(null);
   const [selected, setSelected] = useState(null);
+  const { opening, steer } = useOpeningView(canvas, pinsFor(NO_FILTER));
 
   function changeFilter(next) {
     setFilter(next);
     const found = isFiltering(next) ? pinsFor(next) : [];
-    if (found.length > 0) canvas.current?.frame(boundsOf(found, REGION));
+    if (found.length > 0) steer()?.frame(viewOfPins(found));
   }
 
   function pressMark(mark) {
     if (mark.spots.length > 1) {
       setSelected(null);
-      canvas.current.zoomInto(boundsOf(mark.spots, BLOCK));
+      steer().zoomInto(boundsOf(mark.spots, BLOCK));
     } else {
       setSelected(mark);
-      canvas.current.center(mark);
+      steer().center(mark);
     }
   }
 
   async function showUser() {
     const found = await locate();
-    if (found) canvas.current?.frame(boundsOf([found], TOWN));
+    if (found) steer()?.frame({ bounds: boundsOf([found], TOWN) });
   }
 
   const isShown = ({ id }) => !isFiltered || pins.some((pin) => pin.id === id);
@@ -64,6 +65,7 @@ export default function CollegeMap() {
       <View style={styles.map}>
         <MapCanvas
           ref={canvas}
+          opening={opening}
           spots={spots}
           scene={{
             pins,
@@ -79,7 +81,7 @@ export default function CollegeMap() {
           <MapButton
             icon="zoom-out-map"
             label="Zoom out to the country"
-            onPress={() => canvas.current?.frame(LOWER_48, { isSnug: true })}
+            onPress={() => steer()?.frame(viewOfPins([]))}
           />
           <MapButton
             icon="near-me"
@@ -102,7 +104,7 @@ export default function CollegeMap() {
           />
         )}
       </View>
-      <MapLegend />
+      <MapLegend showsUser={position !== null} />
     </>
   );
 }

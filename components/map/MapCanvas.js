@@ -10,12 +10,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { useTheme } from 'react-native-paper';
 import { clearOfPins, spreadPins } from '@/core/map/crowding';
-import { LOWER_48, regionOf } from '@/core/map/frame';
+import { regionOf } from '@/core/map/frame';
 import { CLUSTERING, markOfSpots, spotsIn } from '@/core/map/marks';
 import NativeMarker from './NativeMarker';
 
-const OPENING_REGION = regionOf(LOWER_48);
 const ROOM_FOR_PINS = 1.5;
+
+const regionFor = ({ bounds, isSnug }) =>
+  regionOf(bounds, isSnug ? 1 : ROOM_FOR_PINS);
 
 // The clustering library rebuilds its index whenever its children change. They
 // stay the same, and learn of filters, saves and the selection through this.
@@ -56,23 +58,31 @@ const markersFor = (spots) => [
 ];
 
 /**
- * Apple's or Google's map. `ref` gets `frame(bounds, {isSnug})`, `zoomInto(bounds)`,
- * which always comes closer, and `center({lat, lon})`. `scene` is `{pins, ownIds,
- * showsOthers, selectedId, onPressMark}`.
+ * Apple's or Google's map, which starts on the view `opening`, a `{bounds, isSnug}`.
+ * `ref` gets `frame(view)`, `zoomInto(bounds)`, which always comes closer, and
+ * `center({lat, lon})`. `scene` is `{pins, ownIds, showsOthers, selectedId,
+ * onPressMark}`.
  */
-export default function MapCanvas({ ref, spots, scene, user, onPressMap }) {
+export default function MapCanvas({
+  ref,
+  opening,
+  spots,
+  scene,
+  user,
+  onPressMap,
+}) {
   const { dark } = useTheme();
   const map = useRef(null);
   const [index] = useState(() => ({ current: null }));
-  const [region, setRegion] = useState(OPENING_REGION);
+  const [initialRegion] = useState(() => regionFor(opening));
+  const [region, setRegion] = useState(initialRegion);
   const markers = useMemo(() => markersFor(spots), [spots]);
   // Across the date line a map reports its width less 360.
   const degreesWide = (region.longitudeDelta + 360) % 360;
   const scale = degreesWide / useWindowDimensions().width;
 
   useImperativeHandle(ref, () => ({
-    frame: (bounds, { isSnug } = {}) =>
-      map.current.animateToRegion(regionOf(bounds, isSnug ? 1 : ROOM_FOR_PINS)),
+    frame: (view) => map.current.animateToRegion(regionFor(view)),
     zoomInto(bounds) {
       const fitting = regionOf(bounds, ROOM_FOR_PINS);
       map.current.animateToRegion({
@@ -99,7 +109,7 @@ export default function MapCanvas({ ref, spots, scene, user, onPressMap }) {
         )}
         spiralEnabled={false}
         animationEnabled={false}
-        initialRegion={OPENING_REGION}
+        initialRegion={initialRegion}
         onRegionChangeComplete={(next) => setRegion(next)}
         userInterfaceStyle={dark ? 'dark' : 'light'}
         showsUserLocation={user !== null}

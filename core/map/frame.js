@@ -18,6 +18,15 @@ export function boundsOf(points, leastSpan = 0) {
   return { south, north, west, east };
 }
 
+// The least that is framed around pins, in degrees.
+const REGION = 3;
+
+/** What shows all of `pins`, or with none the country. `isSnug` leaves no margin. */
+export const viewOfPins = (pins) =>
+  pins.length > 0
+    ? { bounds: boundsOf(pins, REGION), isSnug: false }
+    : { bounds: LOWER_48, isSnug: true };
+
 /** Bounds as a phone's map takes them, with `room` times their size in view. */
 export function regionOf({ south, north, west, east }, room = 1) {
   const middle = (west + east) / 2;

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -94,6 +100,46 @@ test('five at one spot stay reachable through a save, a filter and its clearing,
     expect(router.push).toHaveBeenLastCalledWith(`/college/${id}`);
   }
   expect(indexing).toHaveBeenCalledTimes(1);
+});
+
+test('the map opens on the student’s colleges, and follows them until it is steered', async () => {
+  const shows = ({ latitude, latitudeDelta, longitude, longitudeDelta }) =>
+    COLLEGES.filter(
+      ({ lat, lon }) =>
+        Math.abs(lat - latitude) < latitudeDelta / 2 &&
+        Math.abs(lon - longitude) < longitudeDelta / 2
+    ).map(({ id }) => id);
+  camera.animateToRegion.mockClear();
+  save({ north: { status: 'love' } });
+  await openMap();
+  const { initialRegion } = screen.getByTestId('map').props;
+  expect(shows(initialRegion)).toEqual(['north', 'south']);
+  expect(camera.animateToRegion).not.toHaveBeenCalled();
+
+  save({ north: { status: 'love' }, a: { status: 'like' } });
+  expect(shows(camera.animateToRegion.mock.lastCall[0])).toEqual(
+    expect.arrayContaining(['a', 'north'])
+  );
+
+  await press('button', 'College north, Tracked, Love');
+  save({ north: { status: 'love' } });
+  expect(camera.animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('the legend names every mark', async () => {
+  await openMap();
+  const names = within(screen.getByLabelText('Legend'))
+    .getAllByText(/[a-z]/)
+    .map(({ props }) => props.children);
+  expect(names).toEqual([
+    'Visited',
+    'Planned',
+    'Love',
+    'Like',
+    'Not Interested',
+    'Other college',
+    'Several',
+  ]);
 });
 
 test('a cluster opens into its colleges', async () => {

@@ -17,15 +17,19 @@ import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
 import { useReducedMotion } from '@/lib/device/screen/reducedMotion';
 import MapButton from '../MapButton';
 import Mark from '../Mark';
-import { createMap, latLngBoundsOf, latLngOf, SNUG, viewOf } from './createMap';
+import {
+  createMap,
+  latLngBoundsOf,
+  latLngOf,
+  frame,
+  viewOf,
+} from './createMap';
 import LeafletMarker from './LeafletMarker';
 import PlaceName from './PlaceName';
 import UserDot from './UserDot';
 
 // Closer than this no border is in view, so names say where you are.
 const NAMED_FROM_ZOOM = 6;
-
-const ROOM_FOR_PINS = [TARGET, 2 * TARGET];
 
 function marksInView(index, { box, zoom, scale }, scene) {
   const pins = spreadPins(scene.pins, scale);
@@ -46,20 +50,30 @@ function zoomInto(map, bounds, motion) {
 }
 
 /** The browser's map. It takes what the phone's MapCanvas does. */
-export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
+export default function LeafletMap({
+  ref,
+  opening,
+  spots,
+  scene,
+  user,
+  onPressMap,
+}) {
   const { colors } = useTheme();
   const isStill = useReducedMotion();
   const element = useRef(null);
   const [drawn, setDrawn] = useState(null);
   const [view, setView] = useState(null);
   const pressMap = useEffectEvent(() => onPressMap());
+  const create = useEffectEvent(() =>
+    createMap(element.current, { isStill, opening })
+  );
   const index = useMemo(
     () => new Supercluster(CLUSTERING).load(spots.map(featureOf)),
     [spots]
   );
 
   useEffect(() => {
-    const created = createMap(element.current, { isStill });
+    const created = create();
     const look = () => setView(viewOf(created.map));
     created.map.on({ moveend: look, click: () => pressMap() }).whenReady(() => {
       setDrawn(created);
@@ -75,11 +89,7 @@ export default function LeafletMap({ ref, spots, scene, user, onPressMap }) {
   const map = drawn?.map;
   const motion = isStill ? { animate: false } : {};
   useImperativeHandle(ref, () => ({
-    frame: (bounds, { isSnug } = {}) =>
-      map?.fitBounds(latLngBoundsOf(bounds), {
-        ...motion,
-        padding: isSnug ? SNUG : ROOM_FOR_PINS,
-      }),
+    frame: (wanted) => map && frame(map, wanted, motion),
     zoomInto: (bounds) => zoomInto(map, bounds, motion),
     center: (place) => map?.panTo(latLngOf(place), motion),
   }));

@@ -1,20 +1,28 @@
 import L from 'leaflet';
 import { feature } from 'topojson-client';
 import atlas from 'us-atlas/states-10m.json';
-import { LOWER_48, westward } from '@/core/map/frame';
+import { TARGET } from '@/constants/Layout';
+import { westward } from '@/core/map/frame';
 
 // From Palau to the Virgin Islands, and from American Samoa to Alaska.
 const WORLD = { south: -45, north: 80, west: -245, east: -45 };
 
-export const SNUG = [8, 8];
+const SNUG = [8, 8];
+const ROOM_FOR_PINS = [TARGET, 2 * TARGET];
 
 export const latLngOf = ({ lat, lon }) => L.latLng(lat, westward(lon));
 
 export const latLngBoundsOf = ({ south, west, north, east }) =>
   L.latLngBounds([south, west], [north, east]);
 
+export const frame = (map, { bounds, isSnug }, motion) =>
+  map.fitBounds(latLngBoundsOf(bounds), {
+    ...motion,
+    padding: isSnug ? SNUG : ROOM_FOR_PINS,
+  });
+
 /** A map of the states' outlines in `element`. It asks no server for anything. */
-export function createMap(element, { isStill }) {
+export function createMap(element, { isStill, opening }) {
   const map = L.map(element, {
     attributionControl: false,
     zoomControl: false,
@@ -25,7 +33,7 @@ export function createMap(element, { isStill }) {
     maxBounds: latLngBoundsOf(WORLD),
     renderer: L.svg({ padding: 1 }),
   });
-  map.fitBounds(latLngBoundsOf(LOWER_48), { padding: SNUG });
+  frame(map, opening);
   // Later in the page than the student's own pins, so that Tab reaches those first.
   map.createPane('others').style.zIndex = 550;
 
