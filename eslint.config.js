@@ -29,6 +29,7 @@ const ROOMS = [
     'aboutMe',
     'camera',
     'charts',
+    'drafts',
   ].map((part) => `shared/${part}`),
   'ui',
 ].map((room) => `./components/${room}`);

@@ -4,6 +4,7 @@ import {
   saveNote,
   selectDraft,
 } from '@/stores/actions/composer';
+import { addEntry } from '@/stores/actions/entries';
 import { endVisit, startVisit } from '@/stores/actions/visits';
 import { useConnection } from '@/stores/connection';
 import {
@@ -57,6 +58,24 @@ test('a caption outlives its deleted photo, as a note', async () => {
   await saveCaption(visitId);
   expect(stored('entry')).toMatchObject([{ kind: 'note', text: 'Quad' }]);
   expect(draft().mode).toBe('note');
+});
+
+test('a caption never replaces one that was saved while it was typed', async () => {
+  const typeOver = async (text, caption) => {
+    const photoId = await addEntry(visitId, { kind: 'photo', text });
+    changeDraft(visitId, { mode: 'caption', photoId, caption });
+    await saveCaption(visitId);
+  };
+  const long = 'x'.repeat(200);
+  await typeOver('The quad at noon', 'The quad');
+  await typeOver('The quad', 'Elm trees');
+  await typeOver(long, 'No room');
+  expect(stored('entry').map(({ kind, text }) => [kind, text])).toEqual([
+    ['photo', 'The quad at noon'],
+    ['photo', 'The quad\n\nElm trees'],
+    ['photo', long],
+    ['note', 'No room'],
+  ]);
 });
 
 test('drafts survive a restart, and are saved when the visit ends', async () => {

@@ -1,4 +1,4 @@
-import TextField from '@/components/ui/forms/TextField';
+import DraftField from '@/components/shared/drafts/DraftField';
 
 // These are someone else's details, so the device must not offer the user's own.
 const PLAIN = { autoComplete: 'off', autoCorrect: false };
@@ -6,30 +6,34 @@ const PLAIN = { autoComplete: 'off', autoCorrect: false };
 export default function ContactFields({ form }) {
   return (
     <>
-      <TextField
+      <DraftField
+        form={form}
+        name="name"
         label="Name"
         autoCapitalize="words"
         {...PLAIN}
-        {...form.field('name')}
       />
-      <TextField
+      <DraftField
+        form={form}
+        name="title"
         label="Title"
         autoCapitalize="words"
         {...PLAIN}
-        {...form.field('title')}
       />
-      <TextField
+      <DraftField
+        form={form}
+        name="email"
         label="Email"
         inputMode="email"
         autoCapitalize="none"
         {...PLAIN}
-        {...form.field('email')}
       />
-      <TextField
+      <DraftField
+        form={form}
+        name="phone"
         label="Phone"
         inputMode="tel"
         {...PLAIN}
-        {...form.field('phone')}
       />
     </>
   );

@@ -23,9 +23,9 @@ export default function EditContactSheet({ contact, visible, onClose }) {
     return isSaved;
   }
 
-  async function remove() {
+  function remove() {
     onClose();
-    if (await deleteContact(contact)) form.discardDraft();
+    deleteContact(contact);
   }
 
   return (

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import DraftField from '@/components/shared/drafts/DraftField';
+import SetAside from '@/components/shared/drafts/SetAside';
 import { ENTRY_LOOKS, TEXT_LABELS } from '@/components/shared/visit/entryLooks';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
-import TextField from '@/components/ui/forms/TextField';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
 import { CATEGORIES } from '@/core/categories';
@@ -18,6 +19,9 @@ const CATEGORY_OPTIONS = [
   { id: null, label: 'None' },
   ...CATEGORIES.map(({ id, label }) => ({ id, label })),
 ];
+
+const labelIn = (options) => (chosen) =>
+  options.find(({ id }) => id === chosen)?.label;
 
 /** Edits or deletes one's own entry. */
 export default function EntrySheet({ entry, onClose }) {
@@ -36,12 +40,9 @@ export default function EntrySheet({ entry, onClose }) {
     DRAFTS.entry(entry.id),
     entryForm(kind),
     { text: entry.text ?? '', tag, category },
-    save
+    save,
+    ['tag', 'category']
   );
-
-  async function remove() {
-    if (await deleteEntry(entry)) form.discardDraft();
-  }
 
   return (
     <Sheet
@@ -50,7 +51,7 @@ export default function EntrySheet({ entry, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Save</SubmitButton>}
     >
-      <TextField label={TEXT_LABELS[kind]} multiline {...form.field('text')} />
+      <DraftField form={form} name="text" label={TEXT_LABELS[kind]} multiline />
       {kind === 'note' && (
         <ChipGroup
           label="Tag"
@@ -59,6 +60,11 @@ export default function EntrySheet({ entry, onClose }) {
           onChange={(id) => form.setValue('tag', id)}
         />
       )}
+      <SetAside
+        versions={form.setAside}
+        name="tag"
+        describe={labelIn(TAG_OPTIONS)}
+      />
       <View>
         <Text variant="labelMedium" aria-hidden>
           Category
@@ -70,12 +76,22 @@ export default function EntrySheet({ entry, onClose }) {
           onChange={(id) => form.setValue('category', id)}
         />
       </View>
+      <SetAside
+        versions={form.setAside}
+        name="category"
+        describe={labelIn(CATEGORY_OPTIONS)}
+      />
       {form.hasDraft && (
         <Button mode="text" icon="undo" onPress={form.discardDraft}>
           Undo changes
         </Button>
       )}
-      <Button mode="text" icon="delete-outline" destructive onPress={remove}>
+      <Button
+        mode="text"
+        icon="delete-outline"
+        destructive
+        onPress={() => deleteEntry(entry)}
+      >
         Delete
       </Button>
     </Sheet>

@@ -1,21 +1,25 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import SetAside from '@/components/shared/drafts/SetAside';
 import TextField from '@/components/ui/forms/TextField';
 import { SPACE } from '@/constants/Layout';
 import { REFLECTION_QUESTIONS } from '@/core/visits/questions';
 import { answerProblem } from './useReflection';
 
-export default function Questions({ answers, onChange }) {
+export default function Questions({ answers: { values, setAside, change } }) {
   return (
     <View style={styles.questions}>
       {REFLECTION_QUESTIONS.map(({ id, text }) => (
-        <TextField
-          key={id}
-          label={text}
-          multiline
-          value={answers[id] ?? ''}
-          error={answerProblem(answers[id] ?? '')}
-          onChangeText={(typed) => onChange(id, typed)}
-        />
+        <Fragment key={id}>
+          <TextField
+            label={text}
+            multiline
+            value={values[id] ?? ''}
+            error={answerProblem(values[id] ?? '')}
+            onChangeText={(typed) => change(id, typed)}
+          />
+          <SetAside versions={setAside} name={id} canKeepBoth />
+        </Fragment>
       ))}
     </View>
   );

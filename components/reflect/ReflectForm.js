@@ -39,7 +39,8 @@ export default function ReflectForm({ visit }) {
   const categories = useRanking()
     .weights.filter(({ enabled }) => enabled)
     .map(({ category }) => category);
-  const ratedCount = categories.filter((id) => reflection.ratings[id]).length;
+  const { ratings, answers } = reflection;
+  const ratedCount = categories.filter((id) => ratings.values[id]).length;
 
   async function save() {
     if (!reflection.isValid) {
@@ -89,6 +90,12 @@ export default function ReflectForm({ visit }) {
               Your draft is here. Save to make it count.
             </Notice>
           )}
+          {answers.setAside.length > 0 && (
+            <Notice icon="edit-note">
+              An answer was saved after you began a draft of it. Both are under
+              “In your own words”.
+            </Notice>
+          )}
           <GeneralNotes visitId={visit.id} />
           {categories.length === 0 && (
             <Notice>
@@ -100,8 +107,7 @@ export default function ReflectForm({ visit }) {
               key={category}
               visit={visit}
               category={category}
-              stars={reflection.ratings[category]}
-              onChange={(stars) => reflection.rate(category, stars)}
+              ratings={ratings}
             />
           ))}
         </View>
@@ -109,7 +115,7 @@ export default function ReflectForm({ visit }) {
           <Text variant="bodyMedium" tone="muted">
             Only you can read these, not a linked parent.
           </Text>
-          <Questions answers={reflection.answers} onChange={reflection.reply} />
+          <Questions answers={answers} />
         </Section>
       </Page>
       <Dock style={[styles.foot, { borderColor: colors.outlineVariant }]}>

@@ -1,5 +1,6 @@
 // What is being written in a visit. It is kept on the device at every keystroke.
 import { DRAFTS } from '@/constants/StoredKeys';
+import { alreadySays, bothTexts } from '@/core/drafts';
 import { noteFrom } from '@/core/visits/campusPlaces';
 import { entryTextProblem } from '@/core/visits/entries';
 import { keep, useRecords } from '@/stores/records';
@@ -66,15 +67,15 @@ export const saveImpression = (visitId) =>
     addEntry(visitId, { kind: 'impression', text: draft.impression.trim() })
   );
 
+/** A caption joins one saved meanwhile. It becomes a note if they don't fit together, or the photo is gone. */
 export const saveCaption = (visitId) =>
   saveDraft(visitId, 'caption', NO_CAPTION, ({ photoId, caption }) => {
-    const text = caption.trim();
-    if (!text) return true;
     const photo = useRecords.getState().records.entry[photoId];
-    // The words outlive a photo that was deleted meanwhile.
-    return photo
+    if (alreadySays(photo?.text, caption)) return true;
+    const text = bothTexts(photo?.text, caption);
+    return photo && !entryTextProblem('photo', text)
       ? editEntry(photo, { text })
-      : addEntry(visitId, { kind: 'note', text });
+      : addEntry(visitId, { kind: 'note', text: caption.trim() });
   });
 
 /** Begins a note on a place, moving on from a caption if one is open. */

@@ -75,5 +75,7 @@ export async function deleteContact({ id, name, hasCard }) {
     confirmLabel: 'Delete contact',
     destructive: true,
   });
-  return agreed && write(operations.deleteContact, { id });
+  const isDeleted = agreed && (await write(operations.deleteContact, { id }));
+  if (isDeleted) keep(DRAFTS.contact(id), undefined);
+  return isDeleted;
 }

@@ -1,9 +1,10 @@
+import { DRAFTS } from '@/constants/StoredKeys';
 import { changedFields } from '@/core/records';
 import { countOf } from '@/core/words';
 import { newId } from '@/lib/device/newId';
 import { compressPhoto } from '@/lib/device/photos/compressPhoto';
 import * as operations from '@/lib/sync/operations/entries';
-import { write } from '@/stores/records';
+import { keep, write } from '@/stores/records';
 import { askToConfirm, showToast } from '@/stores/ui/messages';
 
 /** Resolves to the new entry's id, or null. */
@@ -43,5 +44,8 @@ export async function deleteEntry({ id, visitId, kind }) {
     confirmLabel: `Delete ${kind}`,
     destructive: true,
   });
-  return agreed && write(operations.deleteEntry, { id, visitId });
+  const isDeleted =
+    agreed && (await write(operations.deleteEntry, { id, visitId }));
+  if (isDeleted) keep(DRAFTS.entry(id), undefined);
+  return isDeleted;
 }

@@ -1,13 +1,14 @@
+import DraftField from '@/components/shared/drafts/DraftField';
+import SetAside from '@/components/shared/drafts/SetAside';
 import UsesLeft from '@/components/shared/premium/UsesLeft';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
-import TextField from '@/components/ui/forms/TextField';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
 import { planForm } from '@/core/schemas/visitForms';
-import { dayOf, MINUTE_MS } from '@/core/visits/times';
+import { dayOf, dayText, MINUTE_MS } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
@@ -39,7 +40,8 @@ function PlanForm({
     draftKey,
     planForm(today, plan?.plannedDate),
     { plannedDate: plan?.plannedDate ?? '', notes: plan?.notes ?? '' },
-    save
+    save,
+    ['plannedDate']
   );
 
   return (
@@ -51,11 +53,17 @@ function PlanForm({
     >
       <Text variant="titleSmall">{name}</Text>
       <DateField label="Date" min={today} {...form.field('plannedDate')} />
-      <TextField
+      <SetAside
+        versions={form.setAside}
+        name="plannedDate"
+        describe={dayText}
+      />
+      <DraftField
+        form={form}
+        name="notes"
         label="Notes"
         placeholder="Tour time, where to park, who to meet"
         multiline
-        {...form.field('notes')}
       />
       {!plan && canEdit && <UsesLeft limit="visitPlan" />}
       {plan && form.hasDraft && (
