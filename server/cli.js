@@ -10,6 +10,10 @@ const COMMANDS = {
     'premium grant|revoke|show <account>',
     'Manage an account’s Premium',
   ],
+  'recovery-code': [
+    'recovery-code <account>',
+    'Issue a code that resets an account’s password',
+  ],
   backup: ['backup <folder>', 'Copy every record and photo into a new folder'],
   restore: ['restore <folder>', 'Load a backup into an empty installation'],
 };

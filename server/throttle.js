@@ -1,6 +1,6 @@
 import { countOf } from '../core/words.js';
 import { digest } from './auth/secrets.js';
-import { fromNow, now } from './clock.js';
+import { fromNow, HOUR_MS, now } from './clock.js';
 import { Refusal } from './errors.js';
 
 function tooManyAttempts(resetAt) {
@@ -20,7 +20,13 @@ function tooManyAttempts(resetAt) {
  * attempts count. Resolves to a function that takes this attempt back.
  */
 export async function throttle({ db, config }, { key, limit, windowMs }) {
-  await db.deleteFrom('throttles').where('resetAt', '<=', now()).execute();
+  // A window that ends a day from now was opened by a clock since put right.
+  await db
+    .deleteFrom('throttles')
+    .where((where) =>
+      where('resetAt', '<=', now()).or('resetAt', '>', fromNow(24 * HOUR_MS))
+    )
+    .execute();
 
   // Hashed, since a key may hold an email or a network address.
   const keyHash = digest(key);
@@ -33,14 +39,17 @@ export async function throttle({ db, config }, { key, limit, windowMs }) {
     .onConflict((conflict) => conflict.column('keyHash').doUpdateSet(add(1)))
     .returning(['attempts', 'resetAt'])
     .executeTakeFirstOrThrow();
-  if (attempts > Math.ceil(limit * config.RATE_LIMIT_FACTOR)) {
-    throw tooManyAttempts(resetAt);
-  }
-
-  return () =>
+  const takeBack = () =>
     db
       .updateTable('throttles')
       .set(add(-1))
       .where((where) => where.and({ keyHash, resetAt }))
       .execute();
+
+  if (attempts <= Math.ceil(limit * config.RATE_LIMIT_FACTOR)) return takeBack;
+  await takeBack();
+  throw tooManyAttempts(resetAt);
 }
+
+export const clearThrottles = (db, keys) =>
+  db.deleteFrom('throttles').where('keyHash', 'in', keys.map(digest)).execute();

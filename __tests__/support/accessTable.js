@@ -1,6 +1,7 @@
 // Who may use each route. `call(actor, scene)` aims at the scene's student.
 import { randomUUID } from 'node:crypto';
 import { connect, newCode, propose, recommend, setLink } from './family.js';
+import { PASSWORD } from './server.js';
 import { COLLEGE_ID } from './visits.js';
 
 const STUDENT = ['student'];
@@ -17,10 +18,12 @@ export const PUBLIC_ROUTES = [
   'GET /app/*',
   'GET /config',
   'GET /health',
+  'GET /privacy',
   'POST /auth/login',
   'POST /auth/oauth',
   'POST /auth/recover',
   'POST /auth/register',
+  'POST /auth/standing',
 ];
 
 /** The route's own method and path, with ids from the scene in its parameters. */
@@ -159,6 +162,13 @@ export const DESTRUCTIVE_TABLE = [
     (actor, { links }) => setLink(actor, links.linked, 'revoked'),
   ],
   ['PATCH /me', SIGNED_IN, request({ displayName: 'Renamed' })],
+  ['POST /auth/recovery-code', SIGNED_IN, request({ password: PASSWORD })],
+  [
+    'POST /auth/password',
+    SIGNED_IN,
+    request({ password: PASSWORD, newPassword: 'another password' }),
+  ],
+  ['POST /auth/logout-others', SIGNED_IN],
   ['POST /auth/logout', SIGNED_IN],
   ['DELETE /me', SIGNED_IN],
 ].map(asRow);

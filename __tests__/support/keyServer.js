@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { text } from 'node:stream/consumers';
+import { exportJWK, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { digest } from '../../server/auth/secrets.js';
 
 const CLAIMS = {
@@ -23,7 +24,10 @@ export async function startKeyServer() {
     keys: [await newSigningKey()],
     isDown: false,
     visitor: {},
+    /** The subjects whose grants have been revoked at Apple. */
+    revoked: [],
   };
+  const teamKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
   const sign = (id, claims, { kid, privateKey } = provider.keys.at(-1)) =>
     new SignJWT({
@@ -42,11 +46,35 @@ export async function startKeyServer() {
     return `${back}#${new URLSearchParams(reply)}`;
   }
 
+  /** Apple's /token and /revoke. A code is its subject, and so is its refresh token. */
+  async function answerAsApple(endpoint, form) {
+    await jwtVerify(form.get('client_secret'), teamKey.publicKey, {
+      issuer: 'TEAM',
+      subject: form.get('client_id'),
+      audience: CLAIMS.apple.iss,
+      requiredClaims: ['iat', 'exp'],
+    });
+    if (provider.isDown) throw new Error('Down');
+    if (endpoint === '/auth/revoke') {
+      provider.revoked.push(form.get('token'));
+      return '';
+    }
+    const sub = form.get('code');
+    const identityToken = await sign('apple', { sub });
+    return JSON.stringify({ id_token: identityToken, refresh_token: sub });
+  }
+
   const http = createServer(async (request, response) => {
     const { pathname, searchParams } = new URL(request.url, url);
     if (pathname === '/authorize') {
       const location = await authorize(Object.fromEntries(searchParams));
       response.writeHead(302, { location }).end();
+    } else if (request.method === 'POST') {
+      const form = new URLSearchParams(await text(request));
+      await answerAsApple(pathname, form).then(
+        (body) => response.end(body),
+        () => response.writeHead(400).end('{"error":"invalid_client"}')
+      );
     } else {
       const keys = provider.keys.map(({ jwk }) => jwk);
       response
@@ -61,10 +89,19 @@ export async function startKeyServer() {
     url,
     settings: {
       APPLE_KEYS_URL: `${url}/keys`,
+      APPLE_AUTH_URL: `${url}/auth`,
       APPLE_WEB_CLIENT_ID: 'apple-web',
       GOOGLE_KEYS_URL: `${url}/keys`,
       GOOGLE_WEB_CLIENT_ID: 'google-web',
       GOOGLE_IOS_CLIENT_ID: 'google-ios',
+    },
+    appleKey: {
+      APPLE_TEAM_ID: 'TEAM',
+      APPLE_KEY_ID: 'KEY',
+      APPLE_PRIVATE_KEY: teamKey.privateKey.export({
+        type: 'pkcs8',
+        format: 'pem',
+      }),
     },
     /** A body for POST /auth/oauth. */
     async signIn(id, claims, key) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, oneOf, text } from './fields.js';
+import { email, oneOf, text, uuid } from './fields.js';
 
 const ROLES = ['student', 'parent'];
 export const MIN_PASSWORD_LENGTH = 8;
@@ -27,10 +27,15 @@ export const registration = z.object({
   displayName,
 });
 
-export const credentials = z.object({
-  email,
+export const passwordProof = z.object({
   password: password.min(1, 'Enter your password.'),
 });
+
+export const credentials = z.object({ email, ...passwordProof.shape });
+
+export const passwordChange = passwordProof.extend({ newPassword });
+
+export const standingQuestion = z.object({ accountId: uuid });
 
 export const recovery = z.object({
   email,
@@ -44,6 +49,9 @@ export const providerSignIn = z.object({
   provider: oneOf('The provider', ['apple', 'google']),
   identityToken: text('The identity token', { min: 1, max: 8192 }),
   nonce: text('The nonce', { min: 1, max: 256 }),
+  // Apple's, with which the server can later revoke the grant.
+  authorizationCode: text('The authorization code', { max: 1024 }).nullish(),
+  redirectUri: text('The redirect address', { max: 1024 }).optional(),
   // Used only when the account is new.
   role: role.optional(),
   displayName: displayName.optional(),

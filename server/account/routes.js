@@ -1,9 +1,12 @@
-import { accountEdit } from '../../core/schemas/accounts.js';
+import { accountEdit, standingQuestion } from '../../core/schemas/accounts.js';
+import { revokeAppleGrant } from '../auth/appleGrants.js';
 import { configuredProviders } from '../auth/oauthProviders.js';
 import { describeUser } from '../auth/users.js';
+import { listLinks } from '../family/links.js';
 import { readUsage } from '../limits/ledger.js';
 import { deleteAccount } from './deletion.js';
 import { exportAccount } from './export.js';
+import { noteDeletion, readStanding } from './standing.js';
 
 export default async function accountRoutes(app) {
   const describeCaller = async (request, changes) => ({
@@ -41,6 +44,10 @@ export default async function accountRoutes(app) {
         .set(request.body)
         .where('id', '=', request.user.id)
         .execute();
+      // A student's sockets don't listen to a parent's account.
+      const links = await listLinks(app.db, request.user);
+      const told = [request.user.id, ...links.map((link) => link.studentId)];
+      for (const id of new Set(told)) app.events.publish(id);
       return describeCaller(request, request.body);
     }
   );
@@ -49,9 +56,23 @@ export default async function accountRoutes(app) {
     '/me',
     { schema: { summary: 'Delete the account and everything in it' } },
     async ({ user }, reply) => {
+      const appleGrantRemains = !(await revokeAppleGrant(app, user.id));
+      await noteDeletion(app.db, user.id, { appleGrantRemains });
       await deleteAccount(app, user);
       return reply.code(204).send();
     }
+  );
+
+  app.post(
+    '/auth/standing',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Whether an account is open, deleted or unknown here',
+        body: standingQuestion,
+      },
+    },
+    ({ body }) => readStanding(app.db, body.accountId)
   );
 
   app.get(

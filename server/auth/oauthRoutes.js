@@ -1,6 +1,7 @@
 import { displayName, providerSignIn } from '../../core/schemas/accounts.js';
 import { now } from '../clock.js';
 import { invalid, Refusal, unauthorized } from '../errors.js';
+import { keepAppleGrant } from './appleGrants.js';
 import { configuredProviders } from './oauthProviders.js';
 import { CLOCK_TOLERANCE_SECONDS, createVerifier } from './oauthTokens.js';
 import { startSession } from './sessions.js';
@@ -78,13 +79,15 @@ export default async function oauthRoutes(app) {
       const identity = { provider, subject: String(claims.sub) };
       const name = body.displayName ?? claims.name;
 
-      return app.db.transaction().execute(async (db) => {
+      const session = await app.db.transaction().execute(async (db) => {
         await spendNonce(db, claims);
         const user =
           (await findUser(db, identity)) ??
           (await createUser(db, identity, { role, name }));
         return startSession(db, user);
       });
+      if (provider === 'apple') await keepAppleGrant(app, claims, body);
+      return session;
     }
   );
 }

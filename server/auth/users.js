@@ -23,6 +23,18 @@ export const findUserByEmail = (db, email) =>
     .where('email', '=', email)
     .executeTakeFirst();
 
+/** The account that an operator names, by email or id. */
+export async function findAccount(db, name) {
+  const key = name.trim().toLowerCase();
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where((where) => where.or({ email: key, id: key }))
+    .executeTakeFirst();
+  if (!user) throw new Error(`No account has the email or id “${name}”.`);
+  return user;
+}
+
 /** A user as the API shows them to themselves. */
 export const describeUser = (user) => ({
   id: user.id,

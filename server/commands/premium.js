@@ -1,5 +1,5 @@
 import { calendarDate } from '../../core/schemas/fields.js';
-import { describeUser } from '../auth/users.js';
+import { describeUser, findAccount } from '../auth/users.js';
 import { setPremium } from '../billing/premium.js';
 import { requireInstallation, withServices } from '../services.js';
 
@@ -15,17 +15,6 @@ function endOf(lastDay) {
   const end = `${lastDay}T23:59:59.999Z`;
   if (Date.parse(end) < Date.now()) throw new Error(`${lastDay} has passed.`);
   return end;
-}
-
-async function findAccount(db, name) {
-  const key = name.trim().toLowerCase();
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where((where) => where.or({ email: key, id: key }))
-    .executeTakeFirst();
-  if (!user) throw new Error(`No account has the email or id “${name}”.`);
-  return user;
 }
 
 function standing({ email, id, premium, premiumUntil }) {

@@ -1,20 +1,22 @@
 import { isActiveLink } from '../../core/family.js';
+import { describeUser } from '../auth/users.js';
 import { listLinks } from '../family/links.js';
 
 /**
  * Says when there is something to pull, and nothing of what: `accountIds` are
- * the caller or their students, and `links` is true if those have changed.
+ * the caller or their students. `links` is true if the caller's links have
+ * changed, and `account` if their name or Premium has.
  */
 export async function openAccountStream(db, connection) {
   const { user, send, watch, requireSession } = connection;
 
   async function look() {
-    await requireSession();
+    const account = JSON.stringify(describeUser(await requireSession()));
     const links = await listLinks(db, user);
     const students = links.filter(isActiveLink).map((link) => link.studentId);
     const visible = [user.id, ...students];
     watch(visible);
-    return { visible, links: JSON.stringify(links) };
+    return { visible, account, links: JSON.stringify(links) };
   }
 
   watch([user.id]);
@@ -27,6 +29,7 @@ export async function openAccountStream(db, connection) {
       type: 'changed',
       accountIds: accountIds.filter((id) => seen.visible.includes(id)),
       links: seen.links !== before.links,
+      account: seen.account !== before.account,
     });
   };
 }

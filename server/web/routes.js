@@ -1,11 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
+import { privacyPolicy } from './privacyPolicy.js';
 
 const BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
 const HASHED_FILE = /^(_expo|assets)\//;
 const FILE_NAME = /\.\w+$/;
 
-/** Serves the web build at /app. Any path that is not a file is a screen. */
+/** Serves the privacy policy, and the web build at /app, where any path that is not a file is a screen. */
 export default async function webRoutes(app) {
   await app.register(fastifyStatic, {
     root: BUILD,
@@ -27,6 +28,11 @@ export default async function webRoutes(app) {
       : reply.sendFile(FILE_NAME.test(path) ? path : 'index.html');
 
   app.get('/', options, (request, reply) => reply.redirect('/app/'));
+  app.get('/privacy', options, (request, reply) =>
+    reply
+      .type('text/html; charset=utf-8')
+      .send(privacyPolicy(app.config.CONTACT_EMAIL))
+  );
   app.get('/app', options, sendFile);
   app.get('/app/*', options, sendFile);
 }
