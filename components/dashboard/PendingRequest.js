@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import Button from '@/components/ui/controls/Button';
 import Notice from '@/components/ui/feedback/Notice';
+import { clockText } from '@/core/timeZones';
 import { endLink } from '@/stores/actions/family';
 
 const QUESTION = {
@@ -20,7 +20,7 @@ export default function PendingRequest({ link }) {
       }
     >
       Waiting for your student to approve in Family. Asked{' '}
-      {format(link.createdAt, 'MMM d, p')}.
+      {clockText(link.createdAt, 'MMM d, p')}.
     </Notice>
   );
 }

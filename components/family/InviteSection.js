@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -6,6 +5,7 @@ import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Card from '@/components/ui/layout/Card';
 import Section from '@/components/ui/layout/Section';
 import { INVITE_HOURS } from '@/core/family';
+import { clockText } from '@/core/timeZones';
 import { MINUTE_MS } from '@/core/visits/times';
 import { useInvites } from '@/hooks/family/useLinks';
 import { useNow } from '@/hooks/screen/useNow';
@@ -17,7 +17,7 @@ import { useRequest } from './useRequest';
 
 function InviteCard({ code, expiresAt }) {
   const hasLargeText = useHasLargeText();
-  const until = `Works once, until ${format(expiresAt, "EEEE 'at' p")}.`;
+  const until = `Works once, until ${clockText(expiresAt, "EEEE 'at' p")}.`;
 
   async function share() {
     const outcome = await shareText(

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Text from '@/components/ui/content/Text';
@@ -7,6 +6,7 @@ import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { lateEndForm } from '@/core/schemas/visitForms';
+import { clockText } from '@/core/timeZones';
 import { dayOf, likelyEnd, timeOfDay } from '@/core/visits/times';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useFormOn } from '@/hooks/forms/useForm';
@@ -35,8 +35,8 @@ export default function LateEndSheet({ visit, now, onEnd, onClose }) {
     >
       <Text>
         Your visit to {name} has been running since{' '}
-        {format(visit.startedAt, "EEEE, MMM d 'at' p")}. This is our best guess
-        at when you left.
+        {clockText(visit.startedAt, "EEEE, MMM d 'at' p")}. This is our best
+        guess at when you left.
       </Text>
       <DateField
         label="Date"

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -72,6 +73,8 @@ export default function MapCanvas({
   onPressMap,
 }) {
   const { dark } = useTheme();
+  // A tab that isn't showing stays mounted, and its map would go on reading the location.
+  const isShowing = useIsFocused();
   const map = useRef(null);
   const [index] = useState(() => ({ current: null }));
   const [initialRegion] = useState(() => regionFor(opening));
@@ -112,7 +115,7 @@ export default function MapCanvas({
         initialRegion={initialRegion}
         onRegionChangeComplete={(next) => setRegion(next)}
         userInterfaceStyle={dark ? 'dark' : 'light'}
-        showsUserLocation={user !== null}
+        showsUserLocation={isShowing && user !== null}
         showsMyLocationButton={false}
         moveOnMarkerPress={false}
         toolbarEnabled={false}

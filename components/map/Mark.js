@@ -36,7 +36,8 @@ export default function Mark({ mark, isSelected }) {
   const { colors } = useTheme();
   const halo = { borderWidth: 2, borderColor: colors.onSurface };
   return (
-    <View style={[styles.centered, styles.target]}>
+    // Fabric would flatten this view, and the map would measure only its child.
+    <View collapsable={false} style={[styles.centered, styles.target]}>
       {isSelected && <View style={[styles.halo, halo]} />}
       {isOwnPin(mark) && <Pin kind={mark.kind} interest={mark.interest} />}
       {mark.kind === 'cluster' && <Cluster count={mark.colleges.length} />}

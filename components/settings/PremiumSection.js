@@ -1,14 +1,14 @@
-import { format } from 'date-fns/format';
 import AllowanceTable from '@/components/shared/premium/AllowanceTable';
 import PurchaseActions from '@/components/shared/premium/PurchaseActions';
 import Text from '@/components/ui/content/Text';
 import Row from '@/components/ui/controls/Row';
 import Section from '@/components/ui/layout/Section';
+import { clockText } from '@/core/timeZones';
 import { useIsPremium } from '@/hooks/account/useAllowance';
 
 export default function PremiumSection({ user: { premiumUntil } }) {
   const isPremium = useIsPremium();
-  const end = premiumUntil && format(premiumUntil, 'MMMM d, yyyy');
+  const end = premiumUntil && clockText(premiumUntil, 'MMMM d, yyyy');
 
   return (
     <Section title="Premium">

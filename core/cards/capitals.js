@@ -8,11 +8,12 @@ export const isInLowerCase = (text) => !/\p{Lu}/u.test(text);
 
 const upper = (letter) => letter.toUpperCase();
 
+// Hermes never matches `^mc` as an alternative of its own in a lookbehind.
+const FIRST_OF_PART = /(?<=^|[-/("“]|(?:^|-)(?:mc|[odl]['’]))\p{L}/gu;
+
 function capitalize(word) {
   if (KEPT_IN_CAPITALS.test(word) || INITIALS.test(word)) return upper(word);
-  return word
-    .toLowerCase()
-    .replace(/(?<=^|[-/("“]|^mc|-mc|(?:^|-)[odl]['’])\p{L}/gu, upper);
+  return word.toLowerCase().replace(FIRST_OF_PART, upper);
 }
 
 /** Gives normal capitals to each word of a name that is all of one case. */

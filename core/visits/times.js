@@ -1,7 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { clockText, dateText, dayOf, daysBetween } from '../timeZones.js';
 import { countOf } from '../words.js';
 
 export const MINUTE_MS = 60_000;
@@ -11,17 +8,14 @@ const USUAL_VISIT_MS = 2 * HOUR_MS;
 const LONGEST_PAUSE_MS = 6 * HOUR_MS;
 const WRAP_UP_MS = 15 * MINUTE_MS;
 
-/** The local day and time of day, as date and time fields hold them. */
-export const dayOf = (time) => formatISO(time, { representation: 'date' });
-export const timeOfDay = (time) => format(time, 'HH:mm');
-export const instantOf = (day, time) =>
-  parseISO(`${day}T${time}`).toISOString();
+export { dayOf, instantOf, timeOfDay } from '../timeZones.js';
 
 /** Takes a calendar date, which stays the same day in any time zone, or an instant. */
-export const dayText = (iso) => format(parseISO(iso), 'EEE, MMM d, yyyy');
+export const dayText = (iso) =>
+  dateText(iso.includes('T') ? dayOf(iso) : iso, 'EEE, MMM d, yyyy');
 
 function daysAwayText(day, nowMs) {
-  const days = differenceInCalendarDays(parseISO(day), nowMs);
+  const days = daysBetween(dayOf(nowMs), day);
   if (Math.abs(days) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][days + 1];
   return days > 0 ? `In ${days} days` : `${-days} days ago`;
 }
@@ -65,8 +59,8 @@ export const whenText = (visit) =>
 /** The time of an entry, or its date if it was added after the visit. */
 export const entryTimeText = ({ createdAt }, endedAt) =>
   endedAt && createdAt > endedAt
-    ? `Added ${format(createdAt, 'MMM d')}`
-    : format(createdAt, 'p');
+    ? `Added ${clockText(createdAt, 'MMM d')}`
+    : clockText(createdAt, 'p');
 
 /**
  * When a visit left running most likely ended: soon after the last of its

@@ -10,6 +10,7 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import Supercluster from 'supercluster';
+import { create } from 'zustand';
 import MapScreen from '@/components/map/MapScreen';
 import { buildThemes } from '@/constants/Theme';
 import {
@@ -32,8 +33,11 @@ jest.mock('@/hooks/family/useLinks', () => ({
 }));
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
+  useIsFocused: () => mockTab(({ isShowing }) => isShowing),
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));
+
+const mockTab = create(() => ({ isShowing: true }));
 
 const BAYSIDE = { city: 'Bayside', state: 'CA' };
 const COLLEGES = [
@@ -154,7 +158,7 @@ test('a cluster opens into its colleges', async () => {
   expect(router.push).toHaveBeenLastCalledWith('/college/south');
 });
 
-test('the user is shown only with permission, which is asked for on a press', async () => {
+test('the user is shown only with permission, asked for on a press, and while the map shows', async () => {
   const showsUser = () => screen.getByTestId('map').props.showsUserLocation;
   await openMap();
   expect(requestLocationPermission).not.toHaveBeenCalled();
@@ -168,6 +172,9 @@ test('the user is shown only with permission, which is asked for on a press', as
   currentPosition.mockResolvedValue({ lat: 40, lon: -83 });
   await press('button', 'Show my location');
   expect(showsUser()).toBe(true);
+
+  act(() => mockTab.setState({ isShowing: false }));
+  expect(showsUser()).toBe(false);
 });
 
 test('Android has a map with a key, and a list and an explanation without one', async () => {

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import Photo from '@/components/ui/content/Photo';
 import Text from '@/components/ui/content/Text';
@@ -6,6 +5,7 @@ import Button from '@/components/ui/controls/Button';
 import Notice from '@/components/ui/feedback/Notice';
 import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { clockText } from '@/core/timeZones';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useLinks } from '@/hooks/family/useLinks';
 import { workspace } from '@/stores/records';
@@ -29,7 +29,7 @@ export default function OutboxItem({ item }) {
   const link = useLinks().active.find(
     ({ studentId }) => studentId === item.studentId
   );
-  const details = [college?.name, format(item.at, 'MMM d, p')];
+  const details = [college?.name, clockText(item.at, 'MMM d, p')];
   return (
     <Card>
       <View>

@@ -12,10 +12,11 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
-import { dayOf, dayText, timeOfDay } from '@/core/visits/times';
+import { dayText } from '@/core/visits/times';
 
 registerTranslation('en', en);
 
+// The pickers' Dates are faces of a calendar or a clock, not instants in a zone.
 const dateOf = (day) => (day ? parseISO(day) : undefined);
 const clockAt = (time) => parseISO(`2000-01-01T${time || '12:00'}`);
 
@@ -28,7 +29,9 @@ function DayPicker({ label, value, min, max, onPick, onDismiss }) {
       label={label}
       date={dateOf(value)}
       validRange={{ startDate: dateOf(min), endDate: dateOf(max) }}
-      onConfirm={({ date }) => onPick(date ? dayOf(date) : value)}
+      onConfirm={({ date }) =>
+        onPick(date ? format(date, 'yyyy-MM-dd') : value)
+      }
       onDismiss={onDismiss}
     />
   );
@@ -44,7 +47,7 @@ function ClockPicker({ label, value, onPick, onDismiss }) {
       hours={clock.getHours()}
       minutes={clock.getMinutes()}
       onConfirm={({ hours, minutes }) =>
-        onPick(timeOfDay(new Date(2000, 0, 1, hours, minutes)))
+        onPick(format(new Date(2000, 0, 1, hours, minutes), 'HH:mm'))
       }
       onDismiss={onDismiss}
     />
