@@ -3,26 +3,36 @@
  * is null, rates and shares run from 0 to 1, and money is whole dollars a year.
  * Every group is always there, and a list with nothing in it is [].
  *
- * aliases, website, applicants
+ * aliases, website
  * roomBoard      on campus
- * admissions     applied, admitted, enrolled, satShare, actShare, fee, url,
- *                applyUrl; satReading, satMath, act: {low, mid, high} or null;
+ * admissions     applied, admitted, enrolled (null unless of the rate's own year),
+ *                satShare, actShare, fee, url, applyUrl, source;
+ *                satReading, satMath, act: {low, mid, high} or null;
  *                factors: [{label, use: required | considered | not_considered}]
- * costs          year and source (a key of `meta.sources`) of tuition, roomBoard,
+ * costs          year and source of tuition, roomBoard,
  *                tuitionInDistrict, books, otherOnCampus, roomBoardOffCampus,
- *                otherOffCampus, otherWithFamily;
+ *                otherOffCampus, roomBoardWithFamily, otherWithFamily;
+ *                earlierWithFamily: null, or where only an older year prices food
+ *                at home, that year's prices at a College's own paths: {tuitionIn,
+ *                tuitionOut, costs: {year, tuitionInDistrict, books,
+ *                roomBoardWithFamily, otherWithFamily}};
  *                trend: [{year, inState, outOfState}], oldest first;
  *                attendance: the sticker price of the net price's own year;
  *                calculatorUrl;
  *                program: null, or at a school that prices by program its largest
  *                one: {name, months, tuition and price (with books) for the WHOLE
- *                program}
+ *                program};
+ *                programLiving: null, or {months, roomBoard, roomBoardOffCampus},
+ *                also for the WHOLE program
  * housing        offered, beds, firstYearsLiveIn (true or null), mealPlan,
- *                room, board
+ *                room, board; roomAndBoard where it sets one charge for both
  * aidStats       pellShare, loanShare, medianDebt, tuitionGuarantee, prepaidPlan,
  *                paymentPlan, url
  * outcomes       cohortSize, gradRateOnTime, gradRatePell, retention,
- *                transferRate, earnings6, earnings10
+ *                transferRate, earnings6, earnings10, source;
+ *                gradRateSpan, the time that gradRate allows: six_years,
+ *                three_years, by_degree (six years for a bachelor's, three for an
+ *                associate's) or by_program (150% of each program's length)
  * demographics   graduateStudents, men, women, international, partTime, over25,
  *                firstGeneration; race: [{label, share}], largest first, which
  *                with `international` makes up the whole
@@ -33,13 +43,12 @@
  *                apCredit, onlineOnly, accreditor
  * campus         locale (in words), address, zip, phone (ten digits), religion,
  *                services, designations, serviceAcademy, mainCampusId (of a branch),
+ *                placedByZip (lat and lon are the middle of its ZIP code),
  *                sharesAidRecords (its debt, earnings and first-generation share
  *                are those of several campuses together)
  *
  * The catalogue's `meta` is {sample, count, sources, medians}: `count` is of open
- * colleges, `sources` gives {source, year} for each group of figures (the year is
- * text, or null where the files don't tell), and `medians` is read with
- * `similarColleges`.
+ * colleges, `sources` is read with `sourceOf`, and `medians` with `similarColleges`.
  */
 
 /** What search, filters, lists and the map need, and start-up loads. */
@@ -54,11 +63,16 @@ export const SUMMARY_FIELDS = [
   'setting',
   'type',
   'level',
+  // These three are null where the files don't say.
   'hbcu',
   'hsi',
   'womens',
   'testPolicy',
+  'serviceAcademy',
   'acceptanceRate',
+  // How many people acceptanceRate and gradRate rest on.
+  'applicants',
+  'gradCohort',
   'openAdmission',
   'satMid',
   'actMid',
@@ -88,6 +102,31 @@ export const INCOME_BRACKETS = [
 /** The figure at a path such as `outcomes.retention`. */
 export function figureAt(college, path) {
   return path.split('.').reduce((value, key) => value?.[key], college) ?? null;
+}
+
+export const INVENTED_ID_PREFIX = 'sample-';
+export const INVENTED_SOURCE = 'Invented sample data';
+
+/** One of the sample's colleges, which outlast it for those who saved them. */
+export const isInvented = ({ id }) => id.startsWith(INVENTED_ID_PREFIX);
+
+// The groups in which each college names its own key of `meta.sources`.
+const OWN_SOURCE = {
+  admissions: 'admissions.source',
+  prices: 'costs.source',
+  graduation: 'outcomes.source',
+};
+
+/**
+ * `{source, year}` of one of a college's groups of figures, which are listed in
+ * server/catalogue/provenance.js. The year is text, such as "fall 2024" or
+ * "students who started in fall 2017". Either is null where the files don't tell.
+ */
+export function sourceOf(college, meta, group) {
+  if (isInvented(college) && !meta?.sample)
+    return { source: INVENTED_SOURCE, year: null };
+  const own = OWN_SOURCE[group] && figureAt(college, OWN_SOURCE[group]);
+  return meta?.sources[own ?? group] ?? { source: null, year: null };
 }
 
 export const isFourYear = ({ level }) => level === 'four_year';

@@ -1,7 +1,8 @@
 import { readCollege } from './figures/college.js';
 import { findSharedAidIds } from './figures/place.js';
 import { similarMedians } from './medians.js';
-import { describeSources, scorecardYear } from './provenance.js';
+import { describeSources } from './provenance.js';
+import { identifyRelease } from './releases.js';
 import { SOURCES } from './sources.js';
 
 /** For each college in the Scorecard file, its row in every table. */
@@ -14,26 +15,31 @@ export function joinTables(tables) {
   }));
 }
 
-/** `{meta, colleges}` from `{[source id]: {year, rows}}`. */
+/** The parts of `meta` that follow from which colleges are open. */
+export function tallyOpen(colleges) {
+  const open = colleges.filter(({ closed }) => !closed);
+  return { count: open.length, medians: similarMedians(open) };
+}
+
+/** `{meta, colleges, release}` from `{[source id]: {name, year, rows}}`. */
 export function assembleCatalogue(tables) {
   const joined = joinTables(tables);
-  const years = Object.fromEntries(
-    SOURCES.map(({ id }) => [id, tables[id]?.year ?? null])
-  );
-  years.scorecard = scorecardYear(joined, years.prices);
-  const sharedAidIds = findSharedAidIds(joined);
-
-  const colleges = joined.map((rows) =>
-    readCollege({ ...rows, years, sharedAidIds })
-  );
-  const open = colleges.filter(({ closed }) => !closed);
+  // Every reader gets these beside a college's own rows.
+  const context = {
+    years: Object.fromEntries(
+      SOURCES.map(({ id }) => [id, tables[id]?.year ?? null])
+    ),
+    release: identifyRelease(tables, joined),
+    sharedAidIds: findSharedAidIds(joined),
+  };
+  const colleges = joined.map((rows) => readCollege({ ...rows, ...context }));
   return {
     meta: {
       sample: false,
-      count: open.length,
-      sources: describeSources(years),
-      medians: similarMedians(open),
+      sources: describeSources(context),
+      ...tallyOpen(colleges),
     },
     colleges,
+    release: context.release,
   };
 }

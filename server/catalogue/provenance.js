@@ -5,68 +5,54 @@ import {
   housing,
   offerings,
   prices,
+  programPrices,
   scorecard,
 } from './sources.js';
 import { fallOf, schoolYear } from './years.js';
 
-const SAME_PRICES_SHARE = 0.95;
+const startedIn = (year) => `students who started in ${fallOf(year)}`;
 
-// Scorecard carries these figures over from older years, and its file doesn't say which.
-const CARRIED_OVER = {
-  2023: {
-    earnings: { year: '2020–21, in 2022 dollars' },
-    debt: { year: '2020–21' },
-    firstGeneration: {
-      year: '2015–17',
-      source: 'College Scorecard, through Truewise (CC BY 4.0)',
-    },
-  },
-};
-
-const scorecardTuition = scorecard.number('TUITIONFEE_IN');
-const ipedsTuition = prices.number('CHG1AY3');
-
-/** The Scorecard file states no year, but repeats one year's IPEDS prices. */
-export function scorecardYear(colleges, pricesYear) {
-  const pairs = colleges
-    .map((rows) => [scorecardTuition(rows), ipedsTuition(rows)])
-    .filter((pair) => !pair.includes(null));
-  const same = pairs.filter(([a, b]) => a === b).length;
-  return same > pairs.length * SAME_PRICES_SHARE ? pricesYear : null;
-}
-
-/** The source and year of each group of figures. */
-export function describeSources(years) {
+/** `meta.sources`: the source and year of each group of figures. */
+export function describeSources({ years, release }) {
   const from = (source, describe) => ({
     source: source.title,
     year: describe(years[source.id]),
   });
-  const release = from(
-    scorecard,
-    (year) => year && `${schoolYear(year)} release`
-  );
-  const carriedOver = (group) => ({
-    source: scorecard.title,
-    year: null,
-    ...CARRIED_OVER[years.scorecard]?.[group],
+  const inRelease = (group, describe = String, credit) => ({
+    source: [scorecard.title, credit].filter(Boolean).join(', '),
+    year: release.years[group] ? describe(release.years[group]) : release.label,
   });
 
   return {
     directory: from(directory, schoolYear),
-    admissions: from(scorecard, fallOf),
+    admissions: from(admissions, fallOf),
+    scorecardAdmissions: inRelease('admissions', fallOf),
     applicants: from(admissions, fallOf),
-    prices: from(years.prices ? prices : scorecard, schoolYear),
-    netPrice: from(scorecard, (year) => schoolYear(year && year - 1)),
+    prices: from(prices, schoolYear),
+    scorecardPrices: inRelease('prices', schoolYear),
+    withFamily: from(prices, schoolYear),
+    programPrices: inRelease('prices', schoolYear),
+    programLiving: from(programPrices, schoolYear),
+    netPrice: inRelease('netPrice', schoolYear),
     housing: from(housing, schoolYear),
-    aid: release,
-    debt: carriedOver('debt'),
-    graduation: release,
-    earnings: carriedOver('earnings'),
-    students: from(scorecard, fallOf),
-    firstGeneration: carriedOver('firstGeneration'),
+    aid: inRelease('aid', schoolYear),
+    debt: inRelease('debt'),
+    graduation: inRelease('graduation', startedIn),
+    // Colleges with no bachelor's degree follow a class for three years, not six.
+    shortGraduation: inRelease('graduation', (year) => startedIn(year + 3)),
+    retention: inRelease('retention', startedIn),
+    earnings: inRelease('earnings'),
+    students: inRelease('students', fallOf),
+    age: inRelease('age', fallOf),
+    firstGeneration: inRelease(
+      'firstGeneration',
+      String,
+      release.years.firstGenerationCredit
+    ),
     athletics: from(athletics, schoolYear),
     offerings: from(offerings, schoolYear),
-    academics: release,
-    scorecard: release,
+    degrees: inRelease('degrees', schoolYear),
+    academics: inRelease('students', fallOf),
+    scorecard: { source: scorecard.title, year: release.label },
   };
 }

@@ -66,11 +66,19 @@ export const housing = defineSource('housing', 'IPEDS Housing and Fees', [
   'ROOMCAP',
   'APPLFEEU',
 ]);
-export const prices = defineSource('prices', 'IPEDS Student Charges', [
-  'CHG1AY3',
-  'CHG2AY3',
-  'CHG3AY3',
-]);
+export const prices = defineSource(
+  'prices',
+  'IPEDS Student Charges',
+  ['CHG1AY3', 'CHG2AY3', 'CHG3AY3'],
+  // Surveyed from 2024.
+  { optional: ['CHG10AY3'] }
+);
+// A file of its own up to 2023, and in the same file as `prices` from 2024.
+export const programPrices = defineSource(
+  'programPrices',
+  'IPEDS Program Charges',
+  ['CHG7PY3', 'MTHCMP1']
+);
 export const admissions = defineSource('admissions', 'IPEDS Admissions', [
   'APPLCN',
   'ADMSSN',
@@ -94,6 +102,7 @@ export const SOURCES = [
   offerings,
   housing,
   prices,
+  programPrices,
   admissions,
   branches,
   athletics,

@@ -6,7 +6,6 @@ import {
   parseWebAddress,
 } from '../cells.js';
 import {
-  admissions,
   athletics,
   directory,
   housing,
@@ -14,14 +13,18 @@ import {
   scorecard,
 } from '../sources.js';
 import {
-  CONFERENCES,
-  DIVISIONS,
-  FACTOR_USES,
-  TEST_POLICIES,
-  TYPES,
-} from './codes.js';
+  acceptanceRate,
+  actMid,
+  admissions,
+  applicants,
+  openAdmission,
+  satMid,
+  testPolicy,
+} from './admissions.js';
+import { CONFERENCES, DIVISIONS, TYPES } from './codes.js';
 import { level } from './level.js';
-import { campus, lat, lon, setting } from './place.js';
+import { gradCohort, gradRate, outcomes } from './outcomes.js';
+import { campus, lat, lon, serviceAcademy, setting } from './place.js';
 import {
   costs,
   districtDiscount,
@@ -35,11 +38,7 @@ import {
 import {
   coded,
   derived,
-  except,
-  firstOf,
   group,
-  ifReported,
-  isYes,
   labelsWhere,
   listOf,
   sharesOf,
@@ -59,17 +58,6 @@ function aliases(rows) {
   return [...new Set(names.map((name) => name.trim()).filter(Boolean))];
 }
 
-const scoreRange = (stem) =>
-  ifReported(
-    group({
-      low: number(`${stem}25`),
-      mid: number(`${stem}50`),
-      high: number(`${stem}75`),
-    })
-  );
-const percent = (column) =>
-  derived([admissions.number(column)], (value) => value / 100);
-const factor = (column) => coded(admissions.number(column), FACTOR_USES);
 const conference = (column) => coded(offerings.number(column), CONFERENCES);
 
 // With nobody enrolled, the file gives every share as 0.
@@ -77,17 +65,6 @@ const enrolledShare = (column) =>
   derived([number('UGDS'), rate(column)], (size, share) =>
     size > 0 ? share : null
   );
-
-// Scorecard has one column for four-year colleges and another for the rest.
-const byLength = (read, stem) => firstOf(read(`${stem}4`), read(`${stem}L4`));
-
-// At a mainly two-year college that offers a bachelor's, the four-year columns for
-// on-time graduation and retention count only its handful of bachelor's students.
-const ofMostStudents = (stem) => {
-  const [fourYear, shorter] = [rate(`${stem}4`), rate(`${stem}L4`)];
-  return (rows) =>
-    (level(rows) === 'four_year' ? fourYear(rows) : null) ?? shorter(rows);
-};
 
 export const readCollege = group({
   id: (rows) => rows.id,
@@ -100,18 +77,21 @@ export const readCollege = group({
   setting,
   type: coded(number('CONTROL'), TYPES),
   level,
-  hbcu: isYes(number('HBCU')),
-  hsi: isYes(number('HSI')),
-  womens: isYes(number('WOMENONLY')),
-  testPolicy: coded(number('ADMCON7'), TEST_POLICIES),
-  acceptanceRate: rate('ADM_RATE'),
-  openAdmission: coded(number('OPENADMP'), { 1: true, 2: false }),
-  satMid: derived([number('SATVR50'), number('SATMT50')], (a, b) => a + b),
-  actMid: number('ACTCM50'),
+  hbcu: yesNo(number('HBCU')),
+  hsi: yesNo(number('HSI')),
+  womens: yesNo(number('WOMENONLY')),
+  testPolicy,
+  serviceAcademy,
+  acceptanceRate,
+  applicants,
+  gradCohort,
+  openAdmission,
+  satMid,
+  actMid,
   tuitionIn,
   tuitionOut,
   stickerOut,
-  gradRate: byLength(rate, 'C150_'),
+  gradRate,
   netPrice,
   netPriceByIncome,
   districtDiscount,
@@ -120,33 +100,8 @@ export const readCollege = group({
     operating(rows) === 0 || active(rows) === CLOSED_IN_DIRECTORY,
   aliases,
   website: scorecard.column('INSTURL', parseWebAddress),
-  applicants: admissions.number('APPLCN'),
   roomBoard,
-  admissions: group({
-    applied: admissions.number('APPLCN'),
-    admitted: admissions.number('ADMSSN'),
-    enrolled: admissions.number('ENRLT'),
-    satReading: scoreRange('SATVR'),
-    satMath: scoreRange('SATMT'),
-    act: scoreRange('ACTCM'),
-    satShare: percent('SATPCT'),
-    actShare: percent('ACTPCT'),
-    factors: listOf('label', 'use', {
-      'High school GPA': factor('ADMCON1'),
-      'Class rank': factor('ADMCON2'),
-      'High school transcript': factor('ADMCON3'),
-      'College-prep courses': factor('ADMCON4'),
-      Recommendations: factor('ADMCON5'),
-      'Demonstration of skills': factor('ADMCON6'),
-      'English proficiency test': factor('ADMCON8'),
-      'Work experience': factor('ADMCON10'),
-      Essay: factor('ADMCON11'),
-      'Legacy status': factor('ADMCON12'),
-    }),
-    fee: housing.number('APPLFEEU'),
-    url: directory.column('ADMINURL', parseWebAddress),
-    applyUrl: directory.column('APPLURL', parseWebAddress),
-  }),
+  admissions,
   costs,
   housing: group({
     offered: yesNo(housing.number('ROOM')),
@@ -156,6 +111,7 @@ export const readCollege = group({
     mealPlan: coded(housing.number('BOARD'), { 1: true, 2: true, 3: false }),
     room: housing.number('ROOMAMT'),
     board: housing.number('BOARDAMT'),
+    roomAndBoard: housing.number('RMBRDAMT'),
   }),
   aidStats: group({
     pellShare: rate('PCTPELL'),
@@ -166,16 +122,7 @@ export const readCollege = group({
     paymentPlan: yesNo(housing.number('TUITPL3')),
     url: directory.column('FAIDURL', parseWebAddress),
   }),
-  outcomes: group({
-    cohortSize: byLength(number, 'D150_'),
-    gradRateOnTime: ofMostStudents('C100_'),
-    gradRatePell: firstOf(rate('C150_4_PELL'), rate('C150_L4_PELL')),
-    retention: ofMostStudents('RET_FT'),
-    // Colleges that don't track transfers report 0.
-    transferRate: except(byLength(rate, 'TRANS_'), 0),
-    earnings6: number('MD_EARN_WNE_P6'),
-    earnings10: number('MD_EARN_WNE_P10'),
-  }),
+  outcomes,
   demographics: group({
     graduateStudents: number('GRADS'),
     men: enrolledShare('UGDS_MEN'),

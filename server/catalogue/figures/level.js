@@ -2,7 +2,7 @@ import { scorecard } from '../sources.js';
 import { LEVELS } from './codes.js';
 import { coded } from './readers.js';
 
-const commonestAward = coded(scorecard.number('PREDDEG'), LEVELS);
+export const commonestAward = coded(scorecard.number('PREDDEG'), LEVELS);
 const carnegieClass = scorecard.number('CCBASIC');
 const yearlyTuition = scorecard.number('TUITIONFEE_IN');
 
@@ -13,13 +13,14 @@ const FOUR_YEAR_CLASSES = [15, 16, 17, 18, 19, 20, 21, 22];
 
 /**
  * By the award that a college gives most. Hundreds of community colleges, and a few
- * universities, give more certificates than degrees without being trade schools.
+ * universities, give more certificates than degrees without being trade schools,
+ * and some universities give more associate's degrees than bachelor's.
  */
 export function level(rows) {
   const byAward = commonestAward(rows);
+  const isFourYearClass = FOUR_YEAR_CLASSES.includes(carnegieClass(rows));
+  if (byAward === 'two_year' && isFourYearClass) return 'four_year';
   if (byAward !== 'certificate' || yearlyTuition(rows) === null) return byAward;
   if (TWO_YEAR_CLASSES.includes(carnegieClass(rows))) return 'two_year';
-  return FOUR_YEAR_CLASSES.includes(carnegieClass(rows))
-    ? 'four_year'
-    : byAward;
+  return isFourYearClass ? 'four_year' : byAward;
 }

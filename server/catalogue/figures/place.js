@@ -43,6 +43,8 @@ export const setting = derived(
   (code) => SETTINGS[Math.floor(code / 10)]
 );
 
+export const serviceAcademy = (rows) => region(rows) === SERVICE_SCHOOLS_REGION;
+
 export const campus = group({
   locale: coded(locale, LOCALES),
   address: scorecard.text('ADDR'),
@@ -62,7 +64,8 @@ export const campus = group({
     "Women's college": 'WOMENONLY',
     "Men's college": 'MENONLY',
   }),
-  serviceAcademy: (rows) => region(rows) === SERVICE_SCHOOLS_REGION,
+  serviceAcademy,
+  placedByZip: () => false,
   mainCampusId: (rows) =>
     isBranch(rows) ? rows.id.slice(0, MAIN_CAMPUS_ID_LENGTH) : null,
   // NUMBRANCH leaves out an online arm or a seminary that has its own UNITID.

@@ -1,20 +1,44 @@
 import { INCOME_BRACKETS } from '../../../core/catalogue/college.js';
 import { parseWebAddress } from '../cells.js';
-import { prices, scorecard } from '../sources.js';
+import { prices, programPrices, scorecard } from '../sources.js';
 import { schoolYear } from '../years.js';
-import { derived, firstOf, group, ifReported } from './readers.js';
+import {
+  derived,
+  either,
+  firstOf,
+  group,
+  ifReported,
+  isScorecardNewer,
+  nothing,
+} from './readers.js';
 
+const ipedsInDistrict = prices.number('CHG1AY3');
 const ipedsInState = prices.number('CHG2AY3');
-const hasIpedsPrices = (rows) => ipedsInState(rows) !== null;
+const ipedsFoodAtHome = prices.number('CHG10AY3');
+const scorecardTuition = scorecard.number('TUITIONFEE_IN');
+const areIpedsPricesOutdated = isScorecardNewer('prices', prices);
 
-/** A college's prices all come from one file, so that no sum mixes years. */
-function price(ipedsColumn, scorecardColumn) {
-  const fromIpeds = prices.number(ipedsColumn);
-  const fromScorecard = scorecard.number(scorecardColumn);
-  return (rows) => (hasIpedsPrices(rows) ? fromIpeds : fromScorecard)(rows);
+/**
+ * A college's prices all come from one file, so that no sum mixes years. That is
+ * the newer, unless the college has an in-district price: Scorecard gives only that
+ * one, and calls it in-state.
+ */
+function usesIpeds(rows) {
+  if (ipedsInState(rows) === null) return false;
+  return (
+    !areIpedsPricesOutdated(rows) ||
+    scorecardTuition(rows) === null ||
+    ipedsInDistrict(rows) !== ipedsInState(rows)
+  );
 }
 
-// Scorecard's "in-state" tuition is really the in-district price.
+const price = (ipedsColumn, scorecardColumn) =>
+  either(
+    usesIpeds,
+    prices.number(ipedsColumn),
+    scorecard.number(scorecardColumn)
+  );
+
 export const tuitionIn = price('CHG2AY3', 'TUITIONFEE_IN');
 export const tuitionOut = price('CHG3AY3', 'TUITIONFEE_OUT');
 export const roomBoard = price('CHG5AY3', 'ROOMBOARD_ON');
@@ -68,18 +92,66 @@ const TREND = [
   })
 );
 
+const ipedsYear = ({ years }) => schoolYear(years.prices);
+const year = either(usesIpeds, ipedsYear, ({ release }) =>
+  schoolYear(release.years.prices ?? null)
+);
+
+const latestPoint = group({ year, inState: tuitionIn, outOfState: tuitionOut });
+
+/** Ends at the tuition that the college is shown with. */
+function trend(rows) {
+  const isNewer = !usesIpeds(rows) && areIpedsPricesOutdated(rows);
+  return [...TREND, ...(isNewer ? [latestPoint] : [])]
+    .map((read) => read(rows))
+    .filter(({ inState }) => inState !== null);
+}
+
+// Scorecard has no price for food at home, which the official total includes.
+const earlierWithFamily = either(
+  (rows) =>
+    !usesIpeds(rows) &&
+    ipedsInState(rows) !== null &&
+    ipedsFoodAtHome(rows) !== null,
+  group({
+    tuitionIn: ipedsInState,
+    tuitionOut: prices.number('CHG3AY3'),
+    costs: group({
+      year: ipedsYear,
+      tuitionInDistrict: ipedsInDistrict,
+      books: prices.number('CHG4AY3'),
+      roomBoardWithFamily: ipedsFoodAtHome,
+      otherWithFamily: prices.number('CHG9AY3'),
+    }),
+  }),
+  nothing
+);
+
+const programRoomBoard = programPrices.number('CHG5PY3');
+const programRoomBoardOffCampus = programPrices.number('CHG7PY3');
+const programLiving = either(
+  (rows) =>
+    (programRoomBoard(rows) ?? programRoomBoardOffCampus(rows)) !== null,
+  group({
+    months: programPrices.number('MTHCMP1'),
+    roomBoard: programRoomBoard,
+    roomBoardOffCampus: programRoomBoardOffCampus,
+  }),
+  nothing
+);
+
 export const costs = group({
-  year: (rows) =>
-    schoolYear(hasIpedsPrices(rows) ? rows.years.prices : rows.years.scorecard),
-  source: (rows) => (hasIpedsPrices(rows) ? 'prices' : 'scorecard'),
+  year,
+  source: (rows) => (usesIpeds(rows) ? 'prices' : 'scorecardPrices'),
   tuitionInDistrict,
   books,
   otherOnCampus,
   roomBoardOffCampus,
   otherOffCampus,
   otherWithFamily: price('CHG9AY3', 'OTHEREXPENSE_FAM'),
-  trend: (rows) =>
-    TREND.map((read) => read(rows)).filter(({ inState }) => inState !== null),
+  roomBoardWithFamily: either(usesIpeds, ipedsFoodAtHome, nothing),
+  earlierWithFamily,
+  trend,
   attendance: firstOf(
     scorecard.number('COSTT4_A'),
     scorecard.number('COSTT4_P')
@@ -93,4 +165,5 @@ export const costs = group({
       price: scorecard.number('CIPTFBS1'),
     })
   ),
+  programLiving,
 });

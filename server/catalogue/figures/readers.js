@@ -18,6 +18,18 @@ export const firstOf =
   (rows) =>
     readers.map((read) => read(rows)).find((value) => value !== null) ?? null;
 
+/** One of two readers, by a test of the college's rows. */
+export const either = (test, ifSo, ifNot) => (rows) =>
+  (test(rows) ? ifSo : ifNot)(rows);
+
+export const nothing = () => null;
+
+/** Whether the Scorecard release is known to have a later year of `group` than `source`. */
+export const isScorecardNewer =
+  (group, source) =>
+  ({ release, years }) =>
+    years[source.id] !== null && release.years[group] > years[source.id];
+
 export const coded = (read, labels) => derived([read], (code) => labels[code]);
 
 /** 1 is yes; Scorecard writes no as 0, and IPEDS as 0 or 2. */

@@ -8,7 +8,7 @@ import { lackingColumns, TableReader } from './table.js';
 
 // Other files are passed over, but one with such a name was meant for us.
 const PUBLISHED_NAME =
-  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_ay)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.(csv|txt)(\.gz)?$/i;
+  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_[ap]y)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.(csv|txt)(\.gz)?$/i;
 
 const SYSTEM_CAUSES = {
   ENOENT: 'there is no such file or folder',

@@ -2,6 +2,10 @@
 // are made as federal files and imported, so they have the real catalogue's shape.
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
+import {
+  INVENTED_ID_PREFIX,
+  INVENTED_SOURCE,
+} from '../../../core/catalogue/college.js';
 import { assembleCatalogue } from '../assemble.js';
 import { TableReader } from '../files/table.js';
 import { yearInName } from '../years.js';
@@ -12,6 +16,7 @@ import {
   directoryRow,
   offeringsRow,
   pricesRow,
+  programPricesRow,
 } from './otherRows.js';
 import { scorecardRow } from './scorecardRow.js';
 
@@ -23,6 +28,7 @@ const ROW_MAKERS = {
   'hd2023.csv': directoryRow,
   'ic2023.csv': offeringsRow,
   'ic2023_ay.csv': pricesRow,
+  'ic2023_py.csv': programPricesRow,
   'adm2023.csv': admissionsRow,
   'eada2023.csv': athleticsRow,
   'campuses2023.csv': ({ kind, lat, lon, locale }) =>
@@ -106,12 +112,12 @@ export function buildSample() {
   const ids = new Map(
     outlines.map(({ id, number }) => [
       id,
-      `sample-${String(number).padStart(2, '0')}`,
+      `${INVENTED_ID_PREFIX}${String(number).padStart(2, '0')}`,
     ])
   );
   const sources = Object.entries(meta.sources).map(([group, { year }]) => [
     group,
-    { source: 'Invented sample data', year },
+    { source: INVENTED_SOURCE, year },
   ]);
   return {
     meta: { ...meta, sample: true, sources: Object.fromEntries(sources) },

@@ -1,4 +1,5 @@
 // An invented college's rows in the IPEDS and EADA files; null where it has none.
+import { admission } from './scorecardRow.js';
 
 const yes = (condition) => Number(Boolean(condition));
 
@@ -71,11 +72,16 @@ export function pricesRow({ kind, tuition, charges }) {
   };
 }
 
-export function admissionsRow({ admits, size, sat }) {
+export const programPricesRow = ({ program }) =>
+  program && { MTHCMP1: 14, CHG5PY3: null, CHG7PY3: 14 * 950 };
+
+export function admissionsRow(college) {
+  const { admits, size, sat } = college;
   if (!admits) return null;
   const admitted = Math.round(size * 0.7);
   const selective = admits < 0.5;
   return {
+    ...admission(college),
     APPLCN: Math.round(admitted / admits),
     ADMSSN: admitted,
     ENRLT: Math.round(size / 4),

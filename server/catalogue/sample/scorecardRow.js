@@ -37,7 +37,7 @@ function identity(college) {
   };
 }
 
-function admission({ admits, tests, sat, size }) {
+export function admission({ admits, tests, sat, size }) {
   const range = (stem, mid, spread, top) => ({
     [`${stem}25`]: mid - spread,
     [`${stem}50`]: mid,
