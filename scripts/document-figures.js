@@ -21,7 +21,7 @@ Every figure on a college's profile. \`node scripts/document-figures.js\` writes
 `;
 
 export function figuresPage() {
-  const sources = describeSources({ prices: 1 });
+  const sources = describeSources({ years: {}, release: { years: {} } });
   const row = ({ label, meaning, covers, source }) => {
     const credit =
       source === 'firstGeneration'

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { readFigure } from '../../core/profile/figures/index.js';
 import { buildSection, SECTIONS } from '../../core/profile/sections/index.js';
@@ -86,22 +87,25 @@ const VARIED = [
 async function sourceRows() {
   const rows = Object.fromEntries(VARIED.map(({ id }) => [id, {}]));
   const files = [
+    'adm2024.csv.gz',
     'scorecard-institutions.csv',
     'ic2023_ay.csv',
     'ic2023.csv',
-    'adm2023.csv',
     'EADA_2024-2025/instLevel.csv',
   ];
   for (const file of files) {
-    const [header, ...records] = parse(await readFile(join(folder, file)), {
-      bom: true,
-    });
+    const bytes = await readFile(join(folder, file));
+    const [header, ...records] = parse(
+      file.endsWith('.gz') ? gunzipSync(bytes) : bytes,
+      { bom: true }
+    );
     const names = header.map((name) => name.trim().toUpperCase());
     for (const record of records) {
       const row = rows[record[names.indexOf('UNITID')]];
       if (row) names.forEach((name, index) => (row[name] ??= record[index]));
     }
   }
+  for (const row of Object.values(rows)) row.RATE = row.ADMSSN / row.APPLCN;
   return rows;
 }
 
@@ -116,7 +120,7 @@ function percent(value) {
 
 // A figure, its format, and the columns that may hold it.
 const COLUMNS = [
-  ['acceptanceRate', percent, 'ADM_RATE'],
+  ['acceptanceRate', percent, 'RATE', 'ADM_RATE'],
   ['admissions.applied', count, 'APPLCN'],
   ['admissions.admitted', count, 'ADMSSN'],
   ['admissions.enrolled', count, 'ENRLT'],

@@ -29,7 +29,7 @@
  * aidStats       pellShare, loanShare, medianDebt, tuitionGuarantee, prepaidPlan,
  *                paymentPlan, url
  * outcomes       cohortSize, gradRateOnTime, gradRatePell, retention,
- *                transferRate, earnings6, earnings10, source;
+ *                transferRate, earnings6, earnings10, pellCohortSize, source;
  *                gradRateSpan, the time that gradRate allows: six_years,
  *                three_years, by_degree (six years for a bachelor's, three for an
  *                associate's) or by_program (150% of each program's length)
@@ -80,6 +80,8 @@ export const SUMMARY_FIELDS = [
   'tuitionOut',
   // A year's full out-of-state price: on campus, or off where there are no rooms.
   'stickerOut',
+  // For the whole of its largest program, at a school that prices by program.
+  'programPrice',
   'gradRate',
   'netPrice',
   'netPriceByIncome',

@@ -13,12 +13,10 @@ export function parseWholeNumber(cell) {
   return Math.round(parseNumber(cell));
 }
 
-export const roundRate = (rate) => Math.round(rate * 1e4) / 1e4;
-
 export function parseRate(cell) {
   const rate = parseNumber(cell);
   if (rate < 0 || rate > 1) throw new Error('is not a fraction from 0 to 1');
-  return roundRate(rate);
+  return Math.round(rate * 1e4) / 1e4;
 }
 
 /** Text as written, since two spaces can be a separator. */

@@ -10,7 +10,12 @@ import { findFiles } from './files/find.js';
 import { readOrigin, storeCatalogue } from './store.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const IMPORTER_CODE = ['server/catalogue', 'core/catalogue', 'core/search'];
+const IMPORTER_CODE = [
+  'server/catalogue',
+  'core/catalogue',
+  'core/search',
+  'core/profile',
+];
 const LOAD_NOTHING = 'none';
 
 const DEFAULTS = {

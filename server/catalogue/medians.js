@@ -3,6 +3,7 @@ import {
   INCOME_BRACKETS,
   similarityKey,
 } from '../../core/catalogue/college.js';
+import { restsOnFew } from '../../core/profile/fewPeople.js';
 
 // A median of fewer says nothing about what is usual.
 const FEWEST_REPORTING = 5;
@@ -53,6 +54,7 @@ function mediansOf(colleges) {
   const figures = {};
   for (const path of COMPARED_FIGURES) {
     const values = colleges
+      .filter((college) => !restsOnFew(college, path))
       .map((college) => figureAt(college, path))
       .filter((value) => value !== null);
     if (values.length >= FEWEST_REPORTING)

@@ -48,8 +48,8 @@ export const scorecard = defineSource(
   {
     gaps: SCORECARD_GAPS,
     neverMissing: ['INSTNM', 'CITY', 'STABBR'],
-    // In the official file, but an extract that leaves it out is still whole.
-    optional: ['C150_L4_PELL'],
+    // In the official file, but an extract that leaves them out is still whole.
+    optional: ['C150_L4_PELL', 'D150_4_PELL', 'D150_L4_PELL'],
   }
 );
 export const directory = defineSource('directory', 'IPEDS Directory', [

@@ -125,13 +125,13 @@ test('what would mislead is left out', async (t) => {
   const college = await collegeWith(t, {
     TRANS_4: 0,
     UGDS: 0,
-    SATMT50: 'NA',
     RELAFFIL: 109,
     LOCALE: -3,
   });
   assert.equal(college.outcomes.transferRate, null);
   assert.equal(college.demographics.women, null);
-  assert.equal(college.satMid, null);
+  const { satMid } = await collegeWith(t, { SATMT50: '.' }, 'adm2023.csv');
+  assert.equal(satMid, null);
   assert.equal(college.campus.religion, null);
   assert.equal(college.setting, null);
   assert.equal(college.housing.firstYearsLiveIn, null);

@@ -1,5 +1,5 @@
 // A college's rate, counts, scores and test policy all come from one file: the newer.
-import { parseWebAddress, roundRate } from '../cells.js';
+import { parseWebAddress } from '../cells.js';
 import {
   admissions as survey,
   directory,
@@ -42,10 +42,13 @@ const inSurvey = (column) => either(usesSurvey, survey.number(column), nothing);
 
 export const applicants = survey.number('APPLCN');
 
+// Cut, not rounded: a rate rounded twice can end a point away from its counts.
 export const acceptanceRate = either(
   usesSurvey,
   derived([survey.number('ADMSSN'), applicants], (admitted, applied) =>
-    applied > 0 && admitted <= applied ? roundRate(admitted / applied) : null
+    applied > 0 && admitted <= applied
+      ? Math.floor((admitted * 1e4) / applied) / 1e4
+      : null
   ),
   scorecard.rate('ADM_RATE')
 );

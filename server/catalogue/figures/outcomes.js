@@ -35,6 +35,7 @@ export const outcomes = group({
   source: (rows) => (isShortRate(rows) ? 'shortGraduation' : 'graduation'),
   cohortSize: gradCohort,
   gradRateSpan,
+  pellCohortSize: firstOf(number('D150_4_PELL'), number('D150_L4_PELL')),
   gradRateOnTime: ofMostStudents('C100_'),
   gradRatePell: firstOf(rate('C150_4_PELL'), rate('C150_L4_PELL')),
   retention: ofMostStudents('RET_FT'),

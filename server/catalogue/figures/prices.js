@@ -1,6 +1,6 @@
 import { INCOME_BRACKETS } from '../../../core/catalogue/college.js';
 import { parseWebAddress } from '../cells.js';
-import { prices, programPrices, scorecard } from '../sources.js';
+import { housing, prices, programPrices, scorecard } from '../sources.js';
 import { schoolYear } from '../years.js';
 import {
   derived,
@@ -41,7 +41,18 @@ const price = (ipedsColumn, scorecardColumn) =>
 
 export const tuitionIn = price('CHG2AY3', 'TUITIONFEE_IN');
 export const tuitionOut = price('CHG3AY3', 'TUITIONFEE_OUT');
-export const roomBoard = price('CHG5AY3', 'ROOMBOARD_ON');
+
+// An academy that charges nothing says so among its housing figures, and gives no price.
+const chargeForLivingIn = firstOf(
+  housing.number('RMBRDAMT'),
+  derived(
+    [housing.number('ROOMAMT'), housing.number('BOARDAMT')],
+    (room, board) => room + board
+  )
+);
+export const roomBoard = firstOf(price('CHG5AY3', 'ROOMBOARD_ON'), (rows) =>
+  chargeForLivingIn(rows) === 0 ? 0 : null
+);
 
 const tuitionInDistrict = price('CHG1AY3', 'TUITIONFEE_IN');
 const lessInDistrict = derived(
@@ -140,6 +151,8 @@ const programLiving = either(
   nothing
 );
 
+export const programPrice = scorecard.number('CIPTFBS1');
+
 export const costs = group({
   year,
   source: (rows) => (usesIpeds(rows) ? 'prices' : 'scorecardPrices'),
@@ -162,7 +175,7 @@ export const costs = group({
       name: scorecard.text('CIPTITLE1'),
       months: scorecard.number('MTHCMP1'),
       tuition: scorecard.number('TUITIONFEE_PROG'),
-      price: scorecard.number('CIPTFBS1'),
+      price: programPrice,
     })
   ),
   programLiving,

@@ -82,7 +82,7 @@ export function admissionsRow(college) {
   const selective = admits < 0.5;
   return {
     ...admission(college),
-    APPLCN: Math.round(admitted / admits),
+    APPLCN: Math.floor((admitted * 1e3) / Math.round(admits * 1e3)),
     ADMSSN: admitted,
     ENRLT: Math.round(size / 4),
     SATPCT: sat && 44,
