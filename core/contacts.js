@@ -38,7 +38,7 @@ export function groupContacts(contacts, nameOfCollege) {
 
 /** A bare US number gains its punctuation. Any other stays as it was typed. */
 export const formatPhone = (phone) =>
-  phone.replace(/^(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+  phone.replace(/^(\d{3})(\d{3})(\d{4})(?=$| ext\. )/, '($1) $2-$3');
 
 /** An extension is dialed after a pause, and never as part of the number. */
 export function callLink(phone) {
@@ -58,3 +58,16 @@ export const contactFormValues = ({ name, title, email, phone }) => ({
   email: email ?? '',
   phone: formatPhone(phone ?? ''),
 });
+
+/**
+ * The form's fields after a card is read into it. `before` is the last reading,
+ * so whatever differs from that was typed, and stays. A blank replaces nothing.
+ */
+export function withCardRead(typed, before, reading) {
+  const fields = Object.entries(reading).map(([name, read]) => {
+    const [value, readBefore] = [typed[name] ?? '', before[name] ?? ''];
+    const isTyped = value.trim() !== '' && value !== readBefore;
+    return [name, isTyped || !read || read === readBefore ? value : read];
+  });
+  return Object.fromEntries(fields);
+}

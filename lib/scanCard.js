@@ -1,11 +1,9 @@
 import { readAtBestAngle } from '@/core/cards';
-import { compressPhoto } from '@/lib/device/photos/compressPhoto';
 import { recognizeLines } from '@/lib/device/photos/textRecognition';
 import { turnPhoto } from '@/lib/device/photos/turnPhoto';
 
-/** Resolves to `{card, photo}`, the photo turned upright; or null if it shows no card. */
-export async function scanCard(uri, collegeName) {
-  const photo = await compressPhoto(uri);
+/** Takes the result of compressPhoto. Resolves to `{card, photo}`, the photo turned upright; or null if it shows no card. */
+export async function scanCard(photo, collegeName) {
   const turned = {};
   const reading = await readAtBestAngle(
     async (degrees) => {

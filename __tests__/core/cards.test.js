@@ -68,6 +68,36 @@ test('phones go direct, office, cell, toll-free and never fax, however they are 
   );
 });
 
+test('an extension stays with its own number, however it is printed', () => {
+  const phoneIn = (text) => parseCard(text.split('\n')).phone;
+  for (const printed of [
+    ' ext. 204',
+    ', Ext 204',
+    'x204',
+    ' X 204',
+    ' (ext. 204)',
+    ' extension 204',
+    ' EXT: 204',
+    ' #204',
+    '\nExt. 204',
+  ]) {
+    assert.equal(
+      phoneIn(`413.555.0177${printed}`),
+      '4135550177 ext. 204',
+      printed
+    );
+  }
+  assert.equal(
+    phoneIn('Cell 413.555.0100 | Office 413.555.0177 x9'),
+    '4135550177 ext. 9'
+  );
+  assert.equal(
+    phoneIn('Main 413.555.0100 x9 | Direct 413.555.0177'),
+    '4135550177'
+  );
+  assert.equal(phoneIn('413.555.0177\n#204'), '4135550177');
+});
+
 test('an address survives a stray space or a wrap', () => {
   for (const lines of [
     ['n pell@alderwick.example.edu'],

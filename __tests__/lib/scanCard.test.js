@@ -1,8 +1,5 @@
 import { NativeModules } from 'react-native';
 
-jest.mock('@/lib/device/photos/compressPhoto', () => ({
-  compressPhoto: async () => ({ full: 'full', thumbnail: 'thumbnail' }),
-}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
@@ -28,6 +25,7 @@ const { scanCard } = require('@/lib/scanCard');
 const resultOf = (...blocks) => ({
   blocks: blocks.map((lines) => ({ lines: lines.map((text) => ({ text })) })),
 });
+const PHOTO = { full: 'full', thumbnail: 'thumbnail' };
 const JUNK = resultOf(['Wl II'], ['~ e']);
 
 test('a sideways card fills the fields, and its image is turned upright', async () => {
@@ -39,7 +37,7 @@ test('a sideways card fills the fields, and its image is turned upright', async 
     uri === 'full turned 90' ? card : JUNK
   );
 
-  expect(await scanCard('photo', 'Alderwick College')).toEqual({
+  expect(await scanCard(PHOTO, 'Alderwick College')).toEqual({
     card: {
       name: 'Nora Pellham',
       title: 'Admission Counselor',
@@ -52,6 +50,6 @@ test('a sideways card fills the fields, and its image is turned upright', async 
 
 test('junk at every angle is no card', async () => {
   recognize.mockReset().mockResolvedValue(JUNK);
-  expect(await scanCard('photo', 'Alderwick College')).toBeNull();
+  expect(await scanCard(PHOTO, 'Alderwick College')).toBeNull();
   expect(recognize).toHaveBeenCalledTimes(4);
 });

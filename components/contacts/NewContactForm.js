@@ -18,6 +18,20 @@ import ContactFields from './ContactFields';
 
 const NOTICES = {
   read: { children: 'Check these details against the card.' },
+  readAround: {
+    children:
+      'What you had is kept where you corrected it or this scan found nothing. Check it against the card.',
+  },
+  notPicture: {
+    tone: 'error',
+    children:
+      'That file couldn’t be read as a picture. Choose a JPEG or PNG, or type the details in.',
+  },
+  unsaved: {
+    tone: 'error',
+    children:
+      'The card couldn’t be saved on this device. Free up some storage, or type the details in.',
+  },
   junk: {
     tone: 'error',
     children:

@@ -5,10 +5,12 @@ const DIGIT = '[\\dOolI]';
 const BREAK = '[ .,/·•–-]{0,3}';
 const AMERICAN = `(?:\\+?1${BREAK})?\\(? ?(?:[2-9]${DIGIT}{2}) ?\\)?${BREAK}${DIGIT}{3}${BREAK}${DIGIT}{2} ?${DIGIT}{2}`;
 const ABROAD = '\\+[2-9](?:[ .()-]{0,2}\\d){7,13}';
-const EXTENSION = '(?:,? ?\\(?(?:[Ee]xt\\.?|EXT\\.?|[xX]) ?\\d{1,6}\\)?)?';
+const EXTENSION =
+  '[,;]? ?[(-]? ?(?:(?:[Ee]xt|EXT)(?:ension|ENSION|n)?[.,:]{0,2}|[xX]\\.?|#) ?#?(\\d{1,6})(?![.-]?\\d)\\)?';
+const WRAPPED_EXTENSION = new RegExp(`^(?=[Ee])${EXTENSION}$`);
 // Never the end of a longer run of digits, such as a ZIP+4 code.
 const NUMBER = new RegExp(
-  `(?<!\\d|\\d{5}-)(${ABROAD}|${AMERICAN})(?!\\d)${EXTENSION}`
+  `(?<!\\d|\\d{5}-)(${ABROAD}|${AMERICAN})(?!\\d)(?:${EXTENSION})?`
 );
 const TOLL_FREE = /^8(?:00|33|44|55|66|77|88)/;
 
@@ -75,27 +77,34 @@ function kindsOf(texts) {
     );
 }
 
-/** The numbers in the lines as `{digits, kind}`, and the lines without them. */
+/** The numbers in the lines as `{digits, extension, kind}`, and the lines without them. */
 export function takePhones(lines) {
   const phones = [];
   const rest = lines.map((line, index) => {
+    // Text, number, extension, text, and so on.
     const parts = line.split(NUMBER);
-    const texts = parts.filter((part, at) => at % 2 === 0);
+    const texts = parts.filter((part, at) => at % 3 === 0);
+    const wrapped = lines[index + 1]?.match(WRAPPED_EXTENSION)?.[1];
     const above = lines[index - 1] ?? '';
     const heading = /^[a-z]+:?$/i.test(above) ? kindOf([above]) : undefined;
 
     kindsOf(texts).forEach((labeled, at) => {
-      const digits = digitsOf(parts[2 * at + 1]);
+      const digits = digitsOf(parts[3 * at + 1]);
+      const isLast = at === texts.length - 2;
+      const extension = parts[3 * at + 2] ?? (isLast ? wrapped : undefined);
       const kind = labeled ?? heading ?? 'office';
       const isTollFree = kind !== 'fax' && TOLL_FREE.test(digits);
-      phones.push({ digits, kind: isTollFree ? 'tollFree' : kind });
+      phones.push({ digits, extension, kind: isTollFree ? 'tollFree' : kind });
     });
     return texts.join(GAP);
   });
   return { phones, rest };
 }
 
-export const choosePhone = (phones) =>
-  PREFERENCE.flatMap((preferred) =>
+export function choosePhone(phones) {
+  const [best] = PREFERENCE.flatMap((preferred) =>
     phones.filter(({ kind }) => kind === preferred)
-  )[0]?.digits ?? null;
+  );
+  if (!best) return null;
+  return best.extension ? `${best.digits} ext. ${best.extension}` : best.digits;
+}

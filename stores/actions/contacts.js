@@ -1,14 +1,15 @@
 import { DRAFTS } from '@/constants/StoredKeys';
-import { contactFormValues } from '@/core/contacts';
+import { contactFormValues, withCardRead } from '@/core/contacts';
 import { changedFields } from '@/core/records';
 import { newId } from '@/lib/device/newId';
+import { compressPhoto } from '@/lib/device/photos/compressPhoto';
 import { scanCard } from '@/lib/scanCard';
 import * as operations from '@/lib/sync/operations/contacts';
 import { requestAllowance } from '@/stores/premium/allowance';
 import { keep, useRecords, workspace, write } from '@/stores/records';
 import { askToConfirm } from '@/stores/ui/messages';
 
-/** A new contact's draft holds the form's fields, and `cardId` once a card is read. */
+/** A new contact's draft holds the form's fields, and once a card is read, its `cardId` and that `reading`. */
 async function replaceDraft(collegeId, draft) {
   const key = DRAFTS.newContact(collegeId);
   const { kept, records } = useRecords.getState();
@@ -19,23 +20,33 @@ async function replaceDraft(collegeId, draft) {
 }
 
 /**
- * Reads a picture into the college's draft. Resolves to 'read'; or to 'junk' or
+ * Reads a picture into the college's draft, around whatever was typed there.
+ * Resolves to 'read' or 'readAround'; or to 'junk', 'notPicture', 'unsaved' or
  * 'failed', which leave the draft alone and so spend no free scan.
  */
 export async function scanIntoDraft(college, uri) {
   const opened = workspace();
+  let failure = 'notPicture';
   try {
-    const scan = await scanCard(uri, college.name);
+    const photo = await compressPhoto(uri);
+    failure = 'failed';
+    const scan = await scanCard(photo, college.name);
     if (!scan) return 'junk';
     // The account can be signed out while a card is being read.
     if (workspace() !== opened) return 'failed';
+
+    failure = 'unsaved';
     const cardId = newId();
     await opened.photos.keep(cardId, scan.photo);
-    await replaceDraft(college.id, { ...contactFormValues(scan.card), cardId });
-    return 'read';
+    const draft =
+      useRecords.getState().kept[DRAFTS.newContact(college.id)] ?? {};
+    const reading = contactFormValues(scan.card);
+    const fields = withCardRead(draft, draft.reading ?? {}, reading);
+    await replaceDraft(college.id, { ...fields, cardId, reading });
+    return changedFields(reading, fields) ? 'readAround' : 'read';
   } catch (error) {
     console.warn(error);
-    return 'failed';
+    return failure;
   }
 }
 
