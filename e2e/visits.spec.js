@@ -183,6 +183,7 @@ test('a planned visit is captured, and reread on a second device', async ({
     .toBeGreaterThan(0);
   await button(other, 'Close photo').click();
   await button(other, 'Share recap').click();
+  await button(other, 'Share this text').click();
   await expect(shown(other, /Recap copied/)).toBeVisible();
   expect(await other.evaluate(() => navigator.clipboard.readText())).toMatch(
     /Feels like home.*Great café.*The quad/s

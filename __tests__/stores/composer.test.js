@@ -1,6 +1,7 @@
 import {
   changeDraft,
   saveCaption,
+  saveLeftovers,
   saveNote,
   selectDraft,
 } from '@/stores/actions/composer';
@@ -76,6 +77,15 @@ test('a caption never replaces one that was saved while it was typed', async () 
     ['photo', long],
     ['note', 'No room'],
   ]);
+});
+
+test('finishing saves what it can, and brings up what is too long', async () => {
+  changeDraft(visitId, { note: 'Rain', impression: 'x'.repeat(2001) });
+  expect(await saveLeftovers(visitId)).toBe(false);
+  expect(draft()).toMatchObject({ mode: 'impression', note: '' });
+  changeDraft(visitId, { impression: 'Calm' });
+  expect(await saveLeftovers(visitId)).toBe(true);
+  expect(stored('entry')).toMatchObject([{ text: 'Rain' }, { text: 'Calm' }]);
 });
 
 test('drafts survive a restart, and are saved when the visit ends', async () => {

@@ -13,40 +13,34 @@ import Notice from '@/components/ui/feedback/Notice';
 import Section from '@/components/ui/layout/Section';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { contentsText, isPhoto } from '@/core/visits/digest';
-import { recapAsText } from '@/core/visits/recap';
 import { whenText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
-import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useVisitEntries } from '@/hooks/records/useVisitParts';
-import { shareText } from '@/lib/device/sharing/shareText';
-import { selectDraft, unsavedWords } from '@/stores/actions/composer';
+import {
+  saveLeftovers,
+  selectDraft,
+  unsavedWords,
+} from '@/stores/actions/composer';
 import { useRecords } from '@/stores/records';
-import { showToast } from '@/stores/ui/messages';
 import RecapReflection from './RecapReflection';
+import RecapShareSheet from './RecapShareSheet';
 import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
 import VisitTimesSheet from './VisitTimesSheet';
 
-async function share(visit, name) {
-  const text = recapAsText(useRecords.getState().records, visit, name);
-  const outcome = await shareText(text).catch(() => 'failed');
-  if (outcome === 'copied') showToast('Recap copied. Paste it anywhere.');
-  if (outcome === 'failed') showToast('That couldn’t be shared. Try again.');
-}
-
 /** A past visit to reread, add to and share. `?entry=` opens it at that entry. */
 export default function RecapScreen({ visit }) {
   const { entry: wantedId, compose } = useLocalSearchParams();
-  const name = useCollegeName(visit.collegeId);
   const entries = useVisitEntries(visit.id);
   const canEdit = useCanEdit();
-  const unsaved = useRecords((state) =>
-    unsavedWords(selectDraft(state, visit.id)).join('\n')
+  const hasUnsavedWords = useRecords(
+    (state) => unsavedWords(selectDraft(state, visit.id)).length > 0
   );
   const [isAdding, setIsAdding] = useState(
-    canEdit && Boolean(unsaved || compose)
+    hasUnsavedWords || (canEdit && Boolean(compose))
   );
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
   const feed = useRef(null);
   const cover = entries.find(isPhoto);
 
@@ -55,12 +49,16 @@ export default function RecapScreen({ visit }) {
     if (index >= 0) feed.current?.scrollToIndex({ index, viewPosition: 0.3 });
   }
 
-  const addButton = canEdit && (
+  async function finishAdding() {
+    if (await saveLeftovers(visit.id)) setIsAdding(false);
+  }
+
+  const addButton = (canEdit || isAdding) && (
     <Button
       mode="text"
       compact
       icon={isAdding ? 'check' : 'add'}
-      onPress={() => setIsAdding(!isAdding)}
+      onPress={isAdding ? finishAdding : () => setIsAdding(true)}
     >
       {isAdding ? 'Done' : 'Add'}
     </Button>
@@ -84,8 +82,10 @@ export default function RecapScreen({ visit }) {
           )
         }
       />
-      {!canEdit && unsaved !== '' && (
-        <Notice>The visit ended before you saved this: {unsaved}</Notice>
+      {!canEdit && hasUnsavedWords && (
+        <Notice>
+          The visit has ended. You can still save what you were writing.
+        </Notice>
       )}
       <RecapReflection visit={visit} />
       <PlanNotes visit={visit} />
@@ -106,7 +106,7 @@ export default function RecapScreen({ visit }) {
           <IconButton
             icon="share"
             label="Share recap"
-            onPress={() => share(visit, name)}
+            onPress={() => setIsSharing(true)}
           />
         )
       }
@@ -121,6 +121,9 @@ export default function RecapScreen({ visit }) {
       />
       {isAdding && (
         <Composer visit={visit} onAdded={() => feed.current?.scrollToEnd()} />
+      )}
+      {isSharing && (
+        <RecapShareSheet visit={visit} onClose={() => setIsSharing(false)} />
       )}
       {isCorrecting && (
         <VisitTimesSheet visit={visit} onClose={() => setIsCorrecting(false)} />

@@ -11,7 +11,7 @@ const GROUPS = [
     'Other notes',
     ({ kind, tag }) => kind === 'note' && tag !== 'pro' && tag !== 'con',
   ],
-  ['Photo captions', ({ kind, text }) => kind === 'photo' && text],
+  ['Photo captions', ({ kind }) => kind === 'photo'],
 ];
 
 const listed = (title, lines) =>
@@ -20,23 +20,79 @@ const listed = (title, lines) =>
     '\n'
   );
 
-/** A visit as plain text to write an essay from. Words that are not the student's say whose they are. */
-export function recapAsText(records, visit, collegeName) {
-  const entries = entriesOf(records, visit.id);
+/**
+ * What a recap can hold, each part with the records that it `holds`. A record
+ * belongs to the first part that takes it, and a private part is shared only
+ * when it is chosen.
+ */
+const PARTS = [
+  {
+    id: 'own',
+    label: 'Your notes and captions',
+    holds: { entries: (entry, visit) => entry.authorId === visit.studentId },
+  },
+  {
+    id: 'parents',
+    label: 'Parents’ notes and captions',
+    holds: { entries: () => true },
+  },
+  { id: 'ratings', label: 'Ratings', holds: { ratings: () => true } },
+  {
+    id: 'answers',
+    label: 'Reflection answers',
+    isPrivate: true,
+    holds: { answers: () => true },
+  },
+];
+
+/** The visit's `entries`, `ratings` and `answers` that are in these parts. */
+function contentsOf(records, visit, partIds) {
+  const chosen = (kind, all) =>
+    all.filter((record) =>
+      partIds.includes(
+        PARTS.find(({ holds }) => holds[kind]?.(record, visit)).id
+      )
+    );
+  return {
+    entries: chosen('entries', entriesOf(records, visit.id)).filter(
+      ({ text }) => text
+    ),
+    ratings: chosen('ratings', ratingsOf(records, visit.id)),
+    answers: chosen('answers', answersOf(records, visit.id)),
+  };
+}
+
+/** The parts that have anything in them, as `{id, label, isPrivate}`. */
+export const recapParts = (records, visit) =>
+  PARTS.filter(
+    ({ id }) =>
+      Object.values(contentsOf(records, visit, [id])).flat().length > 0
+  );
+
+export const PUBLIC_PART_IDS = PARTS.filter(({ isPrivate }) => !isPrivate).map(
+  ({ id }) => id
+);
+
+/** These parts of a visit as plain text. Words that are not the student's say whose they are. */
+export function recapAsText(
+  records,
+  visit,
+  collegeName,
+  partIds = PUBLIC_PART_IDS
+) {
+  const { entries, ratings, answers } = contentsOf(records, visit, partIds);
   const credited = ({ text, authorId, authorName }) =>
     authorId === visit.studentId ? text : `${text} (${authorName})`;
-  const ratings = ratingsOf(records, visit.id).map(
-    ({ category, stars }) =>
-      `${CATEGORY_BY_ID[category].label}: ${stars} of ${MAX_STARS}`
-  );
+  const rated = ({ category, stars }) =>
+    `${CATEGORY_BY_ID[category].label}: ${stars} of ${MAX_STARS}`;
 
   return [
     `${collegeName}\n${whenText(visit)}`,
     ...GROUPS.map(([title, belongs]) =>
       listed(title, entries.filter(belongs).map(credited))
     ),
-    listed('Ratings', ratings),
-    ...answersOf(records, visit.id).map(
+    listed('Ratings', ratings.map(rated)),
+    ...answers.map(
       ({ questionId, answer }) => `${questionText(questionId)}\n${answer}`
     ),
   ]

@@ -1,6 +1,6 @@
 // What is being written in a visit. It is kept on the device at every keystroke.
 import { DRAFTS } from '@/constants/StoredKeys';
-import { alreadySays, bothTexts } from '@/core/drafts';
+import { alreadySays, bothTexts, textsOf } from '@/core/drafts';
 import { noteFrom } from '@/core/visits/campusPlaces';
 import { entryTextProblem } from '@/core/visits/entries';
 import { keep, useRecords } from '@/stores/records';
@@ -19,6 +19,7 @@ const BLANK = {
   caption: '',
   photoId: null,
 };
+const MODES = ['note', 'impression', 'caption'];
 const NO_CAPTION = { mode: 'note', caption: '', photoId: null };
 
 export const selectDraft = (state, visitId) =>
@@ -26,8 +27,7 @@ export const selectDraft = (state, visitId) =>
 
 const draftOf = (visitId) => selectDraft(useRecords.getState(), visitId);
 
-export const unsavedWords = ({ note, impression, caption }) =>
-  [note, impression, caption].map((text) => text.trim()).filter(Boolean);
+export const unsavedWords = (draft) => textsOf(draft, MODES);
 
 export function changeDraft(visitId, fields) {
   const draft = { ...draftOf(visitId), ...fields };
@@ -97,10 +97,16 @@ export async function capturePhotos(visitId, uris) {
   return ids.length > 0;
 }
 
-/** Saves whatever was left half-typed, a note as neutral. */
+/** Saves whatever was left half-typed, a note as neutral. Resolves to whether nothing is left. */
 export async function saveLeftovers(visitId) {
   await saveCaption(visitId);
   await saveImpression(visitId);
   if (draftOf(visitId).note.trim()) await saveNote(visitId, 'neutral');
   else changeDraft(visitId, { note: '', place: null });
+
+  const left = draftOf(visitId);
+  const mode = MODES.find((each) => left[each].trim());
+  // Text that is too long comes into the field, which says so.
+  changeDraft(visitId, { mode: mode ?? 'note' });
+  return !mode;
 }

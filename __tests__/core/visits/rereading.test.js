@@ -9,7 +9,7 @@ import {
 import { strongestNote } from '../../../core/visits/digest.js';
 import { newEntry } from '../../../core/visits/entries.js';
 import { excerptOf, searchNotes } from '../../../core/visits/noteSearch.js';
-import { recapAsText } from '../../../core/visits/recap.js';
+import { recapAsText, recapParts } from '../../../core/visits/recap.js';
 import { initialsOf } from '../../../core/words.js';
 
 process.env.TZ = 'America/New_York';
@@ -133,9 +133,25 @@ test('a recap as text holds one visit, and credits a parent’s words', () => {
       'Cons\n• Small dorm\n  No elevator (Test Parent)',
       'Photo captions\n• Old library',
       'Ratings\n• Academics: 4 of 5\n• Dining: 2 of 5',
+    ].join('\n\n')
+  );
+});
+
+test('a recap holds private answers only once they are chosen, and no part that is left out', () => {
+  assert.deepEqual(
+    recapParts(RECORDS, EARLY).map(({ id }) => id),
+    ['own', 'parents', 'ratings', 'answers']
+  );
+  assert.equal(
+    recapAsText(RECORDS, EARLY, 'Wrenfield College', ['parents', 'answers']),
+    [
+      'Wrenfield College\nMon, Mar 1, 2027 · 2 hr 15 min',
+      'Cons\n• Small dorm\n  No elevator (Test Parent)',
       'What worried you, even a little?\nThe winters',
     ].join('\n\n')
   );
+  const unanswered = { ...RECORDS, reflection: {} };
+  assert.ok(!recapParts(unanswered, EARLY).some((part) => part.isPrivate));
 });
 
 test('initials come from the first and last names, however they are typed', () => {

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Row from '@/components/ui/controls/Row';
+import SwitchRow from '@/components/ui/controls/SwitchRow';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { familyPrice } from '@/core/profile/familyPrice';
 import { rankingAsCsv, rankingAsText } from '@/core/ranking/share';
@@ -12,10 +14,18 @@ import { showToast } from '@/stores/ui/messages';
 export default function ShareRankingSheet({ ranking, visible, onClose }) {
   const byId = useCatalogue((state) => state.byId);
   const [aboutMe] = useAboutMe();
-  const priceOf = (id) => byId[id] && familyPrice(byId[id], aboutMe);
+
+  const [hasPrices, setHasPrices] = useState(false);
+  const priceOf = (id) =>
+    hasPrices && byId[id] ? familyPrice(byId[id], aboutMe) : null;
+
+  function close() {
+    setHasPrices(false);
+    onClose();
+  }
 
   function finish(sharing) {
-    onClose();
+    close();
     sharing.then(
       (outcome) => outcome === 'copied' && showToast('Ranking copied'),
       () => showToast('The ranking couldn’t be shared. Try again.')
@@ -23,7 +33,7 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
   }
 
   return (
-    <Sheet visible={visible} title="Share ranking" onClose={onClose}>
+    <Sheet visible={visible} title="Share ranking" onClose={close}>
       <View>
         <Row
           icon="chat-bubble-outline"
@@ -34,7 +44,7 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
         <Row
           icon="grid-on"
           title="As a spreadsheet (CSV)"
-          detail="Adds each category’s stars, and your prices"
+          detail="Adds each category’s stars"
           onPress={() =>
             finish(
               shareFile(
@@ -44,6 +54,13 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
               )
             )
           }
+        />
+        <SwitchRow
+          icon="lock-outline"
+          title="Put your prices in the spreadsheet"
+          detail="Private: they hint at your family’s income"
+          value={hasPrices}
+          onChange={setHasPrices}
         />
       </View>
     </Sheet>
