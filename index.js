@@ -2,4 +2,4 @@
 import './lib/nearby/background';
 // Before the router, which would keep a sign-in token in the address bar.
 import './lib/device/signIn/providerReply';
-import './components/shell/startRouter';
+import 'expo-router/entry';

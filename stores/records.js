@@ -9,7 +9,6 @@ import { NOBODY } from '@/lib/family/following';
 import { openWorkspace } from '@/lib/sync/workspace';
 import { reportUnsaved } from '@/stores/ui/messages';
 import { onReconnect, useConnection } from './connection';
-import { afterQuietStart } from './quietStart';
 
 const CLOSED = {
   records: indexRecords(),
@@ -56,7 +55,6 @@ export async function openRecords({ user, token }, listeners) {
         newId,
         isOnline,
         serverUrl: SERVER_URL,
-        beforeSending: afterQuietStart,
       },
       listeners: {
         ...listeners,
@@ -65,8 +63,13 @@ export async function openRecords({ user, token }, listeners) {
       },
     }),
   ]);
-  current = { ...opened, token, files, stopWatching: onReconnect(opened.sync) };
-  opened.sync();
+  current = { ...opened, token, files };
+}
+
+/** Syncs now and on each reconnection, until the function that it returns is called. */
+export function watchSync() {
+  current.sync();
+  return onReconnect(current.sync);
 }
 
 /** With `erase`, also removes all that the account has on this device. */
@@ -74,7 +77,6 @@ export async function closeRecords({ erase = false } = {}) {
   const closing = current;
   if (!closing) return;
   current = null;
-  closing.stopWatching();
   closing.close();
   useRecords.setState(CLOSED);
   if (erase) await closing.files.destroy();

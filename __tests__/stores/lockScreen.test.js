@@ -6,6 +6,7 @@ import {
   restartApp,
   setClock,
   settle,
+  startWorkOnDevice,
 } from '../support/native/appProcess';
 import { system } from '../support/native/system';
 
@@ -57,7 +58,7 @@ async function launchAt(time, options) {
     records: visitRecords(),
     ...options,
   });
-  require('@/stores/presence/lockScreen').mirrorLiveVisit();
+  startWorkOnDevice();
   await settle();
   return app;
 }

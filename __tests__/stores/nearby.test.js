@@ -4,6 +4,7 @@ import {
   restartApp,
   setClock,
   settle,
+  startWorkOnDevice,
 } from '../support/native/appProcess';
 import { system } from '../support/native/system';
 
@@ -40,7 +41,7 @@ async function launch(colleges = COLLEGES) {
     records: saved(colleges),
   });
   const nearby = require('@/stores/presence/nearby');
-  nearby.mirrorCampuses();
+  startWorkOnDevice();
   await settle();
   return { ...app, ...nearby };
 }

@@ -8,7 +8,6 @@ import SearchField from '@/components/ui/forms/SearchField';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
 import { useCanEdit } from '@/hooks/account/useUser';
-import { useIsSettled } from '@/hooks/screen/useIsSettled';
 import FilterBar from './FilterBar';
 import NoMatches from './NoMatches';
 import PricePrompt from './PricePrompt';
@@ -23,7 +22,6 @@ const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 function Results({ search, onClearText, onFile }) {
   const { items, view } = search;
   const isBrowsing = search.q === '' && search.chosen.length === 0;
-  const isSettled = useIsSettled();
   const list = useRef(null);
   const offset = useRef(0);
 
@@ -49,8 +47,7 @@ function Results({ search, onClearText, onFile }) {
       )}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
-      // At launch, rows out of sight would delay the first answer.
-      windowSize={isSettled ? 3 : 1}
+      windowSize={3}
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
       }}

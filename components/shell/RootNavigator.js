@@ -2,28 +2,21 @@ import { Slot, SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import ErrorState from '@/components/ui/feedback/ErrorState';
 import MessageHost from '@/components/ui/overlays/MessageHost';
-import { watchGroupKeys } from '@/lib/device/screen/groupKeys';
 import { prepareToOpenOffline } from '@/lib/device/storage/openOffline';
-import { watchRevocations } from '@/stores/account/revocations';
-import { watchServerConfig } from '@/stores/account/serverConfig';
 import { launch, useLaunch } from '@/stores/launch';
 import AppFrame from './AppFrame';
-import { useCampusPresence } from './useCampusPresence';
+import { startBackgroundWork } from './backgroundWork';
 
 SplashScreen.preventAutoHideAsync();
 
 /** Draws nothing until the theme and the account are known, so that nothing flashes. */
 export default function RootNavigator() {
-  const { isReady, isSettled, hasFailed } = useLaunch();
+  const { isReady, hasFailed } = useLaunch();
 
   useEffect(() => {
-    if (!isReady)
-      launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
+    if (isReady) return startBackgroundWork();
+    launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
   }, [isReady]);
-  useEffect(() => (isReady ? watchServerConfig() : undefined), [isReady]);
-  useEffect(() => (isReady ? watchRevocations() : undefined), [isReady]);
-  useEffect(() => watchGroupKeys(), []);
-  useCampusPresence(isReady && isSettled);
 
   return (
     <AppFrame>

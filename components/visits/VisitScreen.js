@@ -6,6 +6,7 @@ import LoadingState from '@/components/ui/feedback/LoadingState';
 import {
   useIsAwaitingStudent,
   useJoinedVisit,
+  useRememberJoinedVisit,
 } from '@/hooks/family/useFollowing';
 import { useRecord } from '@/hooks/records/useRecordsOf';
 import PlanScreen from './PlanScreen';
@@ -23,6 +24,7 @@ export default function VisitScreen() {
   const joined = useJoinedVisit();
   const visit = useRecord('visit', id) ?? (joined?.id === id ? joined : null);
   const isAwaited = useIsAwaitingStudent();
+  useRememberJoinedVisit(visit);
   if (!visit && isAwaited) {
     return (
       <Screen title="Visit">

@@ -1,42 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
-import { KEPT } from '@/constants/StoredKeys';
-import { isActiveLink } from '@/core/family';
 import { useCanEdit, useUser } from '@/hooks/account/useUser';
-import { useKeptState } from '@/hooks/records/useKeptState';
-import { workspace } from '@/stores/records';
+import {
+  groupLinks,
+  linkOnScreen,
+  selectChosenLinkId,
+  serverList,
+} from '@/stores/family/links';
+import { useRecords } from '@/stores/records';
 
-const NONE = [];
-
-function useServerList(name) {
-  const { data, failureReason } = useQuery({
-    queryKey: [name],
-    queryFn: async ({ signal }) =>
-      (await workspace().api.get(`/${name}`, { signal })).items,
-    enabled: Boolean(useUser()),
-  });
-  return {
-    items: data ?? NONE,
-    isLoaded: Boolean(data),
-    failure: failureReason?.message,
-  };
-}
+const useServerList = (name) =>
+  useQuery({ ...serverList(name), enabled: Boolean(useUser()) });
 
 /** The student's codes that still work, newest first. */
-export const useInvites = () => useServerList('invites').items;
+export const useInvites = () => useServerList('invites').data ?? [];
 
+/** `{active, pending, isLoaded, failure}` */
 export function useLinks() {
-  const { items, ...status } = useServerList('links');
-  return {
-    ...status,
-    active: items.filter(isActiveLink),
-    pending: items.filter((link) => !isActiveLink(link)),
-  };
+  const { data, failureReason } = useServerList('links');
+  return { ...groupLinks(data), failure: failureReason?.message };
 }
 
 /** The link to the student whom a parent is looking at, if there is one. */
 export function useChosenLink() {
   const { active } = useLinks();
-  const [chosenId] = useKeptState(KEPT.chosenLink);
-  if (useCanEdit()) return undefined;
-  return active.find(({ id }) => id === chosenId) ?? active[0];
+  const chosenId = useRecords(selectChosenLinkId);
+  return useCanEdit() ? undefined : linkOnScreen(active, chosenId);
 }

@@ -24,16 +24,8 @@ function errorFor(response) {
  * A client for one token, or none. `send` takes axios' options and resolves to
  * the response; the others resolve to its body. All reject with an ApiError.
  */
-export function createApi({
-  baseUrl,
-  token,
-  clock,
-  onUnauthorized,
-  adapter,
-  beforeSending,
-}) {
+export function createApi({ baseUrl, token, clock, onUnauthorized, adapter }) {
   async function send(options) {
-    await beforeSending?.();
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     const sentAt = clock?.now();
     const response = await axios

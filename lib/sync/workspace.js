@@ -27,7 +27,6 @@ export async function openWorkspace({ user, token, device, listeners }) {
   const api = createApi({
     baseUrl: device.serverUrl,
     adapter: device.adapter,
-    beforeSending: device.beforeSending,
     token,
     clock,
     onUnauthorized: () => isOpen && listeners.onUnauthorized(),

@@ -6,17 +6,13 @@ import { readSecret, writeSecret } from '@/lib/device/storage/secrets';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { setPreference } from '@/stores/preferences';
 import { offerUpgrade } from '@/stores/premium/upgrade';
-import { afterQuietStart } from '@/stores/quietStart';
 import { closeRecords, openRecords, workspace } from '@/stores/records';
 import { revoke } from './revocations';
 
 /** `recoveryCode` stays until the user says that they have saved it. */
 export const useAccount = create(() => ({ user: null, recoveryCode: null }));
 
-export const publicApi = createApi({
-  baseUrl: SERVER_URL,
-  beforeSending: afterQuietStart,
-});
+export const publicApi = createApi({ baseUrl: SERVER_URL });
 
 async function storeUser(value) {
   const database = await deviceDatabase();

@@ -1,12 +1,10 @@
 import { findLiveVisit } from '@/core/visits/states';
 import { showOnLockScreen } from '@/lib/device/presence/liveActivity';
-import { useAccount } from '@/stores/account/account';
 import { useCatalogue } from '@/stores/catalogue';
 import { currentTime, useRecords } from '@/stores/records';
 import { mirror } from './mirror';
 
 function readLiveVisit() {
-  if (useAccount.getState().user?.role !== 'student') return null;
   const visit = findLiveVisit(
     Object.values(useRecords.getState().records.visit)
   );
@@ -28,4 +26,4 @@ function update(live) {
 
 /** Mirrors the student's live visit on the lock screen. Returns the function that stops it. */
 export const mirrorLiveVisit = () =>
-  mirror([useAccount, useCatalogue, useRecords], readLiveVisit, update);
+  mirror([useCatalogue, useRecords], readLiveVisit, update);

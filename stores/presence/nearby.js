@@ -13,7 +13,6 @@ import {
   forgetCampuses,
   watchCampuses,
 } from '@/lib/nearby/watcher';
-import { useAccount } from '@/stores/account/account';
 import { useCatalogue } from '@/stores/catalogue';
 import { setPreference, usePreferences } from '@/stores/preferences';
 import { useRecords } from '@/stores/records';
@@ -79,17 +78,12 @@ function readInputs() {
   const { status, byId } = useCatalogue.getState();
   const { nearbyPrompts, notifications } = usePreferences.getState();
   return {
-    isStudent: useAccount.getState().user?.role === 'student',
     hasCatalogue: status === 'ready',
     ...{ listEntry, visit, byId, nearbyPrompts, notifications },
   };
 }
 
-async function update({ isStudent, hasCatalogue, byId, ...inputs }) {
-  if (!isStudent) {
-    dismissPrompt();
-    return forgetCampuses();
-  }
+async function update({ hasCatalogue, byId, ...inputs }) {
   readPermissions().catch(console.warn);
   // Until the colleges are read, the fences of the last launch stand.
   if (inputs.nearbyPrompts && !hasCatalogue) return;
@@ -101,6 +95,11 @@ async function update({ isStudent, hasCatalogue, byId, ...inputs }) {
   await watchCampuses(campuses, { notifies: inputs.notifications });
 }
 
+export function clearCampuses() {
+  dismissPrompt();
+  return forgetCampuses();
+}
+
 /** Keeps the fences in step with the student's list, until the function that it returns is called. */
 export function mirrorCampuses() {
   attachScreen({
@@ -109,7 +108,7 @@ export function mirrorCampuses() {
     onMove: (position) =>
       dismissPromptIf((campus) => hasLeft(campus, position)),
   });
-  const stores = [useAccount, useCatalogue, usePreferences, useRecords];
+  const stores = [useCatalogue, usePreferences, useRecords];
   const stop = mirror(stores, readInputs, update);
   return () => {
     stop();

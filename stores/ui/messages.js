@@ -61,6 +61,11 @@ export function askToConfirm(question) {
   });
 }
 
+export function clearMessages() {
+  useMessages.getState().question?.answer(false);
+  hideToast();
+}
+
 export const reportUnsaved = () =>
   showToast(
     'That couldn’t be saved on this device. Free up some storage and try again.'

@@ -47,3 +47,27 @@ export async function openAccount({ user = STUDENT, colleges, records }) {
   await Promise.all([setRecords(records), setUser(user)]);
   return { setRecords, setUser };
 }
+
+const NEED_A_SERVER = {
+  '@/stores/account/revocations': ['watchRevocations'],
+  '@/stores/account/serverConfig': ['watchServerConfig'],
+  '@/stores/catalogue': ['watchCatalogue'],
+  '@/stores/family/following': [
+    'followChosenStudent',
+    'announceLinks',
+    'expireJoinedVisit',
+  ],
+  '@/stores/family/liveUpdates': ['watchLiveUpdates'],
+  '@/stores/premium/premiumStatus': ['watchPremium'],
+  '@/stores/records': ['watchSync'],
+};
+
+/** Runs the app's background work, but for the jobs that talk to a server. */
+export function startWorkOnDevice() {
+  jest.doMock('expo-router', () => ({}));
+  for (const [path, jobs] of Object.entries(NEED_A_SERVER)) {
+    for (const job of jobs)
+      jest.spyOn(require(path), job).mockReturnValue(() => {});
+  }
+  require('@/components/shell/backgroundWork').startBackgroundWork();
+}

@@ -1,2 +1,2 @@
 /** A phone's own system moves a keyboard's focus. */
-export function watchGroupKeys() {}
+export const watchGroupKeys = () => () => {};

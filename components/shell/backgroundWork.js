@@ -1,0 +1,69 @@
+// Everything that runs beside the screens, in the order that it starts. A job is
+// a function that returns the way to stop it.
+import { router } from 'expo-router';
+import { showOnLockScreen } from '@/lib/device/presence/liveActivity';
+import { Notifier } from '@/lib/device/presence/Notifier';
+import { watchGroupKeys } from '@/lib/device/screen/groupKeys';
+import { useAccount } from '@/stores/account/account';
+import { watchRevocations } from '@/stores/account/revocations';
+import { watchServerConfig } from '@/stores/account/serverConfig';
+import { watchCatalogue } from '@/stores/catalogue';
+import {
+  announceLinks,
+  expireJoinedVisit,
+  followChosenStudent,
+} from '@/stores/family/following';
+import { watchLiveUpdates } from '@/stores/family/liveUpdates';
+import { watchPremium } from '@/stores/premium/premiumStatus';
+import { mirrorLiveVisit } from '@/stores/presence/lockScreen';
+import { clearCampuses, mirrorCampuses } from '@/stores/presence/nearby';
+import { watchSync } from '@/stores/records';
+import { clearMessages } from '@/stores/ui/messages';
+import { stopAll, whenChanged } from '@/stores/whenChanged';
+
+const startVisitsFromNotifications = () =>
+  Notifier.onOpen(({ collegeId }) => router.push(`/start/${collegeId}`));
+
+const FOR_THE_DEVICE = [watchServerConfig, watchRevocations, watchGroupKeys];
+const FOR_ANY_USER = [
+  watchSync,
+  watchCatalogue,
+  watchPremium,
+  watchLiveUpdates,
+];
+const FOR_A_ROLE = {
+  student: [mirrorCampuses, mirrorLiveVisit, startVisitsFromNotifications],
+  parent: [followChosenStudent, announceLinks, expireJoinedVisit],
+};
+
+const start = (jobs) => stopAll(jobs.map((job) => job()));
+
+let stopUsersJobs;
+
+function startSignedIn({ role }) {
+  stopUsersJobs = start([...FOR_ANY_USER, ...FOR_A_ROLE[role]]);
+}
+
+/** Also takes down what the system holds for us, which outlives the app. */
+function stopSignedIn() {
+  stopUsersJobs?.();
+  stopUsersJobs = undefined;
+  clearMessages();
+  clearCampuses();
+  showOnLockScreen(null);
+}
+
+/** Call it once the account is known. Returns the function that stops it. */
+export function startBackgroundWork() {
+  const user = () => useAccount.getState().user;
+  return stopAll([
+    start(FOR_THE_DEVICE),
+    // One user never follows another without a sign-out between them.
+    whenChanged(
+      [useAccount],
+      () => user()?.id,
+      (id) => (id ? startSignedIn(user()) : stopSignedIn())
+    ),
+    () => stopUsersJobs?.(),
+  ]);
+}

@@ -1,3 +1,0 @@
-import { useLaunch } from '@/stores/launch';
-
-export const useIsSettled = () => useLaunch((state) => state.isSettled);
