@@ -5,7 +5,7 @@ import MessageHost from '@/components/ui/overlays/MessageHost';
 import { prepareToOpenOffline } from '@/lib/device/storage/openOffline';
 import { launch, useLaunch } from '@/stores/launch';
 import AppFrame from './AppFrame';
-import { startBackgroundWork } from './backgroundWork';
+import { startDeviceWork } from './backgroundWork';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -14,7 +14,7 @@ export default function RootNavigator() {
   const { isReady, hasFailed } = useLaunch();
 
   useEffect(() => {
-    if (isReady) return startBackgroundWork();
+    if (isReady) return startDeviceWork();
     launch().then(SplashScreen.hideAsync).then(prepareToOpenOffline);
   }, [isReady]);
 

@@ -24,7 +24,6 @@ import { stopAll, whenChanged } from '@/stores/whenChanged';
 const startVisitsFromNotifications = () =>
   Notifier.onOpen(({ collegeId }) => router.push(`/start/${collegeId}`));
 
-const FOR_THE_DEVICE = [watchServerConfig, watchRevocations, watchGroupKeys];
 const FOR_ANY_USER = [
   watchSync,
   watchCatalogue,
@@ -40,30 +39,33 @@ const start = (jobs) => stopAll(jobs.map((job) => job()));
 
 let stopUsersJobs;
 
-function startSignedIn({ role }) {
+function stopJobs() {
+  stopUsersJobs?.();
+  stopUsersJobs = undefined;
+}
+
+/** Call it with the signed-in screens mounted, since a job may open one. */
+export function startSignedIn() {
+  const { role } = useAccount.getState().user;
   stopUsersJobs = start([...FOR_ANY_USER, ...FOR_A_ROLE[role]]);
+  return stopJobs;
 }
 
 /** Also takes down what the system holds for us, which outlives the app. */
 function stopSignedIn() {
-  stopUsersJobs?.();
-  stopUsersJobs = undefined;
+  stopJobs();
   clearMessages();
   clearCampuses();
   showOnLockScreen(null);
 }
 
-/** Call it once the account is known. Returns the function that stops it. */
-export function startBackgroundWork() {
-  const user = () => useAccount.getState().user;
-  return stopAll([
-    start(FOR_THE_DEVICE),
-    // One user never follows another without a sign-out between them.
-    whenChanged(
-      [useAccount],
-      () => user()?.id,
-      (id) => (id ? startSignedIn(user()) : stopSignedIn())
-    ),
-    () => stopUsersJobs?.(),
-  ]);
-}
+const stopOnSignOut = () =>
+  whenChanged(
+    [useAccount],
+    () => Boolean(useAccount.getState().user),
+    (isSignedIn) => isSignedIn || stopSignedIn()
+  );
+
+/** What runs whoever is signed in. Call it once the account is known. */
+export const startDeviceWork = () =>
+  start([stopOnSignOut, watchServerConfig, watchRevocations, watchGroupKeys]);

@@ -69,5 +69,8 @@ export function startWorkOnDevice() {
     for (const job of jobs)
       jest.spyOn(require(path), job).mockReturnValue(() => {});
   }
-  require('@/components/shell/backgroundWork').startBackgroundWork();
+  const work = require('@/components/shell/backgroundWork');
+  work.startDeviceWork();
+  if (require('@/stores/account/account').useAccount.getState().user)
+    work.startSignedIn();
 }
