@@ -11,6 +11,9 @@ export const PALETTE = {
     error: '#B3261E',
     pro: '#1B6B35',
     parent: '#8A4B00',
+    secondParent: '#83309D',
+    thirdParent: '#00665E',
+    fourthParent: '#A3215F',
     // Text on a primary, error, pro or parent fill.
     onFill: '#FFFFFF',
     outline: '#737F88',
@@ -29,11 +32,22 @@ export const PALETTE = {
     error: '#FFB0A8',
     pro: '#7FD79A',
     parent: '#F5BD6B',
+    secondParent: '#E0A6F5',
+    thirdParent: '#5FD4C5',
+    fourthParent: '#FFA8CE',
     onFill: '#141719',
     outline: '#87939C',
     outlineVariant: '#3D464C',
   },
 };
+
+/** The colors of the parents in one visit, in the order that they first wrote. */
+export const PARENT_TONES = [
+  'parent',
+  'secondParent',
+  'thirdParent',
+  'fourthParent',
+];
 
 /** One for each college in a comparison. Dashes and markers tell them apart too. */
 export const SERIES_COLORS = {

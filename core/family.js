@@ -4,6 +4,15 @@ export const MAX_STUDENTS = 5;
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_HOURS = 48;
 
+/** The parents who wrote some of `entries`, in the order of their first. */
+export const parentIdsIn = (entries) => [
+  ...new Set(
+    entries
+      .filter(({ authorRole }) => authorRole === 'parent')
+      .map(({ authorId }) => authorId)
+  ),
+];
+
 export const isActiveLink = ({ state }) => state === 'active';
 
 const isAmong = (links) => (link) => links.some(({ id }) => id === link.id);

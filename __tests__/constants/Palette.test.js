@@ -1,7 +1,7 @@
-import { PALETTE } from '@/constants/Palette';
+import { PALETTE, PARENT_TONES } from '@/constants/Palette';
 
 const GROUNDS = ['background', 'surface', 'surfaceVariant', 'primaryContainer'];
-const ACCENTS = ['primary', 'error', 'pro', 'parent'];
+const ACCENTS = ['primary', 'error', 'pro', ...PARENT_TONES];
 const INKS = [
   'onSurface',
   'onSurfaceVariant',

@@ -7,14 +7,14 @@ import { useTextScale } from '@/hooks/screen/useTextScale';
 
 const SIZE = 28;
 
-/** Who wrote an entry: their initials, on the color of their role. */
-export default function AuthorBadge({ entry: { authorName, authorRole } }) {
+/** Who wrote an entry: their initials, on their color. */
+export default function AuthorBadge({ entry: { authorName }, tone }) {
   const { colors } = useTheme();
   const size = SIZE * Math.max(1, useTextScale() * 0.85);
   const look = {
     minWidth: size,
     minHeight: size,
-    backgroundColor: colors[authorRole],
+    backgroundColor: colors[tone],
   };
   return (
     <View

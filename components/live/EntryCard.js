@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { lookOf } from '@/components/shared/visit/entryLooks';
+import { useAuthorTone } from '@/components/shared/visit/useAuthorTone';
 import Icon from '@/components/ui/content/Icon';
 import Photo from '@/components/ui/content/Photo';
 import Text from '@/components/ui/content/Text';
@@ -56,6 +57,7 @@ function EntryAction({ entry, onEdit }) {
 export default function EntryCard({ entry, endedAt, onEdit, onView }) {
   const { colors } = useTheme();
   const { kind, text, category, syncState, authorRole } = entry;
+  const tone = useAuthorTone(entry);
   const details = [
     CATEGORY_BY_ID[category]?.label,
     entryTimeText(entry, endedAt),
@@ -64,12 +66,17 @@ export default function EntryCard({ entry, endedAt, onEdit, onView }) {
   return (
     <Card
       testID="entry"
-      style={[styles.card, { borderLeftColor: colors[authorRole] }]}
+      style={[styles.card, { borderLeftColor: colors[tone] }]}
     >
       <View style={styles.head}>
-        <AuthorBadge entry={entry} />
+        <AuthorBadge entry={entry} tone={tone} />
         <View style={styles.marks}>
           <Mark variant="labelMedium" {...lookOf(entry)} />
+          {authorRole === 'parent' && (
+            <Text aria-hidden variant="labelMedium" tone={tone}>
+              {entry.authorName}
+            </Text>
+          )}
           <Text variant="bodySmall" tone="muted">
             {details.filter(Boolean).join(' · ')}
           </Text>

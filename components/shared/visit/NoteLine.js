@@ -3,10 +3,12 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { lookOf } from './entryLooks';
+import { useAuthorTone } from './useAuthorTone';
 
 /** A note on one line, after its tag. A parent's is signed. */
 export default function NoteLine({ entry }) {
   const { icon, tone, label } = lookOf(entry);
+  const authorTone = useAuthorTone(entry);
   return (
     <View style={styles.note}>
       <Icon name={icon} size={16} tone={tone} style={styles.icon} />
@@ -17,7 +19,7 @@ export default function NoteLine({ entry }) {
         {' · '}
         {entry.text}
         {entry.authorRole === 'parent' && (
-          <Text variant="bodyMedium" tone="parent">
+          <Text variant="bodyMedium" tone={authorTone}>
             {' '}
             — {entry.authorName}
           </Text>
