@@ -11,6 +11,7 @@ import MapLegend from './MapLegend';
 import PreviewCard from './PreviewCard';
 import { useCollegeMap } from './useCollegeMap';
 import { useOpeningView } from './useOpeningView';
+import { useSpots } from './useSpots';
 import { useUserPosition } from './useUserPosition';
 
 // The least that is framed, in degrees: for the user, and for a cluster.
@@ -18,16 +19,9 @@ const TOWN = 0.3;
 const BLOCK = 0.002;
 
 export default function CollegeMap() {
-  const {
-    spots,
-    ownById,
-    filter,
-    setFilter,
-    isFiltered,
-    matching,
-    pins,
-    pinsFor,
-  } = useCollegeMap();
+  const { ownById, filter, setFilter, isFiltered, matching, pins, pinsFor } =
+    useCollegeMap();
+  const spots = useSpots();
   const { position, locate } = useUserPosition();
   const canvas = useRef(null);
   const [selected, setSelected] = useState(null);

@@ -1,3 +1,4 @@
+import { hasCoordinates } from '../geo.js';
 import { cityAndState } from '../search/rowFigures.js';
 import { countOf } from '../words.js';
 import { spokenOwn } from './ownColleges.js';
@@ -85,19 +86,20 @@ export function markOfSpots(allSpots, ownIds) {
 }
 
 /** A pin for each of `ownColleges` that has a location. */
-export const ownMarks = (own, spotByCollege) =>
+export const ownMarks = (own) =>
   own.flatMap((item) => {
-    const spot = spotByCollege.get(item.college.id);
-    if (!spot) return [];
+    if (!hasCoordinates(item.college)) return [];
+    const { id, lat, lon } = item.college;
+    const colleges = [item.college];
     return {
-      id: item.college.id,
+      id,
       kind: item.kind,
       interest: item.interest,
-      lat: spot.lat,
-      lon: spot.lon,
+      lat,
+      lon,
       label: spokenOwn(item),
       town: item.college.city,
-      spots: [spot],
-      colleges: [item.college],
+      spots: [{ id, lat, lon, colleges }],
+      colleges,
     };
   });

@@ -27,13 +27,12 @@ function spotNear(college, spotByCell) {
 }
 
 /**
- * Every open college with a location, as `spots` of `{id, lat, lon, colleges}`.
+ * Every open college with a location, as spots of `{id, lat, lon, colleges}`.
  * Colleges that share an address share a spot, since no zoom could part them.
  */
 export function groupIntoSpots(colleges) {
   const spots = [];
   const spotByCell = new Map();
-  const spotByCollege = new Map();
   for (const college of colleges) {
     if (college.closed || !hasCoordinates(college)) continue;
     let spot = spotNear(college, spotByCell);
@@ -44,7 +43,6 @@ export function groupIntoSpots(colleges) {
       spotByCell.set(cellOf(spot), spot);
     }
     spot.colleges.push(college);
-    spotByCollege.set(college.id, spot);
   }
-  return { spots, spotByCollege };
+  return spots;
 }

@@ -103,7 +103,9 @@ test('five at one spot stay reachable through a save, a filter and its clearing,
     await press('link', new RegExp(name));
     expect(router.push).toHaveBeenLastCalledWith(`/college/${id}`);
   }
-  expect(indexing).toHaveBeenCalledTimes(1);
+  // The first drawing waits for no index.
+  const indexed = indexing.mock.calls.map(([points]) => points.length);
+  expect(indexed).toEqual([0, 3]);
 });
 
 test('the map opens on the student’s colleges, and follows them until it is steered', async () => {

@@ -23,11 +23,8 @@ const SAMOA = collegeAt('samoa', -14.32, -170.74);
 const idsOf = (marks) =>
   marks.flatMap(({ colleges }) => colleges.map(({ id }) => id));
 
-const pinsOf = (colleges, { spotByCollege } = groupIntoSpots(colleges)) =>
-  ownMarks(
-    colleges.map((college) => ({ college, kind: 'tracked' })),
-    spotByCollege
-  );
+const pinsOf = (colleges) =>
+  ownMarks(colleges.map((college) => ({ college, kind: 'tracked' })));
 
 // From one building to a few states apart.
 const anyOffset = fc
@@ -45,7 +42,7 @@ const anyColleges = fc
   );
 
 test('territories are pinned; closed colleges and those with no location are not', () => {
-  const { spots } = groupIntoSpots([
+  const spots = groupIntoSpots([
     GUAM,
     SAMOA,
     collegeAt('online', null, null),
@@ -57,17 +54,15 @@ test('territories are pinned; closed colleges and those with no location are not
 
 test('at every zoom each college is drawn once, and no own college is in a cluster', () => {
   holds(anyColleges, fc.integer({ min: 0, max: 18 }), (colleges, zoom) => {
-    const places = groupIntoSpots(colleges);
-    const index = new Supercluster(CLUSTERING).load(
-      places.spots.map(featureOf)
-    );
+    const spots = groupIntoSpots(colleges);
+    const index = new Supercluster(CLUSTERING).load(spots.map(featureOf));
     const own = colleges.filter(({ isOwn }) => isOwn);
     const ownIds = new Set(own.map(({ id }) => id));
     const others = index
       .getClusters(WORLD, zoom)
       .map((feature) => markOfSpots(spotsIn(index, feature), ownIds))
       .filter(Boolean);
-    const marks = [...pinsOf(own, places), ...others];
+    const marks = [...pinsOf(own), ...others];
 
     assert.deepEqual(idsOf(marks).sort(), colleges.map(({ id }) => id).sort());
     assert.equal(new Set(marks.map(({ id }) => id)).size, marks.length);
@@ -76,7 +71,7 @@ test('at every zoom each college is drawn once, and no own college is in a clust
 
 test('any two spots are far enough apart for a zoom to part them', () => {
   holds(anyColleges, (colleges) => {
-    const { spots } = groupIntoSpots(colleges);
+    const spots = groupIntoSpots(colleges);
     spots.forEach((a, at) =>
       spots
         .slice(at + 1)
@@ -108,10 +103,7 @@ test('each pin of a crowd opens its own college first, then the rest', () => {
 });
 
 test('a cluster steps out from under a pin, and from nothing else', () => {
-  const cluster = markOfSpots(
-    groupIntoSpots(FIVE_AT_ONE_SPOT).spots,
-    new Set()
-  );
+  const cluster = markOfSpots(groupIntoSpots(FIVE_AT_ONE_SPOT), new Set());
   const offsetBeside = (lat, lon) =>
     clearOfPins(
       cluster,
@@ -125,7 +117,7 @@ test('a cluster steps out from under a pin, and from nothing else', () => {
 });
 
 test('a cluster is named for the town with most of its colleges', () => {
-  const { spots } = groupIntoSpots([
+  const spots = groupIntoSpots([
     collegeAt('edge', 41, -83, { city: 'Edgeton' }),
     ...FIVE_AT_ONE_SPOT,
   ]);

@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import './focusRing.css';
 import {
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -17,6 +18,7 @@ import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
 import { useReducedMotion } from '@/lib/device/screen/reducedMotion';
 import MapButton from '../MapButton';
 import Mark from '../Mark';
+import { NO_SPOTS } from '../useSpots';
 import {
   createMap,
   latLngBoundsOf,
@@ -67,9 +69,11 @@ export default function LeafletMap({
   const create = useEffectEvent(() =>
     createMap(element.current, { isStill, opening })
   );
+  // This file can arrive after the spots, and the index must still come second.
+  const indexed = useDeferredValue(drawn ? spots : NO_SPOTS);
   const index = useMemo(
-    () => new Supercluster(CLUSTERING).load(spots.map(featureOf)),
-    [spots]
+    () => new Supercluster(CLUSTERING).load(indexed.map(featureOf)),
+    [indexed]
   );
 
   useEffect(() => {
