@@ -1,5 +1,3 @@
-import { byCreation } from './order.js';
-
 export const MAX_STUDENTS = 5;
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_HOURS = 48;
@@ -34,12 +32,13 @@ export function linkNews(before, after) {
 export const isOpenProposal = ({ state, proposalState }) =>
   state === 'planned' && proposalState === 'pending';
 
-/** A planned visit as a parent's proposal. */
+/** A planned visit as a parent's proposal, which keeps what they wrote. */
 export const asProposal = (visit, parent) => ({
   ...visit,
   proposedBy: parent.id,
   proposedByName: parent.displayName,
   proposalState: 'pending',
+  proposal: { plannedDate: visit.plannedDate, notes: visit.notes },
 });
 
 /** A whole recommendation record, from the fields given when it is created. */
@@ -62,9 +61,3 @@ export const listEntryOnSaving = ({ studentId, collegeId }, current) => ({
 });
 
 export const isNewRecommendation = ({ state }) => state === 'new';
-
-/** What one parent has proposed and recommended, newest first. */
-export const suggestionsBy = (parentId, records) =>
-  records
-    .filter((record) => (record.proposedBy ?? record.parentId) === parentId)
-    .sort((a, b) => byCreation(b, a));

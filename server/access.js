@@ -57,6 +57,13 @@ export async function requireVisible(db, user, type, row) {
   return row;
 }
 
+/** Of a proposal or a recommendation. */
+export function requireSuggester(user, { authorId }) {
+  if (user.role !== 'parent' || authorId !== user.id) {
+    throw forbidden('Only the parent who sent this can withdraw it.');
+  }
+}
+
 export function requireEntryAuthor(user, entryRow) {
   if (entryRow.authorId !== user.id) {
     throw forbidden('Only its author can change this entry.');

@@ -136,7 +136,7 @@ export const ACCESS_TABLE = [
   [
     'POST /recommendations',
     ['linked'],
-    (actor, { student }) => recommend(actor, student),
+    (actor, { student }) => recommend(actor, student, { note: randomUUID() }),
   ],
   [
     'POST /links',
@@ -151,6 +151,7 @@ export const DESTRUCTIVE_TABLE = [
   ['DELETE /visits/:id/entries/:entryId', STUDENT],
   ['DELETE /visits/:id', STUDENT],
   ['DELETE /contacts/:id', STUDENT],
+  ['DELETE /recommendations/:id', ['linked']],
   [
     'PATCH /links/:id',
     STUDENT,

@@ -6,6 +6,7 @@ import { useJoinedVisit } from '@/hooks/family/useFollowing';
 import { useChosenLink, useLinks } from '@/hooks/family/useLinks';
 import CodeForm from './CodeForm';
 import JoinBanner from './JoinBanner';
+import OtherLiveVisits from './OtherLiveVisits';
 import PendingRequest from './PendingRequest';
 import StudentOverview from './StudentOverview';
 import StudentSwitcher from './StudentSwitcher';
@@ -17,6 +18,7 @@ export default function DashboardScreen() {
   const notices = (
     <>
       {joined && <JoinBanner visit={joined} />}
+      <OtherLiveVisits shown={link} />
       {pending.map((request) => (
         <PendingRequest key={request.id} link={request} />
       ))}

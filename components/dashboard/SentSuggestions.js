@@ -1,16 +1,18 @@
+import { StyleSheet } from 'react-native';
 import SuggestionCard from '@/components/family/SuggestionCard';
 import Tag from '@/components/ui/content/Tag';
-import { suggestionsBy } from '@/core/family';
+import Button from '@/components/ui/controls/Button';
+import { awaitsAnswer } from '@/core/suggestions';
 import { dayText } from '@/core/visits/times';
-import { useRecordsOf } from '@/hooks/records/useRecordsOf';
+import { withdrawSuggestion } from '@/stores/actions/family';
 import ShortList from './ShortList';
 
-const UNANSWERED = { label: 'No answer yet', icon: 'schedule' };
 const OUTCOMES = {
-  pending: UNANSWERED,
+  open: { label: 'No answer yet', icon: 'schedule' },
   accepted: { label: 'Accepted', icon: 'check', tone: 'pro' },
+  visited: { label: 'Visited', icon: 'check', tone: 'pro' },
+  cancelled: { label: 'Canceled', icon: 'event-busy' },
   declined: { label: 'Declined', icon: 'close' },
-  new: UNANSWERED,
   saved: { label: 'Saved to list', icon: 'check', tone: 'pro' },
   dismissed: { label: 'Dismissed', icon: 'close' },
 };
@@ -19,19 +21,15 @@ const UNSENT = {
   failed: { label: 'Not sent', icon: 'error-outline', tone: 'error' },
 };
 
-function describe({ proposedBy, plannedDate }) {
-  if (!proposedBy) return 'Recommendation';
+function describe({ kind, plannedDate }) {
+  if (kind === 'recommendation') return 'Recommendation';
   return plannedDate
     ? `Proposed visit on ${dayText(plannedDate)}`
     : 'Proposed visit';
 }
 
 /** What this parent has proposed and recommended, and what came of it. */
-export default function SentSuggestions({ link }) {
-  const suggestions = suggestionsBy(link.parentId, [
-    ...useRecordsOf('visit'),
-    ...useRecordsOf('recommendation'),
-  ]);
+export default function SentSuggestions({ link, suggestions }) {
   if (suggestions.length === 0) return null;
   return (
     <ShortList title="Your suggestions" items={suggestions}>
@@ -40,14 +38,25 @@ export default function SentSuggestions({ link }) {
           key={sent.id}
           collegeId={sent.collegeId}
           detail={describe(sent)}
-          note={sent.note ?? sent.notes}
+          note={sent.note}
         >
           <Tag
-            {...(UNSENT[sent.syncState] ??
-              OUTCOMES[sent.proposalState ?? sent.state])}
+            {...(UNSENT[sent.syncState] ?? OUTCOMES[sent.outcome])}
+            style={styles.outcome}
           />
+          {awaitsAnswer(sent) && (
+            <Button
+              mode="text"
+              compact
+              onPress={() => withdrawSuggestion(sent, link)}
+            >
+              Withdraw
+            </Button>
+          )}
         </SuggestionCard>
       )}
     </ShortList>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { alignSelf: 'center' } });

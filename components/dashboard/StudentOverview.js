@@ -8,6 +8,7 @@ import ButtonRow from '@/components/ui/layout/ButtonRow';
 import Page from '@/components/ui/layout/Page';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
+import { awaitsAnswer } from '@/core/suggestions';
 import { arrangeVisits } from '@/core/visits/states';
 import { useFollowed } from '@/hooks/family/useFollowing';
 import { useLiveVisit } from '@/hooks/records/useLiveVisit';
@@ -17,15 +18,21 @@ import { workspace } from '@/stores/records';
 import JoinBanner from './JoinBanner';
 import SentSuggestions from './SentSuggestions';
 import ShortList from './ShortList';
+import StudentList from './StudentList';
 import SuggestButtons from './SuggestButtons';
+import { useSuggestions } from './useSuggestions';
 
-/** One student's visits and ranking, beneath `children`. */
+/** One student's visits, list and ranking, beneath `children`. */
 export default function StudentOverview({ link, children }) {
   const { studentName } = link;
   const { isLoaded, failure } = useFollowed();
   const isOnline = useConnection((state) => state.isOnline);
   const live = useLiveVisit();
   const { planned, begun } = arrangeVisits(useRecordsOf('visit'));
+  const suggestions = useSuggestions(link);
+  const hasProposed = suggestions.some(
+    (sent) => sent.kind === 'proposal' && awaitsAnswer(sent)
+  );
 
   if (!isLoaded) {
     return (
@@ -54,7 +61,11 @@ export default function StudentOverview({ link, children }) {
       <ShortList
         title="Planned visits"
         items={planned}
-        empty="Nothing is planned. You can propose a visit."
+        empty={
+          hasProposed
+            ? `Your proposal is waiting for ${studentName}’s answer.`
+            : 'Nothing is planned. You can propose a visit.'
+        }
       >
         {(visit) => <PlannedVisitCard key={visit.id} visit={visit} />}
       </ShortList>
@@ -65,8 +76,9 @@ export default function StudentOverview({ link, children }) {
       >
         {(visit) => <VisitCard key={visit.id} visit={visit} />}
       </ShortList>
-      <SentSuggestions link={link} />
-      <Section title="Ranking" />
+      <SentSuggestions link={link} suggestions={suggestions} />
+      <StudentList studentName={studentName} />
+      <Section title={`${studentName}’s ranking`} />
     </View>
   );
   return <RankingList header={aboveRanking} />;

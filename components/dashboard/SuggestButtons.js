@@ -3,16 +3,31 @@ import CollegePicker from '@/components/shared/college/CollegePicker';
 import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
 import Button from '@/components/ui/controls/Button';
 import { DRAFTS } from '@/constants/StoredKeys';
+import { awaitsAnswer } from '@/core/suggestions';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useChosenLink } from '@/hooks/family/useLinks';
 import { proposeVisit, recommendCollege } from '@/stores/actions/family';
 import { showToast } from '@/stores/ui/messages';
 import RecommendSheet from './RecommendSheet';
+import { useSuggestions } from './useSuggestions';
 
 function ButtonsFor({ link, collegeId: given, ...look }) {
   const [{ kind, collegeId }, setStep] = useState({});
   const { studentId, studentName } = link;
   const close = () => setStep({ collegeId });
+  const unanswered = useSuggestions(link).filter(awaitsAnswer);
+
+  function goTo(step) {
+    const isRepeat = unanswered.some(
+      (sent) => sent.kind === step.kind && sent.collegeId === step.collegeId
+    );
+    if (!isRepeat) return setStep(step);
+    close();
+    showToast(
+      `${studentName} has yet to answer your ${step.kind} for this college. You can withdraw it on your Dashboard.`
+    );
+  }
+
   const sheetFor = (sheetKind, send) => ({
     visible: kind === sheetKind && Boolean(collegeId),
     collegeId,
@@ -33,21 +48,21 @@ function ButtonsFor({ link, collegeId: given, ...look }) {
       <Button
         {...look}
         icon="event"
-        onPress={() => setStep({ kind: 'proposal', collegeId: given })}
+        onPress={() => goTo({ kind: 'proposal', collegeId: given })}
       >
         Propose visit
       </Button>
       <Button
         {...look}
         icon="recommend"
-        onPress={() => setStep({ kind: 'recommendation', collegeId: given })}
+        onPress={() => goTo({ kind: 'recommendation', collegeId: given })}
       >
         Recommend
       </Button>
       <CollegePicker
         visible={Boolean(kind) && !collegeId}
         title="Which college?"
-        onPick={({ id }) => setStep({ kind, collegeId: id })}
+        onPick={({ id }) => goTo({ kind, collegeId: id })}
         onClose={close}
       />
       <PlanVisitSheet

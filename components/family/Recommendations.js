@@ -3,15 +3,11 @@ import Section from '@/components/ui/layout/Section';
 import { isNewRecommendation } from '@/core/family';
 import { byCreation } from '@/core/order';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
-import { answerRecommendation } from '@/stores/actions/family';
-import { showToast } from '@/stores/ui/messages';
+import {
+  dismissRecommendation,
+  saveRecommendation,
+} from '@/stores/actions/family';
 import SuggestionCard from './SuggestionCard';
-
-async function save(recommendation) {
-  if (await answerRecommendation(recommendation, 'saved')) {
-    showToast('Saved to your list');
-  }
-}
 
 /** The recommendations that the student has yet to answer. With none it shows nothing. */
 export default function Recommendations() {
@@ -28,13 +24,13 @@ export default function Recommendations() {
           detail={`From ${recommendation.parentName}`}
           note={recommendation.note}
         >
-          <Button compact onPress={() => save(recommendation)}>
+          <Button compact onPress={() => saveRecommendation(recommendation)}>
             Save to list
           </Button>
           <Button
             mode="outlined"
             compact
-            onPress={() => answerRecommendation(recommendation, 'dismissed')}
+            onPress={() => dismissRecommendation(recommendation)}
           >
             Dismiss
           </Button>

@@ -27,5 +27,5 @@ export const recommendationCreation = recommendationNote.extend({
 });
 
 export const recommendationEdit = edit({
-  state: oneOf('A recommendation’s state', ['saved', 'dismissed']),
+  state: oneOf('A recommendation’s state', ['saved', 'dismissed', 'new']),
 });

@@ -35,6 +35,9 @@ const SHAPES = {
     endedAt: instant.nullable(),
     proposedBy: uuid.nullable(),
     proposedByName: displayName.nullish(),
+    proposal: z
+      .object({ plannedDate: calendarDate.nullable(), notes: words })
+      .nullish(),
     proposalState: z.enum(['none', 'pending', 'accepted', 'declined']),
     createdAt: instant,
   },

@@ -36,7 +36,11 @@ export const visitCreation = edit({
 
 export const visitEdit = edit({
   state: oneOf('A visit’s state', VISIT_STATES).optional(),
-  proposalState: oneOf('An answer', ['accepted', 'declined']).optional(),
+  proposalState: oneOf('An answer', [
+    'accepted',
+    'declined',
+    'pending',
+  ]).optional(),
   wasPlanned: z.boolean().optional(),
   ...visitDetails,
 });

@@ -10,7 +10,11 @@ async function withdrawRecord(account, row) {
     await account.erase(row);
   } else if (row.record.proposalState === 'accepted') {
     // A proposal that the student took up is the student's own visit.
-    await account.overrule(row, { proposedBy: null, proposedByName: null });
+    await account.overrule(row, {
+      proposedBy: null,
+      proposedByName: null,
+      proposal: null,
+    });
   } else {
     await deleteVisit(account, row);
   }

@@ -6,7 +6,8 @@ import { requireRole } from '../access.js';
 import { HOUR_MS } from '../clock.js';
 import { throttle } from '../throttle.js';
 import { createInvite, listInvites } from './invites.js';
-import { listLinks, moveLink, requestLink } from './links.js';
+import { moveLink, requestLink } from './links.js';
+import { listLinksWithLiveVisits } from './liveVisits.js';
 
 const NEW_CODES = { limit: 20, windowMs: HOUR_MS };
 const GUESSES_BY_ACCOUNT = { limit: 10, windowMs: HOUR_MS / 4 };
@@ -53,7 +54,7 @@ export default async function linkRoutes(app) {
   app.get(
     '/links',
     { schema: { summary: 'The caller’s pending and active links' } },
-    async ({ user }) => ({ items: await listLinks(app.db, user) })
+    async ({ user }) => ({ items: await listLinksWithLiveVisits(app.db, user) })
   );
 
   app.patch(

@@ -1,18 +1,24 @@
 import { z } from 'zod';
-import { listEntryOnSaving, newRecommendation } from '../../core/family.js';
+import {
+  isNewRecommendation,
+  listEntryOnSaving,
+  newRecommendation,
+} from '../../core/family.js';
 import {
   recommendationCreation,
   recommendationEdit,
 } from '../../core/schemas/family.js';
 import { uuid } from '../../core/schemas/fields.js';
-import { findVisibleRow, requireRole } from '../access.js';
+import { findVisibleRow, requireRole, requireSuggester } from '../access.js';
 import { editTime, now } from '../clock.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { existing } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
+import { alreadyAnswered, requireNoRepeat } from './suggestions.js';
 import { writeForStudent } from './writeForStudent.js';
 
 const TYPE = 'recommendation';
+const idParams = z.object({ id: uuid });
 
 async function answer(account, row, { state, updatedAt }) {
   const at = editTime(updatedAt);
@@ -42,6 +48,7 @@ export default async function recommendationRoutes(app) {
         await requireUnusedId(account, user, TYPE, body.id);
         const at = now();
         const record = newRecommendation(body, { parent: user, at });
+        await requireNoRepeat(account, user, TYPE, record);
         return account.create(TYPE, record, { authorId: user.id, at });
       });
     }
@@ -51,8 +58,8 @@ export default async function recommendationRoutes(app) {
     '/recommendations/:id',
     {
       schema: {
-        summary: 'Dismiss a recommendation, or save its college to the list',
-        params: z.object({ id: uuid }),
+        summary: 'Save a recommendation’s college, dismiss it, or undo that',
+        params: idParams,
         body: recommendationEdit,
       },
     },
@@ -62,6 +69,27 @@ export default async function recommendationRoutes(app) {
         const row = await findVisibleRow(account.db, user, TYPE, params.id);
         return answer(account, existing(row), body);
       });
+    }
+  );
+
+  app.delete(
+    '/recommendations/:id',
+    {
+      schema: {
+        summary: 'Withdraw a recommendation that has no answer',
+        params: idParams,
+      },
+    },
+    async ({ user, params: { id } }, reply) => {
+      const sent = await findVisibleRow(app.db, user, TYPE, id);
+      requireSuggester(user, sent);
+      await writeForStudent(app, user, sent.ownerId, async (account) => {
+        const row = await account.find(TYPE, id);
+        if (row.record && !isNewRecommendation(row.record))
+          throw alreadyAnswered();
+        await account.erase(row);
+      });
+      return reply.code(204).send();
     }
   );
 }

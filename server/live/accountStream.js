@@ -1,6 +1,6 @@
 import { isActiveLink } from '../../core/family.js';
 import { describeUser } from '../auth/users.js';
-import { listLinks } from '../family/links.js';
+import { listLinksWithLiveVisits } from '../family/liveVisits.js';
 
 /**
  * Says when there is something to pull, and nothing of what: `accountIds` are
@@ -12,7 +12,7 @@ export async function openAccountStream(db, connection) {
 
   async function look() {
     const account = JSON.stringify(describeUser(await requireSession()));
-    const links = await listLinks(db, user);
+    const links = await listLinksWithLiveVisits(db, user);
     const students = links.filter(isActiveLink).map((link) => link.studentId);
     const visible = [user.id, ...students];
     watch(visible);

@@ -4,7 +4,7 @@ import { indexRecords } from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { visitCreation, visitEdit } from '../../core/schemas/visits.js';
 import { findVisibleRow, maySeeType, requireOwner } from '../access.js';
-import { proposeVisit } from '../family/proposals.js';
+import { proposeVisit, withdrawProposal } from '../family/proposals.js';
 import { existing, findRows } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
 import { createVisit, deleteVisit, editVisit } from './lifecycle.js';
@@ -56,13 +56,16 @@ export default async function visitRoutes(app) {
     '/visits/:id',
     {
       schema: {
-        summary: 'Edit, start, end or cancel a visit',
+        summary: 'Edit, start, end or cancel a visit, or withdraw a proposal',
         params,
         body: visitEdit,
       },
     },
     ({ user, params: { id }, body }) =>
       writeVisit(app, user, id, (account, row) => {
+        if (user.role === 'parent' && body.state === 'cancelled') {
+          return withdrawProposal(account, user, existing(row));
+        }
         requireOwner(user, row);
         return editVisit(account, existing(row), body);
       })

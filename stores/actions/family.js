@@ -69,7 +69,44 @@ const answerProposal = ({ id }, proposalState) =>
 export const acceptProposal = (visit) =>
   requestAllowance('visitPlan') && answerProposal(visit, 'accepted');
 
-export const declineProposal = (visit) => answerProposal(visit, 'declined');
+export async function declineProposal(visit) {
+  if (!(await answerProposal(visit, 'declined'))) return;
+  showToast('Proposal declined', {
+    label: 'Undo',
+    onPress: () => answerProposal(visit, 'pending'),
+  });
+}
 
-export const answerRecommendation = ({ id }, state) =>
+const answerRecommendation = ({ id }, state) =>
   write(operations.answerRecommendation, { id, state });
+
+export async function saveRecommendation(recommendation) {
+  if (await answerRecommendation(recommendation, 'saved')) {
+    showToast('Saved to your list');
+  }
+}
+
+export async function dismissRecommendation(recommendation) {
+  if (!(await answerRecommendation(recommendation, 'dismissed'))) return;
+  showToast('Recommendation dismissed', {
+    label: 'Undo',
+    onPress: () => answerRecommendation(recommendation, 'new'),
+  });
+}
+
+const WITHDRAWALS = {
+  proposal: operations.withdrawProposal,
+  recommendation: operations.withdrawRecommendation,
+};
+
+/** Takes one of `suggestionsBy`, and the link that it was sent through. */
+export async function withdrawSuggestion({ kind, id, collegeId }, link) {
+  const { studentId, studentName } = link;
+  const agreed = await askToConfirm({
+    title: `Withdraw your ${kind}?`,
+    message: `${studentName} will stop being asked to answer it.`,
+    confirmLabel: `Withdraw ${kind}`,
+    destructive: true,
+  });
+  if (agreed) await write(WITHDRAWALS[kind], { id, studentId, collegeId });
+}

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { suggestionsBy } from '../../../core/suggestions.js';
 import {
+  connect,
+  followStudents,
   linkFamily,
   propose,
   recommend,
@@ -14,6 +17,11 @@ after(server.stop);
 
 const overview = (user, student) =>
   succeeded(user.get(`/students/${student.id}`));
+
+const outcomes = async (parent, student) =>
+  suggestionsBy(parent.id, await overview(parent, student)).map(
+    ({ outcome }) => outcome
+  );
 
 test('a proposal starts only once the student has accepted it', async () => {
   const { student, parent } = await startFamily(server);
@@ -48,6 +56,101 @@ test('a declined proposal stays declined, and the parent sees it', async () => {
   }
   const [visit] = (await overview(parent, student)).visits;
   assert.equal(visit.proposalState, 'declined');
+});
+
+test('a decline and a dismissal can be undone, and an acceptance cannot', async () => {
+  const { student, parent } = await startFamily(server);
+  const { id } = await succeeded(propose(parent, student));
+  const answer = (proposalState) =>
+    student.patch(`/visits/${id}`, { proposalState });
+  for (const state of ['declined', 'pending', 'accepted']) {
+    assert.equal((await succeeded(answer(state))).proposalState, state);
+  }
+  assert.equal((await answer('pending')).status, 422);
+
+  const sent = await succeeded(recommend(parent, student));
+  for (const state of ['dismissed', 'new']) {
+    await succeeded(student.patch(`/recommendations/${sent.id}`, { state }));
+  }
+  assert.deepEqual(await outcomes(parent, student), ['open', 'accepted']);
+});
+
+test('a parent’s own words outlast the student’s edit and cancellation', async () => {
+  const { student, parent } = await startFamily(server);
+  const plan = { plannedDate: '2027-04-10', notes: 'Tour at ten' };
+  const { id } = await succeeded(propose(parent, student, plan));
+  for (const body of [
+    { proposalState: 'accepted' },
+    { plannedDate: '2027-05-01', notes: 'Mine' },
+    { state: 'cancelled' },
+  ]) {
+    await succeeded(student.patch(`/visits/${id}`, body));
+  }
+  const shown = (records) => {
+    const [{ plannedDate, note, outcome }] = suggestionsBy(parent.id, records);
+    return [plannedDate, note, outcome];
+  };
+  const records = await overview(parent, student);
+  assert.deepEqual(shown(records), ['2027-04-10', 'Tour at ten', 'cancelled']);
+
+  // Release 0.1.0 kept no copy of what was proposed.
+  delete records.visits[0].proposal;
+  assert.deepEqual(shown(records), [undefined, undefined, 'cancelled']);
+});
+
+test('an unanswered suggestion is not sent twice, and only its sender withdraws it', async () => {
+  const { student, parent } = await startFamily(server);
+  const other = await server.signUp({ role: 'parent' });
+  await linkFamily(other, student);
+  const cancel = (user, { id }) =>
+    user.patch(`/visits/${id}`, { state: 'cancelled' });
+  const remove = (user, { id }) =>
+    user.call('DELETE', `/recommendations/${id}`);
+
+  for (const [send, withdraw, answer] of [
+    [propose, cancel, ['visits', { proposalState: 'declined' }]],
+    [recommend, remove, ['recommendations', { state: 'dismissed' }]],
+  ]) {
+    const first = await succeeded(send(parent, student));
+    assert.equal((await send(parent, student)).body.error, 'already_suggested');
+    await succeeded(send(other, student));
+    assert.equal((await withdraw(other, first)).status, 403);
+    await succeeded(withdraw(parent, first));
+    await succeeded(withdraw(parent, first));
+
+    const second = await succeeded(send(parent, student));
+    await succeeded(student.patch(`/${answer[0]}/${second.id}`, answer[1]));
+    assert.equal((await withdraw(parent, second)).status, 422);
+  }
+  assert.deepEqual(await outcomes(parent, student), ['dismissed', 'declined']);
+});
+
+test('a proposal accepted offline stands, though it was withdrawn meanwhile', async () => {
+  const { student, parent } = await startFamily(server);
+  const path = `/visits/${(await succeeded(propose(parent, student))).id}`;
+  await succeeded(parent.patch(path, { state: 'cancelled' }));
+  const visit = await succeeded(
+    student.patch(path, { proposalState: 'accepted' })
+  );
+  assert.equal(visit.state, 'planned');
+});
+
+test('a parent of several hears whose visit is live', async () => {
+  const parent = await server.signUp({ role: 'parent' });
+  const [, second] = await followStudents(server, parent, 2);
+  const { socket, next } = await connect(server, '/live', parent);
+  await next();
+  const liveVisits = async () =>
+    (await succeeded(parent.get('/links'))).items.map((link) => link.liveVisit);
+
+  const { id, collegeId } = await addVisit(second);
+  assert.equal((await next()).links, true);
+  assert.deepEqual(await liveVisits(), [null, { id, collegeId }]);
+
+  await succeeded(second.patch(`/visits/${id}`, { state: 'completed' }));
+  assert.equal((await next()).links, true);
+  assert.deepEqual(await liveVisits(), [null, null]);
+  socket.close();
 });
 
 test('only a parent proposes, and only a plan', async () => {

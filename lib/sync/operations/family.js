@@ -26,6 +26,20 @@ export function proposeVisit(fields, { user, at }) {
 export const answerProposal = ({ id, proposalState }, context) =>
   visitPatch('Answer to a proposal', id, { proposalState }, context);
 
+export const withdrawProposal = ({ id, studentId }, context) => ({
+  ...visitPatch('Withdrawn proposal', id, { state: 'cancelled' }, context),
+  studentId,
+});
+
+export const withdrawRecommendation = ({ id, studentId, collegeId }) => ({
+  label: 'Withdrawn recommendation',
+  studentId,
+  collegeId,
+  subject: id,
+  request: { method: 'DELETE', path: `/recommendations/${id}` },
+  changes: [{ type: 'recommendation', id, record: null }],
+});
+
 /** Takes `{id, studentId, collegeId, note}`. */
 export function recommendCollege(body, { user, at }) {
   const { id, studentId, collegeId, note } = body;

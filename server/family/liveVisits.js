@@ -1,0 +1,31 @@
+import { isActiveLink } from '../../core/family.js';
+import { findLiveVisit } from '../../core/visits/states.js';
+import { maySeeRow } from '../access.js';
+import { findRows } from '../records/read.js';
+import { listLinks } from './links.js';
+
+async function liveVisitOf(db, parent, ownerId) {
+  const rows = await findRows(db, { ownerId, type: 'visit' });
+  const visit = findLiveVisit(
+    rows.filter((row) => maySeeRow(parent, row)).map(({ record }) => record)
+  );
+  return visit ? { id: visit.id, collegeId: visit.collegeId } : null;
+}
+
+/**
+ * A user's links. A device holds one student's records at a time, so for a
+ * parent who follows several, each active link also has its `liveVisit`.
+ */
+export async function listLinksWithLiveVisits(db, user) {
+  const links = await listLinks(db, user);
+  if (user.role !== 'parent' || links.filter(isActiveLink).length < 2) {
+    return links;
+  }
+  return Promise.all(
+    links.map(async (link) =>
+      isActiveLink(link)
+        ? { ...link, liveVisit: await liveVisitOf(db, user, link.studentId) }
+        : link
+    )
+  );
+}
