@@ -1,4 +1,8 @@
-import { followStudents, newCode } from '../__tests__/support/family.js';
+import {
+  followStudents,
+  linkFamily,
+  newCode,
+} from '../__tests__/support/family.js';
 import { photoBytes } from '../__tests__/support/server.js';
 import {
   addNote,
@@ -26,6 +30,7 @@ import {
 import { expect, test } from './support/fixtures.js';
 
 const PARENT_AMBER = 'rgb(138, 75, 0)';
+const SECOND_PARENT_PURPLE = 'rgb(131, 48, 157)';
 
 async function enterCode(page, code) {
   await page.getByLabel('Invite code').fill(code);
@@ -73,14 +78,46 @@ test('Acceptance 5: Invite code, then a proposal and a recommendation', async ({
   await button(parent, 'Send recommendation').click();
   await expect(shown(parent, 'No answer yet')).toHaveCount(2);
 
+  await expect(shown(parent, /Nothing is planned/)).toHaveCount(0);
+  await button(parent, 'Recommend').click();
+  await pickCollege(parent, 'Alderbrook State University');
+  await expect(
+    shown(parent, /yet to answer your recommendation/)
+  ).toBeVisible();
+
   await expect(shown(student, 'Close to home')).toBeVisible();
+  await button(student, 'Dismiss').click();
+  await expect(shown(parent, 'Dismissed')).toBeVisible();
+  await button(student, 'Undo').click();
   await button(student, 'Save to list').click();
   await tab(student, 'Visits').click();
+  await button(student, 'Decline').click();
+  await expect(shown(parent, 'Declined')).toBeVisible();
+  await button(student, 'Undo').click();
   await button(student, 'Accept').click();
   await expect(shown(parent, 'Saved to list')).toBeVisible();
   await expect(shown(parent, 'Accepted')).toBeVisible();
   await expect(parent.getByTestId('ranking-row')).toContainText('Alderbrook');
   await expectAccessible(parent);
+
+  await button(parent, 'Recommend').click();
+  await pickCollege(parent, 'Wrenfield College');
+  await button(parent, 'Send recommendation').click();
+  await tab(student, 'Family').click();
+  await expect(button(student, 'Dismiss')).toBeVisible();
+  await button(parent, 'Withdraw').click();
+  await button(parent, 'Withdraw recommendation').click();
+  await expect(button(student, 'Dismiss')).toHaveCount(0);
+
+  await expect(shown(parent, 'Sam Student’s list')).toBeVisible();
+  await parent
+    .getByRole('group', { name: 'Like' })
+    .getByRole('link', { name: /Alderbrook/ })
+    .click();
+  await expect(parent).toHaveURL(/college/);
+  await student.goto(parent.url());
+  await expect(shown(student, 'Recommended by Pat Guardian')).toBeVisible();
+  await expect(shown(student, 'Close to home')).toBeVisible();
 });
 
 test('Acceptance 6: Parent link limit, and the switcher', async ({
@@ -108,7 +145,12 @@ test('Acceptance 6: Parent link limit, and the switcher', async ({
   await expect(note).toHaveValue('');
   await parent.keyboard.press('Escape');
 
-  await switcher(parent, 'Student 5').click();
+  await addVisit(students[1]);
+  await expect(shown(parent, /Student 2 is visiting/)).toBeVisible();
+  await button(parent, 'Switch to Student 2').click();
+  await expect(button(parent, 'Join live visit')).toBeVisible();
+
+  await switcher(parent, 'Student 2').click();
   await parent.getByRole('button', { name: /^Link a student/ }).click();
   await enterCode(parent, await newCode(await server.signUp()));
   await expect(shown(parent, 'Limit of 5 students')).toBeVisible();
@@ -158,6 +200,7 @@ test('A shared feed stays in order, holds still, and outlasts a dropped download
   openDevice,
 }) => {
   const {
+    student,
     parent,
     visit,
     studentPage: page,
@@ -191,6 +234,19 @@ test('A shared feed stays in order, holds still, and outlasts a dropped download
   await expect(shown(page, 'Stop 1.')).toBeInViewport();
   await addProNote(page, 'My own');
   await expect(shown(page.getByTestId('feed'), 'My own')).toBeInViewport();
+
+  const other = await server.signUp({
+    role: 'parent',
+    displayName: 'Phil Guardian',
+  });
+  await linkFamily(other, student);
+  await addNote(other, visit, { text: 'Same initials' });
+  const latest = entries(page).filter({ hasText: 'Same initials' });
+  await expect(latest).toContainText('Phil Guardian');
+  await expect(latest.getByRole('img', { name: /^By/ })).toHaveCSS(
+    'background-color',
+    SECOND_PARENT_PURPLE
+  );
 });
 
 test('Acceptance 11: Revoke link', async ({ server, openDevice }) => {

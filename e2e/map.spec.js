@@ -26,6 +26,9 @@ test('Acceptance 10: Map filter', async ({ server, openDevice }) => {
   await tab(page, 'Map').click();
   await expect(pins(page)).toHaveCount(3);
   await expect(page.getByTestId('map-mark').first()).toBeVisible();
+  for (const pin of await pins(page).all()) {
+    await expect(pin).toBeInViewport({ ratio: 1 });
+  }
   const shapes = await pins(page)
     .locator('path')
     .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')));
