@@ -2,8 +2,10 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { isSqlite } from '../db/dialects.js';
 import { lastMigration } from '../db/migrate.js';
-import { fileName, IMAGE_SIZES } from '../media/images.js';
+import { readTable } from '../db/readTable.js';
+import { fileNamesOf, IMAGE_SIZES } from '../media/images.js';
 import { folderStore } from '../media/stores.js';
 import {
   listTables,
@@ -15,6 +17,7 @@ import {
 
 // These grant access, and a restore must revive none.
 const LEFT_OUT = ['sessions', 'invites', 'throttles'];
+const MAX_SNAPSHOTS = 5;
 
 async function writeTable(snapshot, folder, table) {
   const path = tablePath(folder, table);
@@ -22,7 +25,7 @@ async function writeTable(snapshot, folder, table) {
   let count = 0;
   await pipeline(
     async function* lines() {
-      for await (const row of snapshot.selectFrom(table).selectAll().stream()) {
+      for await (const row of readTable(snapshot, table)) {
         count += 1;
         yield rowToLine(row);
       }
@@ -41,14 +44,14 @@ async function photoKeys(db) {
   return photos.map(({ key }) => key);
 }
 
-async function writeTables({ db, config }, folder) {
+async function writeTables(db, folder) {
   const tables = (await listTables(db)).filter(
     (name) => !LEFT_OUT.includes(name)
   );
   // SQLite gives every transaction one snapshot. PostgreSQL must be asked.
-  const transaction = config.DATABASE_URL
-    ? db.transaction().setIsolationLevel('repeatable read')
-    : db.transaction();
+  const transaction = isSqlite(db)
+    ? db.transaction()
+    : db.transaction().setIsolationLevel('repeatable read');
 
   return transaction.execute(async (snapshot) => {
     const rows = {};
@@ -58,22 +61,54 @@ async function writeTables({ db, config }, folder) {
   });
 }
 
-async function copyPhotos({ db, media }, folder, keys) {
+/** Keeps the backup's folder of photos to one list of keys. */
+function createPhotoCopier(media, folder) {
   const copies = folderStore(mediaPath(folder));
-  const files = [];
-  const absent = new Set();
-  for (const key of keys) {
-    for (const name of IMAGE_SIZES.map((size) => fileName(key, size))) {
-      const bytes = await media.get(name);
-      if (bytes) {
-        await copies.put(name, bytes);
-        files.push({ name, bytes: bytes.length });
-      } else absent.add(key);
+  const filesByKey = new Map();
+
+  async function copy(key) {
+    const names = fileNamesOf(key);
+    const images = await Promise.all(names.map((name) => media.get(name)));
+    if (images.includes(null)) return;
+    const files = [];
+    for (const [index, name] of names.entries()) {
+      await copies.put(name, images[index]);
+      files.push({ name, bytes: images[index].length });
+    }
+    filesByKey.set(key, files);
+  }
+
+  return async function copyOnly(keys) {
+    for (const key of keys) if (!filesByKey.has(key)) await copy(key);
+    const wanted = new Set(keys);
+    for (const key of filesByKey.keys()) {
+      if (wanted.has(key)) continue;
+      for (const name of fileNamesOf(key)) await copies.remove(name);
+      filesByKey.delete(key);
+    }
+    return {
+      files: [...filesByKey.values()].flat(),
+      absent: keys.filter((key) => !filesByKey.has(key)),
+    };
+  };
+}
+
+/**
+ * A snapshot can't keep a photo's files from being deleted. So photos are
+ * copied first, which leaves few for afterwards, and the snapshot is taken
+ * again if one of those few has gone.
+ */
+async function copyOneMoment({ db, media }, folder) {
+  const copyOnly = createPhotoCopier(media, folder);
+  await copyOnly(await photoKeys(db));
+  for (let attempt = 1; ; attempt += 1) {
+    const { rows, keys } = await writeTables(db, folder);
+    const { files, absent } = await copyOnly(keys);
+    const current = new Set(await photoKeys(db));
+    if (absent.every((key) => current.has(key)) || attempt === MAX_SNAPSHOTS) {
+      return { rows, files, lost: absent.length };
     }
   }
-  // One that its owner has deleted since the snapshot is not lost.
-  const lost = (await photoKeys(db)).filter((key) => absent.has(key));
-  return { files, lost: lost.length };
 }
 
 /** Copies one moment of the installation into a new folder, while it runs. */
@@ -84,9 +119,7 @@ export async function backUp(services, folder) {
       `${folder} is not empty. Name a new folder for each backup.`
     );
   }
-  const { rows, keys } = await writeTables(services, folder);
-
-  const { files, lost } = await copyPhotos(services, folder, keys);
+  const { rows, files, lost } = await copyOneMoment(services, folder);
 
   const manifest = { migration: await lastMigration(), rows, files };
   await writeFile(manifestPath(folder), JSON.stringify(manifest), {
@@ -94,7 +127,7 @@ export async function backUp(services, folder) {
   });
   return {
     accounts: rows.users,
-    photos: Math.floor(files.length / IMAGE_SIZES.length),
+    photos: files.length / IMAGE_SIZES.length,
     lost,
   };
 }

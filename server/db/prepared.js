@@ -1,3 +1,5 @@
+import { isSqlite } from './dialects.js';
+
 const statementNames = new Map();
 
 /** The name that a connection keeps this SQL under, if `prepared` compiled it. */
@@ -21,15 +23,14 @@ export function prepared(build) {
   const compiled = new Map();
 
   return async function run(db, values) {
-    const executor = db.getExecutor();
     const names = Object.keys(values);
-    const key = `${executor.adapter.constructor.name} ${names}`;
+    const key = `${isSqlite(db)} ${names}`;
     if (!compiled.has(key)) compiled.set(key, compile(db, build, names));
 
     const query = compiled.get(key);
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? values[value.description] : value
     );
-    return (await executor.executeQuery({ ...query, parameters })).rows;
+    return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }

@@ -1,5 +1,5 @@
 import { forbidden, notPossible } from '../errors.js';
-import { fileName, IMAGE_SIZES } from './images.js';
+import { fileNamesOf } from './images.js';
 
 const PURGED_AT_ONCE = 16;
 
@@ -33,9 +33,7 @@ export async function attachMedia(account, user, key, recordType, recordId) {
 export async function purgeMedia({ db, media }, keys) {
   for (let start = 0; start < keys.length; start += PURGED_AT_ONCE) {
     const batch = keys.slice(start, start + PURGED_AT_ONCE);
-    const names = batch.flatMap((key) =>
-      IMAGE_SIZES.map((size) => fileName(key, size))
-    );
+    const names = batch.flatMap(fileNamesOf);
     await Promise.all(names.map((name) => media.remove(name)));
     await db.deleteFrom('media').where('key', 'in', batch).execute();
   }
