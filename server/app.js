@@ -20,6 +20,7 @@ import { describeApi } from './openapi.js';
 import rankingRoutes from './ranking/routes.js';
 import { limitRates } from './rateLimits.js';
 import syncRoutes from './records/routes.js';
+import { startUpkeep } from './upkeep.js';
 import entryRoutes from './visits/entryRoutes.js';
 import reflectRoutes from './visits/reflectRoutes.js';
 import visitRoutes from './visits/routes.js';
@@ -83,6 +84,7 @@ export async function buildApp(
 
   if (onRoute) app.addHook('onRoute', onRoute);
   app.addHook('onClose', close);
+  startUpkeep(app);
   await configureHttp(app);
   await acceptSockets(app);
   app.addHook('onRequest', authenticate);

@@ -6,6 +6,7 @@ import { createCatalogue } from './catalogue/service.js';
 import { connect, sqlitePath } from './db/connect.js';
 import { createSharedEvents } from './db/sharedEvents.js';
 import { IN_MEMORY } from './db/sqlite.js';
+import { createEraser } from './erasure/eraser.js';
 import { createEvents } from './events.js';
 import { bucketStore } from './media/bucketStore.js';
 import { folderStore, memoryStore } from './media/stores.js';
@@ -41,6 +42,7 @@ export async function openServices(config, { inMemory = false } = {}) {
     media,
     catalogue,
     commitInBatch,
+    eraseDeleted: createEraser(db),
     findUserByToken,
     close,
   };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, readFile } from 'node:fs/promises';
 import { now } from '../clock.js';
 import { migrate, rebuildAt } from '../db/migrate.js';
-import { checkBucket } from '../media/bucketStore.js';
+import { checkMediaStore } from '../media/checkStore.js';
 import { IMAGE_SIZES } from '../media/images.js';
 import { folderStore } from '../media/stores.js';
 import {
@@ -85,7 +85,7 @@ export async function restore({ config, db, media }, folder) {
     );
   }
 
-  await checkBucket({ config, media });
+  await checkMediaStore({ config, media });
   await rebuildAt(db, migration, await listTables(db));
   await copyPhotos(media, folder, files);
   await db.transaction().execute(async (transaction) => {

@@ -5,15 +5,14 @@ import { mediaKey, oneOf } from '../../core/schemas/fields.js';
 import { requireMediaViewer } from '../access.js';
 import { requireRoomForPhoto } from '../capacity.js';
 import { now } from '../clock.js';
-import { invalid, notFound, tooLarge } from '../errors.js';
-import { findMedia } from './attachments.js';
+import { invalid, notFound, tooLarge, unauthorized } from '../errors.js';
+import { findMedia, purgeMedia } from './attachments.js';
 import {
   fileName,
   IMAGE_SIZES,
   MAX_UPLOAD_BYTES,
   renderSizes,
 } from './images.js';
-import { sweepRegularly } from './sweep.js';
 
 async function readUpload(request) {
   try {
@@ -28,8 +27,21 @@ async function readUpload(request) {
   throw tooLarge(`A photo can be up to ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
 }
 
+/** An account deleted during an upload could not remove files that came later. */
+async function discardIfOwnerless(app, key) {
+  const uploader = await app.db
+    .selectFrom('media')
+    .innerJoin('users', 'users.id', 'media.uploaderId')
+    .select('users.id')
+    .where('media.key', '=', key)
+    .where('media.state', '=', 'uploaded')
+    .executeTakeFirst();
+  if (uploader) return;
+  await purgeMedia(app, [key]);
+  throw unauthorized('Sign in to continue.');
+}
+
 export default async function mediaRoutes(app) {
-  sweepRegularly(app);
   await app.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 },
   });
@@ -63,6 +75,7 @@ export default async function mediaRoutes(app) {
           app.media.put(fileName(key, size), bytes)
         )
       );
+      await discardIfOwnerless(app, key);
       reply.code(201);
       return { mediaKey: key };
     }
