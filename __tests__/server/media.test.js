@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { fileName } from '../../server/media/images.js';
+import { fileName, renderSizes } from '../../server/media/images.js';
 import { photoBytes, startServer } from '../support/server.js';
 import { addPhoto, addVisit } from '../support/visits.js';
 
@@ -38,6 +39,40 @@ test('what is not a whole photo is refused', async () => {
   for (const bytes of ['', 'plain text', svg, whole.subarray(0, 900)]) {
     assert.equal((await student.upload(Buffer.from(bytes))).status, 400);
   }
+});
+
+const interlacedPng = (width, height) =>
+  sharp({ create: { width, height, channels: 4, background: '#1456b8' } })
+    .toColorspace('rgb16')
+    .png({ progressive: true, compressionLevel: 1 })
+    .toBuffer();
+
+test('large photos are decoded one at a time, and hold up no small one', async () => {
+  const [large, small] = [await interlacedPng(2400, 1600), await photoBytes()];
+  let mostAtOnce = 0;
+  const count = () =>
+    (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process));
+  const counting = setInterval(count, 1);
+  const finished = [];
+  await Promise.all(
+    [large, large, large, large, small].map((bytes) =>
+      renderSizes(bytes).then(() => finished.push(bytes))
+    )
+  ).finally(() => clearInterval(counting));
+
+  assert.ok(mostAtOnce <= 2, `${mostAtOnce} at once`);
+  assert.notEqual(finished.at(-1), small);
+});
+
+test('an interlaced photo too large to hold in memory is refused unread', async () => {
+  const bytes = await interlacedPng(8, 8);
+  // The header's width, height and checksum.
+  bytes.writeUInt32BE(7000, 16);
+  bytes.writeUInt32BE(7000, 20);
+  bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
+  const { status, body } = await student.upload(bytes);
+  assert.equal(status, 413);
+  assert.match(body.message, /interlaced/);
 });
 
 test('only its uploader attaches a photo, and a lost key says so', async () => {

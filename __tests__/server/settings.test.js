@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { rm, writeFile } from 'node:fs/promises';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -30,6 +30,23 @@ test('a wrong setting stops the server, and is named', async (t) => {
     { DATABASE_URL: `postgres://user:secret@${host}/tracker` },
     /^(?!.*secret).*DATABASE_URL.*ECONNREFUSED/
   );
+});
+
+test('storage that cannot be written to stops the server, and is named', async (t) => {
+  const { settings, remove } = await createInstallation({ embedded: true });
+  t.after(remove);
+  const refuses = (stderr) =>
+    assert.rejects(runCli(settings, 'serve'), { stderr });
+
+  await writeFile(join(settings.DATA_DIR, 'media'), '');
+  await refuses(/store photos in DATA_DIR.*media/);
+
+  // Root ignores a file's mode. This byte of its header binds every user.
+  const WRITE_VERSION_AT = 18;
+  const file = await open(join(settings.DATA_DIR, 'tracker.sqlite'), 'r+');
+  await file.write(Buffer.of(3), 0, 1, WRITE_VERSION_AT);
+  await file.close();
+  await refuses(/Can’t write to .*tracker\.sqlite/);
 });
 
 test('a backup that cannot find the photos does not pass for whole', async (t) => {
