@@ -1,9 +1,11 @@
-// Metro defers named imports only, and components are default ones. With this a
-// browser runs no module, sheets and all, until something first uses it.
-const web = { disableImportExportTransform: false, lazyImports: () => true };
+const PLUGINS = {
+  // Bundles only the parts of Paper that are imported.
+  production: ['react-native-paper/babel'],
+  // Jest can't follow an import() as Metro does.
+  test: ['@babel/plugin-transform-dynamic-import'],
+};
 
 module.exports = (api) => ({
-  presets: [['babel-preset-expo', { web }]],
-  // Bundles only the parts of Paper that are imported.
-  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
+  presets: ['babel-preset-expo'],
+  plugins: PLUGINS[api.env()] ?? [],
 });

@@ -1,3 +1,9 @@
+import { Platform } from 'react-native';
+
+/** `onPhone` is for Android's Back. A browser's must retrace every step. */
+export const backBehavior = (onPhone) =>
+  Platform.OS === 'web' ? 'fullHistory' : onPhone;
+
 const EXPLORE = { name: 'explore', label: 'Explore', icon: 'search' };
 
 export const TABS_BY_ROLE = {

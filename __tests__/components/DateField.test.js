@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import DateField from '@/components/ui/forms/DateField';
 import { THEMES } from '@/hooks/screen/useAppTheme';
@@ -10,25 +10,29 @@ jest.mock(
 
 beforeEach(() => jest.useFakeTimers());
 
-function openField(props, shownAs) {
+async function openField(props, shownAs) {
   const onChangeText = jest.fn();
   render(
     <PaperProvider theme={THEMES.light}>
       <DateField label="When" onChangeText={onChangeText} {...props} />
     </PaperProvider>
   );
-  fireEvent.press(screen.getByRole('button', { name: `When, ${shownAs}` }));
+  expect(screen.getByLabelText('When')).toHaveDisplayValue(shownAs);
+  await act(async () => fireEvent.press(screen.getByRole('button')));
   return onChangeText;
 }
 
-test('a phone’s calendar gives back the day that it shows', () => {
-  const onChange = openField({ value: '2027-03-14' }, 'Sun, Mar 14, 2027');
+test('a phone’s calendar gives back the day that it shows', async () => {
+  const onChange = await openField(
+    { value: '2027-03-14' },
+    'Sun, Mar 14, 2027'
+  );
   fireEvent.press(screen.getByText('Save'));
   expect(onChange).toHaveBeenCalledWith('2027-03-14');
 });
 
-test('a phone’s clock gives back the time that it shows', () => {
-  const onChange = openField({ mode: 'time', value: '14:05' }, '2:05 PM');
+test('a phone’s clock gives back the time that it shows', async () => {
+  const onChange = await openField({ mode: 'time', value: '14:05' }, '2:05 PM');
   fireEvent.press(screen.getByText('Ok'));
   expect(onChange).toHaveBeenCalledWith('14:05');
 });

@@ -8,6 +8,7 @@ import SearchField from '@/components/ui/forms/SearchField';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useToastRoom } from '@/stores/ui/messages';
 import FilterBar from './FilterBar';
 import NoMatches from './NoMatches';
 import PricePrompt from './PricePrompt';
@@ -22,6 +23,7 @@ const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 function Results({ search, onClearText, onFile }) {
   const { items, view } = search;
   const isBrowsing = search.q === '' && search.chosen.length === 0;
+  const toastRoom = useToastRoom();
   const list = useRef(null);
   const offset = useRef(0);
 
@@ -51,6 +53,7 @@ function Results({ search, onClearText, onFile }) {
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
       }}
+      contentContainerStyle={toastRoom}
       keyboardDismissMode={KEYBOARD_DISMISSAL}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={

@@ -13,6 +13,7 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { KEPT } from '@/constants/StoredKeys';
 import { LIST_SORTS } from '@/core/list';
 import { useKeptState } from '@/hooks/records/useKeptState';
+import { useToastRoom } from '@/stores/ui/messages';
 import SavedActions from './SavedActions';
 import SavedRow from './SavedRow';
 import { useSavedColleges } from './useSavedColleges';
@@ -32,6 +33,7 @@ export default function ListScreen() {
   const [sort, setSort] = useKeptState(KEPT.listSort, LIST_SORTS[0].id);
   const groups = useSavedColleges(sort);
   const [actingOn, setActingOn] = useState(null);
+  const toastRoom = useToastRoom();
   const count = groups.reduce((sum, { colleges }) => sum + colleges.length, 0);
 
   if (count === 0) {
@@ -80,7 +82,7 @@ export default function ListScreen() {
           initialNumToRender={8}
           windowSize={5}
           stickySectionHeadersEnabled={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, toastRoom]}
         />
       </GestureHandlerRootView>
       <SavedActions college={actingOn} onClose={() => setActingOn(null)} />

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
 import { openProfile } from '@/components/shared/college/openProfile';
 import FitScoreBadge from '@/components/shared/score/FitScoreBadge';
@@ -16,7 +17,6 @@ import { useReadAhead } from '@/hooks/colleges/useCollege';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { refile } from '@/stores/actions/list';
-import Swipeable from './Swipeable';
 import SwipeActions from './SwipeActions';
 
 const REMOVE = { id: 'remove', label: 'Remove', icon: 'delete-outline' };

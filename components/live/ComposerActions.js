@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { ENTRY_LOOKS } from '@/components/shared/visit/entryLooks';
-import { useIsPastDoubleTap } from '@/hooks/screen/useIsPastDoubleTap';
 import {
   changeDraft,
   saveCaption,
@@ -16,11 +15,9 @@ const TAGS = [
   { tag: 'pro', fill: 'pro' },
 ];
 
-/** These take the place of the button that saved, so they sit out a double tap on it. */
 function WaysToBegin({ visit, onBegin, onPickPhotos }) {
-  const hasSettled = useIsPastDoubleTap();
   return (
-    <View style={[styles.row, !hasSettled && styles.settling]}>
+    <View style={styles.row}>
       <DockButton
         icon={ENTRY_LOOKS.impression.icon}
         label="Impression"
@@ -114,5 +111,4 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: 6,
   },
-  settling: { pointerEvents: 'none' },
 });

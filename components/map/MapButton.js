@@ -6,7 +6,9 @@ import IconButton from '@/components/ui/controls/IconButton';
 export default function MapButton(props) {
   const { colors } = useTheme();
   const look = { backgroundColor: colors.surface, borderColor: colors.outline };
-  return <IconButton size={22} style={[styles.button, look]} {...props} />;
+  return (
+    <IconButton repeats size={22} style={[styles.button, look]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({ button: { borderWidth: 1 } });

@@ -1,8 +1,10 @@
-import { useDeferredValue, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import SectionTabs from '@/components/ui/controls/SectionTabs';
+import { useRef, useState } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { TabBar, TabView } from 'react-native-tab-view';
+import { usePager, useTopTabLook } from '@/components/ui/controls/topTabs';
 import ErrorState from '@/components/ui/feedback/ErrorState';
 import LoadingState from '@/components/ui/feedback/LoadingState';
+import Coverable from '@/components/ui/layout/Coverable';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { SECTIONS } from '@/core/profile/sections';
 import { useCatalogue } from '@/stores/catalogue';
@@ -10,6 +12,8 @@ import ProfileHeader from './ProfileHeader';
 import ProfileSection from './ProfileSection';
 
 const NAME_HEIGHT = 36;
+const ROUTES = SECTIONS.map(({ id, label }) => ({ key: id, title: label }));
+const POSITIONS = ROUTES.map((_, index) => new Animated.Value(index));
 
 function Waiting({ status, retry }) {
   const isOnDevice = useCatalogue((state) => state.hasDetails);
@@ -26,23 +30,69 @@ function Waiting({ status, retry }) {
   );
 }
 
+/** Apart from its pager, since only a ScrollView's own child can stick to its top. */
+function StickyBar({ navigationState, onOpen }) {
+  const { style, ...look } = useTopTabLook();
+  return (
+    <View style={style}>
+      <TabBar
+        {...look}
+        scrollEnabled
+        navigationState={navigationState}
+        position={POSITIONS[navigationState.index]}
+        jumpTo={onOpen}
+        tabStyle={styles.tab}
+        style={[style, styles.bar]}
+      />
+    </View>
+  );
+}
+
 /** The header scrolls away, and the tabs stay. `onNameHidden` is told whether the name is out of sight. */
 export default function ProfileTabs({ college, details, onNameHidden }) {
-  const [sectionId, setSectionId] = useState(SECTIONS[0].id);
-  // Taking the last section apart waits until the new one has been painted.
-  const lastId = useDeferredValue(sectionId);
-  const [height, setHeight] = useState(0);
+  const pager = usePager();
+  const [index, setIndex] = useState(0);
+  const [heights, setHeights] = useState({
+    window: pager.initialLayout.height,
+  });
+  // How far down a page must begin, to slide in with its top in view.
+  const [entrance, setEntrance] = useState(0);
   const scroller = useRef(null);
   const headerHeight = useRef(0);
   const offset = useRef(0);
+  const navigationState = { index, routes: ROUTES };
+  const openId = ROUTES[index].key;
 
-  function open(id) {
-    setSectionId(id);
+  const noteHeight =
+    (name) =>
+    ({ nativeEvent: { layout } }) =>
+      setHeights((before) => ({ ...before, [name]: layout.height }));
+
+  function turnTo(next) {
+    setIndex(next);
+    setEntrance(0);
     // A section starts at its top, and the tabs stay where they were pressed.
     if (offset.current > headerHeight.current)
       scroller.current.scrollTo({ y: headerHeight.current, animated: false });
   }
+  const open = (id) => turnTo(ROUTES.findIndex(({ key }) => key === id));
 
+  const renderScene = ({ route: { key } }) => (
+    <Coverable
+      isCovered={key !== openId}
+      onLayout={noteHeight(key)}
+      style={[styles.page, key !== openId && { top: entrance }]}
+    >
+      {details.college ? (
+        <ProfileSection sectionId={key} college={college} onOpen={open} />
+      ) : (
+        <Waiting {...details} />
+      )}
+    </Coverable>
+  );
+
+  // Tall enough that the tabs stay put on a short section.
+  const height = Math.max(heights[openId] ?? 0, heights.window - TARGET);
   return (
     <ScrollView
       ref={scroller}
@@ -53,7 +103,7 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
         offset.current = nativeEvent.contentOffset.y;
         onNameHidden(offset.current > NAME_HEIGHT);
       }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={noteHeight('window')}
     >
       <ProfileHeader
         college={college}
@@ -61,26 +111,34 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
           headerHeight.current = nativeEvent.layout.height;
         }}
       />
-      <SectionTabs tabs={SECTIONS} value={sectionId} onChange={open} />
-      {/* Tall enough that the tabs stay put on a short section. */}
-      <View style={[styles.page, { minHeight: Math.max(0, height - TARGET) }]}>
-        {details.college ? (
-          [...new Set([lastId, sectionId])].map((id) => (
-            <View key={id} style={id !== sectionId && styles.gone}>
-              <ProfileSection sectionId={id} college={college} onOpen={open} />
-            </View>
-          ))
-        ) : (
-          <View>
-            <Waiting {...details} />
-          </View>
-        )}
+      <StickyBar navigationState={navigationState} onOpen={open} />
+      <View style={{ height }}>
+        <TabView
+          {...pager}
+          lazy
+          // A tab that is pressed shows at once, without passing those between.
+          animationEnabled={false}
+          navigationState={navigationState}
+          onIndexChange={turnTo}
+          onSwipeStart={() =>
+            setEntrance(Math.max(0, offset.current - headerHeight.current))
+          }
+          renderTabBar={() => null}
+          renderScene={renderScene}
+        />
       </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { ...READABLE_WIDTH, padding: SPACE.gutter },
-  gone: { display: 'none' },
+  // A mouse can't scroll sideways, so a laptop shows all of the tabs.
+  bar: {
+    width: '100%',
+    maxWidth: 1040,
+    alignSelf: 'center',
+    borderBottomWidth: 0,
+  },
+  tab: { width: 'auto' },
+  page: { ...READABLE_WIDTH, position: 'absolute', padding: SPACE.gutter },
 });

@@ -1,8 +1,19 @@
 import { Stack } from 'expo-router';
+import { Platform } from 'react-native';
+import { routeLayout } from './routeLayout';
 
-// Screens draw their own header, which grows with the text.
-const OPTIONS = { headerShown: false };
+const OPTIONS = {
+  // Screen draws the header, since its title comes from what the screen has read.
+  headerShown: false,
+  // Otherwise a browser gives a covered screen no size, and its list loses its place.
+  presentation: Platform.select({ web: 'transparentModal' }),
+};
 
 export default function ScreenStack({ animation = 'default' }) {
-  return <Stack screenOptions={{ ...OPTIONS, animation }} />;
+  return (
+    <Stack
+      screenOptions={{ ...OPTIONS, animation }}
+      screenLayout={routeLayout}
+    />
+  );
 }

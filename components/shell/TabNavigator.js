@@ -1,34 +1,41 @@
-import { TABS_BY_ROLE } from '@/constants/Navigation';
+import { Tabs } from 'expo-router/js-tabs';
+import { Keyboard } from 'react-native';
+import { backBehavior, TABS_BY_ROLE } from '@/constants/Navigation';
 import { useUser } from '@/hooks/account/useUser';
 import { setPreference } from '@/stores/preferences';
-import TabBar from './TabBar';
-import TabScenes from './TabScenes';
+import { routeLayout } from './routeLayout';
+import TabBar, { tabOptions, useTabBarLook } from './TabBar';
+import { useWaitingByTab } from './useWaitingByTab';
 
-const namesOf = (tabs) => [...new Set(tabs.map(({ name }) => name))];
-const ALL_NAMES = namesOf(Object.values(TABS_BY_ROLE).flat());
+const ALL_TABS = [...new Set(Object.values(TABS_BY_ROLE).flat())];
 
-/** The bottom tabs of the user's role. */
+const listeners = ({ route }) => ({
+  tabPress() {
+    Keyboard.dismiss();
+    setPreference('lastTab', route.name);
+  },
+});
+
+/** The bottom tabs of the user's role. The other role's can't be reached, even by link. */
 export default function TabNavigator() {
-  const tabs = TABS_BY_ROLE[useUser()?.role] ?? [];
-  const names = namesOf(tabs);
-
-  const tabBar = (current, select) => (
-    <TabBar
-      tabs={tabs}
-      current={current}
-      onSelect={(name) => {
-        select(name);
-        setPreference('lastTab', name);
-      }}
-    />
-  );
-
+  const ownTabs = TABS_BY_ROLE[useUser()?.role] ?? [];
+  const waiting = useWaitingByTab();
   return (
-    <TabScenes
-      names={names}
-      barred={ALL_NAMES.filter((name) => !names.includes(name))}
-      backBehavior="history"
-      barBelow={tabBar}
-    />
+    <Tabs
+      backBehavior={backBehavior('history')}
+      screenOptions={{ headerShown: false, ...useTabBarLook() }}
+      screenListeners={listeners}
+      screenLayout={routeLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {ALL_TABS.map((tab) => (
+        <Tabs.Protected key={tab.name} guard={ownTabs.includes(tab)}>
+          <Tabs.Screen
+            name={tab.name}
+            options={tabOptions(tab, waiting[tab.name])}
+          />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
   );
 }

@@ -3,13 +3,23 @@ import { entryTextProblem, MAX_NOTE_LENGTH } from '../visits/entries.js';
 import { dayOf, instantOf, MINUTE_MS, timeOfDay } from '../visits/times.js';
 import { text } from './fields.js';
 
-// A year typed as "27" arrives as 0027.
+// A year with a digit missing arrives as 0227.
 const EARLIEST_DAY = '2000-01-01';
 
+const missingOrUnread =
+  (noun, example) =>
+  ({ input }) =>
+    input
+      ? `That isn’t a ${noun}. Type one like ${example}.`
+      : `Choose a ${noun}.`;
+
 const day = z.iso
-  .date({ error: 'Choose a date.', abort: true })
+  .date({ error: missingOrUnread('date', '3/14/2027'), abort: true })
   .refine((value) => value >= EARLIEST_DAY, 'Check the year.');
-const time = z.iso.time({ error: 'Choose a time.', abort: true });
+const time = z.iso.time({
+  error: missingOrUnread('time', '2:30 PM'),
+  abort: true,
+});
 
 function refuse(context, field, message) {
   context.addIssue({ code: 'custom', path: [field], message });

@@ -14,6 +14,9 @@ export { dayOf, instantOf, timeOfDay } from '../timeZones.js';
 export const dayText = (iso) =>
   dateText(iso.includes('T') ? dayOf(iso) : iso, 'EEE, MMM d, yyyy');
 
+/** A time like 14:30 as a clock shows it: 2:30 PM. */
+export const clockFaceText = (time) => dateText(`2000-01-01T${time}Z`, 'p');
+
 function daysAwayText(day, nowMs) {
   const days = daysBetween(dayOf(nowMs), day);
   if (Math.abs(days) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][days + 1];

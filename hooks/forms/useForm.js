@@ -16,6 +16,7 @@ export function useForm(schema, initialValues, onSubmit) {
 export function useFormOn(schema, values, store, onSubmit) {
   const [problems, setProblems] = useState({});
   const [failure, setFailure] = useState(null);
+  const [attempt, setAttempt] = useState(0);
   const [isBusy, setIsBusy] = useState(false);
 
   function setValue(name, value) {
@@ -28,6 +29,7 @@ export function useFormOn(schema, values, store, onSubmit) {
     const { data, error } = schema.safeParse(values);
     setProblems(error ? problemsByField(error) : {});
     setFailure(null);
+    setAttempt(attempt + 1);
     if (error) return;
     setIsBusy(true);
     try {
@@ -42,6 +44,7 @@ export function useFormOn(schema, values, store, onSubmit) {
     value: values[name] ?? '',
     onChangeText: (value) => setValue(name, value),
     error: problems[name],
+    attempt,
   });
 
   return { values, problems, failure, isBusy, field, setValue, submit };

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { raiseTapShield } from './tapShield';
 
 export const useMessages = create(() => ({
   toast: null,
@@ -26,11 +25,18 @@ export function noteSheetOpen(id) {
     useMessages.setState(({ sheetIds }) => ({
       sheetIds: sheetIds.filter((other) => other !== id),
     }));
-    raiseTapShield();
   };
 }
 
 export const hideToast = () => useMessages.setState({ toast: null });
+
+/** A style for what scrolls, so that its end can clear the tallest toast yet seen with a button. */
+export const useToastRoom = create(() => ({ paddingBottom: 72 }));
+
+export function makeRoomForToast(height) {
+  if (height > useToastRoom.getState().paddingBottom)
+    useToastRoom.setState({ paddingBottom: height });
+}
 
 /** The views pinned to the foot of the screen. A new array means measure them again. */
 export const useDocks = create(() => ({ views: [] }));

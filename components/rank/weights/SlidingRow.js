@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import ScorePill from '@/components/shared/score/ScorePill';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { placeText, spokenScore } from '@/core/ranking/wording';
 import PlaceNumber from '../PlaceNumber';
-import Sliding from './Sliding';
 
 const SLIDE_MS = 240;
 
@@ -24,16 +27,24 @@ export default function SlidingRow({
   const { colors } = useTheme();
   const moved =
     climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
+  const slide = useAnimatedStyle(
+    () => ({
+      transform: [{ translateY: withTiming(top, { duration: SLIDE_MS }) }],
+    }),
+    [top]
+  );
   const tone = climb > 0 ? 'pro' : 'muted';
 
   return (
-    <Sliding
-      top={top}
-      duration={SLIDE_MS}
+    <Animated.View
       accessible
       role="listitem"
       aria-label={`${placeText({ place, tied })}, ${name}, ${spokenScore({ score })}${moved}`}
-      style={[styles.row, { height, backgroundColor: colors.background }]}
+      style={[
+        styles.row,
+        { height, backgroundColor: colors.background },
+        slide,
+      ]}
     >
       <PlaceNumber place={place} />
       <Text
@@ -57,7 +68,7 @@ export default function SlidingRow({
         </View>
       )}
       <ScorePill score={score} isTop={place === 1} variant="titleSmall" />
-    </Sliding>
+    </Animated.View>
   );
 }
 

@@ -60,6 +60,7 @@ export default function WeightRow({
           <View style={styles.controls}>
             <IconButton
               icon="remove"
+              repeats
               label={`Lower ${label}`}
               disabled={weight === 0}
               onPress={() => setWeight(weight - 1)}
@@ -73,6 +74,7 @@ export default function WeightRow({
             />
             <IconButton
               icon="add"
+              repeats
               label={`Raise ${label}`}
               disabled={weight === MAX_WEIGHT}
               onPress={() => setWeight(weight + 1)}

@@ -54,6 +54,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
           </View>
           <IconButton
             icon="undo"
+            repeats
             label="Undo"
             disabled={!canUndo}
             onPress={undo}

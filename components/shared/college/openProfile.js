@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { readAhead } from '@/stores/catalogue';
-import { raiseTapShield } from '@/stores/ui/tapShield';
 
 // The device answers in a few milliseconds, unless it is busy storing a download.
 const LONGEST_WAIT_MS = 100;
@@ -16,6 +15,5 @@ export async function openProfile(collegeId) {
     new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS)),
   ]);
   isOpening = false;
-  raiseTapShield();
   router.push(`/college/${collegeId}`);
 }

@@ -53,6 +53,7 @@ export default function PhotoViewer({ photos, photoId, onShow }) {
         </Text>
         <IconButton
           icon="chevron-left"
+          repeats
           label="Previous photo"
           tone="onSurface"
           size={32}
@@ -61,6 +62,7 @@ export default function PhotoViewer({ photos, photoId, onShow }) {
         />
         <IconButton
           icon="chevron-right"
+          repeats
           label="Next photo"
           tone="onSurface"
           size={32}

@@ -5,7 +5,7 @@ import Text from '@/components/ui/content/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import Tappable from './Tappable';
 
-/** A pill. With `role` checkbox or radio, `selected` shows as a tick and is announced. */
+/** A pill. Paper's cuts a long label and tells a browser of no ticked state. With `role` checkbox or radio, `selected` shows as a tick and is announced. */
 export default function Chip({
   label,
   icon,

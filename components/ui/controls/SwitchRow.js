@@ -1,44 +1,39 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import Icon from '@/components/ui/content/Icon';
-import { RADIUS } from '@/constants/Layout';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Switch, useTheme } from 'react-native-paper';
+import { SPACE } from '@/constants/Layout';
+import { oncePerTap } from '@/stores/ui/lastTap';
 import Row from './Row';
 
-/** A Row that is one switch, so that its whole width is the target. */
-export default function SwitchRow({ value, onChange, ...props }) {
-  const { colors } = useTheme();
-  const track = (
-    <View
-      style={[
-        styles.track,
-        value && styles.on,
-        { backgroundColor: value ? colors.primary : colors.outline },
-      ]}
-    >
-      <View style={[styles.thumb, { backgroundColor: colors.background }]}>
-        {value && <Icon name="check" size={16} tone="primary" />}
-      </View>
-    </View>
-  );
+/** Paper's switch, with the words beside it as part of its target. */
+export default function SwitchRow({ value, onChange, disabled, ...row }) {
+  const { outline } = useTheme().colors;
+  // Paper's own gray for Off is too faint against the page.
+  const off = { trackColor: { false: outline }, ios_backgroundColor: outline };
   return (
-    <Row
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      trailing={track}
-      {...props}
-    />
+    <View style={styles.row}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={oncePerTap(() => onChange(!value))}
+        style={styles.words}
+      >
+        <Row {...row} />
+      </Pressable>
+      <Switch
+        aria-label={[row.title, row.detail].filter(Boolean).join('. ')}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        style={styles.switch}
+        {...(!value && off)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: RADIUS.pill },
-  on: { alignItems: 'flex-end' },
-  thumb: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingRight: SPACE.wide },
+  switch: Platform.select({ web: { height: 24 }, default: {} }),
 });

@@ -1,12 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '@/constants/Layout';
+import { oncePerTap } from '@/stores/ui/lastTap';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 
-/** The base of all that can be pressed: 44 points, a role, and feedback. */
+/** The base of all that can be pressed: 44 points, a role, feedback, and one action to a double tap. */
 export default function Tappable({
   role = 'button',
   disabled,
+  repeats,
   onPress,
   style,
   ...props
@@ -22,7 +24,7 @@ export default function Tappable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={oncePerTap(onPress, repeats)}
       onKeyDown={TOGGLES.includes(role) ? pressOnSpace : undefined}
       style={({ pressed }) => [
         styles.target,

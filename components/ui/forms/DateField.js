@@ -1,43 +1,98 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import Text from '@/components/ui/content/Text';
-import { RADIUS, SPACE } from '@/constants/Layout';
-import DateInput from './DateInput';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import IconButton from '@/components/ui/controls/IconButton';
+import { clockFaceText, dayText } from '@/core/visits/times';
+import { readTypedDay, readTypedTime } from '@/core/visits/typedTimes';
+import { showToast } from '@/stores/ui/messages';
+import TextField from './TextField';
+
+const MODES = {
+  date: {
+    picker: 'calendar',
+    icon: 'event',
+    placeholder: 'Month/day/year',
+    schema: z.iso.date(),
+    read: readTypedDay,
+    describe: dayText,
+  },
+  time: {
+    picker: 'clock',
+    icon: 'schedule',
+    placeholder: 'Such as 2:30 PM',
+    schema: z.iso.time(),
+    read: readTypedTime,
+    describe: clockFaceText,
+  },
+};
 
 /**
- * Takes a form's `field(name)`, as TextField does. Its value is a day like
- * 2027-03-14, between `min` and `max`, or with mode 'time' a time like 14:30.
+ * Takes a form's `field(name)`, typed or picked. Its value is a day like
+ * 2027-03-14, picked between `min` and `max`, or with mode 'time' a time like
+ * 14:30; or else the text that could not be read as one.
  */
 export default function DateField({
-  label,
   mode = 'date',
-  error,
-  style,
-  ...props
+  value,
+  min,
+  max,
+  onChangeText,
+  ...field
 }) {
-  const { colors } = useTheme();
-  const look = {
-    backgroundColor: colors.surfaceVariant,
-    borderColor: error ? colors.error : colors.surfaceVariant,
-  };
+  const { picker, icon, placeholder, schema, read, describe } = MODES[mode];
+  const [typing, setTyping] = useState(null);
+  const [{ Picker }, setOpen] = useState({});
+  const isRead = schema.safeParse(value).success;
+
+  function open() {
+    Keyboard.dismiss();
+    // The pickers are large, so launch does without them.
+    import('./datePickers').then(
+      ({ PICKERS }) => setOpen({ Picker: PICKERS[mode] }),
+      () =>
+        showToast(
+          `The ${picker} hasn’t downloaded yet. Type the ${mode} instead.`
+        )
+    );
+  }
+
+  function pick(picked) {
+    setOpen({});
+    setTyping(null);
+    if (picked) onChangeText(picked);
+  }
+
   return (
-    <View style={[styles.field, style]}>
-      <Text variant="labelMedium" aria-hidden>
-        {label}
-      </Text>
-      <View style={[styles.box, look]}>
-        <DateInput label={label} mode={mode} {...props} />
-      </View>
-      {error ? (
-        <Text variant="bodySmall" tone="error" role="alert">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    <>
+      <TextField
+        {...field}
+        placeholder={placeholder}
+        autoCorrect={false}
+        value={typing ?? (isRead ? describe(value) : value)}
+        onChangeText={(typed) => {
+          setTyping(typed);
+          onChangeText(read(typed));
+        }}
+        onBlur={() => setTyping(null)}
+        trailing={
+          <IconButton
+            icon={icon}
+            label={`Open the ${picker}`}
+            hint={field.label}
+            onPress={open}
+          />
+        }
+      />
+      {Picker && (
+        <Picker
+          label={field.label}
+          value={isRead ? value : ''}
+          min={min}
+          max={max}
+          onPick={pick}
+          onDismiss={() => setOpen({})}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: SPACE.tight },
-  box: { borderWidth: 2, borderRadius: RADIUS.dense },
-});

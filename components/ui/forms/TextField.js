@@ -1,20 +1,26 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
+import { useAlert } from '@/components/ui/feedback/useAlert';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useTextScale } from '@/hooks/screen/useTextScale';
 import { useEchoedValue } from './useEchoedValue';
+import { useStayInView } from './useStayInView';
 
 const THREE_LINES = 72;
 
-/** A labeled input with its error beneath. `hideLabel` leaves the label to screen readers. */
+/**
+ * A labeled input with its error beneath. `hideLabel` leaves the label to screen
+ * readers. Paper's floats a one-line label, which large text cuts short.
+ */
 export default function TextField({
   label,
   hideLabel,
   hint,
   error,
+  attempt,
   icon,
   trailing,
   value,
@@ -31,9 +37,17 @@ export default function TextField({
   const resting = isFocused ? colors.primary : colors.surfaceVariant;
   const tall = { minHeight: 2 * SPACE.wide + THREE_LINES * useTextScale() };
   const note = error ?? hint;
+  const view = useRef(null);
+  const followGrowth = useStayInView(view, isFocused && props.multiline);
+  useAlert(view, error, attempt);
 
   return (
-    <View style={[styles.field, style]}>
+    <View
+      ref={view}
+      collapsable={false}
+      onLayout={props.multiline ? followGrowth : undefined}
+      style={[styles.field, style]}
+    >
       {!hideLabel && (
         <Text variant="labelMedium" aria-hidden>
           {label}

@@ -1,12 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useToastRoom } from '@/stores/ui/messages';
+import Scroller from './Scroller';
 
 /** Scrolling content with the gutter, a readable width and room between sections. */
 export default function Page({ style, ...props }) {
+  const room = useToastRoom();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, style]}
+    <Scroller
+      contentContainerStyle={[styles.content, room, style]}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { hideToast, useMessages } from '@/stores/ui/messages';
 import Sheet from './Sheet';
-import TapShield from './TapShield';
+import TapPatch from './TapPatch';
 import Toast from './Toast';
 
 /** Shows what `showToast` and `askToConfirm` ask for. */
@@ -23,7 +23,7 @@ export default function MessageHost() {
   return (
     <>
       <Toast />
-      <TapShield />
+      <TapPatch />
       <Sheet
         visible={Boolean(question)}
         title={question?.title}

@@ -4,19 +4,19 @@ import {
   Easing,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
+import Scroller from '@/components/ui/layout/Scroller';
 import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
-import { useIsPastDoubleTap } from '@/hooks/screen/useIsPastDoubleTap';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
-import { useReducedMotion } from '@/lib/device/screen/reducedMotion';
+import { oncePerTap } from '@/stores/ui/lastTap';
 import { noteSheetOpen } from '@/stores/ui/messages';
 import Overlay from './Overlay';
 import SheetGrip from './SheetGrip';
@@ -52,7 +52,6 @@ export default function OpenSheet({
   const [progress] = useState(() => new Animated.Value(0));
   const [isScrolled, setIsScrolled] = useState(false);
   const id = useId();
-  const hasSettled = useIsPastDoubleTap();
 
   useEffect(() => (visible ? noteSheetOpen(id) : undefined), [visible, id]);
 
@@ -122,17 +121,15 @@ export default function OpenSheet({
             </View>
           </SheetGrip>
           {scrolls ? (
-            <ScrollView
+            <Scroller
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              scrollEventThrottle={100}
               onScroll={({ nativeEvent }) =>
                 setIsScrolled(nativeEvent.contentOffset.y > 0)
               }
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             <View style={styles.filling}>{children}</View>
           )}
@@ -141,7 +138,7 @@ export default function OpenSheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={hasSettled ? onClose : undefined}
+          onPress={oncePerTap(onClose)}
           style={styles.scrim}
         />
         <Toast sheetId={id} />

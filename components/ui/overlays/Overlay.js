@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { noteOverlayOpen } from '@/stores/ui/overlays';
 import Layer from './Layer';
+import TapPatch from './TapPatch';
 import { useHardwareBack } from './useHardwareBack';
 import { useOnLeaving } from './useOnLeaving';
 
@@ -27,6 +28,7 @@ export default function Overlay({ onClose, children }) {
       >
         <Layer overlayId={id}>{children}</Layer>
       </KeyboardAvoidingView>
+      <TapPatch />
     </Portal>
   );
 }

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import TapPatch from './TapPatch';
 import { useOnLeaving } from './useOnLeaving';
 
 /** In a browser, Modal brings the focus trap and the Escape key. */
@@ -8,6 +9,7 @@ export default function Overlay({ label, onClose, children }) {
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}
+      <TapPatch />
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import {
   hideToast,
+  makeRoomForToast,
   selectToast,
   useDocks,
   useMessages,
@@ -35,6 +36,7 @@ function useRoomAboveDocks() {
   return room;
 }
 
+/** Not Paper's Snackbar, whose button is under 44 points and can't wrap. */
 function Bubble({ toast: { text, action } }) {
   const { colors } = useTheme();
 
@@ -46,6 +48,9 @@ function Bubble({ toast: { text, action } }) {
   return (
     <View
       role="alert"
+      onLayout={({ nativeEvent }) =>
+        action && makeRoomForToast(nativeEvent.layout.height + 2 * SPACE.wide)
+      }
       style={[
         styles.toast,
         !action && styles.passive,

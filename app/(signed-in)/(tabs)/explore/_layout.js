@@ -2,7 +2,7 @@ import SectionNavigator from '@/components/shell/SectionNavigator';
 
 const SECTIONS = [
   { id: 'index', label: 'Search' },
-  { id: 'map', label: 'Map' },
+  { id: 'map', label: 'Map', usesSwipes: () => true },
 ];
 
 export default function ExploreTab() {

@@ -1,7 +1,7 @@
 import SectionNavigator from '@/components/shell/SectionNavigator';
 
 const SECTIONS = [
-  { id: 'index', label: 'Colleges' },
+  { id: 'index', label: 'Colleges', usesSwipes: () => true },
   { id: 'contacts', label: 'Contacts' },
 ];
 

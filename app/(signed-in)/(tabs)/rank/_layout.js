@@ -1,7 +1,11 @@
 import SectionNavigator from '@/components/shell/SectionNavigator';
 
 const SECTIONS = [
-  { id: '(ranking)', label: 'Ranking' },
+  {
+    id: '(ranking)',
+    label: 'Ranking',
+    usesSwipes: (open) => open === 'weights',
+  },
   { id: 'compare', label: 'Compare' },
 ];
 

@@ -1,3 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-export const useFontScale = () => useWindowDimensions().fontScale;

@@ -1,3 +1,0 @@
-const preference = matchMedia('(prefers-reduced-motion: reduce)');
-
-export const useReducedMotion = () => preference.matches;
