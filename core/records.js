@@ -1,30 +1,42 @@
-/**
- * Everything that a student stores is a record of one of these types. Server
- * and device trade them as changes, `{type, id, seq, record}`, in which a
- * `record` of null is a deletion.
- */
-export const RECORD_TYPES = [
-  'listEntry', // id: the college's
-  'weight', // id: the category's
-  'visit',
-  'entry',
-  'rating', // id: visitPartId(visit, category)
-  'reflection', // id: visitPartId(visit, question)
-  'contact',
-  'recommendation',
-];
+// Server and device trade records as changes, `{type, id, seq, record}`, in which
+// a `record` of null is a deletion. Each type is described in recordTypes.js.
+import { SHARE_SWITCH, SOLE_ID, TYPES } from './recordTypes.js';
+
+export const RECORD_TYPES = Object.keys(TYPES);
+
+const typesWith = (trait) => RECORD_TYPES.filter((type) => TYPES[type][trait]);
 
 /** Records that belong to a visit, and go when it does. */
-export const VISIT_PART_TYPES = ['entry', 'rating', 'reflection'];
+export const VISIT_PART_TYPES = RECORD_TYPES.filter(
+  (type) => TYPES[type].partOf === 'visit'
+);
 
-/** A linked parent never receives these. */
-export const PRIVATE_TYPES = ['reflection', 'contact'];
+export const PHOTO_TYPES = typesWith('photo');
 
-/** The types that can have a photo, and the field that holds its media key. */
-export const PHOTO_FIELD_BY_TYPE = {
-  entry: 'mediaKey',
-  contact: 'cardMediaKey',
-};
+/** Records that the share switch shows and hides. */
+export const SWITCHED_TYPES = typesWith('whileShared');
+
+export const textFieldsOf = (type) => TYPES[type].texts ?? [];
+
+/** The media key of a row's or a change's photo, if it has one. */
+export const photoKeyOf = ({ type, record }) => record?.[TYPES[type].photo];
+
+/** The id that a record must be filed under. */
+export function idOf(type, record) {
+  const { key } = TYPES[type];
+  if (!key) return record.id;
+  return key.map((field) => record[field]).join(':') || SOLE_ID;
+}
+
+export const isSwitchedOn = (switchRecord) =>
+  Boolean(switchRecord?.[SHARE_SWITCH.field]);
+
+/** Which parents read this record: EVERY_PARENT, one parent's id, or null. */
+export function audienceOf({ type, record }, isSharing) {
+  const { audience, whileShared } = TYPES[type];
+  if (!record || !audience || (whileShared && !isSharing)) return null;
+  return audience(record);
+}
 
 export const visitPartId = (visitId, part) => `${visitId}:${part}`;
 

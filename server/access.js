@@ -1,8 +1,9 @@
 // Every decision on who may see or change a student's records is made here.
-import { PRIVATE_TYPES } from '../core/records.js';
+import { audienceOf, indexRecords, SWITCHED_TYPES } from '../core/records.js';
+import { EVERY_PARENT } from '../core/recordTypes.js';
 import { prepared } from './db/prepared.js';
 import { forbidden, notFound } from './errors.js';
-import { findRow } from './records/read.js';
+import { findRow, readShareSwitch } from './records/read.js';
 
 export function requireRole(user, role) {
   if (user.role !== role) throw forbidden(`Only a ${role} can do this.`);
@@ -35,15 +36,29 @@ export function requireOwner(user, { ownerId }) {
   if (user.id !== ownerId) throw forbidden('Only the student can change this.');
 }
 
-/** Of a student whom `user` may follow, whether records of this type show. */
-export const maySeeType = (user, { ownerId, type }) =>
-  user.id === ownerId || !PRIVATE_TYPES.includes(type);
+const isAmong = (audience, user) =>
+  audience === EVERY_PARENT || audience === user.id;
 
-/** As maySeeType, and a parent sees no other parent's recommendation. */
-export const maySeeRow = (user, row) =>
-  maySeeType(user, row) &&
-  (row.type !== 'recommendation' ||
-    [row.ownerId, row.authorId].includes(user.id));
+/**
+ * One account's rows as `user`, who follows it, may see them. A row that was once
+ * shown to them and is now hidden looks deleted, so that their device drops it.
+ * One that was never shown is left out, tombstone and all.
+ */
+export async function rowsSeenBy(db, user, rows) {
+  const ownerId = rows[0]?.ownerId;
+  if (user.id === ownerId) return rows;
+  const isSharing =
+    rows.some(({ type }) => SWITCHED_TYPES.includes(type)) &&
+    (await readShareSwitch(db, ownerId));
+  return rows.flatMap((row) => {
+    if (isAmong(audienceOf(row, isSharing), user)) return row;
+    return isAmong(row.everShownTo, user) ? { ...row, record: null } : [];
+  });
+}
+
+/** The records among the rows that `user` may see, indexed as core/ reads them. */
+export const recordsSeenBy = async (db, user, rows) =>
+  indexRecords(await rowsSeenBy(db, user, rows));
 
 /** A record's row, tombstone or not, if `user` may see it. */
 export const findVisibleRow = async (db, user, type, id) =>
@@ -53,7 +68,8 @@ export const findVisibleRow = async (db, user, type, id) =>
 export async function requireVisible(db, user, type, row) {
   if (!row) throw notFound(type);
   await requireFollower(db, user, row.ownerId);
-  if (!maySeeRow(user, row)) throw forbidden();
+  const [seen] = await rowsSeenBy(db, user, [row]);
+  if (!seen || seen.record !== row.record) throw forbidden();
   return row;
 }
 
@@ -62,6 +78,11 @@ export function requireSuggester(user, { authorId }) {
   if (user.role !== 'parent' || authorId !== user.id) {
     throw forbidden('Only the parent who sent this can withdraw it.');
   }
+}
+
+/** What a parent writes is for the student, so only a student's entry can be private. */
+export function requireMayHide(user, fields) {
+  if (fields.private) requireRole(user, 'student');
 }
 
 export function requireEntryAuthor(user, entryRow) {

@@ -9,3 +9,10 @@ export function editTime(claimed) {
   const current = now();
   return claimed && claimed < current ? claimed : current;
 }
+
+// Servers that share a database may differ by this much.
+const CLOCK_SLACK_MS = 60_000;
+
+/** A stored time of edit. One in the future came from a wrong clock, and loses to any other. */
+export const believed = (stored) =>
+  stored > fromNow(CLOCK_SLACK_MS) ? '' : stored;

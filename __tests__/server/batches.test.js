@@ -12,7 +12,7 @@ const at = '2027-01-01T00:00:00.000Z';
 /** Stores a list entry in the next batch, and then runs `andThen`. */
 const save = (student, id, andThen) =>
   writeAccountInBatch(server.app, student.id, async (account) => {
-    await account.replace('listEntry', id, { status: 'love' }, { at });
+    await account.set('listEntry', id, { status: 'love' }, { at });
     await andThen?.(account);
     return id;
   });
@@ -43,7 +43,7 @@ test('writes that arrive together share a transaction, in their order', async ()
 const FAILURES = {
   'a refusal': () => Promise.reject(notPossible('No.')),
   'a row that the database rejects': (account) =>
-    account.replace('listEntry', 'undated', {}, { at: null }),
+    account.set('listEntry', 'undated', {}, { at: null }),
 };
 
 for (const [name, fail] of Object.entries(FAILURES)) {

@@ -65,6 +65,10 @@ export const mediaKey = z.guid({ error: 'That is not a media key.' });
 export const edit = (shape) =>
   z.object({ ...shape, updatedAt: instant.optional() });
 
+export const editId = z
+  .string()
+  .regex(/^[\w-]{1,36}$/, 'An edit’s id is up to 36 letters and numbers.');
+
 /** The first problem with each field, for a form to show beside it. */
 export function problemsByField(error) {
   const problems = {};

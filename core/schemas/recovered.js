@@ -1,97 +1,41 @@
-// Whole records, as a phone hands them back to a server restored from a backup.
+// Whole records, as a device hands them to a server that lacks them.
 import { z } from 'zod';
-import { MAX_STARS, MAX_WEIGHT } from '../categories.js';
-import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from '../visits/entries.js';
-import { VISIT_STATES } from '../visits/states.js';
-import { displayName, role } from './accounts.js';
-import {
-  calendarDate,
-  collegeId,
-  instant,
-  mediaKey,
-  text,
-  uuid,
-  wholeNumber,
-} from './fields.js';
-import { answer, category, listEdit, questionId } from './ranking.js';
+import { TYPES } from '../recordTypes.js';
+import { EDITS_REMEMBERED, MAX_OTHER_VERSIONS } from '../textVersions.js';
+import { editId, instant, mediaKey } from './fields.js';
 
-const words = text('Text', { max: MAX_NOTE_LENGTH }).nullish();
+function versionFields(fields, texts) {
+  const versions = texts.map((field) => [
+    field,
+    z.array(fields[field]).max(MAX_OTHER_VERSIONS).optional(),
+  ]);
+  return {
+    otherVersions: z.strictObject(Object.fromEntries(versions)).optional(),
+    editIds: z.array(editId).max(EDITS_REMEMBERED).optional(),
+  };
+}
 
-const SHAPES = {
-  listEntry: { userId: uuid, collegeId, status: listEdit.shape.status },
-  weight: {
-    category,
-    enabled: z.boolean(),
-    weight: wholeNumber('A weight', 0, MAX_WEIGHT),
-  },
-  visit: {
-    id: uuid,
-    studentId: uuid,
-    collegeId,
-    state: z.enum(VISIT_STATES),
-    plannedDate: calendarDate.nullable(),
-    notes: words,
-    startedAt: instant.nullable(),
-    endedAt: instant.nullable(),
-    proposedBy: uuid.nullable(),
-    proposedByName: displayName.nullish(),
-    proposal: z
-      .object({ plannedDate: calendarDate.nullable(), notes: words })
-      .nullish(),
-    proposalState: z.enum(['none', 'pending', 'accepted', 'declined']),
-    createdAt: instant,
-  },
-  entry: {
-    id: uuid,
-    visitId: uuid,
-    authorId: uuid.nullable(),
-    authorName: displayName,
-    authorRole: role,
-    kind: z.enum(ENTRY_KINDS),
-    text: words,
-    tag: z.enum(NOTE_TAGS).nullable(),
-    category: category.nullable(),
-    createdAt: instant,
-  },
-  rating: {
-    visitId: uuid,
-    category,
-    stars: wholeNumber('A rating', 1, MAX_STARS),
-  },
-  reflection: { visitId: uuid, questionId, answer },
-  contact: {
-    id: uuid,
-    userId: uuid,
-    collegeId,
-    name: words,
-    title: words,
-    email: words,
-    phone: words,
-    hasCard: z.boolean(),
-    createdAt: instant,
-  },
-  recommendation: {
-    id: uuid,
-    parentId: uuid,
-    parentName: displayName.nullish(),
-    studentId: uuid,
-    collegeId,
-    note: words,
-    state: z.enum(['new', 'saved', 'dismissed']),
-    createdAt: instant,
-  },
-};
+/** Strict, so that a field missing from the table is refused and never dropped. */
+function recordOf({ fields, texts }) {
+  const shape = fields();
+  return z.strictObject({
+    ...shape,
+    ...(texts && versionFields(shape, texts)),
+    updatedAt: instant.optional(),
+  });
+}
 
 /** A change as /sync gave it, and the key of its photo's new upload. */
 export const recoveredChange = z.discriminatedUnion(
   'type',
-  Object.entries(SHAPES).map(([type, shape]) =>
+  Object.entries(TYPES).map(([type, description]) =>
     z.object({
       type: z.literal(type),
       id: z.string().regex(/^[\w:-]{1,80}$/),
       updatedAt: instant,
-      record: z.object(shape).nullable(),
+      record: recordOf(description).nullable(),
       mediaKey: mediaKey.optional(),
+      fromAnotherAccount: z.boolean().optional(),
     })
   )
 );

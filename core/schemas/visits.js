@@ -49,6 +49,7 @@ const entryContent = {
   text: text('A note', { max: MAX_NOTE_LENGTH }).nullish(),
   tag: oneOf('A tag', NOTE_TAGS).nullish(),
   category: oneOf('A category', CATEGORY_IDS).nullish(),
+  private: z.boolean({ error: '“private” must be true or false.' }).optional(),
 };
 
 export const entryCreation = z

@@ -35,10 +35,10 @@ export const furthestState = (a, b) =>
 export const hasBegun = ({ state }) =>
   state === 'live' || state === 'completed';
 
-const isAdopted = ({ proposalState }) =>
+/** The student’s own visit, or a proposal that they accepted. */
+export const isAdopted = ({ proposalState }) =>
   ['none', 'accepted'].includes(proposalState);
 
-/** A plan that stands: the student's own, or a proposal that they accepted. */
 export const isPlanned = (visit) =>
   visit.state === 'planned' && isAdopted(visit);
 

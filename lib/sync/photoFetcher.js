@@ -1,4 +1,4 @@
-import { PHOTO_FIELD_BY_TYPE } from '@/core/records';
+import { PHOTO_TYPES } from '@/core/records';
 import { mediaKeyOf } from './photos';
 
 /** Downloads the photos that other devices added, so that they open offline. */
@@ -9,12 +9,12 @@ export function createPhotoFetcher({ replica, photos, mayContinue }) {
   return async function fetchMissingPhotos() {
     // One listing spares each launch a look-up of every photo.
     wasKept ??= await photos.listKept();
-    const missing = Object.keys(PHOTO_FIELD_BY_TYPE)
-      .flatMap((type) => Object.values(replica.records()[type]))
-      .filter(
-        (record) =>
-          mediaKeyOf(record) && !fetched.has(record.id) && !wasKept(record)
-      );
+    const missing = PHOTO_TYPES.flatMap((type) =>
+      Object.values(replica.records()[type])
+    ).filter(
+      (record) =>
+        mediaKeyOf(record) && !fetched.has(record.id) && !wasKept(record)
+    );
 
     for (const size of ['thumbnail', 'full']) {
       for (const record of missing) {

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { PHOTO_TYPES, photoKeyOf } from '@/core/records';
 import { ApiError } from '@/lib/api/ApiError';
 
 const SIZES = ['full', 'thumbnail'];
@@ -6,7 +7,8 @@ const TRANSFER_TIMEOUT_MS = 90_000;
 
 const nameOf = (recordId, size) => `${recordId}.${size}.jpg`;
 
-export const mediaKeyOf = (record) => record.mediaKey ?? record.cardMediaKey;
+export const mediaKeyOf = (record) =>
+  PHOTO_TYPES.map((type) => photoKeyOf({ type, record })).find(Boolean);
 
 /**
  * The photos of entries and cards, filed under their record's id. A student's

@@ -1,11 +1,11 @@
-import { PHOTO_FIELD_BY_TYPE } from '@/core/records';
+import { PHOTO_TYPES } from '@/core/records';
 import { recoveryItems } from './recovery';
 
 const fetchPage = (api, cursor) => api.get('/sync', { params: { cursor } });
 
 async function removeDeletedPhotos(photos, changes) {
   for (const { type, id, record } of changes) {
-    if (!record && type in PHOTO_FIELD_BY_TYPE) await photos.remove(id);
+    if (!record && PHOTO_TYPES.includes(type)) await photos.remove(id);
   }
 }
 

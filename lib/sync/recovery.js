@@ -1,10 +1,10 @@
-import { PHOTO_FIELD_BY_TYPE, RECORD_TYPES } from '@/core/records';
+import { photoKeyOf, RECORD_TYPES } from '@/core/records';
 import { keyOf } from './overlay';
 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
 function recoveryItem({ type, id, updatedAt, record }, isOnServer) {
-  const needsPhoto = !isOnServer && record?.[PHOTO_FIELD_BY_TYPE[type]];
+  const needsPhoto = !isOnServer && photoKeyOf({ type, record });
   return {
     label: 'Sent again after a server restore',
     text: record?.text ?? record?.answer,

@@ -1,14 +1,12 @@
+import { requestErasure } from '../erasure/eraser.js';
 import { releaseMedia } from '../media/attachments.js';
+import { deleteRecord } from '../records/deleteRecord.js';
 import { findRows } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
-import { deleteVisit } from '../visits/lifecycle.js';
 import { linksOf } from './links.js';
 
 async function withdrawRecord(account, row) {
-  if (row.type !== 'visit') {
-    await releaseMedia(account, [row.record.mediaKey]);
-    await account.erase(row);
-  } else if (row.record.proposalState === 'accepted') {
+  if (row.record.proposalState === 'accepted') {
     // A proposal that the student took up is the student's own visit.
     await account.overrule(row, {
       proposedBy: null,
@@ -16,7 +14,7 @@ async function withdrawRecord(account, row) {
       proposal: null,
     });
   } else {
-    await deleteVisit(account, row);
+    await deleteRecord(account, row);
   }
 }
 
@@ -75,6 +73,7 @@ export async function deleteAccount(services, user) {
     const severed = await linksOf(db, user);
     // Every other table follows by its foreign key.
     await db.deleteFrom('users').where('id', '=', user.id).execute();
+    requestErasure(account);
     return severed;
   });
   for (const { parentId } of links) services.events.publish(parentId);

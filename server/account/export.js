@@ -1,13 +1,12 @@
 import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
-import { RECORD_TYPES } from '../../core/records.js';
-import { mayFollow } from '../access.js';
+import { photoKeyOf, RECORD_TYPES } from '../../core/records.js';
+import { mayFollow, rowsSeenBy } from '../access.js';
 import { fileName } from '../media/images.js';
 import { findRows } from '../records/read.js';
 import { linksOf } from './links.js';
 
-const photoKeyOf = (record) => record.mediaKey ?? record.cardMediaKey;
 const photoPath = (key) => `photos/${key}.jpg`;
 const asJson = (value) => Buffer.from(JSON.stringify(value, null, 2));
 
@@ -19,7 +18,8 @@ async function findExportable(db, user, links) {
     if (!(await mayFollow(db, user, ownerId))) continue;
     const written = await findRows(db, { ownerId, authorId: user.id });
     // An accepted proposal is the student's visit, and holds the student's notes.
-    rows.push(...written.filter(({ record }) => !isAccepted(record)));
+    const seen = await rowsSeenBy(db, user, written);
+    rows.push(...seen.filter(({ record }) => record && !isAccepted(record)));
   }
   return rows;
 }
@@ -30,7 +30,7 @@ const isAccepted = ({ proposalState }) => proposalState === 'accepted';
 function describeRecords(rows, colleges) {
   const byType = Object.fromEntries(RECORD_TYPES.map((type) => [type, []]));
   for (const { type, record } of rows) {
-    const key = photoKeyOf(record);
+    const key = photoKeyOf({ type, record });
     byType[type].push({
       ...record,
       collegeName: colleges.get(record.collegeId)?.name,
@@ -69,8 +69,8 @@ export async function exportAccount({ db, media, catalogue }, user) {
   async function* files() {
     yield ['account.json', asJson({ ...user, links })];
     yield ['records.json', asJson(describeRecords(rows, colleges))];
-    for (const { record } of rows) {
-      const key = photoKeyOf(record);
+    for (const row of rows) {
+      const key = photoKeyOf(row);
       const bytes = key && (await media.get(fileName(key, 'full')));
       if (bytes) yield [photoPath(key), bytes];
     }

@@ -1,95 +1,88 @@
-import { PHOTO_FIELD_BY_TYPE, visitPartId } from '../../core/records.js';
-import { furthestState } from '../../core/visits/states.js';
-import { editTime } from '../clock.js';
+import { idOf } from '../../core/records.js';
+import { TYPES } from '../../core/recordTypes.js';
+import { believed, editTime } from '../clock.js';
 import { forbidden, invalid, notFound } from '../errors.js';
-import { attachMedia, releaseMedia } from '../media/attachments.js';
-import { findRow } from '../records/read.js';
-import { deleteVisit, keepOneLive } from '../visits/lifecycle.js';
+import { chargeForContact, chargeForVisit } from '../limits/charges.js';
+import { attachMedia } from '../media/attachments.js';
+import { deleteRecord } from '../records/deleteRecord.js';
+import { keepOneLive } from '../visits/lifecycle.js';
 
-// Records that are replaced whole, and the id that each must be filed under.
-const ID_OF_SMALL_RECORD = {
-  listEntry: ({ collegeId }) => collegeId,
-  weight: ({ category }) => category,
-  rating: ({ visitId, category }) => visitPartId(visitId, category),
-  reflection: ({ visitId, questionId }) => visitPartId(visitId, questionId),
-};
+const CHARGES = { visit: chargeForVisit, contact: chargeForContact };
+
+/** Whether the account has been put back to an earlier state, by any means. */
+export const wasRewound = (user) =>
+  Boolean(user.restoredAt ?? user.rolledBackAt);
+
+/** Only a rewound account can say that another account wrote something in it. */
+function withAuthor(user, type, record) {
+  const { author } = TYPES[type];
+  const isTrusted = !author || record[author] === user.id || wasRewound(user);
+  return isTrusted ? record : { ...record, [author]: null };
+}
+
+async function recoverCreation(account, user, change, at) {
+  const { type, id, mediaKey = null } = change;
+  const { photo, author } = TYPES[type];
+  const record = {
+    ...withAuthor(user, type, change.record),
+    ...(photo && { [photo]: mediaKey }),
+  };
+  if (photo && mediaKey) await attachMedia(account, user, mediaKey, type, id);
+  const authorId = record[author] ?? user.id;
+  await account.create(type, record, { authorId, at });
+  // Dates its fields, so that another phone's older copy cannot overwrite them.
+  await account.takeCopy(await account.find(type, id), record, at);
+}
 
 async function recoverDeletion(account, row, { type, id }, at) {
   // The tombstone stops a phone that missed the deletion from bringing it back.
-  if (!row) return account.replace(type, id, null, { at });
-  if (type === 'visit') return deleteVisit(account, row);
-  await releaseMedia(account, [row.record?.[PHOTO_FIELD_BY_TYPE[type]]]);
-  return account.erase(row);
+  if (!row || TYPES[type].key) return account.set(type, id, null, { at });
+  return deleteRecord(account, row);
 }
 
-async function recoverCreation(
-  account,
-  user,
-  { type, id, record, mediaKey },
-  at
-) {
-  const photoField = PHOTO_FIELD_BY_TYPE[type];
-  const whole = photoField
-    ? { ...record, [photoField]: mediaKey ?? null }
-    : record;
-  if (photoField && mediaKey)
-    await attachMedia(account, user, mediaKey, type, id);
-  const authorId =
-    record.authorId ?? record.parentId ?? record.proposedBy ?? user.id;
-  await account.create(type, whole, { authorId, at });
-  // Dates its fields, so that another phone's older copy cannot overwrite them.
-  await account.edit(await account.find(type, id), record, at);
+/** A keyed record comes back unless it was removed later. Any other stays deleted. */
+async function recoverKeyed(account, row, { type, id, record }, at) {
+  if (row && at < believed(row.updatedAt)) return;
+  const fields = { visitId: record.visitId };
+  await account.set(type, id, fields, { at, blank: record });
+  await account.takeCopy(await account.find(type, id), record, at);
 }
 
-async function recoverEdit(account, row, record, at) {
-  if (row.type !== 'visit') return account.edit(row, record, at);
-  // A visit never moves back, however old this phone's copy is.
-  const { state, startedAt, endedAt, proposalState, ...details } = record;
-  const known = row.record;
-  await account.overrule(row, {
-    state: furthestState(known.state, state),
-    startedAt: known.startedAt ?? startedAt,
-    endedAt: known.endedAt ?? endedAt,
-    proposalState:
-      known.proposalState === 'pending' ? proposalState : known.proposalState,
-  });
-  const times = {
-    startedAt: startedAt ?? undefined,
-    endedAt: endedAt ?? undefined,
-  };
-  return account.edit(
-    await account.find('visit', row.id),
-    { ...details, ...times },
-    at
-  );
+async function findOwnRow(account, { type, id, record }) {
+  if (TYPES[type].key) return account.find(type, id);
+  const row = await account.findAnywhere(type, id);
+  const isElsewhere =
+    row?.record && record && row.record.visitId !== record.visitId;
+  if (row && (row.ownerId !== account.owner.id || isElsewhere)) {
+    throw forbidden();
+  }
+  return row;
 }
 
-/** Merges a record that a phone still has, and that the restored server lacks. */
+/** Merges a record, or a deletion, that a device holds and the server lacks. */
 export async function recoverRecord(account, user, change) {
   const { type, id, record } = change;
   const at = editTime(change.updatedAt);
-  const idOf = ID_OF_SMALL_RECORD[type];
-  if (record && id !== (idOf ? idOf(record) : record.id)) {
+  if (record && id !== idOf(type, record)) {
     throw invalid('That id is not this record’s.');
   }
-  if ((record?.studentId ?? record?.userId ?? user.id) !== user.id)
+  if ((record?.studentId ?? record?.userId ?? user.id) !== user.id) {
     throw forbidden();
+  }
   if (record?.visitId) {
     const visit = await account.find('visit', record.visitId);
     if (!visit) throw notFound('visit');
     if (!visit.record) return;
   }
-  if (idOf) {
-    await account.replace(type, id, record, { at, visitId: record?.visitId });
-    return;
-  }
 
-  const row = await findRow(account.db, { type, id });
-  if (row && row.ownerId !== user.id) throw forbidden();
-  if (row && record && row.record && row.record.visitId !== record.visitId)
-    throw forbidden();
-  if (!record) await recoverDeletion(account, row, change, at);
+  const row = await findOwnRow(account, change);
+  if (!record) return recoverDeletion(account, row, change, at);
+  if (row?.record) await account.takeCopy(row, record, at);
+  else if (TYPES[type].key) await recoverKeyed(account, row, change, at);
   else if (!row) await recoverCreation(account, user, change, at);
-  else if (row.record) await recoverEdit(account, row, record, at);
-  if (record?.state === 'live') await keepOneLive(account);
+  else return;
+
+  // Only the operator's restore, which no device can claim, waives the free limits.
+  if (!user.restoredAt) await CHARGES[type]?.(account, record);
+  if (record.state === 'live') await keepOneLive(account);
 }

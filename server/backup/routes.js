@@ -2,7 +2,7 @@ import { recoveredChange } from '../../core/schemas/recovered.js';
 import { requireRole } from '../access.js';
 import { notPossible } from '../errors.js';
 import { writeAccount } from '../records/writeAccount.js';
-import { recoverRecord } from './recoverRecord.js';
+import { recoverRecord, wasRewound } from './recoverRecord.js';
 
 export default async function recoveryRoutes(app) {
   app.post(
@@ -15,7 +15,7 @@ export default async function recoveryRoutes(app) {
     },
     async ({ user, body }) => {
       requireRole(user, 'student');
-      if (!user.restoredAt)
+      if (!wasRewound(user) && !body.fromAnotherAccount)
         throw notPossible('This server has not been restored from a backup.');
       await writeAccount(app, user.id, (account) =>
         recoverRecord(account, user, body)

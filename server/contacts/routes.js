@@ -5,8 +5,9 @@ import { uuid } from '../../core/schemas/fields.js';
 import { findVisibleRow, requireRole } from '../access.js';
 import { editTime, now } from '../clock.js';
 import { chargeForContact } from '../limits/charges.js';
-import { attachMedia, releaseMedia } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
+import { deleteRecord } from '../records/deleteRecord.js';
 import { existing } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
 
@@ -60,7 +61,7 @@ export default async function contactRoutes(app) {
     (request) =>
       writeContact(request, (account, row) => {
         const { updatedAt, ...fields } = request.body;
-        return account.edit(existing(row), fields, editTime(updatedAt));
+        return account.edit(existing(row), fields, { at: editTime(updatedAt) });
       })
   );
 
@@ -68,10 +69,7 @@ export default async function contactRoutes(app) {
     '/contacts/:id',
     { schema: { summary: 'Delete a contact and their card', params } },
     async (request, reply) => {
-      await writeContact(request, async (account, row) => {
-        await releaseMedia(account, [row.record?.cardMediaKey]);
-        await account.erase(row);
-      });
+      await writeContact(request, deleteRecord);
       return reply.code(204).send();
     }
   );

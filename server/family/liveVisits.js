@@ -1,14 +1,13 @@
 import { isActiveLink } from '../../core/family.js';
 import { findLiveVisit } from '../../core/visits/states.js';
-import { maySeeRow } from '../access.js';
+import { recordsSeenBy } from '../access.js';
 import { findRows } from '../records/read.js';
 import { listLinks } from './links.js';
 
 async function liveVisitOf(db, parent, ownerId) {
   const rows = await findRows(db, { ownerId, type: 'visit' });
-  const visit = findLiveVisit(
-    rows.filter((row) => maySeeRow(parent, row)).map(({ record }) => record)
-  );
+  const records = await recordsSeenBy(db, parent, rows);
+  const visit = findLiveVisit(Object.values(records.visit));
   return visit ? { id: visit.id, collegeId: visit.collegeId } : null;
 }
 

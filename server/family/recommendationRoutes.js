@@ -22,12 +22,12 @@ const idParams = z.object({ id: uuid });
 
 async function answer(account, row, { state, updatedAt }) {
   const at = editTime(updatedAt);
-  const answered = await account.edit(row, { state }, at);
+  const answered = await account.edit(row, { state }, { at });
   if (answered.state === 'saved' && row.record.state !== 'saved') {
     const { collegeId } = answered;
     const current = await account.find('listEntry', collegeId);
     const listEntry = listEntryOnSaving(answered, current?.record);
-    await account.replace('listEntry', collegeId, listEntry, { at });
+    await account.set('listEntry', collegeId, listEntry, { at });
   }
   return answered;
 }

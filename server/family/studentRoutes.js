@@ -1,23 +1,18 @@
 import { z } from 'zod';
 import { withDefaultWeights } from '../../core/categories.js';
 import { byCreation } from '../../core/order.js';
-import { indexRecords } from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
-import { maySeeRow, requireFollower } from '../access.js';
+import { recordsSeenBy, requireFollower } from '../access.js';
 import { feedQuery, readFeed } from '../records/feed.js';
-import { parseRow, selectRows } from '../records/read.js';
+import { findRowsOfTypes } from '../records/read.js';
 
 const params = z.object({ id: uuid });
 
 const OVERVIEW_TYPES = ['listEntry', 'visit', 'weight', 'recommendation'];
 
 async function readOverview(db, user, student) {
-  const rows = await selectRows(db, { ownerId: student.id })
-    .where('type', 'in', OVERVIEW_TYPES)
-    .execute();
-  const records = indexRecords(
-    rows.filter((row) => maySeeRow(user, row)).map(parseRow)
-  );
+  const rows = await findRowsOfTypes(db, student.id, OVERVIEW_TYPES);
+  const records = await recordsSeenBy(db, user, rows);
   return {
     id: student.id,
     displayName: student.displayName,

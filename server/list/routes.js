@@ -13,7 +13,7 @@ export default async function listRoutes(app) {
     await app.catalogue.requireCollege(id);
     const listEntry = status && { userId: user.id, collegeId: id, status };
     return writeAccount(app, user.id, (account) =>
-      account.replace('listEntry', id, listEntry, {
+      account.set('listEntry', id, listEntry, {
         at: editTime(body?.updatedAt),
       })
     );

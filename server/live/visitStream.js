@@ -1,4 +1,4 @@
-import { findVisibleRow, maySeeRow, requireFollower } from '../access.js';
+import { findVisibleRow, requireFollower, rowsSeenBy } from '../access.js';
 import { asChange, existing, readRowsAfter } from '../records/read.js';
 
 const BATCH_SIZE = 200;
@@ -31,12 +31,11 @@ export async function openVisitStream(db, visitId, connection) {
     let rows;
     do {
       rows = await readRowsAfter(db, ownerId, { after, limit: BATCH_SIZE });
+      const seen = await rowsSeenBy(db, user, rows.filter(belongs));
       // Checked after the read, so that nothing newer than the check is sent.
       await Promise.all([requireSession(), requireFollower(db, user, ownerId)]);
-      for (const row of rows) {
-        if (belongs(row) && maySeeRow(user, row)) send(frameOf(asChange(row)));
-        after = row.seq;
-      }
+      for (const row of seen) send(frameOf(asChange(row)));
+      after = rows.at(-1)?.seq ?? after;
     } while (rows.length === BATCH_SIZE);
   };
 }

@@ -3,8 +3,8 @@ import { withDefaultWeights } from '../../core/categories.js';
 import { rankColleges } from '../../core/ranking/rank.js';
 import { tallyColleges } from '../../core/ranking/tally.js';
 import { uuid } from '../../core/schemas/fields.js';
-import { requireFollower } from '../access.js';
-import { readRecords } from '../records/read.js';
+import { recordsSeenBy, requireFollower } from '../access.js';
+import { findRowsOfTypes } from '../records/read.js';
 
 const SCORED_FROM = ['listEntry', 'visit', 'rating', 'weight'];
 
@@ -19,7 +19,8 @@ export default async function rankingRoutes(app) {
     },
     async ({ user, params: { id } }) => {
       await requireFollower(app.db, user, id);
-      const records = await readRecords(app.db, id, SCORED_FROM);
+      const stored = await findRowsOfTypes(app.db, id, SCORED_FROM);
+      const records = await recordsSeenBy(app.db, user, stored);
       const { byId } = await app.catalogue.current();
       const { needsWeights, rows } = rankColleges(
         tallyColleges(records, (collegeId) => byId.get(collegeId)?.name),

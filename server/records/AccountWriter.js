@@ -1,20 +1,48 @@
+import { isDeepStrictEqual } from 'node:util';
+import { mergeCopy, mergeEdit } from '../../core/merge.js';
+import {
+  audienceOf,
+  isSwitchedOn,
+  SWITCHED_TYPES,
+  textFieldsOf,
+} from '../../core/records.js';
+import { EVERY_PARENT, SHARE_SWITCH, TYPES } from '../../core/recordTypes.js';
+import {
+  MAX_OTHER_VERSIONS,
+  otherVersionsOf,
+} from '../../core/textVersions.js';
 import { requireRoomForRecord } from '../capacity.js';
-import { now } from '../clock.js';
-import { withoutWaiting } from '../db/pipeline.js';
-import { prepared } from '../db/prepared.js';
-import { findRow } from './read.js';
+import { believed, now } from '../clock.js';
+import { requestErasure } from '../erasure/eraser.js';
+import { notPossible } from '../errors.js';
+import { findRow, findRowsOfTypes, readShareSwitch } from './read.js';
+import { shortId, storeRow } from './storeRow.js';
 
-const upsertRow = prepared((db, row) => {
-  const { seq, updatedAt, content, fieldTimes } = row;
-  return db
-    .insertInto('records')
-    .values(row)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['type', 'id', 'ownerId'])
-        .doUpdateSet({ seq, updatedAt, content, fieldTimes })
+/** A row as core/merge.js takes it. A keyed row with no times was last set whole. */
+function stateOf({ type, record, fieldTimes, updatedAt }) {
+  const setWhole = TYPES[type].key ? Object.keys(record) : [];
+  const times = fieldTimes
+    ? Object.entries(JSON.parse(fieldTimes))
+    : setWhole.map((field) => [field, updatedAt]);
+  return {
+    record,
+    times: Object.fromEntries(
+      times.map(([field, at]) => [field, believed(at)])
+    ),
+  };
+}
+
+function requireRoomForVersions(type, record) {
+  const isCrowded = (field) =>
+    otherVersionsOf(record, field).length > MAX_OTHER_VERSIONS;
+  if (textFieldsOf(type).some(isCrowded)) {
+    throw notPossible(
+      'This text has too many versions. Choose among them, then retry.'
     );
-});
+  }
+}
+
+const widerOf = (a, b) => (a && b && a !== b ? EVERY_PARENT : (a ?? b));
 
 /** Writes one account's records, inside the transaction that holds its lock. */
 export class AccountWriter {
@@ -40,79 +68,99 @@ export class AccountWriter {
   /** Stores a record whose id the client made. The caller has checked the id. */
   async create(type, record, { authorId, at }) {
     await requireRoomForRecord(this, record);
-    const { id, visitId = null } = record;
-    const row = { type, id, visitId, authorId, record, updatedAt: at };
-    return this.#store(row);
+    const { id, visitId } = record;
+    return this.#store({ type, id, visitId, authorId, updatedAt: at }, record);
   }
 
-  /** Sets each field unless it has been edited since `at`. Returns the record. */
-  async edit(row, fields, at) {
-    const times = JSON.parse(row.fieldTimes ?? '{}');
-    const newer = Object.entries(fields).filter(
-      ([name, value]) => value !== undefined && at >= (times[name] ?? '')
-    );
-    if (newer.length === 0) return row.record;
+  /** Merges an edit, `{at, base?, editId?}`, into a row. Returns the record. */
+  edit(row, fields, { editId = shortId(), ...edit }) {
+    const state = stateOf(row);
+    const merged = mergeEdit(row.type, state, fields, { editId, ...edit });
+    return this.#storeMerged(row, merged, edit.at);
+  }
 
-    for (const [name] of newer) times[name] = at;
-    const edited = { ...row, fieldTimes: JSON.stringify(times) };
-    if (newer.every(([name, value]) => row.record[name] === value)) {
-      // Only the times moved, so devices have nothing to pull.
-      return this.#store(edited, row.seq);
-    }
-    return this.#store({
-      ...edited,
-      record: { ...row.record, ...Object.fromEntries(newer) },
-      updatedAt: at > row.updatedAt ? at : row.updatedAt,
-    });
+  /** Merges a device's whole copy of the record into its row. */
+  takeCopy(row, copy, at) {
+    const merged = mergeCopy(row.type, stateOf(row), copy, at);
+    return this.#storeMerged(row, merged, at);
+  }
+
+  /**
+   * Edits a keyed record, or with null removes it, unless a later edit did. One
+   * that is not there yet starts from `edit.blank`, or its type's.
+   */
+  async set(type, id, fields, { blank = TYPES[type].blank, ...edit }) {
+    const row = await this.find(type, id);
+    if (row?.record && fields) return this.edit(row, fields, edit);
+    const isTyped = fields && edit.base;
+    if (row && edit.at < believed(row.updatedAt) && !isTyped) return row.record;
+
+    const { visitId } = { ...row, ...fields };
+    const start = { ...row, type, id, visitId, updatedAt: edit.at };
+    if (!fields) return this.#store({ ...start, fieldTimes: null }, null);
+    const { record, times } = mergeEdit(
+      type,
+      { record: { ...blank }, times: {} },
+      fields,
+      { editId: shortId(), ...edit }
+    );
+    return this.#store({ ...start, fieldTimes: JSON.stringify(times) }, record);
   }
 
   /** Sets fields that the server itself decides, whenever they were edited. */
   overrule(row, fields) {
     const record = { ...row.record, ...fields };
-    return this.#store({ ...row, record, updatedAt: now() });
-  }
-
-  /** Replaces a small record whole (null removes it), unless a later edit did. */
-  async replace(type, id, record, { at, visitId = null }) {
-    const row = await this.find(type, id);
-    if (row && at <= row.updatedAt && !supersedesTie(row, record, at)) {
-      return row.record;
-    }
-    return this.#store({ type, id, visitId, record, updatedAt: at });
+    return this.#store({ ...row, updatedAt: now() }, record);
   }
 
   /** Erases a record's content for good, and leaves its tombstone. */
   async erase(row) {
     if (row.record === null) return;
-    await this.#store({
-      ...row,
-      record: null,
-      fieldTimes: null,
-      updatedAt: now(),
-    });
+    await this.#store({ ...row, fieldTimes: null, updatedAt: now() }, null);
   }
 
-  async #store(row, seq = (this.seq += 1)) {
-    const { type, id, visitId, authorId = null, updatedAt } = row;
-    const record = row.record && { ...row.record, updatedAt };
-    const state = {
-      seq,
-      updatedAt,
-      content: record && JSON.stringify(record),
-      fieldTimes: row.fieldTimes ?? null,
-    };
-    const identity = { type, id, ownerId: this.owner.id, visitId, authorId };
+  async #storeMerged(row, { record, times }, at) {
+    const timed = { ...row, fieldTimes: JSON.stringify(times) };
+    if (isDeepStrictEqual(record, row.record)) {
+      // At most the times moved, so devices have nothing to pull.
+      return this.#store(timed, record, row.seq);
+    }
+    requireRoomForVersions(row.type, record);
+    const updatedAt = at > believed(row.updatedAt) ? at : row.updatedAt;
+    // A keyed record of texts alone, such as an answer, goes with its last word.
+    const { key, texts } = TYPES[row.type];
+    const isEmpty = key && texts?.every((field) => !record[field]);
+    return this.#store({ ...timed, updatedAt }, isEmpty ? null : record);
+  }
+
+  /** Stores `content` in place of what the row held. */
+  async #store(row, content, seq = (this.seq += 1)) {
+    const { type, updatedAt } = row;
+    const ownerId = this.owner.id;
+    const record = content && { ...content, updatedAt };
+    const isSwitch = type === SHARE_SWITCH.type;
+    const isSharing = isSwitch
+      ? isSwitchedOn(record)
+      : TYPES[type].whileShared && (await readShareSwitch(this.db, ownerId));
+    const audience = audienceOf({ type, record }, isSharing);
+    const everShownTo = widerOf(row.everShownTo, audience);
+
     this.#cache.forget(row);
-    withoutWaiting(upsertRow(this.db, { ...identity, ...state }));
+    if (row.record && !record) requestErasure(this);
+    storeRow(this.db, { ...row, ownerId, record, everShownTo }, seq);
+    if (isSwitch && isSharing !== isSwitchedOn(row.record)) {
+      await this.#announceSwitched();
+    }
     return record;
   }
-}
 
-/** Two edits can share a millisecond. The second wins, unless it is a repeat. */
-function supersedesTie(row, record, at) {
-  const repeated = record && { ...record, updatedAt: at };
-  return (
-    at === row.updatedAt &&
-    JSON.stringify(repeated) !== JSON.stringify(row.record)
-  );
+  /** Numbers anew what the share switch has shown or hidden, so that feeds carry it. */
+  async #announceSwitched() {
+    const rows = await findRowsOfTypes(this.db, this.owner.id, SWITCHED_TYPES);
+    for (const row of rows) {
+      if (row.record && row.type !== SHARE_SWITCH.type) {
+        await this.#store(row, row.record);
+      }
+    }
+  }
 }

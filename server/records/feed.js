@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { maySeeRow } from '../access.js';
+import { rowsSeenBy } from '../access.js';
 import { asChange, readRowsAfter } from './read.js';
 
 const PAGE_SIZE = 1000;
@@ -19,7 +19,7 @@ export async function readFeed(db, user, owner, cursor) {
   const after = reset ? 0 : Number(seq);
   const rows = await readRowsAfter(db, owner.id, { after, limit: PAGE_SIZE });
   return {
-    changes: rows.filter((row) => maySeeRow(user, row)).map(asChange),
+    changes: (await rowsSeenBy(db, user, rows)).map(asChange),
     cursor: `${owner.syncEpoch}.${rows.at(-1)?.seq ?? after}`,
     more: rows.length === PAGE_SIZE,
     reset,

@@ -1,4 +1,5 @@
-import { indexRecords } from '../../core/records.js';
+import { indexRecords, isSwitchedOn } from '../../core/records.js';
+import { SHARE_SWITCH } from '../../core/recordTypes.js';
 import { prepared } from '../db/prepared.js';
 import { notFound } from '../errors.js';
 
@@ -43,12 +44,21 @@ export async function findRows(db, match) {
   return rows.map(parseRow);
 }
 
-/** A student's records of these types, indexed as the rules in core/ read them. */
-export async function readRecords(db, ownerId, types) {
+/** A student's rows of these types, deleted ones included. */
+export async function findRowsOfTypes(db, ownerId, types) {
   const rows = await selectRows(db, { ownerId })
     .where('type', 'in', types)
     .execute();
-  return indexRecords(rows.map(parseRow));
+  return rows.map(parseRow);
+}
+
+/** The same, indexed as the rules in core/ read them. For the student's eyes only. */
+export const readRecords = async (db, ownerId, types) =>
+  indexRecords(await findRowsOfTypes(db, ownerId, types));
+
+export async function readShareSwitch(db, ownerId) {
+  const { type, id } = SHARE_SWITCH;
+  return isSwitchedOn((await findRow(db, { type, id, ownerId }))?.record);
 }
 
 const rowsAfter = prepared((db, { ownerId, after, limit }) =>

@@ -3,29 +3,29 @@ import { uuid } from '../../core/schemas/fields.js';
 import { entryCreation, entryEdit } from '../../core/schemas/visits.js';
 import { entryTextProblem, newEntry } from '../../core/visits/entries.js';
 import { hasBegun } from '../../core/visits/states.js';
-import { requireEntryAuthor, requireEntryRemover } from '../access.js';
+import {
+  requireEntryAuthor,
+  requireEntryRemover,
+  requireMayHide,
+} from '../access.js';
 import { editTime, now } from '../clock.js';
 import { invalid, notFound, notPossible } from '../errors.js';
-import { attachMedia, releaseMedia } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
+import { deleteRecord } from '../records/deleteRecord.js';
 import { existing } from '../records/read.js';
 import { writeVisit } from './writeVisit.js';
 
 const entryParams = z.object({ id: uuid, entryId: uuid });
 
-function requireRoomForEntry(visit, entry) {
-  if (!hasBegun(visit)) throw notPossible('This visit has not started.');
-  const isLate = visit.endedAt !== null && entry.createdAt > visit.endedAt;
-  if (isLate && entry.authorId !== visit.studentId) {
-    throw notPossible('This visit had already ended.');
-  }
-}
-
 async function addEntry(account, user, visitRow, fields) {
+  requireMayHide(user, fields);
   await requireUnusedId(account, user, 'entry', fields.id);
   const at = now();
   const entry = newEntry(fields, { visitId: visitRow.id, author: user, at });
-  requireRoomForEntry(existing(visitRow).record, entry);
+  if (!hasBegun(existing(visitRow).record)) {
+    throw notPossible('This visit has not started.');
+  }
   if (entry.mediaKey) {
     await attachMedia(account, user, entry.mediaKey, 'entry', entry.id);
   }
@@ -74,13 +74,14 @@ export default async function entryRoutes(app) {
       writeEntry(request, (account, row) => {
         const { updatedAt, ...fields } = request.body;
         requireEntryAuthor(request.user, row);
+        requireMayHide(request.user, fields);
         const { kind } = existing(row).record;
         if (fields.text !== undefined) {
           const problem = entryTextProblem(kind, fields.text);
           if (problem) throw invalid(problem);
           fields.text ||= null;
         }
-        return account.edit(row, fields, editTime(updatedAt));
+        return account.edit(row, fields, { at: editTime(updatedAt) });
       })
   );
 
@@ -90,8 +91,7 @@ export default async function entryRoutes(app) {
     async (request, reply) => {
       await writeEntry(request, async (account, row) => {
         requireEntryRemover(request.user, row);
-        await releaseMedia(account, [row.record?.mediaKey]);
-        await account.erase(row);
+        await deleteRecord(account, row);
       });
       return reply.code(204).send();
     }

@@ -7,8 +7,7 @@ import {
 import { editTime } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
 import { answerProposal, requireAccepted } from '../family/proposals.js';
-import { chargeForVisit, refundIfEmpty } from '../limits/charges.js';
-import { releaseMedia } from '../media/attachments.js';
+import { chargeForVisit } from '../limits/charges.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { findRows } from '../records/read.js';
 
@@ -90,16 +89,7 @@ export async function editVisit(account, original, changes) {
   }
   if (endedAt && row.record.state === 'completed') fields.endedAt = endedAt;
 
-  const visit = await account.edit(row, fields, at);
+  const visit = await account.edit(row, fields, { at });
   requireEndAfterStart(visit);
   return settle(account, visit);
-}
-
-export async function deleteVisit(account, row) {
-  const parts = await findRows(account.db, { visitId: row.id });
-  await refundIfEmpty(account, row, parts);
-  const keys = parts.map(({ record }) => record.mediaKey);
-  await releaseMedia(account, keys);
-  for (const part of parts) await account.erase(part);
-  await account.erase(row);
 }

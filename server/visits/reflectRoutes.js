@@ -20,7 +20,7 @@ export default async function reflectRoutes(app) {
         throw notPossible('This visit has not taken place.');
       }
       for (const { type, id, record } of changes) {
-        await account.replace(type, id, record, { at, visitId });
+        await account.set(type, id, record, { at });
       }
     });
     return { ok: true };

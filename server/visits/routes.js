@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { byCreation } from '../../core/order.js';
-import { indexRecords } from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { visitCreation, visitEdit } from '../../core/schemas/visits.js';
-import { findVisibleRow, maySeeType, requireOwner } from '../access.js';
+import { findVisibleRow, recordsSeenBy, requireOwner } from '../access.js';
 import { proposeVisit, withdrawProposal } from '../family/proposals.js';
+import { deleteRecord } from '../records/deleteRecord.js';
 import { existing, findRows } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
-import { createVisit, deleteVisit, editVisit } from './lifecycle.js';
+import { createVisit, editVisit } from './lifecycle.js';
 import { writeVisit } from './writeVisit.js';
 
 const params = z.object({ id: uuid });
@@ -40,14 +40,16 @@ export default async function visitRoutes(app) {
     { schema: { summary: 'A visit, with its entries and ratings', params } },
     async ({ user, params: { id } }) => {
       const row = existing(await findVisibleRow(app.db, user, 'visit', id));
-      const parts = indexRecords(await findRows(app.db, { visitId: id }));
+      const rows = await findRows(app.db, { visitId: id });
+      const parts = await recordsSeenBy(app.db, user, rows);
       return {
         ...row.record,
         entries: Object.values(parts.entry).sort(byCreation),
         ratings: mapOf(parts.rating, 'category', 'stars'),
-        reflections: maySeeType(user, { ...row, type: 'reflection' })
-          ? mapOf(parts.reflection, 'questionId', 'answer')
-          : undefined,
+        reflections:
+          user.id === row.ownerId
+            ? mapOf(parts.reflection, 'questionId', 'answer')
+            : undefined,
       };
     }
   );
@@ -77,7 +79,7 @@ export default async function visitRoutes(app) {
     async ({ user, params: { id } }, reply) => {
       await writeVisit(app, user, id, (account, row) => {
         requireOwner(user, row);
-        return deleteVisit(account, row);
+        return deleteRecord(account, row);
       });
       return reply.code(204).send();
     }

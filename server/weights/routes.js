@@ -14,7 +14,7 @@ export default async function weightRoutes(app) {
       const at = editTime(body.updatedAt);
       return writeAccount(app, user.id, async (account) => {
         for (const weight of body.weights) {
-          await account.replace('weight', weight.category, weight, { at });
+          await account.set('weight', weight.category, weight, { at });
         }
         const records = await readRecords(account.db, user.id, ['weight']);
         return { weights: withDefaultWeights(records.weight) };

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { PRIVATE_TYPES } from '../../../core/records.js';
 import { readRecords } from '../../../server/records/read.js';
 
 /** A student's item may fail only if its subject is gone, or it cancels a visit that began. */
@@ -99,7 +98,7 @@ export async function checkOutcome({
       await phone.app.outbox.discard(item);
     const isParent = phone.user.role === 'parent';
     for (const type of types) {
-      const isHidden = isParent && (isRevoked || PRIVATE_TYPES.includes(type));
+      const isHidden = isParent && (isRevoked || type === 'reflection');
       assert.deepEqual(
         phone.records()[type],
         isHidden ? {} : stored[type],

@@ -1,0 +1,179 @@
+/*
+ * Everything that a student stores is a record of one of these types. Access,
+ * merging, recovery, export and deletion all read this table.
+ *
+ *   fields     its shape. A function, so that launch need not build schemas.
+ *   key        the fields that make up its id, where the account can hold just
+ *              one such record. Without a key, the id is a UUID from the client.
+ *   blank      the values that a keyed record starts from
+ *   partOf     the type that it belongs to, and goes with. List that one first.
+ *   photo      the field that holds its photo's media key
+ *   author     the field that names who wrote it, where a parent can
+ *   texts      typed fields, which keep both sides of a conflict
+ *   settles    for fields that never move back, the value to keep from two
+ *              copies, `(later, earlier)`. In any other the later edit wins.
+ *   audience   given a record, which linked parents read it: EVERY_PARENT, one
+ *              parent's id, or null. Without it, none does.
+ *   whileShared  true if parents read it only while the SHARE_SWITCH is on
+ */
+import { z } from 'zod';
+import { INCOME_BRACKETS } from './catalogue/college.js';
+import { MAX_STARS, MAX_WEIGHT } from './categories.js';
+import { TEST_SCALES } from './profile/aboutMe.js';
+import { displayName, role } from './schemas/accounts.js';
+import {
+  calendarDate,
+  collegeId,
+  instant,
+  mediaKey,
+  text,
+  uuid,
+  wholeNumber,
+} from './schemas/fields.js';
+import { category, listEdit, questionId } from './schemas/ranking.js';
+import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
+import { furthestState, isAdopted, VISIT_STATES } from './visits/states.js';
+
+export const EVERY_PARENT = '*';
+
+/** The id of a record whose key is empty: an account has one at most. */
+export const SOLE_ID = 'me';
+
+export const SHARE_SWITCH = { type: 'aboutMe', id: SOLE_ID, field: 'isShared' };
+
+const everyParent = () => EVERY_PARENT;
+const words = () => text('Text', { max: MAX_NOTE_LENGTH }).nullish();
+const score = ({ lowest, highest }) =>
+  wholeNumber('A score', lowest, highest).nullable();
+
+export const TYPES = {
+  listEntry: {
+    fields: () => ({ userId: uuid, collegeId, status: listEdit.shape.status }),
+    key: ['collegeId'],
+    audience: everyParent,
+  },
+  weight: {
+    fields: () => ({
+      category,
+      enabled: z.boolean(),
+      weight: wholeNumber('A weight', 0, MAX_WEIGHT),
+    }),
+    key: ['category'],
+    audience: everyParent,
+  },
+  visit: {
+    fields: () => ({
+      id: uuid,
+      studentId: uuid,
+      collegeId,
+      state: z.enum(VISIT_STATES),
+      plannedDate: calendarDate.nullable(),
+      notes: words(),
+      startedAt: instant.nullable(),
+      endedAt: instant.nullable(),
+      proposedBy: uuid.nullable(),
+      proposedByName: displayName.nullish(),
+      proposal: z
+        .object({ plannedDate: calendarDate.nullable(), notes: words() })
+        .nullish(),
+      proposalState: z.enum(['none', 'pending', 'accepted', 'declined']),
+      createdAt: instant,
+    }),
+    author: 'proposedBy',
+    texts: ['notes'],
+    settles: {
+      state: furthestState,
+      startedAt: (later, earlier) => later ?? earlier,
+      endedAt: (later, earlier) => later ?? earlier,
+      proposalState: (later, earlier) =>
+        later === 'pending' ? earlier : later,
+    },
+    audience: (visit) => (isAdopted(visit) ? EVERY_PARENT : visit.proposedBy),
+  },
+  entry: {
+    fields: () => ({
+      id: uuid,
+      visitId: uuid,
+      authorId: uuid.nullable(),
+      authorName: displayName,
+      authorRole: role,
+      kind: z.enum(ENTRY_KINDS),
+      text: words(),
+      tag: z.enum(NOTE_TAGS).nullable(),
+      category: category.nullable(),
+      mediaKey: mediaKey.nullish(),
+      private: z.boolean().optional(),
+      createdAt: instant,
+    }),
+    partOf: 'visit',
+    photo: 'mediaKey',
+    author: 'authorId',
+    texts: ['text'],
+    audience: (entry) => (entry.private ? null : EVERY_PARENT),
+  },
+  rating: {
+    fields: () => ({
+      visitId: uuid,
+      category,
+      stars: wholeNumber('A rating', 1, MAX_STARS),
+    }),
+    key: ['visitId', 'category'],
+    partOf: 'visit',
+    audience: everyParent,
+  },
+  reflection: {
+    fields: () => ({ visitId: uuid, questionId, answer: words() }),
+    key: ['visitId', 'questionId'],
+    partOf: 'visit',
+    texts: ['answer'],
+  },
+  contact: {
+    fields: () => ({
+      id: uuid,
+      userId: uuid,
+      collegeId,
+      name: words(),
+      title: words(),
+      email: words(),
+      phone: words(),
+      cardMediaKey: mediaKey.nullish(),
+      hasCard: z.boolean(),
+      createdAt: instant,
+    }),
+    photo: 'cardMediaKey',
+    texts: ['name', 'title', 'email', 'phone'],
+  },
+  recommendation: {
+    fields: () => ({
+      id: uuid,
+      parentId: uuid.nullable(),
+      parentName: displayName.nullish(),
+      studentId: uuid,
+      collegeId,
+      note: words(),
+      state: z.enum(['new', 'saved', 'dismissed']),
+      createdAt: instant,
+    }),
+    author: 'parentId',
+    audience: ({ parentId }) => parentId,
+  },
+  aboutMe: {
+    fields: () => ({
+      homeState: z.string().length(2).nullable(),
+      incomeBracket: z.enum(INCOME_BRACKETS).nullable(),
+      sat: score(TEST_SCALES.sat),
+      act: score(TEST_SCALES.act),
+      isShared: z.boolean(),
+    }),
+    key: [],
+    blank: {
+      homeState: null,
+      incomeBracket: null,
+      sat: null,
+      act: null,
+      isShared: false,
+    },
+    audience: everyParent,
+    whileShared: true,
+  },
+};
