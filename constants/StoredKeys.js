@@ -28,6 +28,7 @@ export const IN_ACCOUNT = {
 export const KEPT = {
   aboutMe: 'aboutMe',
   chosenLink: 'chosenLink',
+  chosenStudent: 'chosenStudent',
   comparison: 'comparison',
   filters: 'explore.filters',
   joinedVisit: 'joinedVisit',

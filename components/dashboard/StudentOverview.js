@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RankingList from '@/components/rank/RankingList';
 import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
@@ -33,6 +34,8 @@ export default function StudentOverview({ link, children }) {
   const hasProposed = suggestions.some(
     (sent) => sent.kind === 'proposal' && awaitsAnswer(sent)
   );
+  // What lies below the first screen is drawn after it.
+  const showsRest = useDeferredValue(isLoaded, false);
 
   if (!isLoaded) {
     return (
@@ -77,11 +80,11 @@ export default function StudentOverview({ link, children }) {
         {(visit) => <VisitCard key={visit.id} visit={visit} />}
       </ShortList>
       <SentSuggestions link={link} suggestions={suggestions} />
-      <StudentList studentName={studentName} />
+      {showsRest && <StudentList studentName={studentName} />}
       <Section title={`${studentName}’s ranking`} />
     </View>
   );
-  return <RankingList header={aboveRanking} />;
+  return <RankingList header={aboveRanking} holdsRows={!showsRest} />;
 }
 
 const styles = StyleSheet.create({

@@ -38,9 +38,9 @@ function withUnratedHeading({ sortedRows, category, needsWeights }) {
 
 /**
  * The ranking and all that explains it, scrolling under `header`. It is
- * read-only on a parent's device.
+ * read-only on a parent's device. `holdsRows` leaves the rows for a later render.
  */
-export default function RankingList({ header, onSetWeights }) {
+export default function RankingList({ header, holdsRows, onSetWeights }) {
   const view = useRankingView();
   const { rows, counted, needsWeights, ruledOutCount, showsRuledOut } = view;
   const hasLargeText = useHasLargeText();
@@ -51,7 +51,7 @@ export default function RankingList({ header, onSetWeights }) {
   const scored = rows.filter(isScored);
   const scoredIds = scored.map(({ college }) => college.collegeId);
   const explained = scored[scoredIds.indexOf(explainedId)];
-  const items = withUnratedHeading(view);
+  const items = holdsRows ? [] : withUnratedHeading(view);
 
   /** Sets a college against the one just above it, or the first against the second. */
   function openHeadToHead(collegeId) {

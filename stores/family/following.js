@@ -25,8 +25,11 @@ const onLeavingStudent = (listener) =>
   });
 
 function readChoice() {
-  const { active } = groupLinks(currentLinks());
-  const link = linkOnScreen(active, selectChosenLinkId(useRecords.getState()));
+  const state = useRecords.getState();
+  const { isLoaded, active } = groupLinks(currentLinks());
+  // At launch the student's records are asked for beside the links, not after them.
+  if (!isLoaded) return { studentId: state.kept[KEPT.chosenStudent] ?? null };
+  const link = linkOnScreen(active, selectChosenLinkId(state));
   return {
     linkId: link?.id,
     studentId: link?.studentId ?? null,
@@ -36,11 +39,12 @@ function readChoice() {
 
 function turnTo({ linkId, studentId, linkedIds }) {
   const { following, pull } = workspace();
-  following.keepOnly(linkedIds.split(','));
+  if (linkedIds !== undefined) following.keepOnly(linkedIds.split(','));
   following.follow(studentId);
   pull();
   // Remembered, or the approval of an older request would swap the student on screen.
   if (linkId) chooseLink(linkId);
+  keep(KEPT.chosenStudent, studentId ?? undefined);
 }
 
 /** Keeps the chosen student's records in the store, and no unlinked student's. */
