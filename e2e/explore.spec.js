@@ -70,7 +70,7 @@ test('filters count, show as chips, sort and clear', async ({
     /Alderbrook/,
   ]);
   await button(page, 'Remove Out-of-state tuition up to $70,000').click();
-  await button(page, 'Include 3 that don’t report this').click();
+  await button(page, 'Include 3 without enough data').click();
   await expect(rows(page)).toHaveCount(5);
   await expect(rows(page).last()).toContainText('Not reportedmedian SAT');
 

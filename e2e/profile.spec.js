@@ -41,9 +41,21 @@ test('every tab opens offline for a college never opened, and is accessible', as
   await tab(page, 'Admissions').click();
   await figure(page, 'Acceptance rate: 56%').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /not any one student’s chance.*public four-year colleges.*fall 2023/
+    /not any one student’s chance.*Fall 2023.*public four-year colleges/
   );
   await expectAccessible(page);
+
+  for (const [section, name, meaning] of [
+    ['Students', /^Asian/, /who are Asian.*Fall 2023/],
+    ['Costs', /^In-state tuition, 2020–21/, /for that school year.*2020–21/],
+    ['Outcomes', /graduate here/, /within six years.*started in fall 2017/],
+    ['Net Price', /^Four years/, /4 times one year’s/],
+  ]) {
+    await button(page.getByRole('dialog'), 'Close').click();
+    await tab(page, section).click();
+    await figure(page, name).click();
+    await expect(page.getByRole('dialog')).toContainText(meaning);
+  }
 });
 
 test('the second half of a double tap presses nothing on the profile it opened', async ({

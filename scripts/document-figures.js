@@ -14,10 +14,15 @@ const INTRODUCTION = `# Figures
 Every figure on a college's profile. \`node scripts/document-figures.js\` writes this page from [the app's own definitions](../core/profile/figures/README.md). Years depend on the [files imported](catalogue.md), and tapping a figure in the app shows its own.
 
 - **Similar colleges** are open colleges of the same level and type. A figure is set beside their median where at least five report it, and is "close" within 2 points for a share or 5% for an amount.
-- **A gap** reads "Not reported", never 0. A rate that rests on fewer than 30 people says so.
+- **A gap** reads "Not reported", never 0.
+- **A rate from fewer than 30 people** is shown with its count. It comes last in a sort, passes a filter only with the colleges that lack the figure, enters no median, is not set beside one, and raises no tour question. The files give no count for retention, so another year's first-year class stands in.
 - **About me** (home state, family income, SAT, ACT) stays on the device. It picks the tuition and net price that apply, and marks scores on the ranges. The app never predicts admission.
-- **The family's price**, on the profile and in lists, is the net price for its income, or else the average. A public college reports net prices for its own state's residents only, so a family from another state sees the out-of-state sticker price, labeled as that.
-- **Questions for the tour** are up to three from figures that stand out (at most two about money), then the student's most heavily weighted categories, five in all.
+- **The family's price** is the same on the profile, in lists and in Compare: the net price for its income, else the average, else the sticker price, else tuition alone. Tuition alone, or a whole program's price, comes last in a sort by price.
+- **From another state**, a family sees a public college's out-of-state sticker price, since net prices count its own state's residents. Where everyone pays one tuition, or no out-of-state price is reported, it sees the net price "as a guide", which may include state grants.
+- **Two sticker prices** appear, each with its year: the newest listed one on Costs, and on Net Price the average of the net price's own year.
+- **Questions for the tour** are five: any that an academy, a tribal college or a branch calls for, then figures that stand out, up to three together and at most two figures about money, then the student's most heavily weighted categories. Online, certificate and graduate schools have questions of their own.
+
+[Rules that every college's words must meet](../__tests__/support/profileRules.js) run over the whole real catalogue for an in-state, an out-of-state and an unknown family. Cover a new kind of sentence by adding a rule there.
 `;
 
 export function figuresPage() {

@@ -48,11 +48,25 @@ function assertSentence(text, where) {
     assert.fail(`${where}: ${text}`);
 }
 
-/** Every tab and tour question of a college reads as it should, and every chart adds up. */
-export function assertSoundProfile(college, meta, aboutMe) {
-  for (const { id } of SECTIONS) {
+/** Every tab of a college by id, and its tour questions. */
+export const buildProfile = (college, meta, aboutMe) => ({
+  sections: Object.fromEntries(
+    SECTIONS.map(({ id }) => [id, buildSection(id, college, meta, aboutMe)])
+  ),
+  questions: tourQuestions(college, meta, withDefaultWeights(), aboutMe),
+});
+
+/** A family from the college's state, one from another, and one that has told nothing. */
+export const familiesAt = ({ state }) => [
+  told({ homeState: state, incomeBracket: '0-30000', sat: 1200, act: 25 }),
+  told({ homeState: state === 'OH' ? 'TX' : 'OH', incomeBracket: '110001+' }),
+  told(),
+];
+
+/** Every tab and tour question reads as it should, and every chart of dots adds up. */
+export function assertSoundPage({ college, sections, questions }) {
+  for (const [id, section] of Object.entries(sections)) {
     const where = `${college.name}, ${id}`;
-    const section = buildSection(id, college, meta, aboutMe);
     assertSound(section, where);
     assertSentence(section.lead, where);
     if (section.detail) assertSentence(section.detail, where);
@@ -66,7 +80,6 @@ export function assertSoundProfile(college, meta, aboutMe) {
         );
     }
   }
-  const questions = tourQuestions(college, meta, withDefaultWeights(), aboutMe);
   assert.ok(questions.length <= 5);
   for (const { text, reason } of questions) {
     assertSentence(text, college.name);

@@ -11,7 +11,7 @@ import EmptyState from '@/components/ui/feedback/EmptyState';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { MOST_COMPARED } from '@/core/compare/slots';
-import { cityAndState } from '@/core/search/rowFigures';
+import { cityAndState, goneLabel } from '@/core/search/rowFigures';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import {
@@ -19,12 +19,14 @@ import {
   removeFromComparison,
   reportFull,
 } from '@/stores/actions/comparison';
+import { useCatalogue } from '@/stores/catalogue';
 import { showToast } from '@/stores/ui/messages';
 import SeriesKey from './SeriesKey';
 
 function Slot({ collegeId, series }) {
   const { colors } = useTheme();
   const college = useCollege(collegeId);
+  const meta = useCatalogue((state) => state.meta);
   const name = useCollegeName(collegeId);
   return (
     <View
@@ -40,7 +42,7 @@ function Slot({ collegeId, series }) {
         <Text variant="titleSmall">{name}</Text>
         <Text variant="bodyMedium" tone="muted">
           {college ? cityAndState(college) : 'No longer listed'}
-          {college?.closed && ' · Closed'}
+          {college?.closed && ` · ${goneLabel(college, meta)}`}
         </Text>
       </Tappable>
       <IconButton

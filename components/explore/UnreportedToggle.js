@@ -3,12 +3,12 @@ import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { formatNumber } from '@/core/format';
 
-/** Offers the colleges that a filter drops only because they lack its figure. */
+/** Offers the colleges that a filter drops only because its figure is missing, or rests on few people. */
 export default function UnreportedToggle({ search }) {
   const { unreported, filters, changeFilters } = search;
   if (unreported === 0) return null;
   const isIncluded = Boolean(filters.includeUnreported);
-  const colleges = `${formatNumber(unreported)} that ${unreported === 1 ? 'doesn’t' : 'don’t'} report this`;
+  const colleges = `${formatNumber(unreported)} without enough data`;
   return (
     <Button
       mode="text"

@@ -3,20 +3,25 @@ import { View } from 'react-native';
 import Text from '@/components/ui/content/Text';
 import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
-import { useTourQuestions } from '@/hooks/colleges/useTourQuestions';
+import { useCollegeDetails } from '@/hooks/colleges/useCollege';
+import { useQuestionsAbout } from '@/hooks/colleges/useTourQuestions';
 import { useVisitEntries } from '@/hooks/records/useVisitParts';
 import DockButton from './DockButton';
 
 function QuestionRows({ visit, onAsk }) {
-  const questions = useTourQuestions(visit.collegeId);
+  const { status, college } = useCollegeDetails(visit.collegeId);
+  const questions = useQuestionsAbout(college);
   const entries = useVisitEntries(visit.id);
-  if (questions.length === 0) {
+  if (status === 'loading') return null;
+  if (status === 'error') {
     return (
       <Text>
         Questions appear once this college’s details are on this device.
       </Text>
     );
   }
+  if (questions.length === 0)
+    return <Text>We have no questions to suggest for this college.</Text>;
   return questions.map((question) => {
     const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
     return (

@@ -5,14 +5,17 @@ import Text from '@/components/ui/content/Text';
 import Notice from '@/components/ui/feedback/Notice';
 import VisitButtons from '@/components/visits/VisitButtons';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { outlivedSample } from '@/core/catalogue/college';
 import { identityOf } from '@/core/profile/identity';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { useCatalogue } from '@/stores/catalogue';
 import InterestButtons from './InterestButtons';
 import ProfileActions from './ProfileActions';
 import ProfileScore from './ProfileScore';
 
 export default function ProfileHeader({ college, onLayout }) {
   const { place, kind, designations } = identityOf(college);
+  const meta = useCatalogue((state) => state.meta);
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header} onLayout={onLayout}>
@@ -42,8 +45,9 @@ export default function ProfileHeader({ college, onLayout }) {
       )}
       {college.closed && (
         <Notice icon="event-busy" tone="con">
-          This college has closed or left the federal data. These are its last
-          reported figures.
+          {outlivedSample(college, meta)
+            ? 'This college is from the sample. It and all its figures are invented.'
+            : 'This college has closed or left the federal data. These are its last reported figures.'}
         </Notice>
       )}
       <InterestButtons collegeId={college.id} />

@@ -13,7 +13,13 @@ export default function TourQuestions({ college }) {
   const hasLargeText = useHasLargeText();
   if (questions.length === 0) return null;
   return (
-    <Section title="Questions to ask on the tour">
+    <Section
+      title={
+        college.academics.onlineOnly
+          ? 'Questions to ask'
+          : 'Questions to ask on the tour'
+      }
+    >
       <Card role="list" style={styles.card}>
         {questions.map(({ id, category, text, reason }) => (
           <View key={id} role="listitem" style={styles.question}>

@@ -112,6 +112,10 @@ export const INVENTED_SOURCE = 'Invented sample data';
 /** One of the sample's colleges, which outlast it for those who saved them. */
 export const isInvented = ({ id }) => id.startsWith(INVENTED_ID_PREFIX);
 
+/** Such a college, once the real ones have replaced the sample. */
+export const outlivedSample = (college, meta) =>
+  isInvented(college) && !meta?.sample;
+
 // The groups in which each college names its own key of `meta.sources`.
 const OWN_SOURCE = {
   admissions: 'admissions.source',
@@ -125,7 +129,7 @@ const OWN_SOURCE = {
  * "students who started in fall 2017". Either is null where the files don't tell.
  */
 export function sourceOf(college, meta, group) {
-  if (isInvented(college) && !meta?.sample)
+  if (outlivedSample(college, meta))
     return { source: INVENTED_SOURCE, year: null };
   const own = OWN_SOURCE[group] && figureAt(college, OWN_SOURCE[group]);
   return meta?.sources[own ?? group] ?? { source: null, year: null };

@@ -1,7 +1,14 @@
-import { formatMoney } from '../format.js';
-import { familyPrice } from '../profile/familyPrice.js';
-import { FIGURE_GROUPS, readFigure } from '../profile/figures/index.js';
-import { TIME_ALLOWED } from '../profile/sections/outcomes.js';
+import { NOT_REPORTED } from '../format.js';
+import { familyPrice, netPriceIsGuide } from '../profile/familyPrice.js';
+import {
+  FIGURE_GROUPS,
+  FIGURES,
+  readFigure,
+} from '../profile/figures/index.js';
+import { timeAllowed } from '../profile/figures/outcomes.js';
+import { isPaidByService } from '../profile/identity.js';
+import { commaList } from '../profile/phrases.js';
+import { priceFigure } from '../search/rowFigures.js';
 
 const FAMILY_PRICE = 'familyPrice';
 const DISTRICT_TUITION = 'costs.tuitionInDistrict';
@@ -35,7 +42,6 @@ const COMPARED = {
 
 const NEGATIVE_PRICE = 'aid exceeds the cost';
 
-const noteOf = (...parts) => parts.filter(Boolean).join(', ') || null;
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 const hasDistrictRate = ({ districtDiscount }) => districtDiscount > 0;
 
@@ -48,9 +54,12 @@ function figureRow(id, colleges, meta) {
   // Graduating in three years and in six look alike unless each says so.
   const mixesTimes =
     id === 'gradRate' &&
-    distinct(colleges.map(({ level }) => level)).length > 1;
+    distinct(
+      colleges.filter(({ gradRate }) => gradRate !== null).map(timeAllowed)
+    ).length > 1;
 
-  const { label, meaning, covers } = figures[0];
+  // One college's own caveats would not be true of the others.
+  const { label, meaning, covers } = FIGURES[id];
   const years = distinct(reported.map(({ year }) => year));
   return {
     id,
@@ -66,8 +75,8 @@ function figureRow(id, colleges, meta) {
     cells: figures.map(({ value, text, qualifier, year }, at) => ({
       text,
       isMissing: value === null,
-      note: noteOf(
-        value !== null && mixesTimes && TIME_ALLOWED[colleges[at].level],
+      note: commaList(
+        value !== null && mixesTimes && timeAllowed(colleges[at]),
         qualifier,
         value < 0 && NEGATIVE_PRICE,
         value !== null && years.length > 1 && year
@@ -78,15 +87,19 @@ function figureRow(id, colleges, meta) {
 
 /** Left out where it would only repeat the average net price. */
 function familyPriceRow(colleges, aboutMe) {
-  const prices = colleges.map((college) => familyPrice(college, aboutMe));
-  if (prices.every(({ kind }) => kind === 'average')) return null;
+  const prices = colleges.map((college) => priceFigure(college, { aboutMe }));
+  const isAverage = (college) =>
+    familyPrice(college, aboutMe).kind === 'average' &&
+    !netPriceIsGuide(college, aboutMe) &&
+    !isPaidByService(college);
+  if (colleges.every(isAverage)) return null;
   return {
     id: FAMILY_PRICE,
     label: 'A year for your family',
-    cells: prices.map(({ amount, caption }) => ({
-      text: formatMoney(amount),
-      isMissing: amount === null,
-      note: noteOf(amount !== null && caption, amount < 0 && NEGATIVE_PRICE),
+    cells: prices.map(({ text, label }) => ({
+      text: text ?? NOT_REPORTED,
+      isMissing: text === null,
+      note: text && label,
     })),
   };
 }

@@ -5,7 +5,7 @@
  */
 import { countOf } from '../words.js';
 
-export const FEWEST_PEOPLE = 30;
+const FEWEST_PEOPLE = 30;
 
 const only = (noun) => (count) => `only ${countOf(count, noun)}`;
 
@@ -14,31 +14,87 @@ const APPLICANTS = {
   describe: only('applicant'),
 };
 const STARTERS = {
-  count: ({ outcomes }) => outcomes?.cohortSize,
+  count: ({ gradCohort }) => gradCohort,
   describe: only('student'),
 };
 const UNDERGRADUATES = { count: ({ size }) => size, describe: only('student') };
 
-/** Whom each rate counts, by its path in a College. */
-const COUNTED = {
-  acceptanceRate: APPLICANTS,
-  gradRate: STARTERS,
-  'outcomes.gradRateOnTime': STARTERS,
-  'outcomes.transferRate': STARTERS,
-  'aidStats.pellShare': UNDERGRADUATES,
-  'aidStats.loanShare': UNDERGRADUATES,
+const PELL_STARTERS = {
+  count: ({ outcomes, gradCohort }) => outcomes.pellCohortSize ?? gradCohort,
+  describe: (count, { outcomes }) =>
+    outcomes.pellCohortSize === null
+      ? `in a class of only ${count}`
+      : only('student')(count),
+};
+// The files give no count for retention, so another year's class stands in.
+const ANOTHER_CLASS = {
+  count: ({ admissions, gradCohort, size }) =>
+    admissions.enrolled ?? gradCohort ?? size,
+  describe: (count) => `a recent first-year class had only ${count}`,
 };
 
-function fewCounted(college, path) {
-  const count = COUNTED[path]?.count(college);
+const SPORTS_COUNT = {
+  count: ({ athletics }) => athletics.undergraduates,
+  describe: only('student'),
+};
+
+/** A test's senders, from the class and the share of it that sent a score. */
+const senders = (shareKey) => ({
+  count: ({ admissions }) =>
+    Math.round(admissions?.enrolled * admissions?.[shareKey]),
+  describe: (count) => `only about ${count} sent a score`,
+});
+const FIRST_YEARS = {
+  count: ({ admissions }) => admissions.enrolled,
+  describe: only('first-year'),
+};
+
+const each = (counted, ...paths) => paths.map((path) => [path, counted]);
+
+/** Whom each rate counts, by its figure's id. */
+const COUNTED = Object.fromEntries([
+  ...each(APPLICANTS, 'acceptanceRate'),
+  ...each(
+    senders('satShare'),
+    'satMid',
+    'admissions.satTotal',
+    'admissions.satReading',
+    'admissions.satMath'
+  ),
+  ...each(senders('actShare'), 'actMid', 'admissions.act'),
+  ...each(FIRST_YEARS, 'admissions.satShare', 'admissions.actShare'),
+  ...each(
+    STARTERS,
+    'gradRate',
+    'outcomes.gradRateOnTime',
+    'outcomes.transferRate'
+  ),
+  ...each(PELL_STARTERS, 'outcomes.gradRatePell'),
+  ...each(ANOTHER_CLASS, 'outcomes.retention'),
+  ...each(
+    UNDERGRADUATES,
+    'aidStats.pellShare',
+    'aidStats.loanShare',
+    'demographics.women',
+    'demographics.men',
+    'demographics.race',
+    'demographics.international',
+    'demographics.partTime',
+    'demographics.over25'
+  ),
+  ...each(SPORTS_COUNT, 'athleteShare'),
+]);
+
+function fewCounted(college, id) {
+  const count = COUNTED[id]?.count(college);
   return count > 0 && count < FEWEST_PEOPLE ? count : null;
 }
 
-/** For the rates that a summary has, a summary is enough. */
-export const restsOnFew = (college, path) => fewCounted(college, path) !== null;
+/** For the acceptance and graduation rates, a summary is enough. */
+export const restsOnFew = (college, id) => fewCounted(college, id) !== null;
 
 /** Such as "only 4 students", or null where the figure rests on enough. */
-export function fewInWords(college, path) {
-  const count = fewCounted(college, path);
-  return count && COUNTED[path].describe(count);
+export function fewInWords(college, id) {
+  const count = fewCounted(college, id);
+  return count && COUNTED[id].describe(count, college);
 }

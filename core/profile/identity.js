@@ -18,6 +18,16 @@ const LEVELS = {
 export const kindOf = ({ type, level }) =>
   [TYPES[type], LEVELS[level] ?? 'college'].filter(Boolean).join(' ');
 
+/** The same for one college, which may call itself a university. */
+export const ownKindOf = (college) =>
+  college.level === 'four_year' && /\bUniversity\b/.test(college.name)
+    ? kindOf(college).replace('college', 'university')
+    : kindOf(college);
+
+/** An undergraduate academy, which the government pays for in return for service. */
+export const isPaidByService = ({ serviceAcademy, level }) =>
+  Boolean(serviceAcademy) && level === 'four_year';
+
 /** A sentence about debt or earnings, which a college's campuses share. */
 export const acrossCampuses = ({ campus }, sentence) =>
   campus.sharesAidRecords
@@ -37,9 +47,8 @@ export const placeOf = ({ city, state }) =>
 /** What the header says of a college. Details add to what its summary gives. */
 export function identityOf(college) {
   const { campus, academics, type } = college;
-  let kind = kindOf(college);
-  if (campus?.serviceAcademy && college.level === 'four_year')
-    kind = 'US service academy';
+  let kind = ownKindOf(college);
+  if (isPaidByService(college)) kind = 'US service academy';
   if (campus?.mainCampusId)
     kind = [TYPES[type], 'branch campus'].filter(Boolean).join(' ');
   return {

@@ -5,6 +5,9 @@ export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 /** Joins the sentences that there are. */
 export const sentences = (...parts) => parts.filter(Boolean).join(' ') || null;
 
+/** Joins the phrases that there are. */
+export const commaList = (...parts) => parts.filter(Boolean).join(', ') || null;
+
 const FRACTIONS = [2, 3, 4, 5, 10]
   .flatMap((whole) =>
     Array.from({ length: whole - 1 }, (_, index) => [index + 1, whole])

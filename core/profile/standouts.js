@@ -2,11 +2,10 @@
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
 import { isFourYear } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
-import { netPriceApplies, residencyAt } from './familyPrice.js';
-import { FEW_STUDENTS } from './figures/admissions.js';
+import { netPriceApplies, rateName, residencyAt } from './familyPrice.js';
 import { readFigure } from './figures/index.js';
 import { acrossCampuses } from './identity.js';
-import { shareInWords } from './phrases.js';
+import { capitalize, commaList, shareInWords } from './phrases.js';
 import { fieldInWords } from './sections/academics.js';
 import { netPriceId } from './sections/netPrice.js';
 
@@ -14,9 +13,8 @@ const above = ({ value, median }, step) =>
   median && (value - median.value) / step;
 const below = (figure, step) => -above(figure, step);
 const beside = ({ median }) => `Similar colleges: ${median.text}`;
+const atOurIncome = ({ id }) => (id === 'netPrice' ? '' : ' at our income');
 const whose = ({ qualifier }) => (qualifier ? `${qualifier} ` : '');
-
-const hasFullClass = ({ outcomes }) => outcomes.cohortSize >= FEW_STUDENTS;
 
 // A rate near zero is more likely a reporting slip than a fact.
 const someStay = ({ value }) => value >= 0.05;
@@ -31,9 +29,8 @@ function tuitionRise({ value: trend }, college, aboutMe) {
   const [from, to] = [trend[0], trend.at(-1)].map((year) =>
     isFromAway ? year.outOfState : year.inState
   );
-  const rate = isFromAway ? 'Out-of-state tuition' : 'In-state tuition';
   return {
-    name: college.tuitionIn === college.tuitionOut ? 'Tuition' : rate,
+    name: capitalize(`${rateName(college, isFromAway) ?? ''} tuition`.trim()),
     share: from > 0 ? to / from - 1 : 0,
     since: trend[0].year,
     from,
@@ -45,8 +42,7 @@ const RULES = [
   {
     figure: 'outcomes.retention',
     category: 'student_life',
-    strength: (figure, college) =>
-      hasFullClass(college) && someStay(figure) && below(figure, 0.04),
+    strength: (figure) => someStay(figure) && below(figure, 0.04),
     text: ({ value }, { costs }) =>
       costs.program
         ? `${shareInWords(1 - value, 'new students', ['leaves', 'leave'])} within a year, without finishing. Why?`
@@ -57,7 +53,6 @@ const RULES = [
     figure: 'gradRate',
     category: 'academics',
     strength: (figure, college) =>
-      hasFullClass(college) &&
       someStay(figure) &&
       below(
         { ...figure, value: figure.value + plannedTransfers(college) },
@@ -71,8 +66,9 @@ const RULES = [
     figure: 'outcomes.gradRateOnTime',
     category: 'academics',
     strength: ({ value }, college) =>
-      isFourYear(college) &&
-      hasFullClass(college) &&
+      college.outcomes.gradRateSpan === 'six_years' &&
+      // None on time may mean that it wasn't counted.
+      value > 0 &&
       (college.gradRate - value) / 0.2,
     text: () =>
       'Many graduates take more than four years. Is that co-ops, or trouble getting classes?',
@@ -105,22 +101,26 @@ const RULES = [
       netPriceApplies(college, aboutMe) &&
       above(figure, figure.median?.value * 0.3),
     text: (figure) =>
-      `The average ${whose(figure)}price after grants${figure.id === 'netPrice' ? '' : ' at our income'} is ${figure.text}. Which scholarships could lower it?`,
+      `The average ${whose(figure)}price after grants${atOurIncome(figure)} is ${figure.text}. Which scholarships could lower it?`,
     reason: beside,
   },
   {
-    figure: 'costs.attendance',
+    id: 'grantsRenew',
+    figure: netPriceId,
     category: 'value',
     strength: ({ value }, college, aboutMe) =>
       isFourYear(college) &&
       netPriceApplies(college, aboutMe) &&
-      college.netPrice !== null &&
-      value - college.netPrice >= 15000 &&
-      (1 - college.netPrice / value) / 0.5,
+      college.costs.attendance - value >= 15000 &&
+      (1 - value / college.costs.attendance) / 0.5,
     text: (figure) =>
-      `Grants cover at least half of the ${whose(figure)}sticker price, on average. Would mine stay the same every year?`,
-    reason: ({ text }, { netPrice }) =>
-      `${text} before grants, ${formatMoney(netPrice)} after`,
+      `Grants cover at least half of the ${whose(figure)}sticker price${atOurIncome(figure)}, on average. Would mine stay the same every year?`,
+    reason: ({ value, year }, { costs }) =>
+      commaList(
+        `${formatMoney(costs.attendance)} before grants`,
+        `${formatMoney(value)} after`,
+        year && `in ${year}`
+      ),
   },
   {
     figure: 'costs.trend',
@@ -208,8 +208,8 @@ const RULES = [
   {
     figure: 'athleteShare',
     category: 'student_life',
-    strength: ({ value }, { campus }) =>
-      !campus.serviceAcademy && value < 0.9 && value / 0.3,
+    strength: ({ value }, { serviceAcademy }) =>
+      !serviceAcademy && value < 0.9 && value / 0.3,
     text: ({ value }) =>
       `${shareInWords(value, 'students', ['is a varsity athlete', 'are varsity athletes'])}. What is social life like for the rest?`,
     reason: () => 'Sports are a large part of life here',
@@ -235,12 +235,14 @@ export function standouts(college, meta, aboutMe) {
         : rule.figure(college, aboutMe);
     const figure = readFigure(id, college, meta);
     const strength =
-      figure.value !== null && rule.strength(figure, college, aboutMe);
+      figure.value !== null &&
+      !figure.isFew &&
+      rule.strength(figure, college, aboutMe);
     return strength >= 1 ? [{ rule, figure, strength }] : [];
   })
     .sort((a, b) => b.strength - a.strength)
     .map(({ rule, figure }) => ({
-      id: figure.id,
+      id: rule.id ?? figure.id,
       category: rule.category,
       text: rule.text(figure, college, aboutMe),
       reason: rule.reason(figure, college, aboutMe),

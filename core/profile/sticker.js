@@ -1,4 +1,6 @@
 import { figureAt } from '../catalogue/college.js';
+import { rateName } from './familyPrice.js';
+import { capitalize } from './phrases.js';
 
 const RESIDENCIES = [
   { id: 'inDistrict', label: 'In-district', path: 'costs.tuitionInDistrict' },
@@ -6,19 +8,33 @@ const RESIDENCIES = [
   { id: 'outOfState', label: 'Out-of-state', path: 'tuitionOut' },
 ];
 
-const LIVING = [
-  {
-    id: 'onCampus',
-    label: 'On campus',
-    paths: ['roomBoard', 'costs.otherOnCampus'],
-  },
-  {
-    id: 'offCampus',
-    label: 'Off campus',
-    paths: ['costs.roomBoardOffCampus', 'costs.otherOffCampus'],
-  },
-  { id: 'withFamily', label: 'With family', paths: ['costs.otherWithFamily'] },
-];
+const ON_CAMPUS = { id: 'onCampus', label: 'On campus' };
+const OFF_CAMPUS = { id: 'offCampus', label: 'Off campus' };
+const WITH_FAMILY = { id: 'withFamily', label: 'With family' };
+
+export const FOOD_AT_HOME = 'costs.roomBoardWithFamily';
+
+/** The college at an earlier year's prices, where only that year counts food at home. */
+function withFamilyPrices(college) {
+  const earlier = college.costs.earlierWithFamily;
+  return earlier
+    ? {
+        ...college,
+        ...earlier,
+        costs: { ...college.costs, ...earlier.costs, source: 'withFamily' },
+      }
+    : college;
+}
+
+function waysToLive(college) {
+  const atHome = withFamilyPrices(college);
+  const food = figureAt(atHome, FOOD_AT_HOME) === null ? [] : [FOOD_AT_HOME];
+  return [
+    [ON_CAMPUS, college, ['roomBoard', 'costs.otherOnCampus']],
+    [OFF_CAMPUS, college, ['costs.roomBoardOffCampus', 'costs.otherOffCampus']],
+    [WITH_FAMILY, atHome, [...food, 'costs.otherWithFamily']],
+  ];
+}
 
 /** The residencies that pay a tuition of their own. Just one where all pay the same. */
 export const residenciesAt = (college) =>
@@ -27,17 +43,24 @@ export const residenciesAt = (college) =>
     return (
       tuition !== null && (id === 'inState' || tuition !== college.tuitionIn)
     );
+  }).map((residency) => {
+    const name = residency.id === 'inState' && rateName(college, false);
+    return name ? { ...residency, label: capitalize(name) } : residency;
   });
 
-/** Each way to attend whose every cost is reported: `{residency, living, paths, total}`. */
+/**
+ * Each way to attend whose every cost is reported: `{residency, living, paths,
+ * priced, total}`. The `paths` are read from `priced`, a College of one year's prices.
+ */
 export function stickerPrices(college) {
+  const ways = waysToLive(college);
   return residenciesAt(college).flatMap((residency) =>
-    LIVING.flatMap((living) => {
-      const paths = [residency.path, ...living.paths, 'costs.books'];
-      const amounts = paths.map((path) => figureAt(college, path));
+    ways.flatMap(([living, priced, livingPaths]) => {
+      const paths = [residency.path, ...livingPaths, 'costs.books'];
+      const amounts = paths.map((path) => figureAt(priced, path));
       if (amounts.includes(null)) return [];
       const total = amounts.reduce((sum, amount) => sum + amount);
-      return [{ residency, living, paths, total }];
+      return [{ residency, living, paths, priced, total }];
     })
   );
 }
@@ -47,7 +70,6 @@ export function usualSticker(college, residencyId) {
   const paysInState = college.tuitionOut === college.tuitionIn;
   const wanted = paysInState ? 'inState' : residencyId;
   return stickerPrices(college).find(
-    ({ residency, living }) =>
-      residency.id === wanted && living.id !== 'withFamily'
+    ({ residency, living }) => residency.id === wanted && living !== WITH_FAMILY
   );
 }

@@ -1,10 +1,15 @@
 import { FIELDS_OF_STUDY } from '../catalogue/fieldsOfStudy.js';
+import { restsOnFew } from '../profile/fewPeople.js';
 import { US_STATES } from '../usStates.js';
 
 const options = (labels) =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
 
-function sizeBand({ size }) {
+/** A graduate school's 0 undergraduates don't make it a small college. */
+export const sizeOf = ({ size }) => size || null;
+
+function sizeBand(college) {
+  const size = sizeOf(college);
   if (size === null) return null;
   if (size < 2000) return 'small';
   return size <= 15000 ? 'medium' : 'large';
@@ -147,9 +152,20 @@ function testFor(filter, filters) {
       : wanted.includes(value);
 }
 
+const isReportedBy = (colleges, filter, view) =>
+  colleges.some((college) => (filter.read(college, view) ?? null) !== null);
+
+/** The filters in force whose figure no open college has, as when a release drops it. */
+export function filtersWithoutData(colleges, filters, view) {
+  const open = colleges.filter(({ closed }) => !closed);
+  return FILTERS.filter(
+    (filter) => testFor(filter, filters) && !isReportedBy(open, filter, view)
+  );
+}
+
 /**
  * The colleges that pass, and how many more would but for a figure that they
- * don't report. `includeUnreported` lists those too.
+ * don't report, or that rests on few people. `includeUnreported` lists those too.
  */
 export function applyFilters(colleges, filters, view) {
   let items = colleges;
@@ -157,12 +173,13 @@ export function applyFilters(colleges, filters, view) {
   for (const filter of FILTERS) {
     const passes = testFor(filter, filters);
     if (!passes) continue;
+    // Where others say that they are HBCUs, one that doesn't say so is not one.
+    const unsaid =
+      filter.kind === 'flag' && isReportedBy(colleges, filter) ? false : null;
     items = items.filter((college) => {
-      const value = filter.read(college, view) ?? null;
-      if (value !== null) return passes(value);
-      // A college that doesn't say it is an HBCU is not one.
-      if (filter.kind === 'flag') return passes(false);
-      silent.add(college);
+      const value = filter.read(college, view) ?? unsaid;
+      if (value !== null && !passes(value)) return false;
+      if (value === null || restsOnFew(college, filter.id)) silent.add(college);
       return true;
     });
   }

@@ -1,5 +1,9 @@
+import { outlivedSample } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
 import { familyPrice, netPriceResidency } from '../profile/familyPrice.js';
+import { fewInWords } from '../profile/fewPeople.js';
+import { isPaidByService } from '../profile/identity.js';
+import { commaList } from '../profile/phrases.js';
 import { tuitionLabel } from './chosenFilters.js';
 import { FILTER_BY_ID, tuitionOf } from './filters.js';
 
@@ -8,21 +12,39 @@ const figure = (label, value, format) => ({
   text: (value ?? null) === null ? null : format(value),
 });
 
+function rate(id, label, college) {
+  const few = college[id] !== null && fewInWords(college, id);
+  return figure(commaList(label, few), college[id], formatPercent);
+}
+
 const acceptance = (college) =>
   college.acceptanceRate === null && college.openAdmission
     ? { label: 'admission', text: 'Open' }
-    : figure('acceptance', college.acceptanceRate, formatPercent);
+    : rate('acceptanceRate', 'acceptance', college);
 
+/** The family's price as every list words it. `text` is null where there is none. */
 export function priceFigure(college, { aboutMe }) {
   const { amount, caption } = familyPrice(college, aboutMe);
-  const belowZero = [netPriceResidency(college), 'aid exceeds the cost']
-    .filter(Boolean)
-    .join(', ');
-  return figure(amount < 0 ? belowZero : caption, amount, formatMoney);
+  if (amount === null && isPaidByService(college))
+    return { label: 'in return for service', text: 'No tuition' };
+  if (amount === null && college.programPrice)
+    return figure(
+      'whole program, before aid',
+      college.programPrice,
+      formatMoney
+    );
+  const belowZero = commaList(
+    netPriceResidency(college),
+    'aid exceeds the cost'
+  );
+  return {
+    ...figure(amount < 0 ? belowZero : caption, amount, formatMoney),
+    isYearly: true,
+  };
 }
 
 const OPTIONAL_FIGURES = {
-  gradRate: (college) => figure('graduation', college.gradRate, formatPercent),
+  gradRate: (college) => rate('gradRate', 'graduation', college),
   tuition: (college, view) =>
     figure(
       tuitionLabel(view).toLowerCase(),
@@ -55,6 +77,10 @@ export const rowFigures = (college, view) => [
 const optionLabel = (filterId, college) =>
   FILTER_BY_ID[filterId].options.find(({ id }) => id === college[filterId])
     ?.label;
+
+/** Why a saved college is no longer in the search. */
+export const goneLabel = (college, meta) =>
+  outlivedSample(college, meta) ? 'Invented sample' : 'Closed';
 
 export const cityAndState = ({ city, state }) =>
   [city, state].filter(Boolean).join(', ');

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { familyPrice } from '@/core/profile/familyPrice';
+import { wholeYearPrice } from '@/core/profile/familyPrice';
 import { useAboutMe } from './useAboutMe';
 
 /** `aboutMe`, and a `priceFor(college)` that filters and sorts by this family's own price. */
@@ -8,7 +8,7 @@ export function useFamilyPrice() {
   return useMemo(
     () => ({
       aboutMe,
-      priceFor: (college) => familyPrice(college, aboutMe).amount,
+      priceFor: (college) => wholeYearPrice(college, aboutMe),
     }),
     [aboutMe]
   );

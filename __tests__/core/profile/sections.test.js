@@ -14,7 +14,8 @@ import {
 } from '../../../scripts/document-figures.js';
 import {
   ACADEMY,
-  assertSoundProfile,
+  assertSoundPage,
+  buildProfile,
   BEAUTY,
   BRANCH,
   colleges,
@@ -60,7 +61,10 @@ test('a profile reads well whichever figures are missing, for any family', () =>
       fc.subarray(OPTIONAL_PATHS),
       family,
       (college, missing, aboutMe) =>
-        assertSoundProfile(without(college, missing), meta, aboutMe)
+        assertSoundPage({
+          college,
+          ...buildProfile(without(college, missing), meta, aboutMe),
+        })
     ),
     { seed: 3, numRuns: 400 }
   );
@@ -179,12 +183,16 @@ test('debt and earnings that campuses share are never one campus’s own', () =>
 });
 
 test('a figure that stands for few of the students says so', () => {
-  const caveat = (fields) =>
-    block(section('outcomes', changed(STATE, 'outcomes', fields)), 'note')
-      ?.text;
-  assert.equal(caveat({}), undefined);
-  assert.match(caveat({ cohortSize: 200 }), /follow only 200 students/);
-  assert.match(caveat({ gradRateOnTime: 0 }), /longer by design/);
+  const caveat = (college) => block(section('outcomes', college), 'note')?.text;
+  assert.equal(caveat(STATE), undefined);
+  assert.match(
+    caveat({ ...STATE, gradCohort: 200 }),
+    /follow only 200 students/
+  );
+  assert.match(
+    caveat(changed(STATE, 'outcomes', { gradRateOnTime: 0 })),
+    /longer by design/
+  );
   const college = changed(STATE, 'admissions', {
     satShare: 0.02,
     actShare: 0.6,
@@ -224,7 +232,8 @@ test('scores are placed on a range, with no chance of admission', () => {
 
 test('a rate that rests on a few students says so', () => {
   const college = {
-    ...changed(PRIVATE, 'outcomes', { cohortSize: 4 }),
+    ...PRIVATE,
+    gradCohort: 4,
     gradRate: 0.75,
   };
   const built = section('outcomes', college);
@@ -273,7 +282,7 @@ test('docs/figures.md is current: run scripts/document-figures.js', async () => 
 });
 
 test('a tuition that everyone pays is not called in-state or out-of-state', () => {
-  const college = { ...PRIVATE, netPrice: null };
+  const college = { ...PRIVATE, netPrice: null, stickerOut: null };
   for (const homeState of [null, college.state, 'TX']) {
     const overview = buildSection(
       'overview',

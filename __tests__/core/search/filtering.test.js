@@ -5,6 +5,7 @@ import {
   collegesQuery,
   toFindRequest,
 } from '../../../core/schemas/colleges.js';
+import { filtersWithoutData } from '../../../core/search/filters.js';
 import { finderOf, namesFound } from '../../support/searchColleges.js';
 
 const finder = finderOf([
@@ -132,4 +133,33 @@ test('a bad parameter is refused by name', () => {
     const { error } = collegesQuery.safeParse({ [name]: value });
     assert.match(error.issues[0].message, new RegExp(`^${name} must`));
   }
+});
+
+test('a rate from under 30 people follows the rest, and passes a filter only when asked', () => {
+  const few = finderOf([
+    { name: 'One', acceptanceRate: 0, applicants: 1, size: 0 },
+    { name: 'Few', acceptanceRate: 0.1, applicants: 29, size: 9 },
+    { name: 'Enough', acceptanceRate: 0.2, applicants: 30, size: 90 },
+    { name: 'Silent' },
+  ]);
+  const names = (request) => namesFound(few, request).join(' ');
+  assert.equal(names({ sort: 'mostSelective' }), 'Enough One Few Silent');
+  assert.match(names({ sort: 'smallest' }), /^Few Enough /);
+  const filters = { acceptanceRateMin: 0.05 };
+  assert.equal(names({ filters }), 'Enough');
+  assert.equal(few.find({ filters }).unreported, 2);
+});
+
+test('a figure that no college reports is unknown, not a no', () => {
+  const blank = finderOf([
+    { name: 'Alder', hsi: null },
+    { name: 'Birch', hsi: null },
+  ]);
+  const filters = { hsi: true, hbcu: false, state: ['OH'] };
+  assert.equal(blank.find({ filters }).unreported, 2);
+  const colleges = [...blank.find().items, { closed: true, hsi: true }];
+  assert.deepEqual(
+    filtersWithoutData(colleges, filters, {}).map(({ id }) => id),
+    ['hsi']
+  );
 });

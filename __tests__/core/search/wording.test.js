@@ -70,6 +70,7 @@ test('a row tells zero from unreported, and explains a negative price', () => {
   assert.deepEqual(figures({ netPrice: -1200 })[1], {
     text: '−$1,200',
     label: 'aid exceeds the cost',
+    isYearly: true,
   });
   const inDistrict = (netPrice) =>
     figures({ type: 'public', districtDiscount: 900, netPrice })[1].label;

@@ -1,27 +1,30 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Bar from '@/components/shared/charts/Bar';
 import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import BlockCard from './BlockCard';
+import FigureButton from './FigureButton';
 import LabeledValue from './LabeledValue';
 
 export default function SharesBlock({
-  rows,
-  shownAtFirst = rows.length,
+  figures,
+  shownAtFirst = figures.length,
   showAllLabel,
   ...frame
 }) {
   const [showsAll, setShowsAll] = useState(false);
   return (
     <BlockCard {...frame} style={styles.card}>
-      {rows.slice(0, showsAll ? rows.length : shownAtFirst).map((row) => (
-        <View key={row.label} accessible>
-          <LabeledValue {...row} />
-          <Bar share={row.value} />
-        </View>
-      ))}
-      {rows.length > shownAtFirst && (
+      {figures
+        .slice(0, showsAll ? figures.length : shownAtFirst)
+        .map((figure) => (
+          <FigureButton key={figure.id} figure={figure} style={styles.row}>
+            <LabeledValue {...figure} qualifier={null} />
+            <Bar share={figure.value} />
+          </FigureButton>
+        ))}
+      {figures.length > shownAtFirst && (
         <Button
           mode="text"
           compact
@@ -35,4 +38,7 @@ export default function SharesBlock({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.gap } });
+const styles = StyleSheet.create({
+  card: { gap: SPACE.tight },
+  row: { justifyContent: 'center' },
+});

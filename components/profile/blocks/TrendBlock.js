@@ -2,32 +2,32 @@ import { StyleSheet, View } from 'react-native';
 import TrendLine from '@/components/shared/charts/TrendLine';
 import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
-import { formatMoney } from '@/core/format';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import BlockCard from './BlockCard';
+import FigureButton from './FigureButton';
 
-export default function TrendBlock({ years, lines, ...frame }) {
+export default function TrendBlock({ lines, ...frame }) {
   const isStacked = useHasLargeText();
   return (
     <BlockCard {...frame}>
-      {lines.map(({ label, values, change }) => (
+      {lines.map(({ label, points, change }) => (
         <View key={label} style={styles.line}>
           <Text variant="bodyMedium">
             <Text variant="labelMedium">{label}</Text> {change}
           </Text>
-          <TrendLine values={values} />
+          <TrendLine values={points.map(({ value }) => value)} />
           <View style={!isStacked && styles.columns}>
-            {values.map((value, index) => (
-              <View
-                key={years[index]}
-                accessible
+            {points.map((point) => (
+              <FigureButton
+                key={point.id}
+                figure={point}
                 style={isStacked ? styles.row : styles.column}
               >
-                <Text variant="labelMedium">{formatMoney(value)}</Text>
+                <Text variant="labelMedium">{point.text}</Text>
                 <Text variant="bodySmall" tone="muted">
-                  {years[index]}
+                  {point.year}
                 </Text>
-              </View>
+              </FigureButton>
             ))}
           </View>
         </View>

@@ -7,9 +7,7 @@ import Text from '@/components/ui/content/Text';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
-import { formatMoney } from '@/core/format';
 import { INTEREST_BY_ID } from '@/core/interest';
-import { familyPrice } from '@/core/profile/familyPrice';
 import { scoreRange } from '@/core/ranking/fitScore';
 import { averageStars } from '@/core/ranking/tally';
 import {
@@ -20,6 +18,7 @@ import {
   spokenScore,
   spokenStars,
 } from '@/core/ranking/wording';
+import { priceFigure } from '@/core/search/rowFigures';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
@@ -32,10 +31,10 @@ function usePriceText(collegeId) {
   const college = useCollege(collegeId);
   const [aboutMe] = useAboutMe();
   if (!college) return null;
-  const { amount, caption } = familyPrice(college, aboutMe);
-  return amount === null
-    ? 'Net price not reported'
-    : `${formatMoney(amount)}/yr ${caption}${amount < 0 ? ': aid exceeds the cost' : ''}`;
+  const { text, label, isYearly } = priceFigure(college, { aboutMe });
+  return text
+    ? `${text}${isYearly ? '/yr' : ''} ${label}`
+    : 'Net price not reported';
 }
 
 /** One college of the ranking. With `category`, it shows its stars in that too. */

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Text from '@/components/ui/content/Text';
 import Sheet from '@/components/ui/overlays/Sheet';
+import { capitalize } from '@/core/profile/phrases';
 
 function Explanation({ figure }) {
   const { text, qualifier, meaning, covers, median, arithmetic, source, year } =
     figure;
   const parts = [
+    ['When it was measured', year && capitalize(year)],
     ['Whom it covers', covers],
     [
       'Similar colleges',
@@ -13,7 +15,7 @@ function Explanation({ figure }) {
         `${median.text} is the median of the ${median.among} that report it.`,
     ],
     ['How it is worked out', arithmetic],
-    ['Source', [source, year].filter(Boolean).join(', ')],
+    ['Source', source],
   ];
   return (
     <>
@@ -46,7 +48,7 @@ function Explanation({ figure }) {
   );
 }
 
-/** What a figure from `readFigure` means, whom it covers and where it comes from. */
+/** What a figure from `readFigure` means, when it was measured, whom it covers and where it comes from. */
 export default function FigureSheet({ figure, onClose }) {
   return (
     <Sheet visible={figure !== null} title={figure?.label} onClose={onClose}>

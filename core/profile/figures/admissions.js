@@ -1,6 +1,5 @@
-import { countOf } from '../../words.js';
-
-export const FEW_STUDENTS = 30;
+import { formatNumber } from '../../format.js';
+import { restsOnFew } from '../fewPeople.js';
 
 const APPLICANTS = 'People who applied to start as first-year students.';
 const SCORE_SENDERS =
@@ -32,9 +31,12 @@ const range = (key, label) => ({
   meaning: MIDDLE_HALF,
   covers: SCORE_SENDERS,
   source: 'admissions',
-  qualifier: ({ admissions }) => {
-    const share = admissions[key === 'act' ? 'actShare' : 'satShare'];
-    return share !== null && share < FEW_SENDERS && 'few sent a score';
+  qualifier: (college) => {
+    const share = college.admissions[key === 'act' ? 'actShare' : 'satShare'];
+    const hasCount = restsOnFew(college, `admissions.${key}`);
+    return (
+      !hasCount && share !== null && share < FEW_SENDERS && 'few sent a score'
+    );
   },
 });
 
@@ -67,10 +69,10 @@ export const ADMISSIONS_FIGURES = [
     covers: APPLICANTS,
     source: 'admissions',
     absent: ({ openAdmission }) => openAdmission && 'Open admission',
-    qualifier: ({ admissions: { applied } }) =>
+    arithmetic: ({ admissions: { admitted, applied } }) =>
+      admitted !== null &&
       applied > 0 &&
-      applied < FEW_STUDENTS &&
-      `only ${countOf(applied, 'applicant')}`,
+      `${formatNumber(admitted)} admitted ÷ ${formatNumber(applied)} who applied`,
   },
   count('applied', 'Applied', 'How many completed an application.'),
   count('admitted', 'Admitted', 'How many were offered a place.'),

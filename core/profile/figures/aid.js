@@ -35,7 +35,7 @@ export const NET_PRICE_FIGURES = [
   {
     ...netPrice('costs.attendance', 'Average sticker price'),
     meaning:
-      'Tuition, fees, books and living costs before aid, averaged over where students live. It is from the net price’s own year, so it can differ from the Costs tab.',
+      'Tuition, fees, books and living costs before aid, averaged over where students live. It is from the net price’s own year, and the Costs tab has the newest listed prices.',
     covers:
       'Full-time first-years. At a public college, only those paying in-state tuition.',
   },

@@ -15,11 +15,11 @@ const offering = fact('offerings');
 const place = fact('scorecard');
 
 export const ACADEMIC_FIGURES = [
-  academic(
+  fact('degrees')(
     'academics.fieldShares',
     'Fields of study',
     'breakdown',
-    'Each broad field’s share of the degrees and certificates awarded in a year. A field holds several majors.',
+    'Degrees and certificates awarded in one year are counted by broad field. A field holds several majors.',
     'Undergraduate degrees and certificates.'
   ),
   academic(
@@ -66,7 +66,7 @@ export const ACADEMIC_FIGURES = [
     'yesNo',
     'Whether Advanced Placement exams can earn credit. Ask which scores count.'
   ),
-  academic(
+  place(
     'academics.accreditor',
     'Accreditor',
     'text',

@@ -1,5 +1,6 @@
 import { figureAt } from '../../catalogue/college.js';
 import { formatMoney } from '../../format.js';
+import { countOf } from '../../words.js';
 import { usualSticker } from '../sticker.js';
 
 const FIRST_YEARS = 'Full-time, first-year undergraduates.';
@@ -23,11 +24,15 @@ const tuition = (id, label, who) =>
     `A school year’s tuition and required fees, before aid, for ${who}.`,
     {
       absent: ({ costs }) => costs.program && 'Priced by program',
+      caveat: ({ tuitionIn, tuitionOut }) =>
+        id === 'tuitionIn' &&
+        tuitionIn === tuitionOut &&
+        'Students from other states pay the same.',
     }
   );
 
-export const stickerArithmetic = (college, { paths }) =>
-  paths.map((path) => formatMoney(figureAt(college, path))).join(' + ');
+export const stickerArithmetic = ({ priced, paths }) =>
+  paths.map((path) => formatMoney(figureAt(priced, path))).join(' + ');
 
 const sticker = (id, label, residency) =>
   yearly(
@@ -37,7 +42,7 @@ const sticker = (id, label, residency) =>
     {
       value: (college) => usualSticker(college, residency)?.total,
       arithmetic: (college) =>
-        stickerArithmetic(college, usualSticker(college, residency)),
+        stickerArithmetic(usualSticker(college, residency)),
       qualifier: (college) =>
         usualSticker(college, residency).living.label.toLowerCase(),
     }
@@ -49,7 +54,7 @@ const program = (key, label, format, meaning) => ({
   format,
   meaning,
   covers: 'The school’s largest program. Its others may differ.',
-  source: 'scorecard',
+  source: 'programPrices',
 });
 
 export const COST_FIGURES = [
@@ -58,7 +63,7 @@ export const COST_FIGURES = [
   tuition(
     'costs.tuitionInDistrict',
     'In-district tuition',
-    'residents of the city or county that funds the college'
+    'those in the college’s own district, usually the city or county that funds it'
   ),
   sticker('stickerIn', 'In-state sticker price', 'inState'),
   sticker('stickerOut', 'Out-of-state sticker price', 'outOfState'),
@@ -69,10 +74,11 @@ export const COST_FIGURES = [
   ),
   yearly('costs.otherOnCampus', 'Other expenses, on campus', OTHER),
   yearly('costs.otherOffCampus', 'Other expenses, off campus', OTHER),
+  yearly('costs.otherWithFamily', 'Other expenses, with family', OTHER),
   yearly(
-    'costs.otherWithFamily',
-    'Other expenses, with family',
-    `${OTHER} The cost of living at home is not counted.`
+    'costs.roomBoardWithFamily',
+    'Food and housing, with family',
+    'The college’s estimate of what a school year at home costs the family.'
   ),
   yearly(
     'costs.trend',
@@ -115,12 +121,23 @@ const housing = (key, label, format, meaning) => ({
   source: 'housing',
 });
 
+const overProgram = (key, label, what) => ({
+  ...program(key, label, 'money'),
+  id: `costs.programLiving.${key}`,
+  meaning: `The school’s estimate of ${what} from start to finish of its largest program, not for one year.`,
+  source: 'programLiving',
+  qualifier: ({ costs: { programLiving } }) =>
+    programLiving.months && `for ${countOf(programLiving.months, 'month')}`,
+});
+
 export const HOUSING_FIGURES = [
   yearly(
     'roomBoard',
     'Room and board on campus',
-    'A school year in college housing, with meals.',
+    'The college’s budget for a school year of housing and food on campus. Where it has no meal plan, the food is its estimate.',
     {
+      qualifier: ({ housing }) =>
+        housing.offered === false && 'its budget; it owns no rooms',
       absent: (college) => college.housing.offered === false && 'No housing',
     }
   ),
@@ -128,6 +145,18 @@ export const HOUSING_FIGURES = [
     'costs.roomBoardOffCampus',
     'Room and board off campus',
     'The college’s estimate of a school year’s rent and food, away from family.'
+  ),
+  overProgram('roomBoard', 'Room and board on campus', 'housing and food'),
+  overProgram(
+    'roomBoardOffCampus',
+    'Room and board off campus',
+    'rent and food'
+  ),
+  housing(
+    'roomAndBoard',
+    'Room and meal plan',
+    'money',
+    'A school year’s charge, at a college that prices the two together.'
   ),
   housing(
     'offered',

@@ -1,4 +1,8 @@
-import { figureAt, similarColleges } from '../../catalogue/college.js';
+import {
+  figureAt,
+  similarColleges,
+  sourceOf,
+} from '../../catalogue/college.js';
 import {
   formatMoney,
   formatNumber,
@@ -6,7 +10,9 @@ import {
   NOT_REPORTED,
 } from '../../format.js';
 import { countOf } from '../../words.js';
+import { fewInWords } from '../fewPeople.js';
 import { kindOf } from '../identity.js';
+import { commaList, sentences } from '../phrases.js';
 import { ADMISSIONS_FIGURES } from './admissions.js';
 import { AID_FIGURES, NET_PRICE_FIGURES } from './aid.js';
 import { ACADEMIC_FIGURES, CAMPUS_FIGURES } from './campus.js';
@@ -79,16 +85,13 @@ function medianOf({ id, format }, value, college, meta) {
   };
 }
 
-// A college's prices come from whichever file has them.
-const sourceOf = ({ source }, { costs }, meta) =>
-  source === 'prices'
-    ? { ...meta?.sources[costs.source], year: costs.year }
-    : meta?.sources[source];
+const FEW_PEOPLE =
+  'Here it rests on so few people that one or two would change it a great deal.';
 
 /**
  * A figure of a whole College, ready to show: `{id, label, format, value, text,
- * qualifier, median, meaning, covers, arithmetic, source, year}`. `median` is
- * null or `{value, text, standing: above | near | below, among}`.
+ * qualifier, isFew, median, meaning, covers, arithmetic, source, year}`. `median`
+ * is null or `{value, text, standing: above | near | below, among}`.
  */
 export function readFigure(id, college, meta) {
   const figure = FIGURES[id];
@@ -96,7 +99,9 @@ export function readFigure(id, college, meta) {
   const value = valueOf(figure, college);
   const ifReported = (describe) =>
     (value !== null && describe?.(college)) || null;
-  const { source = null, year = null } = sourceOf(figure, college, meta) ?? {};
+  const { source = null, year = null } =
+    sourceOf(college, meta, figure.source) ?? {};
+  const few = ifReported(() => fewInWords(college, id));
   return {
     id,
     label,
@@ -106,15 +111,27 @@ export function readFigure(id, college, meta) {
       value === null
         ? figure.absent?.(college) || NOT_REPORTED
         : FORMATS[format](value),
-    qualifier: ifReported(figure.qualifier),
-    median: medianOf(figure, value, college, meta),
-    meaning,
+    qualifier: commaList(ifReported(figure.qualifier), few),
+    isFew: Boolean(few),
+    median: few ? null : medianOf(figure, value, college, meta),
+    meaning: sentences(meaning, ifReported(figure.caveat), few && FEW_PEOPLE),
     covers,
     arithmetic: ifReported(figure.arithmetic),
     source,
     year,
   };
 }
+
+/** One part of a breakdown, such as a race's share, as a figure with its own meaning. */
+export const partOf = (whole, { key, format, ...part }) => ({
+  ...whole,
+  id: `${whole.id}.${key}`,
+  format,
+  text: FORMATS[format](part.value),
+  median: null,
+  arithmetic: null,
+  ...part,
+});
 
 const STANDINGS = {
   above: 'Higher than',

@@ -1,5 +1,3 @@
-import { countOf } from '../../words.js';
-import { FEW_STUDENTS } from './admissions.js';
 import { allCampusesIfShared } from './aid.js';
 
 const STARTERS =
@@ -7,10 +5,22 @@ const STARTERS =
 const BACHELORS_STARTERS =
   'Students who began college here, full-time; at a four-year college, those seeking a bachelor’s. Left out where that would be a small part of a mainly two-year college.';
 
-const ifFewStarted = ({ outcomes: { cohortSize } }) =>
-  cohortSize > 0 &&
-  cohortSize < FEW_STUDENTS &&
-  `only ${countOf(cohortSize, 'student')}`;
+const TIME_ALLOWED = {
+  six_years: 'within six years',
+  three_years: 'within three years',
+  by_degree: 'within three years for an associate’s or six for a bachelor’s',
+  by_program: 'within one and a half times their program’s length',
+};
+
+/** How long a college's graduation rate gives a student to finish. */
+export const timeAllowed = ({ outcomes }) =>
+  TIME_ALLOWED[outcomes.gradRateSpan] ?? TIME_ALLOWED.by_program;
+
+// The survey asks any college that offers a bachelor's about those students alone.
+const ifBachelorsOnly = ({ level, outcomes }) =>
+  level === 'two_year' &&
+  outcomes.gradRateSpan === 'by_degree' &&
+  'Not counted here';
 
 const rate = (id, label, meaning, covers = STARTERS) => ({
   id,
@@ -19,7 +29,6 @@ const rate = (id, label, meaning, covers = STARTERS) => ({
   meaning,
   covers,
   source: 'graduation',
-  qualifier: ifFewStarted,
 });
 
 const earnings = (years) => ({
@@ -37,14 +46,17 @@ export const OUTCOME_FIGURES = [
   rate(
     'gradRate',
     'Graduation rate',
-    'The share who finish here within 150% of the usual time: six years for a bachelor’s, three for an associate’s. A student who transfers and graduates elsewhere does not count.'
+    'The share who finish here within 150% of the usual time: six years for a bachelor’s, three for an associate’s, less for a certificate. A student who transfers and graduates elsewhere does not count.'
   ),
-  rate(
-    'outcomes.gradRateOnTime',
-    'Graduate on time',
-    'The share who finish in the usual time: four years for a bachelor’s, two for an associate’s.',
-    BACHELORS_STARTERS
-  ),
+  {
+    ...rate(
+      'outcomes.gradRateOnTime',
+      'Graduate on time',
+      'The share who finish in the usual time: four years for a bachelor’s, two for an associate’s, or a certificate’s own length.',
+      BACHELORS_STARTERS
+    ),
+    absent: ifBachelorsOnly,
+  },
   rate(
     'outcomes.gradRatePell',
     'Pell students who graduate',
@@ -58,6 +70,8 @@ export const OUTCOME_FIGURES = [
       'The share of first-years who are back the next fall. In a short program, those who finished count too.',
       BACHELORS_STARTERS
     ),
+    source: 'retention',
+    absent: ifBachelorsOnly,
     qualifier: ({ costs }) => Boolean(costs.program) && 'or finish the program',
   },
   rate(

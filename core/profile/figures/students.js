@@ -53,7 +53,7 @@ export const STUDENT_FIGURES = [
     'over25',
     'Age 25 or older',
     'A high share often means that many students work and commute.',
-    { source: 'aid' }
+    { source: 'age' }
   ),
   share(
     'firstGeneration',
@@ -133,8 +133,13 @@ export const ATHLETICS_FIGURES = [
     'athletics.aid',
     'Athletic aid a year',
     'money',
-    'All scholarships given for playing a sport, added up. NCAA Division III colleges give none.',
+    'All scholarships given for playing a sport, added up.',
     {
+      caveat: ({ athletics: { aid, division } }) =>
+        division?.includes('Division III') &&
+        (aid === 0
+          ? 'Division III teams can’t give them.'
+          : 'Most of its teams are in Division III, which allows none. A few may play in a higher division, it may be changing division, or it may have counted other aid. Ask which teams get it.'),
       qualifier: ({ athletics: { aid } }) =>
         aid > 0 ? 'for all teams together' : 'no athletic scholarships',
     }

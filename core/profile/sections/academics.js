@@ -1,8 +1,7 @@
 import { fieldLabel } from '../../catalogue/fieldsOfStudy.js';
 import { formatPercent } from '../../format.js';
 import { sentences } from '../phrases.js';
-import { breakdown, checks, facts, tiles } from './blocks.js';
-import { shareRow } from './students.js';
+import { breakdown, checks, facts, shareRows, tiles } from './blocks.js';
 
 const TOP_FIELDS = 5;
 
@@ -33,7 +32,12 @@ export function academics({ college, read }) {
       fieldShares.length !== 1 &&
         breakdown('shares', of('fieldShares'), (fields) => ({
           caption: 'By share of degrees and certificates awarded.',
-          rows: fields.map(({ id, share }) => shareRow(fieldLabel(id), share)),
+          figures: shareRows(
+            of('fieldShares'),
+            fields.map(({ id, share }) => ({ label: fieldLabel(id), share })),
+            (label) =>
+              `The share of its graduates who studied ${lowerFirst(label)}.`
+          ),
           shownAtFirst: TOP_FIELDS,
           showAllLabel: `Show all ${fields.length} fields`,
         })),

@@ -1,6 +1,6 @@
 import { countOf } from '../../words.js';
 import { TEST_SCALES } from '../aboutMe.js';
-import { FEW_STUDENTS } from '../figures/admissions.js';
+import { restsOnFew } from '../fewPeople.js';
 import { sentences, shareInWords } from '../phrases.js';
 import {
   ask,
@@ -23,13 +23,14 @@ const USES = [
   { use: 'not_considered', label: 'Not considered', icon: 'block' },
 ];
 
-function whoGetsIn({ acceptanceRate, openAdmission, admissions }) {
+function whoGetsIn(college) {
+  const { acceptanceRate, openAdmission, admissions } = college;
   const { applied, admitted } = admissions;
   if (acceptanceRate === null)
     return openAdmission
       ? 'Admission is open: anyone who meets the basic requirements can enroll.'
       : null;
-  if (applied > 0 && applied < FEW_STUDENTS && admitted !== null)
+  if (restsOnFew(college, 'acceptanceRate') && admitted !== null)
     return `It had only ${countOf(applied, 'applicant')}, and admitted ${admitted || 'none'}.`;
   if (acceptanceRate === 1)
     return 'It admitted every applicant in the latest year reported.';

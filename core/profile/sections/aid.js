@@ -34,6 +34,36 @@ function debtAgainstEarnings(read) {
   );
 }
 
+function loansInWords(college) {
+  const { medianDebt, loanShare } = college.aidStats;
+  const borrowing =
+    loanShare !== null &&
+    `${shareInWords(loanShare, `${studentNoun(college)}s`, ['took'])} a federal loan in the latest year.`;
+  const owing = (graduates) =>
+    medianDebt !== null &&
+    acrossCampuses(
+      college,
+      `${graduates} owing ${formatMoney(medianDebt)} in federal loans.`
+    );
+  // The debt is of graduates from years before the share that borrows.
+  const [lead, ...rest] = (
+    loanShare === 0
+      ? [
+          borrowing,
+          'It may not offer them, so ask.',
+          owing('earlier graduates who borrowed typically left'),
+        ]
+      : [owing('graduates who borrow typically leave'), borrowing]
+  ).filter(Boolean);
+  return {
+    lead,
+    detail: sentences(
+      ...rest,
+      medianDebt !== null && 'Parent and private loans aren’t counted.'
+    ),
+  };
+}
+
 export function aid({ college, read }) {
   const { medianDebt, loanShare, pellShare, url } = college.aidStats;
   const terms = academyTerms(college);
@@ -43,22 +73,8 @@ export function aid({ college, read }) {
   )
     return { blocks: [], ...terms };
 
-  const owed =
-    medianDebt !== null &&
-    acrossCampuses(
-      college,
-      `graduates who borrow typically leave owing ${formatMoney(medianDebt)} in federal loans.`
-    );
-  const borrowing =
-    loanShare !== null &&
-    `${shareInWords(loanShare, `${studentNoun(college)}s`, ['took'])} a federal loan in the latest year.`;
   return {
-    lead: owed || borrowing,
-    detail: sentences(
-      owed && borrowing,
-      loanShare === 0 && 'It may not offer them, so ask.',
-      owed && 'Parent and private loans aren’t counted.'
-    ),
+    ...loansInWords(college),
     nothing: 'aid or loan figures',
     blocks: [
       tiles(null, [

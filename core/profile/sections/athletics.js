@@ -53,15 +53,27 @@ export function athletics({ college, read }) {
 
   const playing =
     share.value > 0 &&
+    !share.isFew &&
     `${shareInWords(share.value, 'full-time undergraduates', ['plays', 'play'])} a varsity sport.`;
   return {
     lead: level ?? (playing || 'It has varsity teams.'),
     detail: sentences(level && playing),
     blocks: [
       share.value >= 0.01 &&
-        hundred('Of 100 full-time undergrads', share, [
-          { mark: 'full', share: share.value, label: 'on a varsity team' },
-          { mark: 'empty', label: 'not on one' },
+        !share.isFew &&
+        hundred('Of 100 full-time undergrads', [
+          {
+            mark: 'full',
+            from: share,
+            label: 'on a varsity team',
+            meaning: 'How many in 100 play on at least one varsity team.',
+          },
+          {
+            mark: 'empty',
+            label: 'not on one',
+            meaning:
+              'Everyone else. Many of them may play club or intramural sports.',
+          },
         ]),
       split(`${athletes.text} varsity athletes`, [
         read('athletics.women'),

@@ -4,6 +4,7 @@
  * section's gaps are named together in one line.
  */
 import { NOT_REPORTED, wholePercent } from '../../format.js';
+import { partOf } from '../figures/index.js';
 
 export const isReported = (figure) => figure.value !== null;
 
@@ -49,14 +50,46 @@ export const breakdown = (type, figure, describe) =>
     ? { type, title: figure.label, figure, ...describe(figure.value) }
     : gap(figure.label);
 
-/** A hundred people as dots. `groups` are `{mark, share, label}`; the last takes the rest. */
-export function hundred(title, figure, groups) {
+/** The rows of a chart of shares, from `{label, share}` and what each `means`. */
+export const shareRows = (whole, parts, means) =>
+  parts.map(({ label, share }) =>
+    partOf(whole, {
+      key: label,
+      label,
+      format: 'percent',
+      value: share,
+      meaning: `${means(label)} ${whole.meaning}`,
+    })
+  );
+
+/**
+ * A hundred people as dots. `groups` are `{mark, label, meaning, from}`, where `from`
+ * is the figure of that share. The last has none, and takes the rest.
+ */
+export function hundred(title, groups) {
+  const [{ from: figure }] = groups;
+  const taken = [];
   let left = 100;
-  const counted = groups.map(({ share, ...group }) => {
-    const count =
-      share === undefined ? left : Math.min(left, wholePercent(share));
+  const counted = groups.map(({ mark, label, meaning, from }) => {
+    const count = from ? Math.min(left, wholePercent(from.value)) : left;
+    const arithmetic = from
+      ? `${from.label}, ${from.text}, as people in 100`
+      : [100, ...taken].join(' − ');
     left -= count;
-    return { ...group, count };
+    taken.push(count);
+    return {
+      mark,
+      label,
+      count,
+      figure: partOf(from ?? figure, {
+        key: `${mark}Dots`,
+        label: `${title}: ${label}`,
+        format: 'number',
+        value: count,
+        meaning,
+        arithmetic,
+      }),
+    };
   });
   return {
     type: 'dots',

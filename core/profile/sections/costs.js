@@ -1,20 +1,23 @@
 import { formatMoney, formatPercent } from '../../format.js';
 import { countOf } from '../../words.js';
-import { netPriceApplies, residencyAt } from '../familyPrice.js';
-import { stickerArithmetic } from '../figures/costs.js';
-import { stateOf } from '../identity.js';
-import { capitalize, sentences } from '../phrases.js';
-import { residenciesAt, stickerPrices } from '../sticker.js';
+import { hasOneTuition, netPriceApplies, residencyAt } from '../familyPrice.js';
+import { partOf } from '../figures/index.js';
+import { isPaidByService, stateOf } from '../identity.js';
+import { sentences } from '../phrases.js';
+import { residenciesAt } from '../sticker.js';
 import { ask, breakdown, facts, gap, isReported, meters } from './blocks.js';
+import { stickerBlock } from './stickerBlock.js';
+
+/** What an academy asks in place of tuition. Null at other colleges. */
+export const serviceInWords = (college) =>
+  isPaidByService(college)
+    ? 'The federal government pays for a service academy, in return for service after graduation.'
+    : null;
 
 /** What to say of money at an academy that reports no price. */
-export const academyTerms = ({ campus, level }) =>
-  campus.serviceAcademy && level === 'four_year'
-    ? {
-        lead: 'The federal government pays for a service academy, in return for service after graduation.',
-        detail:
-          'It reports no prices, aid or loans. Its website has the terms.',
-      }
+export const academyTerms = (college) =>
+  isPaidByService(college)
+    ? { lead: serviceInWords(college), detail: 'Its website has the terms.' }
     : null;
 
 function byProgram({ college, read }) {
@@ -48,59 +51,15 @@ function tuitionInWords(college, residency) {
   const { tuitionIn, tuitionOut } = college;
   if (tuitionIn === null) return null;
   const [inState, outOfState] = [tuitionIn, tuitionOut].map(formatMoney);
-  if (tuitionIn === tuitionOut)
-    return `Tuition and fees are ${inState} a year, before aid.`;
+  if (tuitionIn === tuitionOut) {
+    const isShared = college.type === 'public' && hasOneTuition(college);
+    return `Tuition and fees are ${inState} a year${isShared ? ' wherever you live' : ''}, before aid.`;
+  }
   if (residency === 'inState' || tuitionOut === null)
     return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents${isOwnRate(college, residency, 'inState') ? ' like you' : ''}, before aid.`;
   if (residency === 'outOfState')
     return `Coming from out of state, your tuition and fees are ${outOfState} a year, before aid.`;
   return `Tuition and fees are ${inState} a year for ${stateOf(college)} residents and ${outOfState} for others, before aid.`;
-}
-
-const PART_LABELS = {
-  tuition: 'Tuition and fees',
-  room: 'Room and board',
-  other: 'Other expenses',
-  books: 'Books and supplies',
-};
-const partLabel = (path) =>
-  PART_LABELS[Object.keys(PART_LABELS).find((key) => path.includes(key))];
-
-function wayInWords(college, { residency, living }) {
-  const unpriced =
-    living.id === 'withFamily' ? ' (food and housing not counted)' : '';
-  const home = `living ${living.label.toLowerCase()}${unpriced}`;
-  return residenciesAt(college).length > 1
-    ? `${residency.label}, ${home}`
-    : capitalize(home);
-}
-
-function sticker({ college, read }, residency) {
-  const prices = stickerPrices(college).map((price) => ({
-    residency: price.residency,
-    living: price.living,
-    parts: price.paths.map((path) => ({
-      ...read(path),
-      label: partLabel(path),
-      median: null,
-    })),
-    total: {
-      ...read('stickerIn'),
-      label: 'Sticker price',
-      value: price.total,
-      text: formatMoney(price.total),
-      qualifier: wayInWords(college, price),
-      arithmetic: stickerArithmetic(college, price),
-    },
-  }));
-  if (prices.length === 0) return gap('Full sticker price');
-  const applies = prices.some((price) => price.residency.id === residency);
-  return {
-    type: 'sticker',
-    title: 'A full year, before aid',
-    prices,
-    residency: applies ? residency : 'inState',
-  };
 }
 
 function changeInWords(values, years) {
@@ -115,11 +74,22 @@ function changeInWords(values, years) {
   return `${verb} ${change} since ${years[0]}.`;
 }
 
-function trendLines(trend) {
+function trendLines(figure) {
+  const trend = figure.value;
   const years = trend.map(({ year }) => year);
   const line = (label, key) => {
     const values = trend.map((year) => year[key]);
-    return { label, values, change: changeInWords(values, years) };
+    const points = years.map((year, at) =>
+      partOf(figure, {
+        key: `${key}.${year}`,
+        label: `${label}, ${year}`,
+        format: 'money',
+        value: values[at],
+        meaning: `${label} and required fees as published for that school year, before aid. It is not adjusted for inflation.`,
+        year,
+      })
+    );
+    return { label, points, change: changeInWords(values, years) };
   };
   const hasTwoRates =
     trend.every(({ outOfState }) => outOfState !== null) &&
@@ -133,13 +103,12 @@ function trendLines(trend) {
         line('In-state tuition', 'inState'),
       ]
     : [line(hasOneRate ? 'Tuition' : 'In-state tuition', 'inState')];
-  return { years, lines };
+  return { lines };
 }
 
 /** The tuition of a college where everyone pays the same, and else null. */
 export function singleTuition({ college, read }) {
-  if (residenciesAt(college).length !== 1 || college.tuitionOut === null)
-    return null;
+  if (!hasOneTuition(college)) return null;
   return {
     ...read('tuitionIn'),
     label: 'Tuition and fees',
@@ -158,17 +127,20 @@ export function costs(context) {
   const residency = residencyAt(college, aboutMe);
   const rates = residenciesAt(college);
   const single = singleTuition(context);
+  const trend = read('costs.trend');
   const dependsOnState = college.tuitionIn !== college.tuitionOut;
   const tuitions = single
     ? [single]
-    : rates.map(({ id, path }) => ({
+    : rates.map(({ id, label, path }) => ({
         ...read(path),
+        label: `${label} tuition`,
         isOwn: isOwnRate(college, residency, id),
       }));
 
   return {
     lead: tuitionInWords(college, residency),
     detail: sentences(
+      serviceInWords(college),
       residency !== 'outOfState' &&
         residenciesAt(college).some(({ id }) => id === 'inDistrict') &&
         `Those who live in its own district pay ${formatMoney(college.costs.tuitionInDistrict)}.`,
@@ -178,7 +150,7 @@ export function costs(context) {
         'Net Price shows what families pay after grants.'
     ),
     blocks: [
-      sticker(context, residency),
+      stickerBlock(context, residency, single),
       dependsOnState &&
         !residency &&
         ask('Add your home state to see which tuition is yours'),
@@ -186,7 +158,7 @@ export function costs(context) {
         sharesScale: true,
       }),
       college.costs.trend.length > 1
-        ? breakdown('trend', read('costs.trend'), trendLines)
+        ? breakdown('trend', trend, () => trendLines(trend))
         : gap('Earlier years’ tuition'),
     ],
   };

@@ -35,6 +35,7 @@ const draft = (id, college, meta, aboutMe) =>
     college,
     aboutMe,
     read: (figureId) => readFigure(figureId, college, meta),
+    readFrom: (other, figureId) => readFigure(figureId, other, meta),
   });
 
 export const SECTIONS = [
@@ -48,11 +49,15 @@ export const figuresOf = ({
   figures = [],
   extras = [],
   prices = [],
+  groups = [],
+  lines = [],
 }) => [
   ...(figure ? [figure] : []),
   ...figures,
   ...extras,
   ...prices.flatMap(({ parts, total }) => [...parts, total]),
+  ...groups.flatMap((group) => group.figure ?? []),
+  ...lines.flatMap(({ points }) => points),
 ];
 
 function sourcesOf(figures) {
@@ -69,10 +74,22 @@ function sourcesOf(figures) {
   );
 }
 
-const nothingInWords = ({ campus: { mainCampusId } }, what) =>
-  mainCampusId
-    ? `This branch reports no ${what} of its own.`
+// The files count these for undergraduates alone.
+const OF_UNDERGRADUATES = [
+  'admissions',
+  'costs',
+  'netPrice',
+  'aid',
+  'outcomes',
+  'academics',
+];
+
+function nothingInWords({ level, campus }, id, what) {
+  if (campus.mainCampusId) return `This branch reports no ${what} of its own.`;
+  return level === 'graduate' && OF_UNDERGRADUATES.includes(id)
+    ? `This is a graduate school, so it has no undergraduate ${what}.`
     : `This college reports no ${what}.`;
+}
 
 /**
  * One tab of a whole College: `{lead, detail, blocks, unreported, similar,
@@ -95,7 +112,7 @@ export function buildSection(id, college, meta, aboutMe) {
   );
 
   return {
-    lead: built.lead || nothingInWords(college, built.nothing),
+    lead: built.lead || nothingInWords(college, id, built.nothing),
     detail: (built.lead && built.detail) || null,
     blocks: onward ? [...blocks, onward] : blocks,
     // A section with nothing has said so already.

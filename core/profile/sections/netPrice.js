@@ -2,46 +2,68 @@ import { formatMoney } from '../../format.js';
 import { INCOMES } from '../aboutMe.js';
 import {
   familyPrice,
+  hasOneTuition,
   netPriceApplies,
+  netPriceIsGuide,
   netPriceResidency,
 } from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
 import { ask, bars, isReported, links, meters, note, tiles } from './blocks.js';
-import { academyTerms } from './costs.js';
+import { academyTerms, serviceInWords, singleTuition } from './costs.js';
 
 const DEGREE_YEARS = {
-  four_year: [4, 'Four years'],
-  two_year: [2, 'Two years'],
+  four_year: [4, 'Four years', 'a bachelor’s'],
+  two_year: [2, 'Two years', 'an associate’s'],
 };
 
-/** The figure for the family's income where there is one, and else the average. */
-export const netPriceId = (college, aboutMe) =>
-  familyPrice(college, aboutMe).kind === 'bracket'
-    ? `netPriceByIncome.${aboutMe.incomeBracket}`
-    : 'netPrice';
+const isAfterGrants = ({ kind }) => kind === 'average' || kind === 'bracket';
 
-/** `familyPrice` as a figure that can be explained. */
-export function familyPriceFigure({ college, read, aboutMe }) {
-  const { kind, label } = familyPrice(college, aboutMe);
-  if (kind === 'sticker') return read('stickerOut');
-  return { ...read(netPriceId(college, aboutMe)), label, qualifier: null };
+/** The figure for the family's income where there is one, and else the average. */
+export function netPriceId(college, aboutMe) {
+  const price = familyPrice(college, aboutMe);
+  return isAfterGrants(price) ? price.figureId : 'netPrice';
 }
 
-function outOfStateInWords(college, amount) {
+/** `familyPrice` as a figure that can be explained, with its `kind`. */
+export function familyPriceFigure(context) {
+  const { college, read, aboutMe } = context;
+  const { kind, figureId, label } = familyPrice(college, aboutMe);
+  const figure =
+    (kind === 'tuition' && singleTuition(context)) || read(figureId);
+  return {
+    ...figure,
+    kind,
+    label,
+    qualifier: kind === 'sticker' ? figure.qualifier : null,
+    meaning: sentences(
+      figure.meaning,
+      isAfterGrants({ kind }) && guideInWords(college, aboutMe)
+    ),
+  };
+}
+
+const guideInWords = (college, aboutMe) =>
+  netPriceIsGuide(college, aboutMe) &&
+  `It counts any state grants, which usually go only to ${stateOf(college)} residents, so you may pay more.`;
+
+function outOfStateInWords(college, { kind, amount }) {
+  const start =
+    kind === 'sticker'
+      ? `the sticker price of ${formatMoney(amount)} a year`
+      : `tuition of ${formatMoney(amount)} a year, add living costs`;
   return {
     lead: `Its net prices are for ${stateOf(college)} residents, so they aren’t yours.`,
-    detail:
-      amount === null
-        ? 'Ask the college what students from other states pay.'
-        : `From out of state, start from the sticker price of ${formatMoney(amount)} a year, and ask what aid you could get.`,
+    detail: `From out of state, start from ${start}, and ask what aid you could get.`,
   };
 }
 
 function priceInWords(college, aboutMe) {
-  const { kind, amount } = familyPrice(college, aboutMe);
-  if (kind === 'sticker') return outOfStateInWords(college, amount);
-  if (amount === null) return {};
+  const price = familyPrice(college, aboutMe);
+  const { kind, amount } = price;
+  if (!netPriceApplies(college, aboutMe))
+    return outOfStateInWords(college, price);
+  if (amount === null || !isAfterGrants(price)) return {};
   const families =
     {
       'in-district': 'In-district families',
@@ -60,6 +82,12 @@ function priceInWords(college, aboutMe) {
         : `${who} paid about ${formatMoney(amount)} ${period}, after grants.`,
     detail: sentences(
       'That includes tuition, books and living costs.',
+      serviceInWords(college),
+      netPriceIsGuide(college, aboutMe) &&
+        (hasOneTuition(college)
+          ? 'Tuition is the same from every state, so take it as a guide.'
+          : 'It reports no price for other states, so take it as a guide.'),
+      guideInWords(college, aboutMe),
       aboutMe.incomeBracket &&
         kind === 'average' &&
         'It reports no price for your income, so this is the average.',
@@ -72,6 +100,7 @@ function priceInWords(college, aboutMe) {
 
 function residentsOnly(college) {
   const discount = college.districtDiscount;
+  if (!netPriceResidency(college)) return null;
   return sentences(
     `For ${stateOf(college)} residents only.`,
     discount > 0 &&
@@ -80,18 +109,19 @@ function residentsOnly(college) {
 }
 
 function wholeDegree({ college, read }, price) {
-  const [years, span] = DEGREE_YEARS[college.level] ?? [];
+  const [years, span, degree] = DEGREE_YEARS[college.level] ?? [];
   if (!years || college.costs.program || !(price.value > 0)) return null;
   const total = price.value * years;
   const arithmetic = `${price.text} × ${years}`;
-  const which =
-    price.id === 'stickerOut'
-      ? 'the out-of-state sticker price'
-      : ['that', read('netPrice').qualifier, 'price'].filter(Boolean).join(' ');
+  const which = isAfterGrants(price)
+    ? ['that', read('netPrice').qualifier, 'price'].filter(Boolean).join(' ')
+    : `the ${price.label.toLowerCase()}`;
   return tiles(null, [
     {
       ...price,
+      id: 'wholeDegree',
       label: `${span} at ${which}`,
+      meaning: `Our estimate for ${degree} degree: ${years} times one year’s ${price.label.toLowerCase()}. Prices usually rise, aid can change, and many students take longer.`,
       value: total,
       text: formatMoney(total),
       qualifier: `${arithmetic}, if prices and aid stay the same`,
@@ -101,18 +131,31 @@ function wholeDegree({ college, read }, price) {
   ]);
 }
 
-function stickerAgainstNet(read, price) {
+/** Why this sticker price is not the one on Costs. */
+function twoStickersInWords({ costs }, { year }) {
+  if (costs.program)
+    return 'Both are for up to a year, with living costs. Costs has the whole program’s price, without them.';
+  return year && costs.year && year !== costs.year
+    ? `Both are from ${year}, the latest year of net prices, and averaged over where students live. Costs has the listed prices for ${costs.year}.`
+    : 'Both are from the net price’s own year, and averaged over where students live. Costs has the listed prices.';
+}
+
+function stickerAgainstNet({ college, read }, price) {
   const sticker = read('costs.attendance');
-  if (!isReported(sticker) || !isReported(price)) return null;
+  if (!isReported(sticker) || !isReported(price) || !isAfterGrants(price))
+    return null;
   const saved = sticker.value - price.value;
+  const label = sticker.year
+    ? `${sticker.label} in ${sticker.year}`
+    : sticker.label;
   return bars(
     'Sticker price against net price',
-    [{ ...sticker, median: null, isMuted: true }, price],
+    [{ ...sticker, label, median: null, isMuted: true }, price],
     {
-      caption:
-        saved > 0
-          ? `${formatMoney(saved)} less than the sticker price${price.year ? `, in ${price.year}` : ''}.`
-          : null,
+      caption: sentences(
+        saved > 0 && `The net price is ${formatMoney(saved)} less.`,
+        twoStickersInWords(college, sticker)
+      ),
     }
   );
 }
@@ -142,10 +185,9 @@ export function netPrice(context) {
   }
 
   const price = familyPriceFigure(context);
-  const isPublic = college.type === 'public';
   const wanted = [
     !aboutMe.incomeBracket && 'family income',
-    isPublic && !aboutMe.homeState && 'home state',
+    netPriceResidency(college) && !aboutMe.homeState && 'home state',
   ].filter(Boolean);
   return {
     ...priceInWords(college, aboutMe),
@@ -153,7 +195,7 @@ export function netPrice(context) {
     blocks: [
       !applies && wholeDegree(context, price),
       bars('By family income', brackets, {
-        caption: isPublic ? residentsOnly(college) : null,
+        caption: residentsOnly(college),
       }),
       [average, ...brackets].some(({ value }) => value < 0) &&
         note(
@@ -162,8 +204,8 @@ export function netPrice(context) {
       applies &&
         wanted.length > 0 &&
         ask(`Add your ${wanted.join(' and ')} to see your own price`),
-      applies && stickerAgainstNet(read, price),
-      applies && wholeDegree(context, price),
+      stickerAgainstNet(context, price),
+      isAfterGrants(price) && wholeDegree(context, price),
       price.id !== average.id && meters(null, [average]),
       calculator,
     ],

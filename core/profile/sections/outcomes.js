@@ -1,26 +1,21 @@
 import { formatMoney, formatNumber } from '../../format.js';
 import { countOf } from '../../words.js';
-import { FEW_STUDENTS } from '../figures/admissions.js';
+import { restsOnFew } from '../fewPeople.js';
+import { timeAllowed } from '../figures/outcomes.js';
 import { acrossCampuses } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import { hundred, isReported, meters, note } from './blocks.js';
 
-export const TIME_ALLOWED = {
-  four_year: 'within six years',
-  two_year: 'within three years',
-};
-
-const isFew = ({ outcomes: { cohortSize } }) =>
-  cohortSize > 0 && cohortSize < FEW_STUDENTS;
+const isFew = (college) => restsOnFew(college, 'gradRate');
 
 function graduationInWords(college) {
-  const { gradRate, outcomes } = college;
+  const { gradRate, gradCohort } = college;
   if (gradRate === null) return null;
   if (isFew(college)) {
-    const finished = Math.round(gradRate * outcomes.cohortSize);
-    return `Its graduation rate rests on only ${countOf(outcomes.cohortSize, 'student')}, of whom ${finished || 'none'} finished.`;
+    const finished = Math.round(gradRate * gradCohort);
+    return `Its graduation rate rests on only ${countOf(gradCohort, 'student')}, of whom ${finished || 'none'} finished.`;
   }
-  return `${shareInWords(gradRate, 'full-time students', ['graduates', 'graduate'])} ${TIME_ALLOWED[college.level] ?? 'from the program'}.`;
+  return `${shareInWords(gradRate, 'full-time students', ['graduates', 'graduate'])} ${timeAllowed(college)}.`;
 }
 
 function hundredStudents(college, read) {
@@ -29,20 +24,30 @@ function hundredStudents(college, read) {
     read('outcomes.transferRate'),
   ];
   if (!isReported(graduation) || isFew(college)) return null;
-  return hundred('Of 100 who start here full-time', graduation, [
-    { mark: 'full', share: graduation.value, label: 'graduate here' },
+  const tracksTransfers = isReported(transfer);
+  const groups = [
     {
+      mark: 'full',
+      from: graduation,
+      label: 'graduate here',
+      meaning: `How many in 100 finish here ${timeAllowed(college)}.`,
+    },
+    tracksTransfers && {
       mark: 'half',
-      share: transfer.value ?? 0,
+      from: transfer,
       label: 'transfer to another college',
+      meaning:
+        'How many in 100 are known to have moved to another college without finishing here. They may have graduated there.',
     },
     {
       mark: 'empty',
-      label: isReported(transfer)
-        ? 'leave or are still studying'
-        : 'transfer, leave or are still studying',
+      label: `${tracksTransfers ? '' : 'transfer, '}leave or are still studying`,
+      meaning: tracksTransfers
+        ? 'Everyone else: they stopped, were still enrolled when time ran out, or moved without the college knowing.'
+        : 'Everyone who didn’t finish here in time. This college reports no transfers, so some may have graduated elsewhere.',
     },
-  ]);
+  ];
+  return hundred('Of 100 who start here full-time', groups.filter(Boolean));
 }
 
 // At most colleges, a first-year class is about a fifth of the undergraduates.
@@ -50,13 +55,13 @@ const SMALL_PART = 0.04;
 
 /** Why the graduation rates may not mean what they seem to. */
 function graduationCaveat(college) {
-  const { gradRate, size, outcomes } = college;
-  const { cohortSize, gradRateOnTime } = outcomes;
+  const { gradRate, gradCohort, size, outcomes } = college;
+  const { gradRateOnTime } = outcomes;
   if (gradRate === null || isFew(college)) return null;
   const text = sentences(
-    cohortSize > 0 &&
-      cohortSize < size * SMALL_PART &&
-      `These rates follow only ${formatNumber(cohortSize)} students who began college here full-time, and it enrolls ${formatNumber(size)}. They leave out transfer and part-time students.`,
+    gradCohort > 0 &&
+      gradCohort < size * SMALL_PART &&
+      `These rates follow only ${formatNumber(gradCohort)} students who began college here full-time, and it enrolls ${formatNumber(size)}. They leave out transfer and part-time students.`,
     gradRateOnTime > gradRate &&
       'The on-time rate counts a different group of students, so here it is the higher of the two.',
     gradRateOnTime === 0 &&

@@ -1,11 +1,12 @@
 import { countOf } from '../../words.js';
 import { describeAboutMe } from '../aboutMe.js';
-import { kindOf, studentNoun } from '../identity.js';
-import { sentences } from '../phrases.js';
+import { netPriceResidency } from '../familyPrice.js';
+import { timeAllowed } from '../figures/outcomes.js';
+import { isPaidByService, ownKindOf, studentNoun } from '../identity.js';
+import { commaList, sentences } from '../phrases.js';
 import { ask, isReported, meters } from './blocks.js';
-import { academyTerms, singleTuition } from './costs.js';
+import { serviceInWords } from './costs.js';
 import { familyPriceFigure } from './netPrice.js';
-import { TIME_ALLOWED } from './outcomes.js';
 
 const SETTINGS = {
   city: 'in a city',
@@ -16,18 +17,20 @@ const SETTINGS = {
 
 function collegeInWords(college) {
   const { size, setting, campus, academics } = college;
-  let kind = kindOf(college);
-  if (campus.serviceAcademy)
-    kind =
-      college.level === 'four_year'
-        ? 'federal service academy'
-        : 'military school';
+  let kind = ownKindOf(college);
+  if (college.serviceAcademy)
+    kind = isPaidByService(college)
+      ? 'federal service academy'
+      : 'military school';
   if (campus.mainCampusId) kind = 'branch campus';
   const where = academics.onlineOnly
     ? 'that teaches online'
     : SETTINGS[setting];
-  const enrolled =
-    size > 0 ? `, with ${countOf(size, studentNoun(college))}` : '';
+  const [count, noun] =
+    college.level === 'graduate'
+      ? [college.demographics.graduateStudents, 'graduate student']
+      : [size, studentNoun(college)];
+  const enrolled = count > 0 ? `, with ${countOf(count, noun)}` : '';
   return `A ${[kind, where].filter(Boolean).join(' ')}${enrolled}.`;
 }
 
@@ -36,59 +39,69 @@ const qualified = (figure, ...words) =>
   isReported(figure)
     ? {
         ...figure,
-        qualifier: [...words, figure.qualifier].filter(Boolean).join(', '),
+        qualifier: commaList(...words, figure.qualifier),
       }
     : figure;
 
-/** The family's price where there is one, and else whatever price is reported. */
 function priceAtAGlance(context) {
-  const { college, read, aboutMe } = context;
+  const { college, read } = context;
   const price = familyPriceFigure(context);
-  const isFromAway = aboutMe.homeState && aboutMe.homeState !== college.state;
-  if (isReported(price)) {
-    if (price.value < 0)
-      return { ...price, qualifier: 'grants were more than the costs' };
-    const period = college.costs.program ? 'up to a year' : 'a year';
-    const aid = price.id === 'stickerOut' ? 'before aid' : 'after grants';
-    return qualified(price, `${period} with living costs`, aid);
-  }
-  const tuition =
-    singleTuition(context) ?? read(isFromAway ? 'tuitionOut' : 'tuitionIn');
-  const listed = [tuition, read('costs.program.price')].find(isReported);
-  if (listed) return { ...listed, qualifier: 'before aid' };
-  return academyTerms(college) ? null : price;
+  if (!isReported(price) && college.programPrice)
+    return qualified(
+      read('costs.program.price'),
+      'from start to finish',
+      'before aid'
+    );
+  if (!isReported(price)) return isPaidByService(college) ? null : price;
+  if (price.value < 0)
+    return { ...price, qualifier: 'grants were more than the costs' };
+  if (price.kind === 'tuition')
+    return qualified(price, 'a year without living costs', 'before aid');
+  const period = college.costs.program ? 'up to a year' : 'a year';
+  const aid = price.kind === 'sticker' ? 'before aid' : 'after grants';
+  return qualified(price, `${period} with living costs`, aid);
+}
+
+const dependsOnFamily = (college) =>
+  college.netPrice !== null || college.tuitionIn !== college.tuitionOut;
+
+function invitation(college, told) {
+  const wanted = [
+    (netPriceResidency(college) || college.netPrice === null) && 'home state',
+    college.netPrice !== null && 'family income',
+  ].filter(Boolean);
+  return {
+    ...ask(told || `See your own price: add your ${wanted.join(' and ')}`),
+    isTold: Boolean(told),
+  };
 }
 
 export function overview(context) {
   const { college, read, aboutMe } = context;
   const earnings = [read('outcomes.earnings10'), read('outcomes.earnings6')];
   const admission = read('acceptanceRate');
-  const told = describeAboutMe(aboutMe);
   const price = priceAtAGlance(context);
   return {
     lead: collegeInWords(college),
     detail: sentences(
-      !price && academyTerms(college).lead,
+      serviceInWords(college),
+      college.level === 'two_year' &&
+        college.academics.degrees.includes("Bachelor's") &&
+        'It also offers bachelor’s degrees.',
       college.campus.mainCampusId &&
         'Most of its figures are reported together with its main campus.'
     ),
     blocks: [
       meters(null, [
         price,
-        qualified(read('gradRate'), TIME_ALLOWED[college.level]),
+        qualified(read('gradRate'), timeAllowed(college)),
         qualified(
           earnings.find(isReported) ?? earnings[0],
           'from starting college'
         ),
         (isReported(admission) || college.openAdmission) && admission,
       ]),
-      price && {
-        ...ask(
-          told ||
-            `See your own price: add your ${college.type === 'public' ? 'home state and ' : ''}family income`
-        ),
-        isTold: Boolean(told),
-      },
+      dependsOnFamily(college) && invitation(college, describeAboutMe(aboutMe)),
     ],
   };
 }

@@ -1,15 +1,15 @@
-import { formatPercent } from '../../format.js';
 import { countOf } from '../../words.js';
 import { studentNoun } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
-import { breakdown, rings, split, tiles } from './blocks.js';
+import { breakdown, rings, shareRows, split, tiles } from './blocks.js';
 
-/** A row of a chart of shares. */
-export const shareRow = (label, share) => ({
-  label,
-  value: share,
-  text: formatPercent(share),
-});
+const COUNTED_AS = {
+  International: 'who are in the US on a temporary visa',
+  Unknown: 'whose race the college doesn’t know',
+  'Two or more races': 'who name more than one race',
+};
+const raceMeans = (label) =>
+  `The share of undergraduates ${COUNTED_AS[label] ?? `who are ${label}`}.`;
 
 function enrollmentInWords(college) {
   const {
@@ -39,10 +39,13 @@ export function students({ college, read }) {
   const of = (key) => read(`demographics.${key}`);
   const hasUndergraduates = college.size !== 0;
   const races = (race) => ({
-    rows: [...race, { label: 'International', share: international }]
-      .filter(({ share }) => share > 0)
-      .sort((a, b) => b.share - a.share)
-      .map(({ label, share }) => shareRow(label, share)),
+    figures: shareRows(
+      of('race'),
+      [...race, { label: 'International', share: international }]
+        .filter(({ share }) => share > 0)
+        .sort((a, b) => b.share - a.share),
+      raceMeans
+    ),
   });
 
   return {
