@@ -4,12 +4,8 @@ import {
   renderHook,
   waitFor,
 } from '@testing-library/react-native';
-import { packDetails } from '@/core/catalogue/offlineCopy';
-import {
-  openColumns,
-  packColumns,
-  plainSummary,
-} from '@/core/catalogue/summaries';
+import { inCurrentShape } from '@/core/catalogue/blank';
+import { packCopy } from '@/core/catalogue/packing';
 import { useCollege, useCollegeDetails } from '@/hooks/colleges/useCollege';
 import { ApiError } from '@/lib/api/ApiError';
 import {
@@ -21,12 +17,12 @@ import { useConnection } from '@/stores/connection';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const SUMMARY = {
-  ...plainSummary(openColumns(packColumns([{}]))[0]),
+const COLLEGE = inCurrentShape({
   id: '900001',
   name: 'Invented College',
-};
-const COLLEGE = { ...SUMMARY, outcomes: { retention: 0.9 } };
+  outcomes: { retention: 0.9 },
+});
+const { shards, ...summaries } = packCopy([COLLEGE]);
 
 // What the server can give just now, by path.
 const mockReplies = {};
@@ -58,11 +54,11 @@ test('from a first start with no signal to profiles that need none', async () =>
   mockReplies['/catalogue'] = {
     version: 'a',
     meta: {},
-    columns: packColumns([SUMMARY]),
+    ...summaries,
   };
   useConnection.setState({ isOnline: false });
   useConnection.setState({ isOnline: true });
-  await waitFor(() => expect(summary.current?.name).toBe(SUMMARY.name));
+  await waitFor(() => expect(summary.current?.name).toBe(COLLEGE.name));
 
   const retried = await detailsOf(COLLEGE.id, 'error');
   const waiting = await detailsOf(COLLEGE.id, 'error');
@@ -73,7 +69,7 @@ test('from a first start with no signal to profiles that need none', async () =>
   delete mockReplies['/catalogue/details/900001'];
   mockReplies['/catalogue/details'] = {
     version: 'a',
-    shards: packDetails([COLLEGE]),
+    shards,
   };
   await act(refreshCatalogue);
   await waitFor(() => expect(waiting.current.college).toEqual(COLLEGE));

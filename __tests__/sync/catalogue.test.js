@@ -1,21 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { COPY_FORMAT } from '../../core/catalogue/offlineCopy.js';
 import { openColumns } from '../../core/catalogue/summaries.js';
+import { createFinder } from '../../core/search/finder.js';
 import { createApi } from '../../lib/api/createApi.js';
 import { openDeviceCopy } from '../../lib/catalogue/deviceCopy.js';
 import { importCatalogue } from '../../server/catalogue/load.js';
 import { federalFolder, rowsWith } from '../support/federalFiles.js';
+import { copyOfFirstRelease, storeAsEdition } from '../support/oldCatalogue.js';
 import { startServer } from '../support/server.js';
 
 const SUMMARIES = '/catalogue';
 const DETAILS = '/catalogue/details';
 
-async function setUp(t) {
+async function setUp(t, stored = new Map()) {
   const server = await startServer();
   t.after(server.stop);
   const student = await server.signUp();
   const realApi = createApi({ baseUrl: server.url, token: student.token });
-  const stored = new Map();
 
   // `before` runs ahead of a request or a commit, and may throw to fail it.
   const device = { requests: [], reads: [], before: {} };
@@ -60,7 +62,7 @@ async function setUp(t) {
       say() {},
     });
   }
-  return { device, student, publish };
+  return { device, student, publish, server };
 }
 
 function fail() {
@@ -141,5 +143,65 @@ test('a full disk doesn’t make it download again', async (t) => {
   assert.equal(
     device.requests.filter((line) => line.endsWith(DETAILS)).length,
     1
+  );
+});
+
+const firstFound = ({ summaries, colleges }, q) =>
+  createFinder(colleges(), summaries.wordIndex).find({ q }).items[0].id;
+
+test('the copy that 0.1.0 stored works offline, and then updates', async (t) => {
+  const stored = copyOfFirstRelease();
+  const { device, student } = await setUp(t, stored);
+  assert.equal(firstFound(device, 'wrenfield'), 'sample-02');
+  const { outcomes, gradCohort } = await device.college('sample-02');
+  assert.deepEqual(
+    [outcomes.earnings10, outcomes.gradRateSpan, gradCohort],
+    [83740, null, 370]
+  );
+
+  device.reads = [];
+  await device.restart();
+  assert.deepEqual(device.reads, ['summaries', 'detailsVersion']);
+
+  await device.refresh();
+  assert.deepEqual(
+    await device.college('sample-02'),
+    (await student.get('/colleges/sample-02')).body
+  );
+});
+
+test('an older copy can be searched with no details, or no room to store it anew', async (t) => {
+  const stored = copyOfFirstRelease();
+  stored.delete('detailsVersion');
+  const { device } = await setUp(t, stored);
+  assert.deepEqual(
+    [firstFound(device, 'wrenfield'), device.hasDetails],
+    ['sample-02', false]
+  );
+
+  for (const [key, value] of copyOfFirstRelease()) stored.set(key, value);
+  device.before.commit = fail;
+  await device.restart();
+  assert.deepEqual(
+    [firstFound(device, 'wrenfield'), device.hasDetails],
+    ['sample-02', false]
+  );
+});
+
+test('a server serves the catalogue that 0.1.0 imported in this format, and can replace it', async (t) => {
+  const { device, server, publish } = await setUp(t);
+  await storeAsEdition(server.app.db, copyOfFirstRelease());
+  await device.refresh();
+  assert.deepEqual(
+    [device.summaries.format, device.summaries.isRepacked],
+    [COPY_FORMAT, undefined]
+  );
+  assert.equal((await device.college('sample-02')).outcomes.gradRateSpan, null);
+
+  await publish({});
+  await device.refresh();
+  assert.equal(
+    (await device.college('900002')).outcomes.gradRateSpan,
+    'six_years'
   );
 });

@@ -3,28 +3,28 @@
  * split into shards of JSON text, so that a phone stores them without parsing
  * and reads one college by parsing one small shard.
  */
+import { FIGURE_PATHS } from './blank.js';
 import { SUMMARY_FIELDS } from './college.js';
 import { plainSummary } from './summaries.js';
 
-const SHARD_COUNT = 128;
+/**
+ * Raise it when a College's fields or the search index change. A copy of another
+ * format, on a server or a device, is then packed afresh when it is opened.
+ */
+export const COPY_FORMAT = 2;
+
+export const SHARD_COUNT = 128;
 
 /** The index of the shard that holds a college's details. */
 export const shardOf = (id) =>
   [...id].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 65521, 0) %
   SHARD_COUNT;
 
-const isGroup = (value) => value?.constructor === Object;
-
-const detailPaths = (college) =>
-  Object.entries(college)
-    .filter(([field]) => !SUMMARY_FIELDS.includes(field))
-    .flatMap(([field, value]) =>
-      isGroup(value) ? Object.keys(value).map((key) => [field, key]) : [[field]]
-    );
-
-/** Names each field once a shard. The first college says which there are. */
+/** Names each field once a shard. */
 export function packDetails(colleges) {
-  const paths = detailPaths(colleges[0]);
+  const paths = FIGURE_PATHS.filter(
+    ([field]) => !SUMMARY_FIELDS.includes(field)
+  );
   const shards = Array.from({ length: SHARD_COUNT }, () => ({
     paths,
     rows: {},

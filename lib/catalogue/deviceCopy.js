@@ -1,5 +1,11 @@
 import { ON_DEVICE } from '@/constants/StoredKeys';
-import { shardOf, withDetails } from '@/core/catalogue/offlineCopy';
+import {
+  COPY_FORMAT,
+  SHARD_COUNT,
+  shardOf,
+  withDetails,
+} from '@/core/catalogue/offlineCopy';
+import { packCopy, unpackCopy } from '@/core/catalogue/packing';
 
 const COLLECTION = ON_DEVICE.catalogue;
 // Long enough for one bar of signal.
@@ -9,10 +15,30 @@ const DETAILS_TIMEOUT_MS = 600_000;
 const entry = (key, value) => ({ collection: COLLECTION, key, value });
 const shardKey = (index) => `shard-${index}`;
 
+/** The summaries, with the shards if they are given, in the format that this app reads. */
+function readable(summaries, shards) {
+  // What comes later for summaries that were packed here is in the server's format.
+  if (summaries.format === COPY_FORMAT && !summaries.isRepacked)
+    return { summaries, shards };
+  const { shards: repacked, ...summarized } = packCopy(
+    unpackCopy(summaries.columns, shards)
+  );
+  return {
+    summaries: { ...summaries, ...summarized, isRepacked: true },
+    shards: shards && repacked,
+  };
+}
+
+const entriesOf = ({ summaries, shards }) => [
+  entry('summaries', summaries),
+  ...(shards ?? []).map((shard, index) => entry(shardKey(index), shard)),
+  entry('detailsVersion', shards ? summaries.version : null),
+];
+
 /**
  * The catalogue as this device keeps it. `onChange` gets `{summaries, hasDetails}`,
- * where `summaries` is `{version, meta, columns, wordIndex}`, or null until the first
- * download.
+ * where `summaries` is `{version, format, meta, columns, wordIndex}`, or null until
+ * the first download.
  */
 export async function openDeviceCopy(database, onChange) {
   const read = (key) => database.read(COLLECTION, key);
@@ -24,6 +50,27 @@ export async function openDeviceCopy(database, onChange) {
   const hasDetails = () =>
     summaries !== null && detailsVersion === summaries.version;
   const announce = () => onChange({ summaries, hasDetails: hasDetails() });
+
+  async function store(copy) {
+    await database.commit(entriesOf(copy));
+    summaries = copy.summaries;
+    detailsVersion = copy.shards ? summaries.version : null;
+  }
+
+  /** Makes do with a copy that another release stored, until the server's comes. */
+  async function repackStored() {
+    const shards = hasDetails()
+      ? await Promise.all(
+          Array.from({ length: SHARD_COUNT }, (_, index) =>
+            read(shardKey(index))
+          )
+        )
+      : undefined;
+    const version = `${summaries.version}-as-${COPY_FORMAT}`;
+    const copy = readable({ ...summaries, version }, shards);
+    // With no room to store it, search still works and profiles come from the server.
+    await store(copy).catch(() => (summaries = copy.summaries));
+  }
 
   async function fetchSummaries(api) {
     const { status, data } = await api.send({
@@ -58,20 +105,13 @@ export async function openDeviceCopy(database, onChange) {
 
     // A whole copy is only swapped whole, so that it never mixes two years' figures.
     if (isNew && !hasDetails()) {
-      summaries = latest;
+      summaries = readable(latest).summaries;
       announce();
-      await database.commit([entry('summaries', latest)]);
+      await database.commit([entry('summaries', summaries)]);
     }
 
-    const shards = await fetchDetails(api, latest.version);
-    await database.commit([
-      entry('summaries', latest),
-      ...shards.map((shard, index) => entry(shardKey(index), shard)),
-      entry('detailsVersion', latest.version),
-    ]);
+    await store(readable(latest, await fetchDetails(api, latest.version)));
     downloaded = null;
-    summaries = latest;
-    detailsVersion = latest.version;
     announce();
   }
 
@@ -83,6 +123,7 @@ export async function openDeviceCopy(database, onChange) {
     );
   }
 
+  if (summaries && summaries.format !== COPY_FORMAT) await repackStored();
   announce();
   return { refresh, readCollege };
 }

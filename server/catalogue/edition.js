@@ -5,13 +5,13 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { createGzip, gunzip, gunzipSync } from 'node:zlib';
 import {
-  packDetails,
+  COPY_FORMAT,
   shardOf,
   withDetails,
 } from '../../core/catalogue/offlineCopy.js';
-import { openColumns, packColumns } from '../../core/catalogue/summaries.js';
-import { createFinder, indexWords } from '../../core/search/finder.js';
-import { prepareSearch } from '../../core/search/prepare.js';
+import { packCopy, unpackCopy } from '../../core/catalogue/packing.js';
+import { openColumns } from '../../core/catalogue/summaries.js';
+import { createFinder } from '../../core/search/finder.js';
 
 export const decompress = promisify(gunzip);
 
@@ -26,19 +26,16 @@ function* detailPieces(version, shards) {
 
 const compress = (pieces) => pipeline(pieces, createGzip(), buffer);
 
-export async function packEdition({ meta, colleges: unordered }) {
-  const ordered = prepareSearch(unordered);
-  const columns = packColumns(ordered);
-  const wordIndex = indexWords(ordered);
-  const shards = packDetails(ordered);
+export async function packEdition({ meta, colleges }) {
+  const { shards, ...summarized } = packCopy(colleges);
 
   const hash = createHash('sha256');
-  for (const part of [meta, columns, wordIndex, ...shards])
+  for (const part of [meta, ...Object.values(summarized), ...shards])
     hash.update(JSON.stringify(part));
   const version = hash.digest('hex').slice(0, 20);
 
   const [summaries, details] = await Promise.all([
-    compress([JSON.stringify({ version, meta, columns, wordIndex })]),
+    compress([JSON.stringify({ version, meta, ...summarized })]),
     compress(detailPieces(version, shards)),
   ]);
   return { version, summaries, details };
@@ -46,17 +43,33 @@ export async function packEdition({ meta, colleges: unordered }) {
 
 /** The edition, with what is needed to search it and to read its colleges. */
 export async function openEdition({ version, summaries, details }) {
-  const { meta, columns, wordIndex } = JSON.parse(await decompress(summaries));
+  const { format, meta, columns, wordIndex } = JSON.parse(
+    await decompress(summaries)
+  );
+  const readShards = () => JSON.parse(gunzipSync(details)).shards;
+  const allColleges = () => unpackCopy(columns, readShards());
+  if (format !== COPY_FORMAT)
+    return openEdition(await packEdition({ meta, colleges: allColleges() }));
+
   const colleges = openColumns(columns);
   const byId = new Map(colleges.map((summary) => [summary.id, summary]));
 
   let shards;
   function college(id) {
     if (!byId.has(id)) return null;
-    shards ??= JSON.parse(gunzipSync(details)).shards;
+    shards ??= readShards();
     return withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]));
   }
 
   const finder = createFinder(colleges, wordIndex);
-  return { version, summaries, details, meta, byId, finder, college };
+  return {
+    version,
+    summaries,
+    details,
+    meta,
+    byId,
+    finder,
+    college,
+    allColleges,
+  };
 }

@@ -10,7 +10,9 @@ export const sampleEdition = () =>
 
 export async function storedEdition(db) {
   const row = await db.selectFrom('catalogue').selectAll().executeTakeFirst();
-  return row ? openEdition(row) : null;
+  if (!row) return null;
+  // An edition of another format is packed afresh, under another version.
+  return { ...(await openEdition(row)), storedVersion: row.version };
 }
 
 /** The catalogue as routes see it. It notices an import by another process. */

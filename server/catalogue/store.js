@@ -61,7 +61,7 @@ export async function storeCatalogue(db, catalogue, origin) {
       conflict
         .column('id')
         .doUpdateSet(row)
-        .where('catalogue.version', '=', previous?.version ?? '')
+        .where('catalogue.version', '=', previous?.storedVersion ?? '')
     )
     .returning('id')
     .executeTakeFirst();

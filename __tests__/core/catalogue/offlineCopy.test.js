@@ -2,6 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
+  BLANK_COLLEGE,
+  inCurrentShape,
+} from '../../../core/catalogue/blank.js';
+import {
   packDetails,
   shardOf,
   withDetails,
@@ -21,6 +25,11 @@ test('a summary and its shard give back the whole college', () => {
     withDetails(summary, JSON.parse(shards[shardOf(summary.id)]))
   );
   assert.deepEqual(whole, colleges);
+});
+
+test('the blank College has exactly the fields that the importer gives', () => {
+  assert.deepEqual(colleges.map(inCurrentShape), colleges);
+  assert.deepEqual(inCurrentShape({}), BLANK_COLLEGE);
 });
 
 test('any number of summaries come back whole and in order', () => {

@@ -1,0 +1,88 @@
+/*
+ * A College with nothing reported: every field that college.js describes. It says
+ * which fields the offline copy holds, and stands in for those that an older copy
+ * lacks. After changing it, raise COPY_FORMAT in offlineCopy.js.
+ */
+import { figureAt, INCOME_BRACKETS } from './college.js';
+
+const each = (value, names) =>
+  Object.fromEntries(names.split(/\s+/).map((name) => [name, value]));
+const nulls = (names) => each(null, names);
+const lists = (names) => each(Object.freeze([]), names);
+const noes = (names) => each(false, names);
+
+export const BLANK_COLLEGE = {
+  ...nulls(`id name city state lat lon size setting type level hbcu hsi womens
+    testPolicy acceptanceRate applicants gradCohort openAdmission satMid actMid
+    tuitionIn tuitionOut stickerOut programPrice gradRate netPrice website
+    roomBoard`),
+  ...lists('fields aliases'),
+  ...noes('serviceAcademy closed'),
+  districtDiscount: 0,
+  netPriceByIncome: nulls(INCOME_BRACKETS.join(' ')),
+  admissions: {
+    ...nulls(`source applied admitted enrolled satReading satMath act satShare
+      actShare fee url applyUrl`),
+    ...lists('factors'),
+  },
+  costs: {
+    ...nulls(`year source tuitionInDistrict books otherOnCampus
+      roomBoardOffCampus otherOffCampus roomBoardWithFamily otherWithFamily
+      earlierWithFamily attendance calculatorUrl program programLiving`),
+    ...lists('trend'),
+  },
+  housing: nulls(
+    'offered beds firstYearsLiveIn mealPlan room board roomAndBoard'
+  ),
+  aidStats: nulls(`pellShare loanShare medianDebt tuitionGuarantee prepaidPlan
+    paymentPlan url`),
+  outcomes: nulls(`source cohortSize pellCohortSize gradRateSpan gradRateOnTime
+    gradRatePell retention transferRate earnings6 earnings10`),
+  demographics: {
+    ...nulls(`graduateStudents men women international partTime over25
+      firstGeneration`),
+    ...lists('race'),
+  },
+  athletics: {
+    ...nulls('division men women undergraduates aid'),
+    ...lists('associations conferences'),
+  },
+  academics: {
+    ...nulls(`studentFacultyRatio fullTimeFaculty calendar studyAbroad rotc
+      apCredit onlineOnly accreditor`),
+    ...lists('fieldShares degrees'),
+  },
+  campus: {
+    ...nulls('locale address zip phone religion mainCampusId'),
+    ...lists('services designations'),
+    ...noes('serviceAcademy placedByZip sharesAidRecords'),
+  },
+};
+
+const isGroup = (value) => value?.constructor === Object;
+
+/** `[field]` or `[group, key]` for each figure of a College. */
+export const FIGURE_PATHS = Object.entries(BLANK_COLLEGE).flatMap(
+  ([field, blank]) =>
+    isGroup(blank) ? Object.keys(blank).map((key) => [field, key]) : [[field]]
+);
+
+// Summary fields that repeat a detail, which an older copy has only there.
+const REPEATED = {
+  serviceAcademy: 'campus.serviceAcademy',
+  gradCohort: 'outcomes.cohortSize',
+  programPrice: 'costs.program.price',
+};
+
+/** A College of any format, with exactly the fields of this one. */
+export function inCurrentShape(college) {
+  const shaped = {};
+  for (const [field, key] of FIGURE_PATHS) {
+    const blank = BLANK_COLLEGE[field];
+    if (key) (shaped[field] ??= {})[key] = college[field]?.[key] ?? blank[key];
+    else shaped[field] = college[field] ?? blank;
+  }
+  for (const [field, path] of Object.entries(REPEATED))
+    shaped[field] = college[field] ?? figureAt(shaped, path);
+  return shaped;
+}
