@@ -10,6 +10,7 @@ export const DATABASES = {
 export const ON_DEVICE = {
   account: 'account',
   catalogue: 'catalogue',
+  leftCopies: 'leftCopies',
   lockScreen: 'lockScreen',
   nearby: 'nearby',
   preferences: 'preferences',
@@ -49,6 +50,9 @@ export const DRAFTS = {
   suggestion: (kind, studentId, collegeId) =>
     `${kind}:${studentId}:${collegeId}`,
 };
+
+/** Every draft's key has a colon, and no other kept value's does. */
+export const isDraftKey = (key) => key.includes(':');
 
 /** In the keychain, or a browser's local storage. */
 export const SECRETS = {

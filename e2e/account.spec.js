@@ -9,6 +9,12 @@ test('a student signs up, signs out, and resets a forgotten password', async ({
 }) => {
   const page = await openDevice();
   await page.goto(server.url);
+  const opening = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  const policy = await opening;
+  await expect(policy).toHaveTitle(/Privacy policy/);
+  await policy.close();
+
   await field(page, 'Your name').fill('Test Student');
   await field(page, 'Email').fill('not an address');
   await button(page, 'Create account').click();
@@ -35,9 +41,10 @@ test('a student signs up, signs out, and resets a forgotten password', async ({
 
   await button(page, 'I forgot my password').click();
   await field(page, 'Recovery code').fill(code.toLowerCase());
-  await field(page, 'Email').fill('new.student@example.com');
+  await expect(field(page, 'Email')).toHaveValue('new.student@example.com');
   await field(page, 'New password').fill('another long password');
   await button(page, 'Reset password').click();
+  await expect(shown(page, 'Your old one no longer works')).toBeVisible();
   await button(page, 'I’ve saved it').click();
   await expect(tab(page, 'Explore')).toBeVisible();
 });
@@ -65,7 +72,7 @@ test('a revoked token leads back to sign-in, which says why until it is used', a
     .execute();
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
-  const reason = shown(page, /signed out.*safe on this device/);
+  const reason = shown(page, /signed out.*Sign in again/);
   await expect(reason).toBeVisible();
   await page.reload();
   await expect(reason).toBeVisible();

@@ -68,6 +68,7 @@ test('two tabs show each other’s writes, and one sends what the other left', a
   await expect(button(third, 'Sign out')).toBeVisible();
   await context.setOffline(true);
   await button(third, 'Sign out').click();
+  await button(third, 'Erase for good and sign out').click();
   await expect(button(second, 'Sign in')).toBeVisible();
 });
 

@@ -32,8 +32,8 @@ test('Settings: name, theme, Premium, export and deletion', async ({
   await page.getByRole('radio', { name: 'Dark' }).click();
   await button(page, 'Restore purchase').click();
   await expect(shown(page, 'no Premium to restore')).toBeVisible();
+  // Bought on another device.
   await student.post('/billing/purchase');
-  await button(page, 'Restore purchase').click();
   await expect(shown(page, 'You have Premium')).toBeVisible();
   await page.reload();
   await expect(page.locator('body')).toHaveCSS(

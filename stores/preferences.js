@@ -8,7 +8,7 @@ export const usePreferences = create(() => ({
   theme: 'system',
   lastTab: null,
   hasSignedIn: false,
-  wasSignedOutByServer: false,
+  wasPasswordReset: false,
   nearbyPrompts: false,
   notifications: false,
 }));

@@ -6,6 +6,7 @@ import { newId } from '@/lib/device/newId';
 import { openDatabase } from '@/lib/device/storage/database';
 import { openPhotoFiles } from '@/lib/device/storage/photoFiles';
 import { NOBODY } from '@/lib/family/following';
+import { eraseCopy } from '@/lib/sync/storedCopy';
 import { openWorkspace } from '@/lib/sync/workspace';
 import { reportUnsaved } from '@/stores/ui/messages';
 import { onReconnect, useConnection } from './connection';
@@ -37,9 +38,13 @@ function showKept(writes) {
   useRecords.setState(({ kept }) => ({ kept: { ...kept, ...changed } }));
 }
 
+export async function openStorage(userId) {
+  const database = await openDatabase(DATABASES.account(userId));
+  return { database, files: openPhotoFiles(userId, database) };
+}
+
 export async function openRecords({ user, token }, listeners) {
-  const database = await openDatabase(DATABASES.account(user.id));
-  const files = openPhotoFiles(user.id, database);
+  const { database, files } = await openStorage(user.id);
   const isOnline = () => useConnection.getState().isOnline;
   database.watch(IN_ACCOUNT.kept, showKept);
   const [, opened] = await Promise.all([
@@ -63,7 +68,7 @@ export async function openRecords({ user, token }, listeners) {
       },
     }),
   ]);
-  current = { ...opened, token, files };
+  current = { ...opened, user, token, files };
 }
 
 /** Syncs now and on each reconnection, until the function that it returns is called. */
@@ -79,8 +84,7 @@ export async function closeRecords({ erase = false } = {}) {
   current = null;
   closing.close();
   useRecords.setState(CLOSED);
-  if (erase) await closing.files.destroy();
-  await (erase ? closing.database.destroy() : closing.database.close());
+  await (erase ? eraseCopy(closing) : closing.database.close());
 }
 
 /**

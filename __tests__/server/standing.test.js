@@ -30,7 +30,10 @@ async function signInWithApple(sub, { url, anonymous } = server) {
 
 test('an account is open, deleted, or unknown', async () => {
   const student = await server.signUp();
-  assert.deepEqual(await standingOf(student.id), { standing: 'open' });
+  assert.deepEqual(await standingOf(student.id), {
+    standing: 'open',
+    hasAll: false,
+  });
   await student.delete('/me');
   assert.deepEqual(await standingOf(student.id), {
     standing: 'deleted',

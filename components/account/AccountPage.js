@@ -6,6 +6,8 @@ import Page from '@/components/ui/layout/Page';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import DemoSignIn from './DemoSignIn';
+import LeftCopies from './LeftCopies';
+import PrivacyPolicyLink from './PrivacyPolicyLink';
 import ProviderSignIn from './ProviderSignIn';
 
 /** The frame that the sign-up, sign-in and recovery pages share. An entrance also offers the other ways in. */
@@ -33,9 +35,11 @@ export default function AccountPage({ title, lead, isEntrance, children }) {
           </Text>
           {lead && <Text tone="muted">{lead}</Text>}
         </View>
+        {isEntrance && <LeftCopies />}
         {isEntrance && <DemoSignIn />}
         {isEntrance && <ProviderSignIn />}
         {children}
+        {isEntrance && <PrivacyPolicyLink />}
       </Page>
     </Screen>
   );

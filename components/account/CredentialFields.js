@@ -17,7 +17,12 @@ export function EmailField({ form }) {
   );
 }
 
-export function PasswordField({ form, label = 'Password', isNew }) {
+export function PasswordField({
+  form,
+  name = 'password',
+  label = 'Password',
+  isNew,
+}) {
   const [isShown, setIsShown] = useState(false);
   return (
     <TextField
@@ -38,7 +43,7 @@ export function PasswordField({ form, label = 'Password', isNew }) {
           onPress={() => setIsShown(!isShown)}
         />
       }
-      {...form.field('password')}
+      {...form.field(name)}
     />
   );
 }

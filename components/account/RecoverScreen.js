@@ -3,22 +3,19 @@ import Button from '@/components/ui/controls/Button';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import TextField from '@/components/ui/forms/TextField';
 import { recovery } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/forms/useForm';
-import { signInThrough } from '@/stores/account/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
+import { useEntranceForm } from './useEntranceForm';
 
-const BLANK = { email: '', recoveryCode: '', password: '' };
+const BLANK = { recoveryCode: '', password: '' };
 
 export default function RecoverScreen() {
-  const form = useForm(recovery, BLANK, (body) =>
-    signInThrough('/auth/recover', body)
-  );
+  const form = useEntranceForm('/auth/recover', recovery, BLANK);
 
   return (
     <AccountPage
       title="Reset your password"
-      lead="Use the recovery code that you saved when you signed up."
+      lead="Use the recovery code that you saved. If it’s lost, whoever runs this server can issue another."
     >
       <EmailField form={form} />
       <TextField

@@ -1,43 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
-import { StyleSheet } from 'react-native';
-import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
-import Card from '@/components/ui/layout/Card';
 import { dismissRecoveryCode } from '@/stores/account/account';
-import { showToast } from '@/stores/ui/messages';
+import { usePreferences } from '@/stores/preferences';
 import AccountPage from './AccountPage';
+import RecoveryCodeCard, { WHY_A_CODE } from './RecoveryCodeCard';
 
 export default function RecoveryCodeScreen({ code }) {
-  async function copy() {
-    const isCopied = await setStringAsync(code);
-    showToast(
-      isCopied ? 'Code copied.' : 'Couldn’t copy. Select the code instead.'
-    );
-  }
-
+  const wasReset = usePreferences((state) => state.wasPasswordReset);
   return (
-    <AccountPage
-      title="Save your recovery code"
-      lead="We never send email, so this code is the only way to reset a forgotten password. Keep it somewhere other than this app."
-    >
-      <Card>
-        <Text
-          variant="titleLarge"
-          selectable
-          testID="recovery-code"
-          style={styles.code}
-        >
-          {code}
-        </Text>
-        <Button mode="text" icon="content-copy" onPress={copy}>
-          Copy code
-        </Button>
-      </Card>
+    <AccountPage title="Save your recovery code" lead={WHY_A_CODE}>
+      <RecoveryCodeCard code={code} replacesAnother={wasReset} />
       <Button onPress={dismissRecoveryCode}>I’ve saved it</Button>
     </AccountPage>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { textAlign: 'center', fontVariant: ['tabular-nums'] },
-});

@@ -2,18 +2,15 @@ import { router } from 'expo-router';
 import Button from '@/components/ui/controls/Button';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import { registration } from '@/core/schemas/accounts';
-import { useForm } from '@/hooks/forms/useForm';
-import { signInThrough } from '@/stores/account/account';
 import AccountPage from './AccountPage';
 import { EmailField, PasswordField } from './CredentialFields';
 import { NameField, RoleField } from './ProfileFields';
+import { useEntranceForm } from './useEntranceForm';
 
-const BLANK = { role: 'student', displayName: '', email: '', password: '' };
+const BLANK = { role: 'student', displayName: '', password: '' };
 
 export default function SignUpScreen() {
-  const form = useForm(registration, BLANK, (body) =>
-    signInThrough('/auth/register', body)
-  );
+  const form = useEntranceForm('/auth/register', registration, BLANK);
 
   return (
     <AccountPage

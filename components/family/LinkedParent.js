@@ -12,7 +12,7 @@ export default function LinkedParent({ link }) {
     endLink(link, {
       title: `Revoke access for ${parentName}?`,
       message:
-        'They stop seeing everything of yours at once. What they added to your visits stays.',
+        'They stop seeing everything of yours at once. What they added to your visits stays, unless they delete their account.',
       confirmLabel: 'Revoke',
     });
   return (

@@ -5,13 +5,12 @@ import EmailAddress from '@/components/ui/content/EmailAddress';
 import Row from '@/components/ui/controls/Row';
 import Section from '@/components/ui/layout/Section';
 import NameSheet from './NameSheet';
-import { useSignOut } from './useSignOut';
+import SignOutRow from './SignOutRow';
 
 const ROLE_NAMES = { student: 'Student', parent: 'Parent' };
 
 export default function AccountSection({ user }) {
   const [sheet, setSheet] = useState(null);
-  const signOut = useSignOut();
   const close = () => setSheet(null);
 
   return (
@@ -36,7 +35,7 @@ export default function AccountSection({ user }) {
           detail="Home state, income and test scores"
           onPress={() => setSheet('aboutMe')}
         />
-        <Row icon="logout" title="Sign out" trailing={null} onPress={signOut} />
+        <SignOutRow />
       </View>
       <NameSheet
         visible={sheet === 'name'}

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import PrivacyPolicyLink from '@/components/account/PrivacyPolicyLink';
 import Text from '@/components/ui/content/Text';
 import Section from '@/components/ui/layout/Section';
 import { useCatalogue } from '@/stores/catalogue';
@@ -21,6 +22,7 @@ export default function CreditSection() {
         College Visit Tracker {Constants.expoConfig?.version} has no ads,
         analytics or trackers.
       </Text>
+      <PrivacyPolicyLink />
     </Section>
   );
 }

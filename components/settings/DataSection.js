@@ -1,15 +1,21 @@
-import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import OutboxList from '@/components/shared/sync/OutboxList';
 import { describeOutbox } from '@/components/shared/sync/SyncBadge';
 import Row from '@/components/ui/controls/Row';
-import Notice from '@/components/ui/feedback/Notice';
 import Section from '@/components/ui/layout/Section';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { countOf } from '@/core/words';
 import { useOutbox } from '@/hooks/records/useOutbox';
 import { deleteAccount, exportAccount } from '@/stores/account/accountData';
+import {
+  confirmAdoption,
+  isLostCopy,
+  useLeftCopies,
+  watchLeftCopies,
+} from '@/stores/account/leftCopies';
 import { askToConfirm } from '@/stores/ui/messages';
+import TaskRow from './TaskRow';
 
 const WHAT_GOES = {
   student:
@@ -28,34 +34,12 @@ async function confirmDeletion(role) {
   if (agreed) await deleteAccount();
 }
 
-/** A row whose work needs the server. It spins meanwhile, and says why it failed. */
-function TaskRow({ task, ...props }) {
-  const [{ isBusy, failure }, setState] = useState({});
-  function run() {
-    if (isBusy) return;
-    setState({ isBusy: true });
-    task().then(
-      () => setState({}),
-      (error) => setState({ failure: error.message })
-    );
-  }
-  return (
-    <>
-      <Row
-        aria-busy={isBusy}
-        trailing={isBusy ? <ActivityIndicator aria-hidden /> : null}
-        onPress={run}
-        {...props}
-      />
-      {failure && <Notice tone="error">{failure}</Notice>}
-    </>
-  );
-}
-
 export default function DataSection({ user }) {
   const outbox = useOutbox();
   const [isListing, setIsListing] = useState(false);
   const { icon, words } = describeOutbox(outbox);
+  const { copies } = useLeftCopies();
+  useEffect(() => watchLeftCopies(), []);
   const unsent = Object.values(outbox).flat().length;
 
   return (
@@ -67,6 +51,15 @@ export default function DataSection({ user }) {
           detail={words}
           onPress={() => setIsListing(true)}
         />
+        {copies.filter(isLostCopy(user.role)).map((copy) => (
+          <Row
+            key={copy.id}
+            icon="restore"
+            title={`Notes from ${copy.displayName}’s earlier account`}
+            detail="Only on this device, until you add them to this account"
+            onPress={() => confirmAdoption(copy)}
+          />
+        ))}
         <TaskRow
           icon="download"
           title="Export everything"

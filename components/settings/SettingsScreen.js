@@ -6,6 +6,7 @@ import CreditSection from './CreditSection';
 import DataSection from './DataSection';
 import NearbySettings from './NearbySettings';
 import PremiumSection from './PremiumSection';
+import SignInSection from './SignInSection';
 import ThemeSection from './ThemeSection';
 
 export default function SettingsScreen() {
@@ -18,6 +19,7 @@ export default function SettingsScreen() {
         <PremiumSection user={user} />
         <NearbySettings />
         <ThemeSection />
+        <SignInSection user={user} />
         <DataSection user={user} />
         <CreditSection />
       </Page>

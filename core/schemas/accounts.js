@@ -35,7 +35,10 @@ export const credentials = z.object({ email, ...passwordProof.shape });
 
 export const passwordChange = passwordProof.extend({ newPassword });
 
-export const standingQuestion = z.object({ accountId: uuid });
+export const standingQuestion = z.object({
+  accountId: uuid,
+  cursor: text('The cursor', { max: 200 }).optional(),
+});
 
 export const recovery = z.object({
   email,

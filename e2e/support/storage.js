@@ -1,25 +1,32 @@
 /** Runs in the page. A read waits its turn behind every write begun before it. */
-async function countStored(prefix) {
+async function readStored({ prefix, asText }) {
   const result = (request) =>
     new Promise(
       (resolve) => (request.onsuccess = () => resolve(request.result))
     );
-  let count = 0;
+  const found = [];
   for (const { name } of await indexedDB.databases()) {
     if (!name.startsWith(prefix)) continue;
     const database = await result(indexedDB.open(name));
-    for (const store of database.objectStoreNames) {
-      count += await result(
-        database.transaction(store).objectStore(store).count()
-      );
+    for (const storeName of database.objectStoreNames) {
+      const store = database.transaction(storeName).objectStore(storeName);
+      found.push(...(await result(store[asText ? 'getAll' : 'getAllKeys']())));
     }
     database.close();
   }
-  return count;
+  if (!asText) return found.length;
+  return JSON.stringify([found, localStorage, sessionStorage], (key, value) =>
+    value instanceof Blob ? `<${value.type}>` : value
+  );
 }
 
 /** How many values the browser holds for accounts. */
-export const storedOnDevice = (page) => page.evaluate(countStored, 'account-');
+export const storedOnDevice = (page) =>
+  page.evaluate(readStored, { prefix: 'account-' });
+
+/** All that the app has stored, as text in which a file is `<its type>`. */
+export const everythingStored = (page) =>
+  page.evaluate(readStored, { prefix: '', asText: true });
 
 /**
  * The app shows a change a moment before it is stored. A test, unlike a person,
@@ -29,7 +36,8 @@ export function storeBeforeLeaving(page) {
   for (const method of ['goto', 'reload']) {
     const leave = page[method].bind(page);
     page[method] = async (...args) => {
-      if (page.url() !== 'about:blank') await page.evaluate(countStored, '');
+      if (page.url() !== 'about:blank')
+        await page.evaluate(readStored, { prefix: '' });
       return leave(...args);
     };
   }

@@ -13,7 +13,13 @@ const changeOf = ({ type, recordType, id, seq, updatedAt, ...records }) => ({
  * a change sooner: the pull after each opening and each notice leaves no gap,
  * and the replica ignores a change that it already has.
  */
-export function startLiveUpdates({ workspace, token, WebSocket, onLinks }) {
+export function startLiveUpdates({
+  workspace,
+  token,
+  WebSocket,
+  onLinks,
+  onAccount,
+}) {
   const { api, replica, pull, sync } = workspace;
   let visitSocket = null;
 
@@ -27,8 +33,9 @@ export function startLiveUpdates({ workspace, token, WebSocket, onLinks }) {
       onRefused: pull,
     });
 
-  const accountSocket = connect('/live', ({ type, links }) => {
+  const accountSocket = connect('/live', ({ type, links, account }) => {
     if (type === 'ready' || links) onLinks?.();
+    if (type === 'ready' || account) onAccount?.();
     if (type === 'ready') sync();
     else pull();
   });

@@ -72,7 +72,7 @@ export default async function accountRoutes(app) {
         body: standingQuestion,
       },
     },
-    ({ body }) => readStanding(app.db, body.accountId)
+    ({ body }) => readStanding(app.db, body)
   );
 
   app.get(

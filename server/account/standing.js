@@ -11,14 +11,23 @@ export function noteDeletion(db, accountId, { appleGrantRemains }) {
     .execute();
 }
 
-/** 'open', 'deleted', or 'unknown': as is one made after the backup that was restored. */
-export async function readStanding(db, accountId) {
+/**
+ * 'open', 'deleted', or 'unknown', as is one made after the backup that was
+ * restored. `hasAll` says that nothing up to the device's cursor has been lost.
+ */
+export async function readStanding(db, { accountId, cursor }) {
   const user = await db
     .selectFrom('users')
-    .select('id')
+    .selectAll()
     .where('id', '=', accountId)
     .executeTakeFirst();
-  if (user) return { standing: 'open' };
+  if (user) {
+    const hasAll =
+      Boolean(cursor) &&
+      cursor.startsWith(`${user.syncEpoch}.`) &&
+      Number(cursor.split('.')[1]) <= user.seq;
+    return { standing: 'open', hasAll };
+  }
 
   const deletion = await db
     .selectFrom('deletedAccounts')

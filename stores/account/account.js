@@ -1,18 +1,19 @@
 import { create } from 'zustand';
 import { ON_DEVICE, SECRETS } from '@/constants/StoredKeys';
-import { createApi } from '@/lib/api/createApi';
-import { SERVER_URL } from '@/lib/api/serverUrl';
+import { publicApi } from '@/lib/api/publicApi';
+import { forgetDownload } from '@/lib/device/sharing/saveDownload';
 import { readSecret, writeSecret } from '@/lib/device/storage/secrets';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { setPreference } from '@/stores/preferences';
 import { offerUpgrade } from '@/stores/premium/upgrade';
 import { closeRecords, openRecords, workspace } from '@/stores/records';
+import { leaveCopy, offerLostCopy, reclaimCopy } from './leftCopies';
 import { revoke } from './revocations';
 
 /** `recoveryCode` stays until the user says that they have saved it. */
 export const useAccount = create(() => ({ user: null, recoveryCode: null }));
 
-export const publicApi = createApi({ baseUrl: SERVER_URL });
+export const EXPORT_NAME = 'college-visits.zip';
 
 async function storeUser(value) {
   const database = await deviceDatabase();
@@ -29,33 +30,34 @@ async function enter({ user, token, recoveryCode = null }) {
   useAccount.setState({ user, recoveryCode });
 }
 
-/** Signs out on this device. The outbox stays, for the same account's return. */
-async function leave({ erase = false } = {}) {
-  const isDemo = useAccount.getState().user?.isDemo;
+/** Signs out on this device. `keeps` is 'nothing', 'unsent' or 'everything'. */
+async function leave(keeps = 'nothing') {
+  const { user } = useAccount.getState();
+  const erase = keeps === 'nothing' || Boolean(user?.isDemo);
   useAccount.setState({ user: null, recoveryCode: null });
-  await Promise.all([
-    closeRecords({ erase: erase || isDemo }),
+  forgetDownload(EXPORT_NAME);
+  const leaving = Promise.all([
+    closeRecords({ erase }),
     writeSecret(SECRETS.token, null),
     writeSecret(SECRETS.recoveryCode, null),
     storeUser(undefined),
   ]);
+  await (erase ? leaving : leaveCopy(user, keeps, leaving));
 }
 
 let deletion = null;
 
-/** Erases the account from this device once the server has deleted it. */
-export async function eraseAfter(request) {
-  deletion = request.then(() => leave({ erase: true }));
-  await deletion.finally(() => (deletion = null));
+/** Erases the account from this device once the server has deleted it. Resolves as `request` does. */
+export function eraseAfter(request) {
+  deletion = request.then((outcome) => leave().then(() => outcome));
+  return deletion.finally(() => (deletion = null));
 }
 
 async function expire() {
-  // The token dies before a deletion is answered. Leaving now would erase nothing.
+  // The token dies before a deletion is answered.
   await deletion?.catch(() => {});
-  if (!workspace()) return;
-  // Stored before the token goes: the user may not look until the next launch.
-  await setPreference('wasSignedOutByServer', true);
-  if (workspace()) await leave();
+  // A restored server may lack what it once confirmed, so nothing goes until it has been asked.
+  if (workspace()) await leave('everything');
 }
 
 /** Another browser tab has changed the user, signed out, or signed in as someone else. */
@@ -79,7 +81,7 @@ export async function resumeAccount() {
   if (!token) return;
   if (user) await enter({ user, token, recoveryCode });
   // An iPhone's keychain outlives the app, so this is from before a reinstall.
-  else await revoke(token).then(leave);
+  else await revoke(token).then(() => leave());
 }
 
 /** Posts to one of the /auth routes, and opens the account that it returns. */
@@ -91,8 +93,10 @@ export async function signInThrough(path, body) {
   await writeSecret(SECRETS.recoveryCode, session.recoveryCode);
   await writeSecret(SECRETS.token, session.token);
   await setPreference('hasSignedIn', true);
-  await setPreference('wasSignedOutByServer', false);
+  await setPreference('wasPasswordReset', path === '/auth/recover');
+  await reclaimCopy(session.user);
   await enter(session);
+  if (!session.recoveryCode) offerLostCopy();
 }
 
 export async function updateUser(fields) {
@@ -106,8 +110,11 @@ export async function updateUser(fields) {
 export async function dismissRecoveryCode() {
   useAccount.setState({ recoveryCode: null });
   await writeSecret(SECRETS.recoveryCode, null);
+  offerLostCopy();
 }
 
-export async function signOut() {
-  await Promise.all([revoke(workspace().token), leave()]);
+/** Erases the account from this device, but for its unsent items and drafts if `keepsUnsent`. */
+export async function signOut({ keepsUnsent } = {}) {
+  const keeps = keepsUnsent ? 'unsent' : 'nothing';
+  await Promise.all([revoke(workspace().token), leave(keeps)]);
 }

@@ -6,7 +6,7 @@ import { inTurns } from '@/lib/inTurns';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { onReconnect, useConnection } from '@/stores/connection';
 
-// Tokens never expire, so each stays with the secrets until the server has revoked it.
+// A token lasts for months, so each stays with the secrets until the server has revoked it.
 const waitingTokens = async () =>
   (await readSecret(SECRETS.tokensToRevoke))?.split(' ') ?? [];
 

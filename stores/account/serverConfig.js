@@ -1,7 +1,7 @@
+import { publicApi } from '@/lib/api/publicApi';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { onReconnect, useConnection } from '@/stores/connection';
 import { setPreference, usePreferences } from '@/stores/preferences';
-import { publicApi } from './account';
 
 const UNKNOWN = { billing: null, providers: [], demo: null };
 

@@ -3,6 +3,7 @@ import { findLiveVisit } from '@/core/visits/states';
 import { queryClient, refreshQueries } from '@/lib/family/queries';
 import { startLiveUpdates } from '@/lib/live/liveUpdates';
 import { onReconnect } from '@/stores/connection';
+import { refreshAccount } from '@/stores/premium/premiumStatus';
 import { useRecords, workspace } from '@/stores/records';
 import { stopAll, whenChanged } from '@/stores/whenChanged';
 import { currentLinks, linksStore } from './links';
@@ -23,6 +24,7 @@ export function watchLiveUpdates() {
     token: opened.token,
     WebSocket,
     onLinks: refreshQueries,
+    onAccount: refreshAccount,
   });
   return stopAll([
     whenChanged([useRecords, linksStore], sharedVisitId, updates.watchVisit),

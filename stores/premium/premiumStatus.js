@@ -1,4 +1,4 @@
-// Keeps Premium and the ledger of free use in step with the server.
+// Keeps the user's name, Premium and the ledger of free use in step with the server.
 import { KEPT } from '@/constants/StoredKeys';
 import { followRecords } from '@/core/limits';
 import { nextToSend } from '@/lib/sync/outboxRules';
@@ -50,10 +50,15 @@ async function readStatus() {
   return isComplete;
 }
 
+let refresh;
+
+/** For when the server says that the name or Premium has changed. */
+export const refreshAccount = () => refresh?.run();
+
 /** Runs until the function that it returns is called. */
 export function watchPremium() {
   let isStale = true;
-  const refresh = createRetryLoop(async () => {
+  refresh = createRetryLoop(async () => {
     isStale = !(await readStatus());
   });
 

@@ -9,13 +9,13 @@ import { newNonce } from './signInNonce';
 
 async function askApple(provider, nonce) {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME],
     });
     // Apple gives the name only once, and never inside the token.
     const name = [fullName?.givenName, fullName?.familyName].filter(Boolean);
-    return { identityToken, name: name.join(' ') };
+    return { identityToken, authorizationCode, name: name.join(' ') };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -57,7 +57,7 @@ const ASK = { apple: askApple, google: askGoogle };
 
 /**
  * Takes a provider from GET /config. Resolves to `{provider, identityToken,
- * nonce, name?}`, or to null if the user backs out.
+ * nonce, name?, authorizationCode?}`, or to null if the user backs out.
  */
 export async function askProvider(provider) {
   const { nonce, hash } = await newNonce();

@@ -7,6 +7,8 @@ import { newNonce } from './signInNonce';
 
 const DECLINED = ['access_denied', 'user_cancelled_authorize'];
 
+const returnAddress = () => `${location.origin}/app/sign-in`;
+
 const ASKED_OF = {
   // Apple answers in the fragment only if it is asked for no scope.
   apple: { response_type: 'code id_token', response_mode: 'fragment' },
@@ -27,7 +29,7 @@ export async function askProvider({ id, clientIds, authorizationUrl }) {
   const query = new URLSearchParams({
     ...ASKED_OF[id],
     client_id: clientIds.web,
-    redirect_uri: `${location.origin}/app/sign-in`,
+    redirect_uri: returnAddress(),
     nonce: hash,
     state,
   });
@@ -46,5 +48,11 @@ export async function takeReturnedAnswer() {
   if (DECLINED.includes(reply.get('error'))) return null;
   if (!reply.has('id_token')) throw new Error(reply.get('error'));
   const { provider, nonce } = attempt;
-  return { provider, nonce, identityToken: reply.get('id_token') };
+  return {
+    provider,
+    nonce,
+    identityToken: reply.get('id_token'),
+    authorizationCode: reply.get('code'),
+    redirectUri: returnAddress(),
+  };
 }

@@ -1,0 +1,96 @@
+// What an account leaves on a device, worked on while it is signed out.
+import { IN_ACCOUNT, isDraftKey, KEPT } from '@/constants/StoredKeys';
+import { createPhotos } from './photos';
+import { recoveryItems } from './recovery';
+
+const removals = (collection, keys) => keys.map((key) => ({ collection, key }));
+
+async function readCopy({ database }) {
+  const [records, outbox, kept, sync] = await Promise.all(
+    ['records', 'outbox', 'kept', 'sync'].map((name) =>
+      database.readAll(IN_ACCOUNT[name])
+    )
+  );
+  return { records, items: Object.values(outbox), kept, sync };
+}
+
+export async function eraseCopy({ database, files }) {
+  await files.destroy();
+  await database.destroy();
+}
+
+const isOnlyHere = (keptKey) => isDraftKey(keptKey) || keptKey === KEPT.aboutMe;
+
+/** Erases all that the server can give back. Unsent items and drafts stay, with their photos. */
+export async function eraseSynced({ database, files }) {
+  const { records, items, kept, sync } = await readCopy({ database });
+  const sent = items.filter(({ status }) => status === 'sent');
+  const toUpload = items
+    .filter((item) => item.photoField && !sent.includes(item))
+    .map(({ subject }) => subject);
+
+  const photos = createPhotos({ files });
+  const synced = [
+    ...Object.values(records),
+    ...sent.flatMap(({ changes }) => changes),
+  ];
+  const names = await files.names();
+  const withPhotos = new Set(names.map((name) => name.split('.')[0]));
+  for (const { id } of synced) {
+    if (withPhotos.has(id) && !toUpload.includes(id)) await photos.remove(id);
+  }
+
+  await database.commit([
+    ...removals(IN_ACCOUNT.records, Object.keys(records)),
+    ...removals(IN_ACCOUNT.sync, Object.keys(sync)),
+    ...removals(
+      IN_ACCOUNT.outbox,
+      sent.map(({ id }) => id)
+    ),
+    ...removals(
+      IN_ACCOUNT.kept,
+      Object.keys(kept).filter((key) => !isOnlyHere(key))
+    ),
+  ]);
+}
+
+export async function isCopyEmpty(storage) {
+  const { records, items, kept } = await readCopy(storage);
+  const drafts = Object.keys(kept).filter(isOnlyHere);
+  return Object.keys(records).length + items.length + drafts.length === 0;
+}
+
+const fromAnotherAccount = ({ request, ...item }) => ({
+  ...item,
+  label: 'Added from an earlier account',
+  request: { ...request, body: { ...request.body, fromAnotherAccount: true } },
+});
+
+/**
+ * Queues a lost account's records and outbox in another account's workspace, as
+ * a restored server would be sent them. Resolves to the drafts that came along.
+ */
+export async function adoptCopy(storage, lostId, workspace) {
+  const { user, database, files, replica, clock, newId } = workspace;
+  const stored = JSON.stringify(await readCopy(storage));
+  const { records, items, kept } = JSON.parse(
+    stored.replaceAll(lostId, user.id)
+  );
+
+  for (const name of await storage.files.names()) {
+    await files.copyIn(name, await storage.files.uri(name));
+  }
+  const drafts = Object.entries(kept).filter(([key]) => isOnlyHere(key));
+  await database.commit(
+    drafts.map(([key, value]) => ({ collection: IN_ACCOUNT.kept, key, value }))
+  );
+  const at = new Date(clock.now()).toISOString();
+  await replica.add([
+    ...recoveryItems(Object.values(records), [], { at, newId }).map(
+      fromAnotherAccount
+    ),
+    // An upload's key belongs to the account that made it.
+    ...items.map(({ mediaKey, ...item }) => ({ ...item, status: 'pending' })),
+  ]);
+  return Object.fromEntries(drafts);
+}
