@@ -39,12 +39,13 @@ export const KEPT = {
   pricePromptDismissed: 'explore.pricePromptDismissed',
 };
 
-/** Unsaved typing in the same collection. */
+/** Unsaved typing and chosen photos in the same collection. */
 export const DRAFTS = {
   composer: (visitId) => `composer:${visitId}`,
   contact: (contactId) => `contact:${contactId}`,
   entry: (entryId) => `entry:${entryId}`,
   newContact: (collegeId) => `newContact:${collegeId}`,
+  photos: (batchId) => `photos:${batchId}`,
   plan: (planOrCollegeId) => `plan:${planOrCollegeId}`,
   reflection: (visitId) => `reflection:${visitId}`,
   suggestion: (kind, studentId, collegeId) =>

@@ -272,7 +272,7 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
   await pickCollege(page, SECOND);
   await field(page, 'Date').fill('2024-10-05');
   await pickFromLibrary(page, 'Add photos', [await photoBytes()]);
-  await expect(button(page, '1 photo chosen')).toBeVisible();
+  await expect(shown(page, '1 photo chosen')).toBeVisible();
   await button(page, 'Save visit').click();
   await expect(feedEntries(page)).toHaveCount(1);
   await button(page, 'Add').click();

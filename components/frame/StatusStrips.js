@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import PhotoProgress from '@/components/shared/drafts/PhotoProgress';
+import StrandedDrafts from '@/components/shared/drafts/StrandedDrafts';
 import Notice from '@/components/ui/feedback/Notice';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useUser } from '@/hooks/account/useUser';
@@ -38,6 +40,8 @@ export default function StatusStrips() {
             : 'Sample data: these colleges are invented.'}
         </Notice>
       )}
+      {user && <PhotoProgress style={styles.strip} />}
+      {user && <StrandedDrafts style={styles.strip} />}
       <NearbyPrompt style={styles.strip} />
     </View>
   );

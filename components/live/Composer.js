@@ -7,7 +7,6 @@ import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
 import Dock from '@/components/ui/layout/Dock';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
-import { countOf } from '@/core/words';
 import { confirmSaved } from '@/lib/device/screen/confirmSaved';
 import {
   changeDraft,
@@ -63,10 +62,9 @@ export default function Composer({ visit, onAdded }) {
     note: () => begin(draft.caption ? {} : { mode: 'note' }),
   });
 
-  const prompt =
-    photos.savingCount > 0
-      ? `Saving ${countOf(photos.savingCount, 'photo')}…`
-      : draft.mode === 'impression' && 'Your impression';
+  const prompt = photos.isSavingOne
+    ? 'Saving photo…'
+    : draft.mode === 'impression' && 'Your impression';
   const look = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,

@@ -9,11 +9,13 @@ import IconButton from '@/components/ui/controls/IconButton';
 import Tappable from '@/components/ui/controls/Tappable';
 import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
+import { DRAFTS } from '@/constants/StoredKeys';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { entryTimeText } from '@/core/visits/times';
 import { useCanEdit, useUser } from '@/hooks/account/useUser';
 import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
 import { deleteEntry } from '@/stores/actions/entries';
+import { useRecords } from '@/stores/records';
 import AuthorBadge from './AuthorBadge';
 
 const SYNC_LOOKS = {
@@ -58,6 +60,9 @@ export default function EntryCard({ entry, endedAt, onEdit, onView }) {
   const { colors } = useTheme();
   const { kind, text, category, syncState, authorRole } = entry;
   const tone = useAuthorTone(entry);
+  const hasDraft = useRecords(({ kept }) =>
+    Boolean(kept[DRAFTS.entry(entry.id)])
+  );
   const details = [
     CATEGORY_BY_ID[category]?.label,
     entryTimeText(entry, endedAt),
@@ -98,6 +103,14 @@ export default function EntryCard({ entry, endedAt, onEdit, onView }) {
             {text}
           </Text>
         ) : null}
+        {hasDraft && (
+          <Mark
+            variant="bodySmall"
+            icon="edit-note"
+            tone="muted"
+            label="Edit not saved yet"
+          />
+        )}
         {syncState in SYNC_LOOKS && <SyncMark state={syncState} />}
       </View>
     </Card>

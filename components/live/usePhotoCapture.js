@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { usePhotoBatches } from '@/hooks/records/usePhotoBatches';
 import { isCameraDenied } from '@/lib/device/photos/camera';
 import { pickPhotos } from '@/lib/device/photos/photoLibrary';
 import { capturePhotos } from '@/stores/actions/composer';
@@ -14,15 +15,20 @@ export const choosePhotos = () =>
 /** Photos for a visit, from the camera or, where that is denied, the library. */
 export function usePhotoCapture(visitId, onSave) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [savingCount, setSavingCount] = useState(0);
+  // Several at once have a notice of their own.
+  const isSavingOne = usePhotoBatches().some(
+    (batch) =>
+      batch.visitId === visitId &&
+      batch.total === 1 &&
+      !batch.isStalled &&
+      !batch.lost
+  );
   const closeCamera = () => setIsCameraOpen(false);
 
   async function save(uris) {
     closeCamera();
     if (uris.length === 0) return;
-    setSavingCount((count) => count + uris.length);
     await onSave(capturePhotos(visitId, uris), 'Photo saved');
-    setSavingCount((count) => count - uris.length);
   }
 
   const openLibrary = async () => save(await choosePhotos());
@@ -34,7 +40,7 @@ export function usePhotoCapture(visitId, onSave) {
 
   return {
     isCameraOpen,
-    savingCount,
+    isSavingOne,
     setIsCameraOpen,
     openCamera,
     closeCamera,

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { choosePhotos } from '@/components/live/usePhotoCapture';
 import UsesLeft from '@/components/shared/premium/UsesLeft';
 import { openVisit } from '@/components/shared/visit/openVisit';
 import Text from '@/components/ui/content/Text';
-import Button from '@/components/ui/controls/Button';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
 import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
@@ -15,9 +13,11 @@ import { countOf } from '@/core/words';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useForm } from '@/hooks/forms/useForm';
 import { useNow } from '@/hooks/screen/useNow';
-import { addPhotos } from '@/stores/actions/entries';
+import { addPhotos } from '@/stores/actions/photos';
 import { logPastVisit } from '@/stores/actions/visits';
 import { currentTime } from '@/stores/records';
+import { askToConfirm } from '@/stores/ui/messages';
+import ChosenPhotos from './ChosenPhotos';
 
 const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
   id: minutes,
@@ -38,9 +38,17 @@ export default function LogVisitSheet({ collegeId, onClose }) {
     await addPhotos(visitId, uris);
   }
 
-  async function choose() {
-    const chosen = await choosePhotos();
-    if (chosen.length > 0) setUris(chosen);
+  async function close() {
+    const agreed =
+      uris.length === 0 ||
+      (await askToConfirm({
+        title: 'Discard this visit?',
+        message: `It hasn’t been saved, nor has your choice of ${countOf(uris.length, 'photo')}.`,
+        confirmLabel: 'Discard visit',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (agreed) onClose();
   }
 
   const form = useForm(
@@ -53,7 +61,7 @@ export default function LogVisitSheet({ collegeId, onClose }) {
     <Sheet
       visible
       title="Log a past visit"
-      onClose={onClose}
+      onClose={close}
       footer={<SubmitButton form={form}>Save visit</SubmitButton>}
     >
       <Text variant="titleSmall">{name}</Text>
@@ -70,11 +78,7 @@ export default function LogVisitSheet({ collegeId, onClose }) {
           onChange={(minutes) => form.setValue('minutes', minutes)}
         />
       </View>
-      <Button mode="outlined" icon="photo-library" onPress={choose}>
-        {uris.length > 0
-          ? `${countOf(uris.length, 'photo')} chosen`
-          : 'Add photos'}
-      </Button>
+      <ChosenPhotos uris={uris} setUris={setUris} />
       <UsesLeft limit="visitLog" />
     </Sheet>
   );

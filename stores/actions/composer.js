@@ -4,7 +4,8 @@ import { alreadySays, bothTexts, textsOf } from '@/core/drafts';
 import { noteFrom } from '@/core/visits/campusPlaces';
 import { entryTextProblem } from '@/core/visits/entries';
 import { keep, useRecords } from '@/stores/records';
-import { addEntry, addPhotos, editEntry } from './entries';
+import { addEntry, editEntry } from './entries';
+import { addPhotos } from './photos';
 
 /**
  * `mode` names the text that the field shows. `category` is that of the tour
@@ -35,9 +36,6 @@ export function changeDraft(visitId, fields) {
   const isBlank = Object.keys(BLANK).every((key) => draft[key] === BLANK[key]);
   keep(DRAFTS.composer(visitId), isBlank ? undefined : draft);
 }
-
-export const discardDraft = (visitId) =>
-  keep(DRAFTS.composer(visitId), undefined);
 
 /** Why the text in the field cannot be saved, or null if it can. */
 export function draftProblem(draft, mode = draft.mode) {

@@ -1,34 +1,14 @@
 import { DRAFTS } from '@/constants/StoredKeys';
 import { changedFields } from '@/core/records';
-import { countOf } from '@/core/words';
 import { newId } from '@/lib/device/newId';
-import { compressPhoto } from '@/lib/device/photos/compressPhoto';
 import * as operations from '@/lib/sync/operations/entries';
 import { keep, write } from '@/stores/records';
-import { askToConfirm, showToast } from '@/stores/ui/messages';
+import { askToConfirm } from '@/stores/ui/messages';
 
 /** Resolves to the new entry's id, or null. */
-export async function addEntry(visitId, fields) {
-  const id = newId();
+export async function addEntry(visitId, { id = newId(), ...fields }) {
   const args = { id, visitId, ...fields };
   return (await write(operations.addEntry, args)) ? id : null;
-}
-
-/** Adds the pictures in order. Resolves to the ids of those that were saved. */
-export async function addPhotos(visitId, uris) {
-  const ids = [];
-  let unreadable = 0;
-  for (const uri of uris) {
-    const photo = await compressPhoto(uri).catch(() => null);
-    if (photo) ids.push(await addEntry(visitId, { kind: 'photo', photo }));
-    else unreadable += 1;
-  }
-  if (unreadable > 0) {
-    showToast(
-      `${countOf(unreadable, 'file')} couldn’t be read as a picture. Try a JPEG or PNG.`
-    );
-  }
-  return ids.filter(Boolean);
 }
 
 export async function editEntry(entry, fields) {

@@ -1,5 +1,4 @@
 // Every visit is started, planned, logged and ended here, and nowhere else.
-import { DRAFTS } from '@/constants/StoredKeys';
 import { changedFields } from '@/core/records';
 import { entriesOf } from '@/core/visits/digest';
 import {
@@ -12,9 +11,10 @@ import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
 import { useCatalogue } from '@/stores/catalogue';
 import { requestAllowance } from '@/stores/premium/allowance';
-import { currentTime, keep, useRecords, write } from '@/stores/records';
+import { currentTime, useRecords, write } from '@/stores/records';
 import { askToConfirm } from '@/stores/ui/messages';
-import { discardDraft, saveLeftovers } from './composer';
+import { saveLeftovers } from './composer';
+import { draftsOfVisit } from './drafts';
 
 const records = () => useRecords.getState().records;
 const visits = () => Object.values(records().visit);
@@ -104,8 +104,8 @@ export async function deleteVisit({ id, collegeId }, beforeDeleting) {
   });
   if (!agreed) return false;
   beforeDeleting?.();
-  discardDraft(id);
+  const discardDrafts = draftsOfVisit(id);
   const isDeleted = await write(operations.deleteVisit, { id });
-  if (isDeleted) keep(DRAFTS.reflection(id), undefined);
+  if (isDeleted) discardDrafts();
   return isDeleted;
 }
