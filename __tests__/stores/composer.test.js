@@ -52,6 +52,11 @@ test('a note that a full disk refuses goes back into the field', async () => {
   expect(await saveNote(visitId, 'pro')).toBe(false);
   expect(stored('entry')).toEqual([]);
   expect(draft().note).toBe('Keep me');
+
+  const saving = saveNote(visitId, 'pro');
+  changeDraft(visitId, { note: 'And me' });
+  await saving;
+  expect(draft().note).toBe('Keep me\n\nAnd me');
 });
 
 test('a caption outlives its deleted photo, as a note', async () => {

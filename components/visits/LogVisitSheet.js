@@ -9,7 +9,6 @@ import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { pastVisitForm } from '@/core/schemas/visitForms';
 import { dayOf, lengthText, MINUTE_MS } from '@/core/visits/times';
-import { countOf } from '@/core/words';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useForm } from '@/hooks/forms/useForm';
 import { useNow } from '@/hooks/screen/useNow';
@@ -38,24 +37,24 @@ export default function LogVisitSheet({ collegeId, onClose }) {
     await addPhotos(visitId, uris);
   }
 
+  const form = useForm(
+    pastVisitForm(currentTime),
+    { day: '', time: '10:00', minutes: 120 },
+    save
+  );
+
   async function close() {
     const agreed =
-      uris.length === 0 ||
+      (uris.length === 0 && !form.values.day) ||
       (await askToConfirm({
         title: 'Discard this visit?',
-        message: `It hasn’t been saved, nor has your choice of ${countOf(uris.length, 'photo')}.`,
+        message: 'It hasn’t been saved.',
         confirmLabel: 'Discard visit',
         cancelLabel: 'Keep editing',
         destructive: true,
       }));
     if (agreed) onClose();
   }
-
-  const form = useForm(
-    pastVisitForm(currentTime),
-    { day: '', time: '10:00', minutes: 120 },
-    save
-  );
 
   return (
     <Sheet

@@ -51,7 +51,9 @@ async function saveDraft(visitId, mode, cleared, save) {
   const saving = save(draft);
   changeDraft(visitId, cleared);
   if (await saving) return true;
-  changeDraft(visitId, draft);
+  const typedSince = draftOf(visitId)[mode];
+  const text = typedSince ? bothTexts(draft[mode], typedSince) : draft[mode];
+  changeDraft(visitId, { ...draft, [mode]: text });
   return false;
 }
 

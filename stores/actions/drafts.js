@@ -4,6 +4,7 @@ import { textsOf } from '@/core/drafts';
 import { entriesOf } from '@/core/visits/digest';
 import { REFLECTION_QUESTIONS } from '@/core/visits/questions';
 import { keep, useRecords, workspace } from '@/stores/records';
+import { showToast } from '@/stores/ui/messages';
 import { unsavedWords } from './composer';
 import { dropPhotos, selectPhotoBatches } from './photos';
 
@@ -61,7 +62,14 @@ export function strandedDrafts({ kept, records }) {
   });
 }
 
-export const discardStranded = ({ key }) => keep(key, undefined);
+export function discardStranded({ key }) {
+  const draft = useRecords.getState().kept[key];
+  keep(key, undefined);
+  showToast('Draft discarded', {
+    label: 'Undo',
+    onPress: () => keep(key, draft),
+  });
+}
 
 /** Returns the way to discard all that is unsaved in a visit, to call once it is deleted here. */
 export function draftsOfVisit(visitId) {

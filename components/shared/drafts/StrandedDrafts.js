@@ -60,7 +60,7 @@ function StrandedNotice({ count, style }) {
           </Button>
         }
       >
-        {countOf(count, 'draft')} couldn’t be saved.
+        {countOf(count, 'unsaved draft')}
       </Notice>
       <Sheet
         visible={isOpen}
