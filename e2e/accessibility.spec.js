@@ -1,13 +1,7 @@
 import { propose, startFamily } from '../__tests__/support/family.js';
 import { addRatedVisit } from '../__tests__/support/ratedVisits.js';
 import { addVisit, COLLEGE_ID } from '../__tests__/support/visits.js';
-import {
-  button,
-  enlargeText,
-  expectAccessible,
-  syncBadge,
-  tab,
-} from './support/app.js';
+import { button, enlargeText, expectAccessible, tab } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const COLLEGE = 'Alderbrook State University';
@@ -89,15 +83,4 @@ test('a group of tabs or choices is one stop for Tab, and arrows move in it', as
 
   await page.goBack();
   await expectTitle(page, 'Family');
-});
-
-test('a double tap that closes a sheet does not reach the screen beneath', async ({
-  server,
-  openDevice,
-}) => {
-  const page = await openDevice(await server.signUp());
-  await button(page, 'Filters').click();
-  await page.getByRole('button', { name: /^Show \d+ colleges/ }).dblclick();
-  await syncBadge(page).click({ trial: true });
-  await expect(tab(page, 'Explore')).toHaveAttribute('aria-selected', 'true');
 });

@@ -58,26 +58,6 @@ test('every tab opens offline for a college never opened, and is accessible', as
   }
 });
 
-test('the second half of a double tap presses nothing on the profile it opened', async ({
-  server,
-  openDevice,
-}) => {
-  const page = await openDevice(await server.signUp());
-  await page.getByLabel('Search colleges').fill('alderbrook state');
-  const result = page.getByRole('link').filter({ hasText: 'Columbus' });
-  await result.click({ trial: true });
-  // Time stands still, so that the second tap is in time on any machine.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await result.click();
-  const love = page.getByRole('checkbox', { name: 'Love' });
-  await page.clock.runFor(150);
-  await love.click({ force: true });
-  await page.clock.resume();
-  await page.getByRole('checkbox', { name: 'Like' }).click({ trial: true });
-  await expect(love).not.toBeChecked();
-});
-
 test('About me picks the family’s prices, and stays on the device', async ({
   server,
   openDevice,

@@ -1,4 +1,4 @@
-import { Slot, SplashScreen } from 'expo-router';
+import { SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import ErrorState from '@/components/ui/feedback/ErrorState';
 import MessageHost from '@/components/ui/overlays/MessageHost';
@@ -6,6 +6,7 @@ import { prepareToOpenOffline } from '@/lib/device/storage/openOffline';
 import { launch, useLaunch } from '@/stores/launch';
 import AppFrame from './AppFrame';
 import { startDeviceWork } from './backgroundWork';
+import ScreenStack from './ScreenStack';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -20,7 +21,7 @@ export default function RootNavigator() {
 
   return (
     <AppFrame>
-      {isReady && <Slot />}
+      {isReady && <ScreenStack animation="none" />}
       {hasFailed && (
         <ErrorState
           title="Can’t open this device’s storage"
