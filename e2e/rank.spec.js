@@ -237,11 +237,19 @@ test('the ranking explains itself, and follows the weights offline', async ({
     await expect(shown(page, '2nd of 4 · 3 of 3 rated')).toBeVisible();
     await button(page, 'Close').click();
 
-    await button(page, 'Share ranking').click();
-    const download = page.waitForEvent('download');
-    await page.getByRole('button', { name: 'As a spreadsheet' }).click();
-    const csv = await readFile(await (await download).path(), 'utf8');
-    expect(csv).toContain('\r\n2,Wrenfield College,75,');
+    async function sharedRow({ withPrices } = {}) {
+      await button(page, 'Share ranking').click();
+      if (withPrices)
+        await page.getByRole('switch', { name: /prices/ }).click();
+      const download = page.waitForEvent('download');
+      await page.getByRole('button', { name: 'As a spreadsheet' }).click();
+      const csv = await readFile(await (await download).path(), 'utf8');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      return csv.match(/^2,Wrenfield College,75,.*/m)[0].split(',');
+    }
+    const PRICE = 6;
+    expect((await sharedRow({ withPrices: true }))[PRICE]).toMatch(/^\d+$/);
+    expect((await sharedRow())[PRICE]).toBe('');
   });
 });
 
