@@ -36,7 +36,9 @@ test('a small photo is not enlarged, and has a thumbnail', async () => {
 test('what is not a whole photo is refused', async () => {
   const whole = await photoBytes({ width: 800, height: 600 });
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
-  for (const bytes of ['', 'plain text', svg, whole.subarray(0, 900)]) {
+  const large = await photoBytes({ width: 3000, height: 600 });
+  const cutShort = [whole, large].map((bytes) => bytes.subarray(0, 900));
+  for (const bytes of ['', 'plain text', svg, ...cutShort]) {
     assert.equal((await student.upload(Buffer.from(bytes))).status, 400);
   }
 });
@@ -47,20 +49,23 @@ const interlacedPng = (width, height) =>
     .png({ progressive: true, compressionLevel: 1 })
     .toBuffer();
 
-test('large photos are decoded one at a time, and hold up no small one', async () => {
+test('large photos are decoded elsewhere, one at a time, and hold up no small one', async () => {
   const [large, small] = [await interlacedPng(2400, 1600), await photoBytes()];
   let mostAtOnce = 0;
-  const count = () =>
-    (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process));
+  function count() {
+    const resources = process.getActiveResourcesInfo();
+    const decoders = resources.filter((kind) => kind === 'ProcessWrap');
+    mostAtOnce = Math.max(mostAtOnce, decoders.length);
+  }
   const counting = setInterval(count, 1);
   const finished = [];
   await Promise.all(
-    [large, large, large, large, small].map((bytes) =>
+    [large, large, large, small].map((bytes) =>
       renderSizes(bytes).then(() => finished.push(bytes))
     )
   ).finally(() => clearInterval(counting));
 
-  assert.ok(mostAtOnce <= 2, `${mostAtOnce} at once`);
+  assert.equal(mostAtOnce, 1);
   assert.notEqual(finished.at(-1), small);
 });
 

@@ -1,11 +1,16 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '../../core/visits/entries.js';
 import { invalid, tooLarge } from '../errors.js';
+import { shrink } from './shrink.js';
 
 export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MAX_MEGAPIXELS = 50;
-const MAX_DECODED_BYTES = 200e6;
+const MAX_DECODED_BYTES = 160e6;
 const FORMATS = ['jpeg', 'png', 'webp'];
+const SHRINKER = fileURLToPath(new URL('./shrinkProcess.js', import.meta.url));
 
 export const IMAGE_SIZES = ['full', 'thumbnail'];
 
@@ -13,26 +18,18 @@ export const fileName = (key, size) => `${key}.${size}.jpg`;
 export const fileNamesOf = (key) =>
   IMAGE_SIZES.map((size) => fileName(key, size));
 
-// Each upload is decoded once, so libvips' cache would only hold memory.
-sharp.cache(false);
-
 const notAnImage = () =>
   invalid('That file is not a whole JPEG, PNG or WebP image.');
 
-const refuse = () => Promise.reject(notAnImage());
-
-function createQueue() {
+/** Bounds memory, and leaves Node's threads free for files and compression. */
+function oneAtATime(work) {
   let last = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
+  return (...args) => {
+    const result = last.then(() => work(...args));
     last = Promise.allSettled([result]).then(() => {});
     return result;
   };
 }
-
-// One at a time bounds memory, and leaves threads for files and compression.
-// The app shrinks a photo before sending it, so its own never wait for a large one.
-const queues = { small: createQueue(), large: createQueue() };
 
 /** What an interlaced PNG or a progressive JPEG takes, since it is held whole. */
 function decodedBytes({ width, height, channels, depth, ...image }) {
@@ -55,29 +52,33 @@ function requireAcceptable(image) {
   }
 }
 
-const shrink = (bytes, edge) =>
-  sharp(bytes)
-    .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82, optimiseCoding: false })
-    .toBuffer();
-
-async function render(upload) {
-  const full = await shrink(upload, MAX_PHOTO_EDGE);
-  const images = { full, thumbnail: await shrink(full, THUMBNAIL_EDGE) };
-  return IMAGE_SIZES.map((size) => ({ size, bytes: images[size] }));
+/** Memory that a large decode has used goes back only when its process ends. */
+async function shrinkElsewhere(bytes, edge) {
+  const running = promisify(execFile)(process.execPath, [SHRINKER, edge], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+  });
+  // If the process ends early, `running` says why.
+  running.child.stdin.on('error', () => {}).end(bytes);
+  const { stdout } = await running;
+  return stdout.length > 0 ? stdout : null;
 }
 
-/** Each size of an upload: upright JPEG, with no EXIF and so no location. */
+const shrinkSmall = oneAtATime(shrink);
+const shrinkLarge = oneAtATime(shrinkElsewhere);
+
+/** Each size of an upload. The app's own are small, and wait for no large one. */
 export async function renderSizes(upload) {
   if (upload.length === 0) throw notAnImage();
   const image = await sharp(upload, { limitInputPixels: false })
     .metadata()
-    .catch(refuse);
+    .catch(() => Promise.reject(notAnImage()));
   requireAcceptable(image);
 
   const isSmall = Math.max(image.width, image.height) <= MAX_PHOTO_EDGE;
-  const inTurn = isSmall ? queues.small : queues.large;
-  return inTurn(() => render(upload)).catch(refuse);
+  const shrinkInTurn = isSmall ? shrinkSmall : shrinkLarge;
+  const full = await shrinkInTurn(upload, MAX_PHOTO_EDGE);
+  if (!full) throw notAnImage();
+  const images = { full, thumbnail: await shrinkSmall(full, THUMBNAIL_EDGE) };
+  return IMAGE_SIZES.map((size) => ({ size, bytes: images[size] }));
 }
