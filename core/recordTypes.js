@@ -19,7 +19,7 @@
 import { z } from 'zod';
 import { INCOME_BRACKETS } from './catalogue/college.js';
 import { MAX_STARS, MAX_WEIGHT } from './categories.js';
-import { TEST_SCALES } from './profile/aboutMe.js';
+import { NOTHING_ABOUT_ME, TEST_SCALES } from './profile/aboutMe.js';
 import { displayName, role } from './schemas/accounts.js';
 import {
   calendarDate,
@@ -31,6 +31,7 @@ import {
   wholeNumber,
 } from './schemas/fields.js';
 import { category, listEdit, questionId } from './schemas/ranking.js';
+import { STATE_NAMES } from './usStates.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
 import { furthestState, isAdopted, VISIT_STATES } from './visits/states.js';
 
@@ -159,20 +160,16 @@ export const TYPES = {
   },
   aboutMe: {
     fields: () => ({
-      homeState: z.string().length(2).nullable(),
+      homeState: z
+        .enum(Object.keys(STATE_NAMES), 'The home state is a code such as OH.')
+        .nullable(),
       incomeBracket: z.enum(INCOME_BRACKETS).nullable(),
       sat: score(TEST_SCALES.sat),
       act: score(TEST_SCALES.act),
       isShared: z.boolean(),
     }),
     key: [],
-    blank: {
-      homeState: null,
-      incomeBracket: null,
-      sat: null,
-      act: null,
-      isShared: false,
-    },
+    blank: { ...NOTHING_ABOUT_ME, isShared: false },
     audience: everyParent,
     whileShared: true,
   },

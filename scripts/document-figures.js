@@ -16,7 +16,7 @@ Every figure on a college's profile. \`node scripts/document-figures.js\` writes
 - **Similar colleges** are open colleges of the same level and type. A figure is set beside their median where at least five report it, and is "close" within 2 points for a share or 5% for an amount.
 - **A gap** reads "Not reported", never 0.
 - **A rate from fewer than 30 people** is shown with its count. It comes last in a sort, passes a filter only with the colleges that lack the figure, enters no median, is not set beside one, and raises no tour question. The files give no count for retention, so another year's first-year class stands in.
-- **About me** (home state, family income, SAT, ACT) stays on the device. It picks the tuition and net price that apply, and marks scores on the ranges. The app never predicts admission.
+- **About me** (home state, family income, SAT, ACT) is [private](privacy.md#about-me). It picks the tuition and net price that apply, and marks scores on the ranges. The app never predicts admission.
 - **The family's price** is the same on the profile, in lists and in Compare: the net price for its income, else the average, else the sticker price, else tuition alone. Tuition alone, or a whole program's price, comes last in a sort by price.
 - **From another state**, a family sees a public college's out-of-state sticker price, since net prices count its own state's residents. Where everyone pays one tuition, or no out-of-state price is reported, it sees the net price "as a guide", which may include state grants.
 - **Two sticker prices** appear, each with its year: the newest listed one on Costs, and on Net Price the average of the net price's own year.

@@ -1,4 +1,5 @@
 import Fastify, { LogController } from 'fastify';
+import aboutMeRoutes from './account/aboutMeRoutes.js';
 import accountRoutes from './account/routes.js';
 import oauthRoutes from './auth/oauthRoutes.js';
 import authRoutes from './auth/routes.js';
@@ -28,6 +29,7 @@ import webRoutes from './web/routes.js';
 import weightRoutes from './weights/routes.js';
 
 const FEATURES = [
+  aboutMeRoutes,
   accountRoutes,
   authRoutes,
   billingRoutes,

@@ -51,7 +51,7 @@ async function busyFamily() {
     })
   );
   await succeeded(recommend(parent, student));
-  await succeeded(propose(parent, student));
+  await succeeded(propose(parent, student, { collegeId: 'sample-02' }));
   const accepted = await succeeded(propose(parent, student));
   await succeeded(
     student.patch(`/visits/${accepted.id}`, { proposalState: 'accepted' })
@@ -104,6 +104,25 @@ test('a student’s export holds every record and photo, and no secret', async (
   );
   assert.equal(account.email, student.email);
   assert.doesNotMatch(JSON.stringify(account), /hash/i);
+});
+
+test('an export names what its ids stand for, and holds About me', async () => {
+  const { student, parent, parentName, visit } = await busyFamily();
+  await student.put(`/visits/${visit.id}/ratings`, { ratings: { dining: 4 } });
+  await student.patch('/about-me', { homeState: 'OH', sat: 1310 });
+  await parent.patch('/about-me', { homeState: 'TX' });
+
+  const { account, records } = await exportOf(student);
+  const [{ collegeName }] = records.visit;
+  assert.equal(account.links[0].parentName, parentName);
+  assert.equal(records.aboutMe[0].summary, 'Ohio · SAT 1310');
+  assert.match(records.reflection[0].question, /What worried you/);
+  assert.match(records.rating[0].categoryName, /Dining/);
+  assert.ok(records.entry.every((it) => it.collegeName === collegeName));
+
+  const parents = await exportOf(parent);
+  assert.equal(parents.account.links[0].studentName, 'Test Student');
+  assert.equal(parents.records.aboutMe[0].summary, 'Texas');
 });
 
 test('a parent exports only what they wrote, and only while linked', async () => {

@@ -60,6 +60,7 @@ async function listen(actor, { server }, path) {
 export const ACCESS_TABLE = [
   ['GET /me', SIGNED_IN],
   ['GET /me/export', SIGNED_IN],
+  ['PATCH /about-me', SIGNED_IN, request({ act: 30 })],
   ['GET /sync', SIGNED_IN],
   ['GET /openapi.json', SIGNED_IN],
   ['GET /catalogue', SIGNED_IN],

@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RankingList from '@/components/rank/RankingList';
+import PricePrompt from '@/components/shared/aboutMe/PricePrompt';
 import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
 import VisitCard from '@/components/shared/visit/VisitCard';
 import ErrorState from '@/components/ui/feedback/ErrorState';
@@ -58,6 +59,7 @@ export default function StudentOverview({ link, children }) {
     <View style={styles.sections}>
       {children}
       {live && <JoinBanner visit={live} studentName={studentName} />}
+      <PricePrompt />
       <ButtonRow>
         <SuggestButtons mode="outlined" compact style={styles.suggest} />
       </ButtonRow>

@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import PricePrompt from '@/components/shared/aboutMe/PricePrompt';
 import CatalogueGate from '@/components/shared/college/CatalogueGate';
 import CountAndSort from '@/components/shared/college/CountAndSort';
 import FilingSheet from '@/components/shared/college/FilingSheet';
@@ -11,7 +12,6 @@ import { useCanEdit } from '@/hooks/account/useUser';
 import { useToastRoom } from '@/stores/ui/messages';
 import FilterBar from './FilterBar';
 import NoMatches from './NoMatches';
-import PricePrompt from './PricePrompt';
 import UnreportedToggle from './UnreportedToggle';
 import { useCollegeSearch } from './useCollegeSearch';
 
@@ -58,7 +58,7 @@ function Results({ search, onClearText, onFile }) {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
-          {isBrowsing && <PricePrompt />}
+          {isBrowsing && <PricePrompt style={styles.prompt} />}
           <CountAndSort
             count={search.total}
             sorts={SORTS}
@@ -107,6 +107,7 @@ export default function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
+  prompt: { marginHorizontal: SPACE.gutter, marginTop: SPACE.tight },
   screen: { ...READABLE_WIDTH, flex: 1 },
   field: {
     marginHorizontal: SPACE.gutter,

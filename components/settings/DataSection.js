@@ -5,7 +5,6 @@ import { describeOutbox } from '@/components/shared/sync/SyncBadge';
 import Row from '@/components/ui/controls/Row';
 import Section from '@/components/ui/layout/Section';
 import Sheet from '@/components/ui/overlays/Sheet';
-import { countOf } from '@/core/words';
 import { useOutbox } from '@/hooks/records/useOutbox';
 import { deleteAccount, exportAccount } from '@/stores/account/accountData';
 import {
@@ -14,6 +13,8 @@ import {
   useLeftCopies,
   watchLeftCopies,
 } from '@/stores/account/leftCopies';
+import { listOnlyHere } from '@/stores/account/onlyHere';
+import { useRecords } from '@/stores/records';
 import { askToConfirm } from '@/stores/ui/messages';
 import TaskRow from './TaskRow';
 
@@ -40,7 +41,11 @@ export default function DataSection({ user }) {
   const { icon, words } = describeOutbox(outbox);
   const { copies } = useLeftCopies();
   useEffect(() => watchLeftCopies(), []);
-  const unsent = Object.values(outbox).flat().length;
+  const leftOut = useRecords((state) =>
+    listOnlyHere(state)
+      .map(({ title }) => title)
+      .join(', ')
+  );
 
   return (
     <Section title="Your data">
@@ -64,8 +69,8 @@ export default function DataSection({ user }) {
           icon="download"
           title="Export everything"
           detail={
-            unsent > 0
-              ? `A zip of all but ${countOf(unsent, 'item')} not uploaded yet`
+            leftOut
+              ? `A zip of all but what is only on this device: ${leftOut}`
               : 'A zip of your records and photos'
           }
           task={exportAccount}

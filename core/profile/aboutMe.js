@@ -1,13 +1,23 @@
 import { INCOME_BRACKETS } from '../catalogue/college.js';
 import { STATE_NAMES, US_STATES } from '../usStates.js';
 
-/** What a family may tell the app. It never leaves the device. */
+/** What a family may tell the app. A new field goes here, in recordTypes.js and in the form. */
 export const NOTHING_ABOUT_ME = {
   homeState: null,
   incomeBracket: null,
   sat: null,
   act: null,
 };
+
+/** Each field from the first of these that tells it. */
+export function firstTold(sources) {
+  const told = {};
+  for (const field in NOTHING_ABOUT_ME) {
+    const source = sources.find((each) => (each?.[field] ?? null) !== null);
+    told[field] = source ? source[field] : NOTHING_ABOUT_ME[field];
+  }
+  return told;
+}
 
 const INCOME_LABELS = [
   'Up to $30,000',

@@ -28,6 +28,20 @@ export const storedOnDevice = (page) =>
 export const everythingStored = (page) =>
   page.evaluate(readStored, { prefix: '', asText: true });
 
+/** Puts a value among an account's kept ones, for the next page load to find. */
+export const keepOnDevice = (page, { id }, key, value) =>
+  page.evaluate(
+    ([name, path, kept]) =>
+      new Promise((resolve) => {
+        indexedDB.open(name).onsuccess = ({ target: { result } }) => {
+          const writing = result.transaction('stored', 'readwrite');
+          writing.objectStore('stored').put(kept, path);
+          writing.oncomplete = () => resolve(result.close());
+        };
+      }),
+    [`account-${id}`, ['kept', key], value]
+  );
+
 /**
  * The app shows a change a moment before it is stored. A test, unlike a person,
  * can leave the page within that moment, so it is made to wait.

@@ -1,6 +1,31 @@
-import { KEPT } from '@/constants/StoredKeys';
-import { NOTHING_ABOUT_ME } from '@/core/profile/aboutMe';
-import { useKeptState } from '@/hooks/records/useKeptState';
+import { shallow } from 'zustand/shallow';
+import { firstTold, NOTHING_ABOUT_ME } from '@/core/profile/aboutMe';
+import { useAccount } from '@/stores/account/account';
+import {
+  saveAboutMe,
+  selectDeviceAboutMe,
+  selectParentsAboutMe,
+  selectStudentsAboutMe,
+} from '@/stores/actions/aboutMe';
+import { useRecords } from '@/stores/records';
 
-/** `[{homeState, incomeBracket, sat, act}, save]`. Each is null until told, and stays on this device. */
-export const useAboutMe = () => useKeptState(KEPT.aboutMe, NOTHING_ABOUT_ME);
+// One object for every row and screen, so that what is worked out from it is reused.
+let last = NOTHING_ABOUT_ME;
+function selectAboutMe(state, parents) {
+  const told = firstTold([
+    selectStudentsAboutMe(state),
+    parents,
+    selectDeviceAboutMe(state),
+  ]);
+  if (!shallow(told, last)) last = told;
+  return last;
+}
+
+/**
+ * `[aboutMe, save]`: what prices are worked out from, each field null until told.
+ * A parent gets what their student shares, and their own for the rest.
+ */
+export function useAboutMe() {
+  const parents = useAccount(selectParentsAboutMe);
+  return [useRecords((state) => selectAboutMe(state, parents)), saveAboutMe];
+}

@@ -1,9 +1,9 @@
 import { requestErasure } from '../erasure/eraser.js';
+import { listEveryLink } from '../family/links.js';
 import { releaseMedia } from '../media/attachments.js';
 import { deleteRecord } from '../records/deleteRecord.js';
 import { findRows } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
-import { linksOf } from './links.js';
 
 async function withdrawRecord(account, row) {
   if (row.record.proposalState === 'accepted') {
@@ -38,7 +38,7 @@ async function withdrawFrom(account, parentId) {
 }
 
 async function withdrawParent(services, parent) {
-  const links = await linksOf(services.db, parent);
+  const links = await listEveryLink(services.db, parent);
   const written = await services.db
     .selectFrom('records')
     .select('ownerId as studentId')
@@ -70,7 +70,7 @@ export async function deleteAccount(services, user) {
       account,
       photos.map(({ key }) => key)
     );
-    const severed = await linksOf(db, user);
+    const severed = await listEveryLink(db, user);
     // Every other table follows by its foreign key.
     await db.deleteFrom('users').where('id', '=', user.id).execute();
     requestErasure(account);

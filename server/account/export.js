@@ -1,19 +1,22 @@
 import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
-import { photoKeyOf, RECORD_TYPES } from '../../core/records.js';
+import { CATEGORY_BY_ID } from '../../core/categories.js';
+import { describeAboutMe } from '../../core/profile/aboutMe.js';
+import { indexRecords, photoKeyOf, RECORD_TYPES } from '../../core/records.js';
+import { questionText } from '../../core/visits/questions.js';
 import { mayFollow, rowsSeenBy } from '../access.js';
+import { listEveryLink } from '../family/links.js';
 import { fileName } from '../media/images.js';
 import { findRows } from '../records/read.js';
-import { linksOf } from './links.js';
 
 const photoPath = (key) => `photos/${key}.jpg`;
 const asJson = (value) => Buffer.from(JSON.stringify(value, null, 2));
 
-/** A student's records; or what a parent wrote for those they still follow. */
+/** The user's own records, and what a parent wrote for those they still follow. */
 async function findExportable(db, user, links) {
-  if (user.role === 'student') return findRows(db, { ownerId: user.id });
-  const rows = [];
+  const rows = await findRows(db, { ownerId: user.id });
+  if (user.role === 'student') return rows;
   for (const ownerId of new Set(links.map(({ studentId }) => studentId))) {
     if (!(await mayFollow(db, user, ownerId))) continue;
     const written = await findRows(db, { ownerId, authorId: user.id });
@@ -26,16 +29,25 @@ async function findExportable(db, user, links) {
 
 const isAccepted = ({ proposalState }) => proposalState === 'accepted';
 
-/** Records by type, made readable without the app: with college names and photo paths. */
+/** In words, what a record names by id. A field that does not apply is undefined. */
+function inWords({ type, record }, visits, colleges) {
+  const { collegeId } = visits[record.visitId] ?? record;
+  const key = photoKeyOf({ type, record });
+  return {
+    collegeName: colleges.get(collegeId)?.name,
+    categoryName: CATEGORY_BY_ID[record.category]?.label,
+    question: record.questionId && questionText(record.questionId),
+    summary: type === 'aboutMe' ? describeAboutMe(record) : undefined,
+    photo: key ? photoPath(key) : undefined,
+  };
+}
+
+/** Records by type, made readable without the app. */
 function describeRecords(rows, colleges) {
   const byType = Object.fromEntries(RECORD_TYPES.map((type) => [type, []]));
-  for (const { type, record } of rows) {
-    const key = photoKeyOf({ type, record });
-    byType[type].push({
-      ...record,
-      collegeName: colleges.get(record.collegeId)?.name,
-      photo: key ? photoPath(key) : undefined,
-    });
+  const visits = indexRecords(rows).visit;
+  for (const row of rows) {
+    byType[row.type].push({ ...row.record, ...inWords(row, visits, colleges) });
   }
   return byType;
 }
@@ -62,7 +74,7 @@ function zipped(files) {
 }
 
 export async function exportAccount({ db, media, catalogue }, user) {
-  const links = await linksOf(db, user);
+  const links = await listEveryLink(db, user);
   const rows = await findExportable(db, user, links);
   const { byId: colleges } = await catalogue.current();
 

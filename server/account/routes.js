@@ -1,12 +1,21 @@
+import { SOLE_ID, TYPES } from '../../core/recordTypes.js';
 import { accountEdit, standingQuestion } from '../../core/schemas/accounts.js';
 import { revokeAppleGrant } from '../auth/appleGrants.js';
 import { configuredProviders } from '../auth/oauthProviders.js';
 import { describeUser } from '../auth/users.js';
 import { listLinks } from '../family/links.js';
 import { readUsage } from '../limits/ledger.js';
+import { findRow } from '../records/read.js';
 import { deleteAccount } from './deletion.js';
 import { exportAccount } from './export.js';
 import { noteDeletion, readStanding } from './standing.js';
+
+/** A student's comes with their records. A parent's device syncs none of its own. */
+async function parentsAboutMe(db, { id, role }) {
+  if (role !== 'parent') return undefined;
+  const row = await findRow(db, { type: 'aboutMe', id: SOLE_ID, ownerId: id });
+  return row?.record ?? TYPES.aboutMe.blank;
+}
 
 export default async function accountRoutes(app) {
   const describeCaller = async (request, changes) => ({
@@ -32,7 +41,10 @@ export default async function accountRoutes(app) {
   app.get(
     '/me',
     { schema: { summary: 'The caller, and their use of the free limits' } },
-    (request) => describeCaller(request)
+    async (request) => ({
+      ...(await describeCaller(request)),
+      aboutMe: await parentsAboutMe(app.db, request.user),
+    })
   );
 
   app.patch(

@@ -39,6 +39,15 @@ export async function listLinks(db, user) {
   return links.map(describeLink);
 }
 
+/** Ended ones too. */
+export async function listEveryLink(db, user) {
+  const links = await selectLinks(db)
+    .where(`links.${user.role}Id`, '=', user.id)
+    .orderBy('links.createdAt')
+    .execute();
+  return links.map(describeLink);
+}
+
 async function findLink(db, id) {
   const link = await selectLinks(db)
     .where('links.id', '=', id)

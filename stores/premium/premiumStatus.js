@@ -1,6 +1,7 @@
-// Keeps the user's name, Premium and the ledger of free use in step with the server.
+// Keeps the user's name, a parent's About me, Premium and the ledger of free use in step with the server.
 import { KEPT } from '@/constants/StoredKeys';
 import { followRecords } from '@/core/limits';
+import { withUnsentEdits } from '@/lib/sync/operations/aboutMe';
 import { nextToSend } from '@/lib/sync/outboxRules';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { updateUser, useAccount } from '@/stores/account/account';
@@ -28,7 +29,7 @@ async function readStatus() {
   if (!opened?.mayContinue()) return false;
   const before = { ...useRecords.getState(), ...useAccount.getState() };
   const wasPurchasing = billing().isPurchaseUnsent();
-  const { usage, displayName, ...user } = await opened.api.get('/me');
+  const { usage, displayName, aboutMe, ...user } = await opened.api.get('/me');
   if (workspace() !== opened) return false;
   // What was bought or uploaded meanwhile may be newer than this reply.
   const isOutdated =
@@ -44,7 +45,10 @@ async function readStatus() {
 
   const [{ premium }] = await Promise.all([
     billing().adopt(user),
-    updateUser({ displayName }),
+    updateUser({
+      displayName,
+      aboutMe: withUnsentEdits(aboutMe, before.items),
+    }),
   ]);
   if (premium) closeUpgrade();
   return isComplete;
@@ -52,7 +56,7 @@ async function readStatus() {
 
 let refresh;
 
-/** For when the server says that the name or Premium has changed. */
+/** For when the server says that any of those has changed. */
 export const refreshAccount = () => refresh?.run();
 
 /** Runs until the function that it returns is called. */

@@ -23,7 +23,7 @@ export default function AskBlock({ text, isTold }) {
           {isTold ? 'About me' : text}
         </Text>
         <Text variant="bodySmall" tone={TONE}>
-          {isTold ? text : 'Optional, and kept only on this device'}
+          {isTold ? text : 'Optional, and private to your account'}
         </Text>
       </View>
       <Icon name={isTold ? 'edit' : 'chevron-right'} tone={TONE} />

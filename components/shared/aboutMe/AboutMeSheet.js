@@ -1,29 +1,57 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Text from '@/components/ui/content/Text';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
-import Notice from '@/components/ui/feedback/Notice';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import TextField from '@/components/ui/forms/TextField';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
-import { INCOMES } from '@/core/profile/aboutMe';
+import { firstTold, INCOMES } from '@/core/profile/aboutMe';
 import { aboutMeForm } from '@/core/schemas/aboutMe';
 import { STATE_NAMES } from '@/core/usStates';
-import { useAboutMe } from '@/hooks/colleges/useAboutMe';
-import { useForm } from '@/hooks/forms/useForm';
+import { useCanEdit } from '@/hooks/account/useUser';
+import { useFormOn } from '@/hooks/forms/useForm';
 import { useHasOpened } from '@/hooks/screen/useHasOpened';
+import { useAccount } from '@/stores/account/account';
+import {
+  saveAboutMe,
+  selectDeviceAboutMe,
+  selectParentsAboutMe,
+  selectStudentsAboutMe,
+} from '@/stores/actions/aboutMe';
+import { useRecords } from '@/stores/records';
 import HomeStateField from './HomeStateField';
+import { ShareSwitch, WhereItGoes } from './WhoSeesIt';
 
 const INCOME_CHOICES = [...INCOMES, { id: null, label: 'Rather not say' }];
 
-function AboutMeForm({ visible, onClose, aboutMe, onSave }) {
-  const typed = {
-    homeState: STATE_NAMES[aboutMe.homeState] ?? '',
-    incomeBracket: aboutMe.incomeBracket,
-    sat: String(aboutMe.sat ?? ''),
-    act: String(aboutMe.act ?? ''),
-  };
-  const form = useForm(aboutMeForm, typed, onSave);
+const asTyped = ({ homeState, sat, act, ...chosen }) => ({
+  ...chosen,
+  homeState: STATE_NAMES[homeState] ?? '',
+  sat: String(sat ?? ''),
+  act: String(act ?? ''),
+});
+
+function useOwnAboutMe() {
+  const students = useRecords(selectStudentsAboutMe);
+  const parents = useAccount(selectParentsAboutMe);
+  const onDevice = useRecords(selectDeviceAboutMe);
+  return firstTold([useCanEdit() ? students : parents, onDevice]);
+}
+
+function AboutMeForm({ visible, onClose }) {
+  // Only the fields that were touched, so that the rest follow another device.
+  const [edits, setEdits] = useState({});
+  const form = useFormOn(
+    aboutMeForm,
+    { ...asTyped(useOwnAboutMe()), ...edits },
+    (name, value) => setEdits((before) => ({ ...before, [name]: value })),
+    async (told) => {
+      if (!(await saveAboutMe(told))) return;
+      setEdits({});
+      onClose();
+    }
+  );
 
   return (
     <Sheet
@@ -32,9 +60,7 @@ function AboutMeForm({ visible, onClose, aboutMe, onSave }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Save</SubmitButton>}
     >
-      <Notice icon="lock-outline">
-        All optional, and kept only on this device.
-      </Notice>
+      <WhereItGoes />
       <HomeStateField {...form.field('homeState')} />
       <View>
         <Text variant="labelMedium">Family income a year</Text>
@@ -61,27 +87,14 @@ function AboutMeForm({ visible, onClose, aboutMe, onSave }) {
           {...form.field('act')}
         />
       </View>
+      <ShareSwitch />
     </Sheet>
   );
 }
 
 /** Closing it keeps what was typed for the next time it opens. */
-export default function AboutMeSheet({ visible, onClose }) {
-  const [aboutMe, save] = useAboutMe();
-  if (!useHasOpened(visible)) return null;
-  return (
-    <AboutMeForm
-      // Starts afresh from what was saved, here or on another screen.
-      key={JSON.stringify(aboutMe)}
-      visible={visible}
-      aboutMe={aboutMe}
-      onClose={onClose}
-      onSave={(told) => {
-        save(told);
-        onClose();
-      }}
-    />
-  );
+export default function AboutMeSheet(props) {
+  return useHasOpened(props.visible) ? <AboutMeForm {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
@@ -11,11 +10,12 @@ import { KEPT } from '@/constants/StoredKeys';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useKeptState } from '@/hooks/records/useKeptState';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import AboutMeSheet from './AboutMeSheet';
 
 const TONE = 'onPrimaryContainer';
 
 /** Offers the family's own prices in place of averages, until answered or dismissed. */
-export default function PricePrompt() {
+export default function PricePrompt({ style }) {
   const { colors } = useTheme();
   const [{ homeState, incomeBracket }] = useAboutMe();
   const [isDismissed, setIsDismissed] = useKeptState(
@@ -27,7 +27,13 @@ export default function PricePrompt() {
   if (isDismissed || homeState || incomeBracket) return null;
 
   return (
-    <View style={[styles.prompt, { backgroundColor: colors.primaryContainer }]}>
+    <View
+      style={[
+        styles.prompt,
+        { backgroundColor: colors.primaryContainer },
+        style,
+      ]}
+    >
       <Tappable onPress={() => setIsAsking(true)} style={styles.offer}>
         {!hasLargeText && <Icon name="payments" size={24} tone={TONE} />}
         <View style={styles.words}>
@@ -57,8 +63,6 @@ const styles = StyleSheet.create({
   prompt: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SPACE.gutter,
-    marginTop: SPACE.tight,
     borderRadius: RADIUS.card,
   },
   offer: {
