@@ -35,6 +35,11 @@ async function withdrawFrom(account, parentId) {
     .set({ authorId: null })
     .where((where) => where.and(written))
     .execute();
+  await account.db
+    .updateTable('records')
+    .set({ everShownTo: null })
+    .where((where) => where.and({ ownerId: studentId, everShownTo: parentId }))
+    .execute();
 }
 
 async function withdrawParent(services, parent) {

@@ -3,21 +3,25 @@ import { describeAboutMe } from '@/core/profile/aboutMe';
 import { countOf } from '@/core/words';
 import { groupOutbox } from '@/lib/sync/outboxRules';
 import { unsavedWords } from '@/stores/actions/composer';
+import { selectPhotoBatches } from '@/stores/actions/photos';
 
 // The composer also remembers which of its fields is showing.
 const holdsWork = ([key, draft]) =>
   isDraftKey(key) &&
+  !key.startsWith(DRAFTS.photos('')) &&
   draft !== undefined &&
   (!key.startsWith(DRAFTS.composer('')) || unsavedWords(draft).length > 0);
 
 /** What signing out would lose, as `{icon, title, detail}` for each kind. */
 export function listOnlyHere({ items, kept }) {
   const { pending, held, failed } = groupOutbox(items);
+  const chosen = selectPhotoBatches({ kept }).flatMap(({ waiting }) => waiting);
+  const unsent = pending.length + chosen.length;
   const drafts = Object.entries(kept).filter(holdsWork);
   return [
-    pending.length > 0 && {
+    unsent > 0 && {
       icon: 'cloud-upload',
-      title: `${countOf(pending.length, 'item')} not uploaded yet`,
+      title: `${countOf(unsent, 'item')} not uploaded yet`,
       detail: 'If kept, uploaded when you next sign in here.',
     },
     held.length > 0 && {
