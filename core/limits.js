@@ -1,3 +1,4 @@
+import { isInventedId } from './catalogue/college.js';
 import { VISIT_PART_TYPES } from './records.js';
 import { hasBegun, isPlanned } from './visits/states.js';
 import { countOf } from './words.js';
@@ -83,8 +84,21 @@ export function withUse(ledger, { limit, id }) {
   return ids.includes(id) ? ledger : withCounted(ledger, limit, [...ids, id]);
 }
 
+/** Such a visit was made while the server had only the sample, and is free once it has more. */
+export const isAtInventedCollege = ({ collegeId }) => isInventedId(collegeId);
+
+/** The ledger with these visits given back. */
+export function withoutVisits(ledger, ids) {
+  return ['visitLog', 'visitPlan'].reduce((soFar, limit) => {
+    const others = soFar.counted[limit].filter((id) => !ids.includes(id));
+    const isSame = others.length === soFar.counted[limit].length;
+    return isSame ? soFar : withCounted(soFar, limit, others);
+  }, ledger);
+}
+
 /** What a visit, as it now stands, takes from the limits, or null. */
-export function chargeOfVisit(visit) {
+export function chargeOfVisit(visit, { hasRealColleges } = {}) {
+  if (hasRealColleges && isAtInventedCollege(visit)) return null;
   if (hasBegun(visit)) return { limit: 'visitLog', id: visit.id };
   return isPlanned(visit) ? { limit: 'visitPlan', id: visit.id } : null;
 }
@@ -105,16 +119,20 @@ export function afterDeleting(ledger, visit, records) {
 }
 
 /** Keeps a device's ledger in step as its records go from `before` to `after`. */
-export function followRecords(ledger, before, after) {
+export function followRecords(ledger, before, after, catalogue = {}) {
+  const visits = Object.values(after.visit);
+  const free = catalogue.hasRealColleges
+    ? visits.filter(isAtInventedCollege).map(({ id }) => id)
+    : [];
   const refunded = Object.values(before.visit)
     .filter(({ id }) => !after.visit[id])
     .reduce((soFar, visit) => afterDeleting(soFar, visit, before), ledger);
   return [
-    ...Object.values(after.visit).map(chargeOfVisit),
+    ...visits.map((visit) => chargeOfVisit(visit, catalogue)),
     ...Object.values(after.contact).map(chargeOfContact),
   ]
     .filter(Boolean)
-    .reduce(withUse, refunded);
+    .reduce(withUse, withoutVisits(refunded, free));
 }
 
 /** A ledger as the API shows it, with a total for each limit. */

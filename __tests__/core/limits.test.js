@@ -89,3 +89,15 @@ test('what is left reads as a sentence', () => {
   );
   assert.equal(describeLeft('cardScan', 0), 'No free card scans left');
 });
+
+test('a device gives back a visit to an invented college once it has real ones', () => {
+  const records = indexRecords([visit('live', { collegeId: 'sample-01' })]);
+  const onSample = followRecords(EMPTY_LEDGER, records, records);
+  const later = followRecords(onSample, records, records, {
+    hasRealColleges: true,
+  });
+  assert.deepEqual(
+    [onSample, later].map((ledger) => usesLeft(ledger, 'visitLog')),
+    [0, 1]
+  );
+});

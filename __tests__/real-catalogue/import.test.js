@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sourceOf } from '../../core/catalogue/college.js';
 import { buildCatalogue } from '../../server/catalogue/build.js';
 import { openEdition, packEdition } from '../../server/catalogue/edition.js';
 
@@ -93,6 +94,43 @@ test('the files are joined, and each group has its year', () => {
   assert.equal(meta.sources.prices.year, '2023–24');
   assert.equal(meta.sources.netPrice.year, '2022–23');
   assert.ok(Object.values(meta.sources).every(({ year }) => year));
+});
+
+test('admissions are fall 2024’s, and every rate agrees with its counts', () => {
+  const merced = named('University of California-Merced');
+  assert.deepEqual(
+    [
+      merced.acceptanceRate,
+      merced.admissions.admitted,
+      merced.admissions.applied,
+      sourceOf(merced, meta, 'admissions').year,
+    ],
+    [0.9053, 28906, 31928, 'fall 2024']
+  );
+  for (const { name, acceptanceRate, openAdmission, admissions } of colleges) {
+    assert.ok(acceptanceRate === null || !openAdmission, name);
+    if (!admissions.applied || admissions.admitted === null) continue;
+    const gap = admissions.admitted / admissions.applied - acceptanceRate;
+    assert.ok(Math.abs(gap) <= 1e-4, name);
+  }
+});
+
+test('UCLA is in the Big Ten, and Weber State is a four-year university', () => {
+  const { athletics } = named('University of California-Los Angeles');
+  assert.match(athletics.conferences[0].name, /^Big Ten/);
+  const { level, outcomes } = named('Weber State University');
+  assert.deepEqual(
+    [level, outcomes.retention, outcomes.gradRateSpan],
+    ['four_year', 0.666, 'by_degree']
+  );
+});
+
+test('living costs are read wherever a school reports them', () => {
+  assert.equal(named('United States Military Academy').roomBoard, 0);
+  assert.deepEqual(
+    colleges.find(({ id }) => id === '455275').costs.programLiving,
+    { months: 13, roomBoard: null, roomBoardOffCampus: 12363 }
+  );
 });
 
 test('the offline copy holds every figure in under 4 MB', async () => {

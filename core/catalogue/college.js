@@ -110,7 +110,8 @@ export const INVENTED_ID_PREFIX = 'sample-';
 export const INVENTED_SOURCE = 'Invented sample data';
 
 /** One of the sample's colleges, which outlast it for those who saved them. */
-export const isInvented = ({ id }) => id.startsWith(INVENTED_ID_PREFIX);
+export const isInvented = ({ id }) => isInventedId(id);
+export const isInventedId = (id) => Boolean(id?.startsWith(INVENTED_ID_PREFIX));
 
 /** Such a college, once the real ones have replaced the sample. */
 export const outlivedSample = (college, meta) =>

@@ -33,10 +33,11 @@ const SHOULD_HAVE = [
 ];
 
 /** Throws unless `found` is nearly `expected`. */
-export function expectMost({ found, expected, file, listedBy }) {
+export function expectMost({ found, expected, file, listedBy, isAtFault }) {
   if (expected < FEWEST_TO_JUDGE || found >= expected * LEAST_SHARE) return;
   throw new CatalogueError(
-    `${file}: it has only ${found} of the ${expected} colleges that ${listedBy} lists, so it is cut short or out of date.`
+    `${file}: it has only ${found} of the ${expected} colleges that ${listedBy} lists, so it is cut short or out of date.`,
+    { file: isAtFault ? file : undefined }
   );
 }
 
@@ -46,6 +47,8 @@ export function checkCompleteness(tables) {
       found: ids.filter((id) => rows.has(id)).length,
       expected: ids.length,
       file: name,
+      // Scorecard's is the only one that can't be done without.
+      isAtFault: name !== tables.scorecard.name,
       listedBy,
     });
 

@@ -1,19 +1,22 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import yauzl from 'yauzl';
+import { mkdir, readdir, rename } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { fetchPage, fetchZip } from './fetchFile.js';
+import { stampInName } from './files/names.js';
 
-export const SCORECARD_PAGE = 'https://collegescorecard.ed.gov/data/';
 const SCORECARD = 'https://ed-public-download.scorecard.network/downloads/';
+const SCORECARD_PAGE = 'https://collegescorecard.ed.gov/data/';
 const IPEDS = 'https://nces.ed.gov/ipeds/complete-data-files/';
 const EADA = 'https://ope.ed.gov/athletics/api/dataFiles/file?fileName=';
 
-/** The official files. Each is saved under its name, which gives its year. */
+/**
+ * The official files. Each is saved under its name, which gives its year. Scorecard
+ * renames its files at each release, and `listedAt` links to the current ones.
+ */
 export const PINNED_FILES = [
   {
     from: SCORECARD,
     name: 'Most-Recent-Cohorts-Institution_11022026.zip',
+    listedAt: SCORECARD_PAGE,
     required: true,
   },
   { from: IPEDS, name: 'HD2024.zip' },
@@ -23,54 +26,72 @@ export const PINNED_FILES = [
   { from: EADA, name: 'EADA_2024-2025.zip' },
 ];
 
-const STALL_MS = 20_000;
 const BAR_WIDTH = 24;
 
-function drawProgress(
-  { name, received, total, done },
-  output = process.stdout
-) {
-  if (!output.isTTY && !done) return;
+function drawProgress({ name, received, total, done }) {
+  if (!process.stdout.isTTY && !done) return;
   const share = done ? 1 : Math.min(1, total ? received / total : 0);
   const bar = '#'.repeat(Math.round(share * BAR_WIDTH)).padEnd(BAR_WIDTH, '.');
-  output.write(
+  process.stdout.write(
     `\r[${bar}] ${(received / 1e6).toFixed(1)} MB ${name}${done ? '\n' : ''}`
   );
 }
 
-async function download({ from, name }, folder, { onProgress, stallMs }) {
-  const partial = join(folder, `.${name}.${process.pid}`);
-  const controller = new AbortController();
-  const stall = setTimeout(
-    () => controller.abort(new Error('the server stopped answering')),
-    stallMs
-  );
-  try {
-    const response = await fetch(from + name, { signal: controller.signal });
-    if (!response.ok) throw new Error(`the server answered ${response.status}`);
+const withoutStamp = (name) => name.replace(/_\d{8}\.zip$/i, '').toLowerCase();
+const dateOf = (name) => stampInName(name)?.date ?? 0;
 
-    const total = Number(response.headers.get('content-length'));
-    let received = 0;
-    async function* counting(chunks) {
-      for await (const chunk of chunks) {
-        stall.refresh();
-        received += chunk.length;
-        onProgress({ name, received, total });
-        yield chunk;
-      }
-    }
-    await pipeline(response.body, counting, createWriteStream(partial));
+/** Whether `name` is the pinned file, or another release of it. */
+const isReleaseOf = (file, name) =>
+  withoutStamp(name) === withoutStamp(file.name);
 
-    const zip = await yauzl.openPromise(partial).catch(() => {
-      throw new Error('what came is not a whole zip file');
+// A page must not be able to send the server anywhere else.
+const isOfficial = ({ hostname }, { from, listedAt }) =>
+  hostname.endsWith('.gov') ||
+  [from, listedAt].some((known) => new URL(known).hostname === hostname);
+
+async function currentLink(file, options) {
+  const page = await fetchPage(file.listedAt, options);
+  const [newest] = page
+    .split(/[\s"'<>=]/)
+    .filter((word) => word.endsWith('.zip'))
+    .map((link) => URL.parse(link, file.listedAt))
+    .filter((url) => url && isOfficial(url, file))
+    .map(({ href, pathname }) => ({ href, name: basename(pathname) }))
+    .filter(({ name }) => isReleaseOf(file, name))
+    .sort((a, b) => dateOf(b.name) - dateOf(a.name));
+  if (!newest) throw new Error('it has no link to a current one');
+  return newest;
+}
+
+const causeOf = (error) => error.cause?.message || error.message;
+
+// A bucket answers 403 for a name that it lacks, and a site may answer with a page.
+const isGone = ({ status, isNoZip }) =>
+  [403, 404, 410].includes(status) || isNoZip;
+
+async function download(file, folder, held, options) {
+  async function save({ href, name }) {
+    const { onProgress = drawProgress } = options;
+    let latest;
+    await fetchZip(href, join(folder, name), {
+      ...options,
+      onProgress: (progress) => onProgress((latest = { name, ...progress })),
     });
-    zip.close();
-    await rename(partial, join(folder, name));
-    onProgress({ name, received, done: true });
-  } finally {
-    clearTimeout(stall);
-    controller.abort();
-    await rm(partial, { force: true });
+    onProgress({ ...latest, done: true });
+  }
+
+  try {
+    await save({ href: file.from + file.name, name: file.name });
+  } catch (gone) {
+    if (!file.listedAt || !isGone(gone)) throw gone;
+    try {
+      const current = await currentLink(file, options);
+      if (!held.includes(current.name)) await save(current);
+    } catch (error) {
+      throw new Error(
+        `${causeOf(gone)}. Looked for it at ${file.listedAt}, but ${causeOf(error)}`
+      );
+    }
   }
 }
 
@@ -78,22 +99,31 @@ async function download({ from, name }, folder, { onProgress, stallMs }) {
  * Downloads the files that `folder` lacks, and gives a message for each that
  * failed. It stops at a required one, without which the rest are no use.
  */
-export async function downloadMissing(
-  files,
-  folder,
-  { onProgress = drawProgress, stallMs = STALL_MS } = {}
-) {
+export async function downloadMissing(files, folder, options = {}) {
   await mkdir(folder, { recursive: true });
+  const names = await readdir(folder);
   const failures = [];
   for (const file of files) {
-    if (existsSync(join(folder, file.name))) continue;
+    const held = names.filter((name) => isReleaseOf(file, name));
+    if (held.some((name) => dateOf(name) >= dateOf(file.name))) continue;
     try {
-      await download(file, folder, { onProgress, stallMs });
+      await download(file, folder, held, options);
     } catch (error) {
-      const cause = error.cause?.message || error.message;
-      failures.push(`Could not download ${file.from}${file.name}: ${cause}.`);
-      if (file.required) break;
+      failures.push(
+        `Could not download ${file.from}${file.name}: ${causeOf(error)}.`
+      );
+      if (file.required && held.length === 0) break;
     }
   }
   return failures;
+}
+
+/**
+ * Renames a download that can't be imported, so that the next start fetches it
+ * again. Resolves to its pinned file, or undefined if `name` is no download.
+ */
+export async function setAside(files, folder, name) {
+  const file = files.find((pinned) => isReleaseOf(pinned, name));
+  if (file) await rename(join(folder, name), join(folder, `${name}.unusable`));
+  return file;
 }

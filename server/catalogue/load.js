@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { formatNumber } from '../../core/format.js';
 import { CatalogueError } from './CatalogueError.js';
-import { downloadMissing, PINNED_FILES, SCORECARD_PAGE } from './downloads.js';
+import { downloadMissing, PINNED_FILES, setAside } from './downloads.js';
 import { findFiles } from './files/find.js';
 import { readOrigin, storeCatalogue } from './store.js';
 
@@ -52,21 +52,35 @@ async function fetchOfficialFiles(folder, { files, say, ...options }) {
   const advice = [
     ...failures,
     `The next start tries again. Or save these in ${folder} yourself:`,
-    ...files.map(({ from, name }) => `  ${from}${name}`),
-    `If the first has moved, take the newest from ${SCORECARD_PAGE}`,
+    ...files.map(
+      ({ from, name, listedAt }) =>
+        `  ${from}${name}${listedAt ? `, or the newest from ${listedAt}` : ''}`
+    ),
   ].join('\n');
   if ((await findFiles(folder)).length === 0) throw new CatalogueError(advice);
   say(advice);
 }
 
-async function importFolder(db, origin, say) {
+async function importFolder(db, origin, { say, allowLoss }) {
   say(`Importing the college catalogue from ${origin.folder}`);
   // Most starts import nothing, and are quicker without the file readers.
   const { buildCatalogue } = await import('./build.js');
   const catalogue = await buildCatalogue(origin.folder);
-  await storeCatalogue(db, catalogue, origin);
-  for (const note of catalogue.notes) say(`  ${note}`);
-  say(`Imported ${formatNumber(catalogue.meta.count)} open colleges.`);
+  const { meta, notes } = await storeCatalogue(db, catalogue, origin, {
+    allowLoss,
+  });
+  for (const note of [...catalogue.notes, ...notes]) say(`  ${note}`);
+  say(`Imported ${formatNumber(meta.count)} open colleges.`);
+}
+
+/** A bad download costs only its own figures. Throws `error` unless that is its cause. */
+async function doWithout(error, folder, { files, say }) {
+  const [name] = error.file?.split('/') ?? [];
+  const file = name && (await setAside(files, folder, name));
+  if (!file || file.required) throw error;
+  say(
+    `${error.message} Going on without it: the next start downloads it again.`
+  );
 }
 
 /** Imports from `folder`, or else from where the settings say. */
@@ -78,16 +92,23 @@ export async function importCatalogue(
   const options = { ...DEFAULTS, ...given };
   const configured = configuredFolder(config, options.sharedFolder);
   const folder = named ? resolve(named) : configured;
-  if (!named && folder === downloadFolder(config))
-    await fetchOfficialFiles(folder, options);
+  const isDownloaded = !named && folder === downloadFolder(config);
+  if (isDownloaded) await fetchOfficialFiles(folder, options);
 
-  const origin = {
-    configured,
-    folder,
-    fingerprint: await fingerprintOf(folder),
-  };
-  if (origin.fingerprint !== options.unlessFingerprint)
-    await importFolder(db, origin, options.say);
+  for (;;) {
+    const fingerprint = await fingerprintOf(folder);
+    if (fingerprint === options.unlessFingerprint) return;
+    try {
+      return await importFolder(
+        db,
+        { configured, folder, fingerprint },
+        options
+      );
+    } catch (error) {
+      if (!isDownloaded) throw error;
+      await doWithout(error, folder, options);
+    }
+  }
 }
 
 /** Imports unless that is already done. A failure is told, and stops nothing. */

@@ -1,40 +1,29 @@
-import {
-  admissions,
-  athletics,
-  directory,
-  housing,
-  offerings,
-  prices,
-  programPrices,
-  scorecard,
-} from './sources.js';
+import { scorecard, SOURCES } from './sources.js';
 import { fallOf, schoolYear } from './years.js';
 
 const startedIn = (year) => `students who started in ${fallOf(year)}`;
 
-/** `meta.sources`: the source and year of each group of figures. */
+/** `meta.sources`: a source and year for each kind of file, and each of Scorecard's groups. */
 export function describeSources({ years, release }) {
-  const from = (source, describe) => ({
-    source: source.title,
-    year: describe(years[source.id]),
-  });
+  const ofFiles = Object.fromEntries(
+    SOURCES.map(({ id, title, describeYear }) => [
+      id,
+      { source: title, year: describeYear(years[id] ?? null) },
+    ])
+  );
   const inRelease = (group, describe = String, credit) => ({
     source: [scorecard.title, credit].filter(Boolean).join(', '),
     year: release.years[group] ? describe(release.years[group]) : release.label,
   });
 
   return {
-    directory: from(directory, schoolYear),
-    admissions: from(admissions, fallOf),
+    ...ofFiles,
     scorecardAdmissions: inRelease('admissions', fallOf),
-    applicants: from(admissions, fallOf),
-    prices: from(prices, schoolYear),
+    applicants: ofFiles.admissions,
     scorecardPrices: inRelease('prices', schoolYear),
-    withFamily: from(prices, schoolYear),
+    withFamily: ofFiles.prices,
     programPrices: inRelease('prices', schoolYear),
-    programLiving: from(programPrices, schoolYear),
     netPrice: inRelease('netPrice', schoolYear),
-    housing: from(housing, schoolYear),
     aid: inRelease('aid', schoolYear),
     debt: inRelease('debt'),
     graduation: inRelease('graduation', startedIn),
@@ -49,8 +38,6 @@ export function describeSources({ years, release }) {
       String,
       release.years.firstGenerationCredit
     ),
-    athletics: from(athletics, schoolYear),
-    offerings: from(offerings, schoolYear),
     degrees: inRelease('degrees', schoolYear),
     academics: inRelease('students', fallOf),
     scorecard: { source: scorecard.title, year: release.label },

@@ -1,4 +1,5 @@
 // A Scorecard file mixes years and states none of them, so each release is listed here.
+import { stampInName } from './files/names.js';
 import { prices, scorecard } from './sources.js';
 import { schoolYear } from './years.js';
 
@@ -50,16 +51,6 @@ const CARRIED_OVER = {
     firstGenerationCredit: 'through Truewise (CC BY 4.0)',
   },
 };
-
-/** `{stamp, date}` from a name such as Most-Recent-Cohorts-Institution_11022026.zip. */
-export function stampInName(name) {
-  const found = [
-    ...name.matchAll(/_(0[1-9]|1[0-2])([0-2]\d|3[01])(20\d\d)(?!\d)/g),
-  ].at(-1);
-  if (!found) return null;
-  const [, month, day, year] = found;
-  return { stamp: month + day + year, date: Date.UTC(year, month - 1, day) };
-}
 
 const SAME_PRICES_SHARE = 0.9;
 const scorecardTuition = scorecard.number('TUITIONFEE_IN');

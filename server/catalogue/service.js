@@ -15,15 +15,17 @@ export async function storedEdition(db) {
   return { ...(await openEdition(row)), storedVersion: row.version };
 }
 
+const storedVersion = (db) =>
+  db.selectFrom('catalogue').select('version').executeTakeFirst();
+
+export const isImported = async (db) => Boolean(await storedVersion(db));
+
 /** The catalogue as routes see it. It notices an import by another process. */
 export function createCatalogue(db) {
   let held = null;
 
   async function current() {
-    const row = await db
-      .selectFrom('catalogue')
-      .select('version')
-      .executeTakeFirst();
+    const row = await storedVersion(db);
     if (!row) return sampleEdition();
     if (held?.version !== row.version) {
       held = { version: row.version, edition: storedEdition(db) };

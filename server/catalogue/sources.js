@@ -4,106 +4,129 @@ import {
   parseText,
   parseWholeNumber,
 } from './cells.js';
+import { fallOf, schoolYear } from './years.js';
 
 const SCORECARD_GAPS = ['', 'NA', 'PS', 'NULL', 'PrivacySuppressed'];
 const IPEDS_GAPS = ['', '.', '-1', '-2', '-3'];
 
+/** Every kind of file. Defining one adds it. */
+export const SOURCES = [];
+
 /**
- * A kind of file, known by its `signature` columns. Asking it for a column, as in
- * `scorecard.rate('ADM_RATE')`, marks that column to be kept, and gives a reader:
- * a function from one college's rows (`{scorecard, directory, ...}`) to the value.
+ * A kind of file. Asking it for a column, as in `scorecard.rate('ADM_RATE')`, marks
+ * that column to be kept, and gives a reader: a function from one college's rows
+ * (`{scorecard, directory, ...}`) to the value.
+ *
+ * signature     the columns by which it is known
+ * published     its official name, less the extension. Its year is the first group.
+ * describeYear  that year in words
+ * gaps          how it writes a missing value
+ * optional      columns whose absence is not worth a note
+ * without       what its absence costs, if not just its figures
+ * idOf          the college that a row is about, from `cellOf(column)`
+ * hasManyRows   a college has several: read them with `each(reader)`
  */
-function defineSource(
-  id,
-  title,
-  signature,
-  { gaps = IPEDS_GAPS, neverMissing = [], optional = [] } = {}
-) {
+export function defineSource({ id, gaps = IPEDS_GAPS, ...traits }) {
   const columns = new Map();
   const column = (name, parse) => {
     columns.set(name, parse);
     const position = [...columns.keys()].indexOf(name);
     return (rows) => rows[id]?.[position] ?? null;
   };
-  return {
+  const source = {
     id,
-    title,
-    signature,
     gaps: new Set(gaps),
-    neverMissing,
-    optional,
+    describeYear: schoolYear,
+    neverMissing: [],
+    optional: [],
+    without: 'what only it has will read "Not reported"',
+    idOf: (cellOf) => cellOf('UNITID'),
+    ...traits,
     columns,
     column,
     number: (name) => column(name, parseWholeNumber),
     degrees: (name) => column(name, parseNumber),
     rate: (name) => column(name, parseRate),
     text: (name) => column(name, parseText),
+    each: (read) => (rows) =>
+      (rows[id] ?? []).map((row) => read({ ...rows, [id]: row })),
   };
+  SOURCES.push(source);
+  return source;
 }
 
-export const scorecard = defineSource(
-  'scorecard',
-  'College Scorecard',
-  ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'UGDS'],
-  {
-    gaps: SCORECARD_GAPS,
-    neverMissing: ['INSTNM', 'CITY', 'STABBR'],
-    // In the official file, but an extract that leaves them out is still whole.
-    optional: ['C150_L4_PELL', 'D150_4_PELL', 'D150_L4_PELL'],
-  }
-);
-export const directory = defineSource('directory', 'IPEDS Directory', [
-  'CYACTIVE',
-  'GENTELE',
-]);
-export const offerings = defineSource(
-  'offerings',
-  'IPEDS Institutional Characteristics',
-  ['CALSYS', 'ASSOC1']
-);
-// In the same file as `offerings` up to 2023, and as `prices` from 2024.
-export const housing = defineSource('housing', 'IPEDS Housing and Fees', [
-  'ROOMCAP',
-  'APPLFEEU',
-]);
-export const prices = defineSource(
-  'prices',
-  'IPEDS Student Charges',
-  ['CHG1AY3', 'CHG2AY3', 'CHG3AY3'],
-  // Surveyed from 2024.
-  { optional: ['CHG10AY3'] }
-);
-// A file of its own up to 2023, and in the same file as `prices` from 2024.
-export const programPrices = defineSource(
-  'programPrices',
-  'IPEDS Program Charges',
-  ['CHG7PY3', 'MTHCMP1']
-);
-export const admissions = defineSource('admissions', 'IPEDS Admissions', [
-  'APPLCN',
-  'ADMSSN',
-  'ADMCON1',
-]);
-export const branches = defineSource('branches', 'IPEDS Branch Campuses', [
-  'CAMPUSID',
-  'PCLATITUDE',
-  'PCLONGITUD',
-]);
-export const athletics = defineSource(
-  'athletics',
-  'Equity in Athletics (EADA)',
-  ['CLASSIFICATIONCODE', 'UNDUP_CT_PARTIC_MEN'],
-  { gaps: [''] }
-);
+export const scorecard = defineSource({
+  id: 'scorecard',
+  title: 'College Scorecard',
+  signature: ['INSTNM', 'CITY', 'STABBR', 'CONTROL', 'PREDDEG', 'UGDS'],
+  published:
+    /merged(20\d\d)\w*|(?:most-recent-cohorts-|scorecard-)institution\w*/,
+  gaps: SCORECARD_GAPS,
+  neverMissing: ['INSTNM', 'CITY', 'STABBR'],
+  // In the official file, but an extract that leaves them out is still whole.
+  optional: ['C150_L4_PELL', 'D150_4_PELL', 'D150_L4_PELL'],
+});
 
-export const SOURCES = [
-  scorecard,
-  directory,
-  offerings,
-  housing,
-  prices,
-  programPrices,
-  admissions,
-  branches,
-  athletics,
-];
+export const directory = defineSource({
+  id: 'directory',
+  title: 'IPEDS Directory',
+  signature: ['CYACTIVE', 'GENTELE'],
+  published: /hd[_ ]?(20\d\d)/,
+});
+
+export const offerings = defineSource({
+  id: 'offerings',
+  title: 'IPEDS Institutional Characteristics',
+  signature: ['CALSYS', 'ASSOC1'],
+  published: /ic[_ ]?(20\d\d)/,
+});
+
+// From 2024, the next three are all in COST1. Until then, housing is with `offerings`.
+export const housing = defineSource({
+  id: 'housing',
+  title: 'IPEDS Housing and Fees',
+  signature: ['ROOMCAP', 'APPLFEEU'],
+  published: /cost1[_ ]?(20\d\d)/,
+});
+
+export const prices = defineSource({
+  id: 'prices',
+  title: 'IPEDS Student Charges',
+  signature: ['CHG1AY3', 'CHG2AY3', 'CHG3AY3'],
+  published: /ic(20\d\d)_ay/,
+  // Surveyed from 2024.
+  optional: ['CHG10AY3'],
+});
+
+export const programLiving = defineSource({
+  id: 'programLiving',
+  title: 'IPEDS Program Charges',
+  signature: ['CHG7PY3', 'CHG5PY3', 'MTHCMP1'],
+  published: /ic(20\d\d)_py/,
+});
+
+export const admissions = defineSource({
+  id: 'admissions',
+  title: 'IPEDS Admissions',
+  signature: ['APPLCN', 'ADMSSN', 'ADMCON1'],
+  published: /adm[_ ]?(20\d\d)/,
+  describeYear: fallOf,
+});
+
+export const branches = defineSource({
+  id: 'branches',
+  title: 'IPEDS Branch Campuses',
+  signature: ['CAMPUSID', 'PCLATITUDE', 'PCLONGITUD'],
+  published: /ic(20\d\d)_?campuses/,
+  without: 'branch campuses are placed by their ZIP codes',
+  // Scorecard's id for a branch is its parent's, then the campus's number.
+  idOf: (cellOf) => cellOf('UNITID') + cellOf('CAMPUSID').padStart(2, '0'),
+});
+
+export const athletics = defineSource({
+  id: 'athletics',
+  title: 'Equity in Athletics (EADA)',
+  signature: ['CLASSIFICATIONCODE', 'UNDUP_CT_PARTIC_MEN'],
+  published: /eada[_ ]?(20\d\d)|instlevel/,
+  gaps: [''],
+});

@@ -1,6 +1,8 @@
-import { expectMost } from './completeness.js';
+import { isInvented } from '../../core/catalogue/college.js';
+import { refundInventedVisits } from '../limits/refundInvented.js';
 import { packEdition } from './edition.js';
 import { sampleEdition, storedEdition } from './service.js';
+import { updated } from './update.js';
 
 const ONLY_ROW = 1;
 
@@ -13,14 +15,6 @@ export async function readOrigin(db) {
   return row ? JSON.parse(row.origin) : null;
 }
 
-/** Records may point at a college that the new files lack, so it stays, closed. */
-function leftBehind(edition, colleges) {
-  const present = new Set(colleges.map(({ id }) => id));
-  return [...edition.byId.keys()]
-    .filter((id) => !present.has(id))
-    .map((id) => ({ ...edition.college(id), closed: true }));
-}
-
 async function sampleInUse(db) {
   const user = await db
     .selectFrom('users')
@@ -30,26 +24,20 @@ async function sampleInUse(db) {
   return user ? sampleEdition() : null;
 }
 
-function refuseIfShrunken(previous, { meta, scorecardFile }) {
-  expectMost({
-    found: meta.count,
-    expected: previous.meta.count,
-    file: scorecardFile,
-    listedBy: 'the current catalogue',
-  });
-}
-
-/** Replaces the stored catalogue in one statement. */
-export async function storeCatalogue(db, catalogue, origin) {
+/**
+ * Replaces the stored catalogue in one statement, and resolves to `{meta, notes}`.
+ * With `allowLoss`, it does so even if files that the last import had are missing.
+ */
+export async function storeCatalogue(db, catalogue, origin, { allowLoss }) {
   const previous = await storedEdition(db);
-  if (previous) refuseIfShrunken(previous, catalogue);
-
-  const { meta, colleges } = catalogue;
   const served = previous ?? (await sampleInUse(db));
-  const kept = served ? leftBehind(served, colleges) : [];
+  const missingBefore = (await readOrigin(db))?.missing ?? [];
+  const { meta, colleges, notes } = served
+    ? updated(served, catalogue, { missingBefore, allowLoss })
+    : { ...catalogue, notes: [] };
   const row = {
-    ...(await packEdition({ meta, colleges: [...colleges, ...kept] })),
-    origin: JSON.stringify(origin),
+    ...(await packEdition({ meta, colleges })),
+    origin: JSON.stringify({ ...origin, missing: catalogue.missing }),
   };
 
   // Packing takes a second, too long to lock out the server's writes. If another
@@ -65,5 +53,9 @@ export async function storeCatalogue(db, catalogue, origin) {
     )
     .returning('id')
     .executeTakeFirst();
-  if (!written) await storeCatalogue(db, catalogue, origin);
+  if (!written) return storeCatalogue(db, catalogue, origin, { allowLoss });
+
+  if (colleges.some(isInvented))
+    await refundInventedVisits(db, { wereAllInvented: !previous });
+  return { meta, notes };
 }

@@ -1,13 +1,19 @@
 import { importCatalogue } from '../catalogue/load.js';
 import { connect } from '../db/connect.js';
 
-export async function run(config, [action, folder, ...rest]) {
-  if (action !== 'import' || rest.length > 0) {
-    throw new Error('Usage: college-visit-tracker catalogue import [folder]');
+const ALLOW_LOSS = '--allow-loss';
+
+export async function run(config, args) {
+  const [action, folder, ...rest] = args.filter((arg) => arg !== ALLOW_LOSS);
+  if (action !== 'import' || folder?.startsWith('--') || rest.length > 0) {
+    throw new Error(
+      `Usage: college-visit-tracker catalogue import [folder] [${ALLOW_LOSS}]`
+    );
   }
   const db = await connect(config);
   try {
-    await importCatalogue(db, config, { folder });
+    const allowLoss = args.includes(ALLOW_LOSS);
+    await importCatalogue(db, config, { folder, allowLoss });
   } finally {
     await db.destroy();
   }

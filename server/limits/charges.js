@@ -5,10 +5,12 @@ import {
   chargeOfVisit,
   describeLimit,
   hasPremium,
+  isAtInventedCollege,
   judgeUse,
   withUse,
 } from '../../core/limits.js';
 import { indexRecords } from '../../core/records.js';
+import { isImported } from '../catalogue/service.js';
 import { Refusal } from '../errors.js';
 import { writeAccount } from '../records/writeAccount.js';
 import { readLedger, readTodaysLedger, storeLedger } from './ledger.js';
@@ -29,8 +31,11 @@ async function charge(account, use) {
 }
 
 /** Call these with the record as written. Each counts it once at most. */
-export const chargeForVisit = (account, visit) =>
-  charge(account, chargeOfVisit(visit));
+export async function chargeForVisit(account, visit) {
+  const hasRealColleges =
+    isAtInventedCollege(visit) && (await isImported(account.db));
+  await charge(account, chargeOfVisit(visit, { hasRealColleges }));
+}
 
 export const chargeForContact = (account, contact) =>
   charge(account, chargeOfContact(contact));

@@ -1,81 +1,18 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { readdir, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { downloadMissing } from '../../../server/catalogue/downloads.js';
-import {
-  importCatalogue,
-  loadAtStart,
-} from '../../../server/catalogue/load.js';
 import { sampleFiles } from '../../../server/catalogue/sample/index.js';
-import { createCatalogue } from '../../../server/catalogue/service.js';
-import { connect } from '../../../server/db/connect.js';
+import { installation } from '../../support/catalogueSite.js';
+import { federalFolder, rowsWith, toCsv } from '../../support/federalFiles.js';
 import {
-  federalFolder,
-  rowsWith,
-  scratchFolder,
-  toCsv,
-  toZip,
-} from '../../support/federalFiles.js';
+  copyOfFirstRelease,
+  storeAsEdition,
+} from '../../support/oldCatalogue.js';
 
-const zipOf = (name) => toZip({ [name]: toCsv(sampleFiles()[name]) });
 const named = (INSTNM) => ({
   'scorecard.csv': rowsWith('scorecard.csv', { INSTNM }),
 });
-
-/** A loopback stand-in for the department's site. A reply may be a handler. */
-async function startSite(t, replies) {
-  const requests = [];
-  const server = createServer((request, response) => {
-    const name = request.url.slice(1);
-    const reply = replies[name];
-    requests.push(name);
-    if (typeof reply === 'function') return reply(response);
-    response.writeHead(reply ? 200 : 404).end(reply);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => server.close().closeAllConnections());
-  const from = `http://127.0.0.1:${server.address().port}/`;
-  const files = [
-    { from, name: 'scorecard.zip', required: true },
-    { from, name: 'ADM2023.zip' },
-  ];
-  return { files, requests };
-}
-
-async function installation(t, replies = {}) {
-  const config = { DATA_DIR: await scratchFolder(t) };
-  const db = await connect(config);
-  t.after(() => db.destroy());
-  const { files, requests } = await startSite(t, replies);
-  const { current } = createCatalogue(db);
-
-  async function run(action, settings, more) {
-    const lines = [];
-    await action(
-      db,
-      { ...config, ...settings },
-      {
-        files,
-        sharedFolder: join(config.DATA_DIR, 'absent'),
-        say: (line) => lines.push(line),
-        onProgress() {},
-        ...more,
-      }
-    );
-    return lines.join('\n');
-  }
-  return {
-    requests,
-    current,
-    firstCollege: async () => (await current()).college('900001'),
-    start: (settings, more) => run(loadAtStart, settings, more),
-    importFrom: (folder, settings) =>
-      run(importCatalogue, settings, { folder }),
-  };
-}
 
 test('it imports CATALOGUE_DIR once, and again when the files change', async (t) => {
   const { start, firstCollege, requests } = await installation(t);
@@ -116,58 +53,6 @@ test('a failed start keeps the real catalogue, not the sample', async (t) => {
   assert.equal((await current()).meta.sample, false);
 });
 
-test('with no files it serves the sample, and downloads what it can at each start', async (t) => {
-  const replies = {};
-  const { start, current, firstCollege, requests } = await installation(
-    t,
-    replies
-  );
-  assert.match(
-    await start(),
-    /scorecard.zip: the server answered 404.*yourself.*sample/s
-  );
-  assert.equal((await current()).meta.sample, true);
-
-  replies['scorecard.zip'] = zipOf('scorecard.csv');
-  assert.match(await start(), /Could not download .*ADM2023.zip.*Imported 39/s);
-  assert.equal((await firstCollege()).applicants, null);
-
-  replies['ADM2023.zip'] = zipOf('adm2023.csv');
-  await start();
-  assert.equal((await firstCollege()).applicants, 48000);
-
-  assert.equal(await start(), '');
-  assert.deepEqual(requests, [
-    'scorecard.zip',
-    'scorecard.zip',
-    'ADM2023.zip',
-    'ADM2023.zip',
-  ]);
-});
-
-test('a download that goes wrong says why and leaves no file', async (t) => {
-  const half = (response, then) =>
-    response
-      .writeHead(200, { 'content-length': 2000 })
-      .write(Buffer.alloc(1000), then);
-  const faults = [
-    ['<html>Accept the terms of this Wi-Fi', /not a whole zip/],
-    [(response) => half(response, () => response.destroy()), /closed/],
-    [(response) => half(response), /stopped answering/, 100],
-    [() => {}, /stopped answering/, 100],
-  ];
-  for (const [reply, cause, stallMs] of faults) {
-    const folder = await scratchFolder(t);
-    const { files } = await startSite(t, { 'scorecard.zip': reply });
-    const failures = await downloadMissing(files, folder, {
-      onProgress() {},
-      stallMs,
-    });
-    assert.match(failures.join(), cause);
-    assert.deepEqual(await readdir(folder), []);
-  }
-});
-
 test('two imports at once both count', async (t) => {
   const { importFrom, current } = await installation(t);
   const withExtra = (UNITID) => {
@@ -183,4 +68,58 @@ test('two imports at once both count', async (t) => {
     [byId.get('900098').closed, byId.get('900099').closed].sort(),
     [false, true]
   );
+});
+
+test('what 0.1.0 imported gains the new figures at the next start', async (t) => {
+  const { db, start, firstCollege } = await installation(t);
+  const folder = await federalFolder(t);
+  await storeAsEdition(db, copyOfFirstRelease(), {
+    configured: folder,
+    folder,
+    fingerprint: 'of 0.1.0',
+  });
+  await start();
+  assert.equal((await firstCollege()).outcomes.gradRateSpan, 'six_years');
+});
+
+const ROWS = sampleFiles()['scorecard.csv'];
+
+test('a Scorecard file alone drops nothing unasked, and reopens nothing', async (t) => {
+  const { importFrom, current } = await installation(t);
+  await importFrom(
+    await federalFolder(t, {
+      'hd2023.csv': rowsWith('hd2023.csv', { CYACTIVE: 3 }),
+    })
+  );
+  const { version } = await current();
+
+  const alone = join(await federalFolder(t), 'scorecard.csv');
+  await assert.rejects(importFrom(alone), {
+    message:
+      /would lose applicants \(\d+ colleges to 0\).*missing: IPEDS Directory;.*--allow-loss/s,
+  });
+  assert.equal((await current()).version, version);
+
+  assert.match(
+    await importFrom(alone, { allowLoss: true }),
+    /have lost: applicants.*Kept closed.*: Alderbrook State University\.\nImported 38 open/s
+  );
+  assert.equal((await current()).college('900001').closed, true);
+
+  assert.match(
+    await importFrom(await federalFolder(t)),
+    /Open again: Alderbrook.*Imported 39 open/s
+  );
+});
+
+test('a figure that a release stops giving is named, and reads as unreported', async (t) => {
+  const { importFrom, firstCollege } = await installation(t);
+  const withHsi = (HSI) =>
+    federalFolder(t, { 'scorecard.csv': ROWS.map((row) => ({ ...row, HSI })) });
+  await importFrom(await withHsi(1));
+  assert.match(
+    await importFrom(await withHsi('NA')),
+    /has no value in .*HSI.*No four-year college reports HSI.*have lost: hsi \(39 colleges to 0\)/s
+  );
+  assert.equal((await firstCollege()).hsi, null);
 });

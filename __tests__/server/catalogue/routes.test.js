@@ -4,15 +4,17 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { sourceOf } from '../../../core/catalogue/college.js';
 import { shardOf, withDetails } from '../../../core/catalogue/offlineCopy.js';
 import { openColumns } from '../../../core/catalogue/summaries.js';
 import { sampleFiles } from '../../../server/catalogue/sample/index.js';
 import { federalFolder } from '../../support/federalFiles.js';
 import { startServer } from '../../support/server.js';
+import { succeeded } from '../../support/visits.js';
 
 const ROWS = sampleFiles()['scorecard.csv'];
 
-async function setUp(t) {
+async function setUp(t, account) {
   const server = await startServer();
   t.after(server.stop);
   const { DATA_DIR, DATABASE_URL = '' } = server.app.config;
@@ -25,7 +27,7 @@ async function setUp(t) {
       }
     );
   const health = async () => (await server.anonymous.get('/health')).body;
-  return { student: await server.signUp(), runImport, health };
+  return { student: await server.signUp(account), runImport, health };
 }
 
 test('search finds open colleges, and a profile opens closed ones too', async (t) => {
@@ -102,4 +104,31 @@ test('a cut-short file fails the command and changes nothing', async (t) => {
     stderr: /^scorecard.csv: it has only 19 of the 39 .* cut short/,
   });
   assert.deepEqual((await student.get('/catalogue')).body, before);
+});
+
+test('after a real import, a sample college stays invented and its visit is given back', async (t) => {
+  const { student, runImport } = await setUp(t, { premium: false });
+  const visitTo = (collegeId) => ({
+    id: randomUUID(),
+    collegeId,
+    state: 'live',
+  });
+  const first = visitTo('sample-01');
+  await student.post('/visits', first);
+  assert.equal(
+    (await student.post('/visits', visitTo('sample-02'))).status,
+    402
+  );
+
+  await runImport(await federalFolder(t));
+  const { meta } = (await student.get('/catalogue')).body;
+  const college = (await student.get('/colleges/sample-01')).body;
+  assert.deepEqual(sourceOf(college, meta, 'netPrice'), {
+    source: 'Invented sample data',
+    year: null,
+  });
+
+  await succeeded(student.patch(`/visits/${first.id}`, { notes: 'Rain' }));
+  await succeeded(student.post('/visits', visitTo('900001')));
+  assert.equal((await student.post('/visits', visitTo('900002'))).status, 402);
 });

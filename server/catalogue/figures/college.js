@@ -52,6 +52,7 @@ const { number, rate, text } = scorecard;
 const CLOSED_IN_DIRECTORY = 3;
 export const operating = number('CURROPER');
 const active = directory.number('CYACTIVE');
+export const isListedAsActive = (rows) => active(rows) === 1;
 
 const aliasCell = scorecard.column('ALIAS', parseRawText);
 function aliases(rows) {

@@ -1,6 +1,11 @@
 import { INCOME_BRACKETS } from '../../../core/catalogue/college.js';
 import { parseWebAddress } from '../cells.js';
-import { housing, prices, programPrices, scorecard } from '../sources.js';
+import {
+  housing,
+  prices,
+  programLiving as programLivingFile,
+  scorecard,
+} from '../sources.js';
 import { schoolYear } from '../years.js';
 import {
   derived,
@@ -138,13 +143,13 @@ const earlierWithFamily = either(
   nothing
 );
 
-const programRoomBoard = programPrices.number('CHG5PY3');
-const programRoomBoardOffCampus = programPrices.number('CHG7PY3');
+const programRoomBoard = programLivingFile.number('CHG5PY3');
+const programRoomBoardOffCampus = programLivingFile.number('CHG7PY3');
 const programLiving = either(
   (rows) =>
     (programRoomBoard(rows) ?? programRoomBoardOffCampus(rows)) !== null,
   group({
-    months: programPrices.number('MTHCMP1'),
+    months: programLivingFile.number('MTHCMP1'),
     roomBoard: programRoomBoard,
     roomBoardOffCampus: programRoomBoardOffCampus,
   }),

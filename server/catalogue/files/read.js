@@ -1,14 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CatalogueError } from '../CatalogueError.js';
 import { scorecard, SOURCES } from '../sources.js';
-import { yearInName } from '../years.js';
 import { contentsOf, findFiles } from './find.js';
+import { isPublishedName, stampInName, yearInName } from './names.js';
 import { isTooLarge, readRows } from './rows.js';
 import { lackingColumns, TableReader } from './table.js';
-
-// Other files are passed over, but one with such a name was meant for us.
-const PUBLISHED_NAME =
-  /(^|\/)((hd|ic|adm|cost1_)20\d\d(_[ap]y)?(_rv)?|instLevel|MERGED20\w+|(Most-Recent-Cohorts-|scorecard-)Institution\w*)\.(csv|txt)(\.gz)?$/i;
 
 const SYSTEM_CAUSES = {
   ENOENT: 'there is no such file or folder',
@@ -24,7 +20,7 @@ async function naming(name, work) {
     if (cause instanceof CatalogueError) throw cause;
     throw new CatalogueError(
       `${name}: ${SYSTEM_CAUSES[cause.code] ?? cause.message}.`,
-      { cause }
+      { cause, file: name }
     );
   }
 }
@@ -57,7 +53,7 @@ async function readContent(content, { notes, unrelated }) {
   const reader = new TableReader();
   // Excel's "Unicode Text" is a .txt, but so is a read-me.
   const isProse = () =>
-    /\.txt$/i.test(name) && !reader.header && !PUBLISHED_NAME.test(name);
+    /\.txt$/i.test(name) && !reader.header && !isPublishedName(name);
   await readRows(content, (cells) => reader.add(cells)).catch((error) => {
     if (!isProse()) throw error;
   });
@@ -69,10 +65,10 @@ async function readContent(content, { notes, unrelated }) {
   if (tables.length === 0) {
     const lacks = nearMiss(header);
     const why = lacks ?? whyUnrelated(header);
-    if (PUBLISHED_NAME.test(name)) throw new Error(why);
+    if (isPublishedName(name)) throw new Error(why);
     (lacks ? notes : unrelated).push(`Skipped ${name}: ${why}.`);
   }
-  const year = name.split(/[\\/]/).map(yearInName).findLast(Boolean) ?? null;
+  const year = yearInName(name);
   return tables.map((table) => ({ ...table, name, year, modified }));
 }
 
@@ -81,8 +77,12 @@ const latestId = ({ rows }) =>
   Math.max(...[...rows.keys()].map((id) => Number(id.slice(0, 6))));
 const isRevised = ({ name }) => /_rv\.\w+$/i.test(name);
 
+// NaN, which decides nothing, where a name has no stamp.
+const released = ({ name }) => stampInName(name)?.date ?? NaN;
+
 function isNewer(a, b) {
   const order =
+    released(a) - released(b) ||
     (a.year && b.year && a.year - b.year) ||
     isRevised(a) - isRevised(b) ||
     latestId(a) - latestId(b) ||

@@ -1,4 +1,4 @@
-import { branches, SOURCES } from '../sources.js';
+import { SOURCES } from '../sources.js';
 
 const UNITID = /^\d{6}(\d\d)?$/;
 const MOST_ROWS_ABOVE_HEADER = 10;
@@ -61,13 +61,12 @@ function addRow(table, header, cells) {
   const unitId = cellOf('UNITID');
   if (!UNITID.test(unitId))
     throw new Error(`UNITID ${quoted(unitId)} is not a college's id`);
-  // Scorecard's id for a branch is its parent's, then the campus's number.
-  const id =
-    table.source === branches
-      ? unitId + cellOf('CAMPUSID').padStart(2, '0')
-      : unitId;
-  if (table.rows.has(id)) throw new Error(`UNITID ${id} appears twice`);
-  table.rows.set(id, parseRow(table, cells));
+  const { source, rows } = table;
+  const id = source.idOf(cellOf);
+  const row = parseRow(table, cells);
+  if (!rows.has(id)) rows.set(id, source.hasManyRows ? [row] : row);
+  else if (source.hasManyRows) rows.get(id).push(row);
+  else throw new Error(`UNITID ${id} appears twice`);
 }
 
 /**

@@ -7,8 +7,8 @@ import {
   INVENTED_SOURCE,
 } from '../../../core/catalogue/college.js';
 import { assembleCatalogue } from '../assemble.js';
+import { yearInName } from '../files/names.js';
 import { TableReader } from '../files/table.js';
-import { yearInName } from '../years.js';
 import { KINDS } from './kinds.js';
 import {
   admissionsRow,
