@@ -32,7 +32,7 @@ test('branches and territories have coordinates', () => {
   );
   assert.equal(
     count(({ lat }) => lat !== null),
-    6385
+    6427
   );
   assert.equal(
     count(({ lon }) => lon > 0),
@@ -89,7 +89,7 @@ test('the files are joined, and each group has its year', () => {
   );
   assert.equal(
     count(({ level }) => level === 'four_year'),
-    2017
+    2014
   );
   assert.equal(meta.sources.prices.year, '2023–24');
   assert.equal(meta.sources.netPrice.year, '2022–23');

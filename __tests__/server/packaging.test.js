@@ -8,7 +8,7 @@ import { filesUnder, ROOT } from '../../scripts/steps.js';
 const read = (path) => readFileSync(join(ROOT, path), 'utf8');
 
 const PACKAGE_IMPORT =
-  /(?:^(?:import|export|\}).*\bfrom |^import |\bimport\(|\.meta\.resolve\()'((?:@[\w.-]+\/)?\w[\w.:-]*)/gm;
+  /(?:^(?:import|export|\}).*\bfrom |^import |\b(?:import|require)\(|\.meta\.resolve\()'((?:@[\w.-]+\/)?\w[\w.:-]*)/gm;
 
 test('an installed server brings the packages that it imports, and no others', () => {
   const imported = filesUnder(['server', 'core'])

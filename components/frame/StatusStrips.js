@@ -9,6 +9,7 @@ import { useServerConfig } from '@/stores/account/serverConfig';
 import { useCatalogue } from '@/stores/catalogue';
 import { useConnection } from '@/stores/connection';
 import NearbyPrompt from './NearbyPrompt';
+import SampleNotice from './SampleNotice';
 
 /** What every screen says about the state of the app, beneath its header. */
 export default function StatusStrips() {
@@ -34,11 +35,7 @@ export default function StatusStrips() {
         </Notice>
       )}
       {user && isSample && (
-        <Notice icon="science" style={styles.strip}>
-          {isBrief
-            ? 'Sample data'
-            : 'Sample data: these colleges are invented.'}
-        </Notice>
+        <SampleNotice isBrief={isBrief} style={styles.strip} />
       )}
       {user && <PhotoProgress style={styles.strip} />}
       {user && <StrandedDrafts style={styles.strip} />}

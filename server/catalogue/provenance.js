@@ -1,15 +1,18 @@
-import { scorecard, SOURCES } from './sources.js';
+import { branches, scorecard, SOURCES } from './sources.js';
 import { fallOf, schoolYear } from './years.js';
 
 const startedIn = (year) => `students who started in ${fallOf(year)}`;
 
 /** `meta.sources`: a source and year for each kind of file, and each of Scorecard's groups. */
 export function describeSources({ years, release }) {
+  // The campus file gives places only, which are no figure with a year.
   const ofFiles = Object.fromEntries(
-    SOURCES.map(({ id, title, describeYear }) => [
-      id,
-      { source: title, year: describeYear(years[id] ?? null) },
-    ])
+    SOURCES.filter((source) => source !== branches).map(
+      ({ id, title, describeYear }) => [
+        id,
+        { source: title, year: describeYear(years[id] ?? null) },
+      ]
+    )
   );
   const inRelease = (group, describe = String, credit) => ({
     source: [scorecard.title, credit].filter(Boolean).join(', '),

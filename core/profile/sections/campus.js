@@ -1,4 +1,5 @@
 import { placeOf } from '../identity.js';
+import { sentences } from '../phrases.js';
 import { breakdown, facts, isReported, links, webLink } from './blocks.js';
 
 function settingInWords(college) {
@@ -36,6 +37,10 @@ export function campus({ college, read }) {
   const religion = read('campus.religion');
   return {
     lead: settingInWords(college),
+    detail: sentences(
+      college.campus.placedByZip &&
+        'The map and distances use the middle of its ZIP code.'
+    ),
     blocks: [
       links(
         addressLink(college),
