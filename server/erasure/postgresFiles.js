@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 const REWRITE_LOCK = sql.lit(20270106);
 const LOCK_NOT_AVAILABLE = '55P03';
 
-// They hold nothing of a user's.
-const LEFT_ALONE = ['catalogue', 'erasures'];
+// Not an extension's tables, nor ours that hold nothing of a user's.
+const USER_TABLES = sql`
+  select tablename from pg_tables
+  where schemaname = current_schema() and pg_has_role(tableowner, 'usage')
+    and tablename not in ('catalogue', 'erasures')`;
 // Queries are planned by these, and no one typed them.
 const PLANNED_BY = '(^|_)(id|at|key|seq|type|state)$';
 
@@ -14,8 +17,8 @@ async function stopSampling(db) {
     select tablename, attname from pg_stats
     join information_schema.columns on
       (table_schema, table_name, column_name) = (schemaname, tablename, attname)
-    where schemaname = current_schema() and data_type = 'text'
-      and attname !~ ${PLANNED_BY}`.execute(db);
+    where schemaname = current_schema() and tablename in (${USER_TABLES})
+      and data_type = 'text' and attname !~ ${PLANNED_BY}`.execute(db);
   for (const { tablename, attname } of rows) {
     const column = sql.id(attname);
     // Setting a column's type, even to the one that it has, drops its samples.
@@ -27,10 +30,7 @@ async function stopSampling(db) {
 }
 
 async function rewriteTables(db) {
-  const { rows } = await sql`
-    select tablename from pg_tables
-    where schemaname = current_schema() and tablename != all(${LEFT_ALONE})
-  `.execute(db);
+  const { rows } = await USER_TABLES.execute(db);
   for (const table of [...rows.map((row) => row.tablename), 'pg_statistic']) {
     await sql`vacuum full ${sql.id(table)}`.execute(db);
   }
