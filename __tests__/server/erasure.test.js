@@ -7,6 +7,7 @@ import { setTimeout } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { connect } from '../../server/db/connect.js';
+import { IN_MEMORY } from '../../server/db/sqlite.js';
 import { createEraser } from '../../server/erasure/eraser.js';
 import { fileNamesOf } from '../../server/media/images.js';
 import { linkFamily } from '../support/family.js';
@@ -196,6 +197,23 @@ test('what release 0.1.0 left in its file is erased at the first start', async (
   t.after(remove);
   await untilErased(server);
   assert.deepEqual(await readable(server, ['left-behind']), []);
+});
+
+test('a slow rewrite earns a rest, and the erasure waits for its end', async (t) => {
+  const app = { db: await connect({}, IN_MEMORY) };
+  t.after(() => app.db.destroy());
+  let clock = 0;
+  t.mock.method(performance, 'now', () => (clock += 2000));
+  const eraseDeleted = createEraser(app.db);
+  async function isPutOff() {
+    await app.db.insertInto('erasures').values({ id: randomUUID() }).execute();
+    await eraseDeleted();
+    return Boolean(await isErasing({ app }));
+  }
+
+  assert.deepEqual([await isPutOff(), await isPutOff()], [false, true]);
+  clock += 2000 * 1000;
+  assert.equal(await isPutOff(), false);
 });
 
 test('a photo that arrives as its account is deleted is not kept', async (t) => {

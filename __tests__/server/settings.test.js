@@ -64,4 +64,10 @@ test('a backup that cannot find the photos does not pass for whole', async (t) =
     ),
     { stdout: /Backed up 1 account/, stderr: /lacks 1 photo/ }
   );
+  const { stdout } = await runCli(
+    { DATA_DIR: join(server.dataDir, 'restored') },
+    'restore',
+    join(server.dataDir, 'copy')
+  );
+  assert.match(stdout, /backup lacked 1 photo/);
 });

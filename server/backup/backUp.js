@@ -11,6 +11,7 @@ import {
   listTables,
   manifestPath,
   mediaPath,
+  photoKeys,
   rowToLine,
   tablePath,
 } from './format.js';
@@ -33,15 +34,6 @@ async function writeTable(snapshot, folder, table) {
     createWriteStream(path, { flush: true })
   );
   return count;
-}
-
-async function photoKeys(db) {
-  const photos = await db
-    .selectFrom('media')
-    .select('key')
-    .where('state', '=', 'attached')
-    .execute();
-  return photos.map(({ key }) => key);
 }
 
 async function writeTables(db, folder) {

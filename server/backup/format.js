@@ -35,3 +35,13 @@ export async function listTables(db) {
   const names = tables.map(({ name }) => name);
   return names.sort((a, b) => Number(b === 'users') - Number(a === 'users'));
 }
+
+/** The photos that a backup of this database must hold. */
+export async function photoKeys(db) {
+  const photos = await db
+    .selectFrom('media')
+    .select('key')
+    .where('state', '=', 'attached')
+    .execute();
+  return photos.map(({ key }) => key);
+}

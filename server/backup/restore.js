@@ -3,13 +3,14 @@ import { open, readFile } from 'node:fs/promises';
 import { now } from '../clock.js';
 import { migrate, rebuildAt } from '../db/migrate.js';
 import { checkMediaStore } from '../media/checkStore.js';
-import { IMAGE_SIZES } from '../media/images.js';
+import { fileNamesOf } from '../media/images.js';
 import { folderStore } from '../media/stores.js';
 import {
   lineToRow,
   listTables,
   manifestPath,
   mediaPath,
+  photoKeys,
   tablePath,
 } from './format.js';
 
@@ -95,8 +96,10 @@ export async function restore({ config, db, media }, folder) {
     await withdrawAccess(transaction);
   });
   await migrate(db);
-  return {
-    accounts: rows.users,
-    photos: Math.floor(files.length / IMAGE_SIZES.length),
-  };
+  const copied = new Set(files.map(({ name }) => name));
+  const keys = await photoKeys(db);
+  const photos = keys.filter((key) =>
+    fileNamesOf(key).every((name) => copied.has(name))
+  ).length;
+  return { accounts: rows.users, photos, lost: keys.length - photos };
 }
