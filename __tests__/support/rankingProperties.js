@@ -40,7 +40,7 @@ export function rankingOf(colleges, weights) {
   ]);
   const records = recordsOf(Object.fromEntries(saved));
   return rankColleges(
-    tallyColleges(records, (collegeId) => collegeId),
+    tallyColleges(records, (collegeId) => ({ name: collegeId })),
     weights
   );
 }

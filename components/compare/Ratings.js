@@ -13,8 +13,17 @@ const cellOf = (stars) => ({
   spoken: spokenStars(stars),
 });
 
+function whyNoChart({ weights }, rated) {
+  if (!weights.some(({ enabled }) => enabled))
+    return 'Set weights: every category is turned off, so there is nothing to chart.';
+  return rated.length === 0
+    ? 'Once one of these colleges is visited and rated, its stars are charted here.'
+    : `A chart appears once ${FEWEST_AXES} categories are rated.`;
+}
+
 export default function Ratings({ columns, whose }) {
-  const { categories, rated } = compareRatings(columns, useRanking());
+  const ranking = useRanking();
+  const { categories, rated } = compareRatings(columns, ranking);
   const title = `${whose} ratings`;
   const rows = categories.map(({ id, label, icon }, axis) => ({
     id,
@@ -29,9 +38,7 @@ export default function Ratings({ columns, whose }) {
         <RadarChart categories={categories} rated={rated} />
       ) : (
         <Text variant="bodyMedium" tone="muted">
-          {rated.length === 0
-            ? 'Once one of these colleges is visited and rated, its stars are charted here.'
-            : `A chart appears once ${FEWEST_AXES} categories are rated.`}
+          {whyNoChart(ranking, rated)}
         </Text>
       )}
       {rated.length > 0 && (

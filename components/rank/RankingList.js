@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openProfile } from '@/components/shared/college/openProfile';
-import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
 import Button from '@/components/ui/controls/Button';
 import GroupHeading from '@/components/ui/layout/GroupHeading';
 import LongList from '@/components/ui/layout/LongList';
 import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isScored } from '@/core/ranking/rank';
-import { categoryLabel } from '@/core/ranking/wording';
+import { unplacedText } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
-import { requestAllowance } from '@/stores/premium/allowance';
+import { useToastRoom } from '@/stores/ui/messages';
 import HeadToHeadSheet from './headToHead/HeadToHeadSheet';
-import FirstPlaceCard from './list/FirstPlaceCard';
+import FirstPlace from './list/FirstPlace';
 import NothingToRank from './list/NothingToRank';
 import RankingRow from './list/RankingRow';
 import RankingTools from './list/RankingTools';
@@ -23,17 +22,20 @@ import { useRankingView } from './useRankingView';
 // Rows change places, and the list must not scroll to follow one.
 const STAY_PUT = { disabled: true };
 
-const keyOf = (item) => item.college?.collegeId ?? 'heading';
+const keyOf = (item) => item.college?.collegeId ?? item.title;
 const typeOf = (item) => (item.college ? 'row' : 'heading');
 
-function withUnratedHeading({ sortedRows, category, needsWeights }) {
-  const placed = sortedRows.filter(({ place }) => place !== null);
-  const rest = sortedRows.slice(placed.length);
-  if (rest.length === 0 || needsWeights) return sortedRows;
-  const title = category
-    ? `No ${categoryLabel(category)} rating yet`
-    : 'Not rated yet';
-  return [...placed, { title, count: rest.length }, ...rest];
+const group = (title, rows) =>
+  rows.length > 0 ? [{ title, count: rows.length }, ...rows] : [];
+
+/** The rows with a place, then those without, and Not Interested last. */
+function itemsOf({ listed, ruledOut, order }, showsRuledOut) {
+  const placed = listed.filter(({ place }) => place !== null);
+  return [
+    ...placed,
+    ...group(unplacedText(order), listed.slice(placed.length)),
+    ...group('Not Interested', showsRuledOut ? ruledOut : []),
+  ];
 }
 
 /**
@@ -42,16 +44,16 @@ function withUnratedHeading({ sortedRows, category, needsWeights }) {
  */
 export default function RankingList({ header, holdsRows, onSetWeights }) {
   const view = useRankingView();
-  const { rows, counted, needsWeights, ruledOutCount, showsRuledOut } = view;
+  const { rows, counted, needsWeights, ruledOut, order } = view;
   const hasLargeText = useHasLargeText();
+  const toastRoom = useToastRoom();
+  const [showsRuledOut, setShowsRuledOut] = useState(false);
   const [explainedId, setExplainedId] = useState(null);
   const [pair, setPair] = useState(null);
   const [gaps, setGaps] = useState(null);
-  const [plannedId, setPlannedId] = useState(null);
-  const scored = rows.filter(isScored);
-  const scoredIds = scored.map(({ college }) => college.collegeId);
-  const explained = scored[scoredIds.indexOf(explainedId)];
-  const items = holdsRows ? [] : withUnratedHeading(view);
+  const scoredIds = rows
+    .filter(isScored)
+    .map(({ college }) => college.collegeId);
 
   /** Sets a college against the one just above it, or the first against the second. */
   function openHeadToHead(collegeId) {
@@ -62,7 +64,7 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
 
   const scoreActions = [
     scoredIds.length > 1 &&
-      explained && {
+      scoredIds.includes(explainedId) && {
         label: 'Head to head',
         icon: 'compare-arrows',
         onPress: () => openHeadToHead(explainedId),
@@ -83,11 +85,9 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
         <RankingRow
           row={item}
           counted={counted}
-          category={view.category}
-          mismatch={view.mismatches.find(({ row }) => row === item)}
+          order={order}
           onExplain={setExplainedId}
           onRate={setGaps}
-          onPlan={(id) => requestAllowance('visitPlan') && setPlannedId(id)}
         />
       ) : (
         <GroupHeading {...item} style={styles.heading} />
@@ -98,36 +98,33 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
   const nothingToRank = (needsWeights || rows.length === 0) && (
     <NothingToRank needsWeights={needsWeights} onSetWeights={onSetWeights} />
   );
-  const firstPlace = !view.category && (
-    <FirstPlaceCard rows={rows} weights={view.weights} onOpen={setPair} />
+  const firstPlace = !order && (
+    <FirstPlace rows={rows} weights={view.weights} onOpen={setPair} />
   );
 
   const top = (
     <View style={[styles.column, styles.top]}>
       {header}
       {nothingToRank}
-      {!hasLargeText && firstPlace}
-      {scored.length > 0 && (
-        <RankingTools
-          view={view}
-          onHeadToHead={scored.length > 1 ? openHeadToHead : null}
-        />
+      {rows.length > 0 && (
+        <RankingTools view={view} onHeadToHead={openHeadToHead} />
       )}
+      {!hasLargeText && firstPlace}
     </View>
   );
 
-  const ruledOutToggle = ruledOutCount > 0 && (
+  const ruledOutToggle = ruledOut.length > 0 && (
     <Button
       mode="text"
       compact
-      onPress={() => view.setShowsRuledOut(!showsRuledOut)}
+      onPress={() => setShowsRuledOut(!showsRuledOut)}
       style={styles.toggle}
     >
-      {showsRuledOut ? 'Hide' : 'Show'} {ruledOutCount} Not Interested
+      {showsRuledOut ? 'Hide' : 'Show'} {ruledOut.length} Not Interested
     </Button>
   );
 
-  if (rows.length === 0 && !header) {
+  if (rows.length === 0 && !header && !showsRuledOut) {
     return (
       <Page>
         {nothingToRank}
@@ -136,7 +133,7 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
     );
   }
 
-  // In large text the card would fill the first screen, so it follows the rows.
+  // In large text the band would fill the first screen, so it follows the rows.
   const foot = (
     <View style={[styles.column, styles.foot]}>
       {ruledOutToggle}
@@ -147,31 +144,25 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
   return (
     <>
       <LongList
-        data={items}
+        data={holdsRows ? [] : itemsOf(view, showsRuledOut)}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         maintainVisibleContentPosition={STAY_PUT}
         ListHeaderComponent={top}
         ListFooterComponent={foot}
+        contentContainerStyle={toastRoom}
       />
       <ScoreSheet
         collegeId={explainedId}
-        standing={explained && { ...explained, scoredCount: scored.length }}
         visible={explainedId !== null}
         onClose={() => setExplainedId(null)}
         actions={scoreActions}
       />
       <HeadToHeadSheet
         pair={pair}
-        rows={scored}
         onChange={setPair}
         onClose={() => setPair(null)}
-      />
-      <PlanVisitSheet
-        visible={plannedId !== null}
-        collegeId={plannedId}
-        onClose={() => setPlannedId(null)}
       />
       <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
     </>
@@ -180,8 +171,8 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
 
 const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
-  top: { gap: SPACE.gap, paddingTop: SPACE.wide, paddingBottom: SPACE.tight },
-  heading: { marginTop: SPACE.gutter },
+  top: { gap: SPACE.tight, paddingTop: SPACE.tight },
+  heading: { marginTop: SPACE.wide },
   foot: { gap: SPACE.gap, paddingVertical: SPACE.wide },
   toggle: { alignSelf: 'center' },
 });

@@ -3,17 +3,34 @@ import { StyleSheet, View } from 'react-native';
 import ScorePill from '@/components/shared/score/ScorePill';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
-import { coverageText, standingText } from '@/core/ranking/wording';
+import { findMismatches } from '@/core/ranking/insights';
+import {
+  coverageText,
+  mismatchText,
+  standingText,
+} from '@/core/ranking/wording';
+import { useCanEdit } from '@/hooks/account/useUser';
 import { useCollege } from '@/hooks/colleges/useCollege';
-import { useFitScore } from '@/hooks/records/useRanking';
+import { useFitScore, useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import MissingRatings from './score/MissingRatings';
 import NoScoreYet from './score/NoScoreYet';
 import PointsTable from './score/PointsTable';
 
-function ScoreDetails({ collegeId, standing, onClose }) {
+/** It speaks to the student, so a parent doesn't get it. */
+function HeartAgainstScore({ row }) {
+  const mismatch = findMismatches(useRanking().rows).find(
+    (it) => it.row === row
+  );
+  return useCanEdit() && mismatch ? (
+    <Notice icon="lightbulb-outline">{mismatchText(mismatch)}</Notice>
+  ) : null;
+}
+
+function ScoreDetails({ collegeId, onClose }) {
   const fit = useFitScore(collegeId);
   const { row, counted, score } = fit;
 
@@ -22,21 +39,23 @@ function ScoreDetails({ collegeId, standing, onClose }) {
     open(href);
   }
 
-  if (score === null) return <NoScoreYet fit={fit} onLeave={leaveFor} />;
+  if (score === null)
+    return <NoScoreYet collegeId={collegeId} fit={fit} onLeave={leaveFor} />;
 
   return (
     <>
       <View style={styles.summary}>
-        <ScorePill score={score} variant="displaySmall" />
+        <ScorePill row={row} counted={counted} variant="displaySmall" />
         <View style={styles.words}>
           <Text variant="titleSmall">Fit Score, out of 100</Text>
           <Text variant="bodyMedium" tone="muted">
-            {[standingText(standing ?? fit), coverageText(row, counted)]
+            {[standingText(fit), coverageText(row, counted)]
               .filter(Boolean)
               .join(' · ')}
           </Text>
         </View>
       </View>
+      <HeartAgainstScore row={row} />
       <PointsTable row={row} counted={counted} onLeave={leaveFor} />
       <MissingRatings row={row} counted={counted} />
       <Text variant="bodySmall" tone="muted">
@@ -49,15 +68,9 @@ function ScoreDetails({ collegeId, standing, onClose }) {
 
 /**
  * Where a college's score came from. `actions`, each `{label, icon, onPress}`,
- * go at its foot. `standing` is its place in a list that counts Not Interested too.
+ * go at its foot.
  */
-export default function ScoreSheet({
-  collegeId,
-  standing,
-  visible,
-  onClose,
-  actions,
-}) {
+export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
   const college = useCollege(collegeId);
   const pinsActions = !useHasLargeText();
   const buttons = actions && (
@@ -83,11 +96,7 @@ export default function ScoreSheet({
       onClose={onClose}
       footer={pinsActions && buttons}
     >
-      <ScoreDetails
-        collegeId={collegeId}
-        standing={standing}
-        onClose={onClose}
-      />
+      <ScoreDetails collegeId={collegeId} onClose={onClose} />
       {!pinsActions && buttons}
     </Sheet>
   );

@@ -1,37 +1,27 @@
 import { useState } from 'react';
-import { findMismatches } from '@/core/ranking/insights';
-import { rankColleges, sortByCategory } from '@/core/ranking/rank';
-import { useCanEdit } from '@/hooks/account/useUser';
+import { inOrder, PRICE } from '@/core/ranking/order';
+import { useFamilyPrice } from '@/hooks/colleges/useFamilyPrice';
 import { useRanking } from '@/hooks/records/useRanking';
+import { useCatalogue } from '@/stores/catalogue';
 
-/** The ranking as the list shows it: sorted by score or by one category, with or without Not Interested. */
+/** The ranking as the list shows it: `listed` is its rows in the chosen `order`. */
 export function useRankingView() {
   const ranking = useRanking();
-  const canEdit = useCanEdit();
-  const { colleges, weights } = ranking;
-  const [chosenCategory, sortBy] = useState(null);
-  const [showsRuledOut, setShowsRuledOut] = useState(false);
+  const byId = useCatalogue((state) => state.byId);
+  const { priceFor } = useFamilyPrice();
+  const [chosen, setOrder] = useState(null);
 
-  const { rows } = showsRuledOut ? rankColleges(colleges, weights) : ranking;
-  const categories = weights
+  const categories = ranking.weights
     .filter(({ enabled }) => enabled)
     .map(({ category }) => category);
-  const canSort = !ranking.needsWeights && categories.includes(chosenCategory);
-  const category = canSort ? chosenCategory : null;
+  const order = [PRICE, ...categories].includes(chosen) ? chosen : null;
+  const priceOf = (id) => (byId[id] ? priceFor(byId[id]) : null);
 
   return {
-    needsWeights: ranking.needsWeights,
-    counted: ranking.counted,
-    weights,
-    rows,
-    sortedRows: category ? sortByCategory(rows, category) : rows,
-    // These speak to the student, so a parent doesn't get them.
-    mismatches: canEdit && !category ? findMismatches(rows) : [],
+    ...ranking,
+    listed: inOrder(ranking.rows, order, priceOf),
     categories,
-    category,
-    sortBy,
-    ruledOutCount: colleges.length - ranking.rows.length,
-    showsRuledOut,
-    setShowsRuledOut,
+    order,
+    setOrder,
   };
 }

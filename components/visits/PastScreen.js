@@ -16,6 +16,7 @@ import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useCatalogue } from '@/stores/catalogue';
 import { requestAllowance } from '@/stores/premium/allowance';
 import { useRecords } from '@/stores/records';
+import { useToastRoom } from '@/stores/ui/messages';
 import FoundNote from './FoundNote';
 import LogVisitSheet from './LogVisitSheet';
 
@@ -63,6 +64,7 @@ export default function PastScreen() {
       {!found && logButton}
     </View>
   );
+  const toastRoom = useToastRoom();
   const empty = found ? (
     <EmptyState
       icon="search-off"
@@ -108,6 +110,7 @@ export default function PastScreen() {
             </View>
           )}
           maintainVisibleContentPosition={STAY_PUT}
+          contentContainerStyle={toastRoom}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={summary}
         />

@@ -1,4 +1,4 @@
-import { cityAndState } from '../search/rowFigures.js';
+import { townsAmong } from '../namesakes.js';
 
 const SHORTENINGS = [
   [/^The /, ''],
@@ -16,16 +16,12 @@ const shorten = (name) =>
  * Colleges as a table's columns: `{id, name, shortName, series}`. Namesakes get
  * their town, and `series` numbers a college's line and marker.
  */
-export const columnsOf = (colleges) =>
-  colleges.map((college, series) => {
-    const hasNamesake = colleges.some(
-      ({ id, name }) => id !== college.id && name === college.name
-    );
-    const town = hasNamesake ? ` (${cityAndState(college)})` : '';
-    return {
-      id: college.id,
-      name: college.name + town,
-      shortName: shorten(college.name) + town,
-      series,
-    };
-  });
+export function columnsOf(colleges) {
+  const townOf = townsAmong(colleges);
+  return colleges.map((college, series) => ({
+    id: college.id,
+    name: college.name + townOf(college),
+    shortName: shorten(college.name) + townOf(college),
+    series,
+  }));
+}

@@ -1,4 +1,4 @@
-// Each function here words a result of `judgeFirstPlace`, and speaks of its leader.
+// Each function here words a result of `judgeFirstPlace`, and speaks of its leader and rival alone.
 import { countOf, listInWords } from '../words.js';
 import { isRatedAtBoth } from './headToHead.js';
 import { CLOSE_WEIGHT_CHANGE } from './insights.js';
@@ -6,13 +6,6 @@ import { sumOfTenths } from './tenths.js';
 import { categoryLabel, changeText } from './wording.js';
 
 const MOST_NAMED = 3;
-
-export function leadText({ leader, runnerUp, gap, tiedCount }) {
-  const { name } = runnerUp.college;
-  if (gap > 0) return `Leads ${name} by ${countOf(gap, 'point')}`;
-  const others = tiedCount > 2 ? ` and ${countOf(tiedCount - 2, 'other')}` : '';
-  return `Tied at ${leader.score} with ${name}${others}`;
-}
 
 /** The categories where the leader gains (`direction` 1) or loses (-1), largest first. */
 function namedEdges(edges, direction) {
@@ -36,30 +29,39 @@ function unratedText(edges) {
     : `Loses ${amount} to missing ratings`;
 }
 
-/** Why the first is first, as `{kind, text}` lines: 'ahead', 'behind' and 'unrated'. */
-export function leadReasons({ edges }) {
+/** Why one college is above another, from their `categoryEdges`, as sentences. */
+export function leadReasons(edges) {
   const [ahead, behind] = [namedEdges(edges, 1), namedEdges(edges, -1)];
   return [
-    { kind: 'ahead', text: ahead && `Ahead on ${ahead}` },
-    { kind: 'behind', text: behind && `Behind on ${behind}` },
-    { kind: 'unrated', text: unratedText(edges) },
-  ].filter(({ text }) => text);
+    ahead && `Ahead on ${ahead}`,
+    behind && `Behind on ${behind}`,
+    unratedText(edges),
+  ].filter(Boolean);
+}
+
+function leadText({ leader, rival, tiedCount }) {
+  const { name } = rival.college;
+  const gap = leader.score - rival.score;
+  if (gap > 0) return `It leads ${name} by ${countOf(gap, 'point')}`;
+  const others = tiedCount > 2 ? ` and ${countOf(tiedCount - 2, 'other')}` : '';
+  return `Tied at ${leader.score} with ${name}${others}`;
 }
 
 /** What could, or could not, change first place. */
-export function firmnessText({ verdict, leader, swap, unsettled }) {
+export function firmnessText(first) {
+  const { verdict, leader, rival, swap, unsettled } = first;
   if (swap) {
-    const { rival } = swap;
-    const effect = rival.score > swap.leader.score ? 'moves ahead' : 'ties it';
+    const effect =
+      swap.rival.score > swap.leader.score ? 'moves ahead' : 'ties it';
     return `${changeText(swap)} and ${rival.college.name} ${effect}.`;
   }
   if (verdict === 'unsettled') {
     const { college, low, high } = unsettled;
-    const subject = college === leader.college ? 'It' : college.name;
-    return `${subject} is only partly rated, and could land anywhere from ${low} to ${high}.`;
+    return college === leader.college
+      ? `${leadText(first)}, but is partly rated, and could land from ${low} to ${high}.`
+      : `${college.name} is partly rated, and could land from ${low} to ${high}.`;
   }
-  if (verdict === 'safe') {
-    return `It stays first if any one weight moves by up to ${CLOSE_WEIGHT_CHANGE}.`;
-  }
-  return 'A star or two either way could decide it.';
+  return verdict === 'safe'
+    ? `${leadText(first)}, and stays first if any one weight moves by up to ${CLOSE_WEIGHT_CHANGE}.`
+    : `${leadText(first)}. A star or two could decide it.`;
 }

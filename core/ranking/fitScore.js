@@ -57,6 +57,9 @@ export function scoreRange(
   };
 }
 
+export const isPartlyRated = (row, counted) =>
+  row?.ratedCount > 0 && row.ratedCount < counted.length;
+
 export const unratedCategories = (college, counted) =>
   counted
     .map(({ category }) => category)

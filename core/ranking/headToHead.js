@@ -1,6 +1,6 @@
 import { MAX_WEIGHT } from '../categories.js';
 import { countedWeights, fitScore, totalWeight } from './fitScore.js';
-import { byRank, isScored } from './rank.js';
+import { isScored } from './rank.js';
 import { averageStars } from './tally.js';
 import { inTenths } from './tenths.js';
 import { changeWeight } from './weights.js';
@@ -49,11 +49,10 @@ function changesOfSize(weights, size) {
 }
 
 /**
- * The smallest change to one weight that lists one of `rivals` above `leader`
- * with both still scored, or null. Of changes of one size, the most decisive.
+ * The smallest change to one weight after which one of `rivals` shows a score at
+ * least `lead` above `leader`'s, or null. Of changes of one size, the most decisive.
  */
-export function smallestSwap(leader, rivals, weights, maxSize = MAX_WEIGHT) {
-  const margin = (swap) => swap.rival.score - swap.leader.score;
+function smallestChange(lead, leader, rivals, weights, maxSize = MAX_WEIGHT) {
   for (let size = 1; size <= maxSize; size += 1) {
     let best = null;
     for (const change of changesOfSize(weights, size)) {
@@ -64,12 +63,16 @@ export function smallestSwap(leader, rivals, weights, maxSize = MAX_WEIGHT) {
       if (!isScored(overtaken)) continue;
       for (const { college } of rivals) {
         const rival = fitScore(college, counted);
-        if (byRank(rival, overtaken) > 0) continue;
-        const swap = { ...change, leader: overtaken, rival };
-        if (!best || margin(swap) > margin(best)) best = swap;
+        const margin = rival.score - overtaken.score;
+        if (isScored(rival) && margin >= lead && !(best?.margin >= margin))
+          best = { ...change, leader: overtaken, rival, margin };
       }
     }
     if (best) return best;
   }
   return null;
 }
+
+/** Each takes `(leader, rivals, weights, maxSize?)`. */
+export const smallestSwap = (...args) => smallestChange(1, ...args);
+export const smallestTie = (...args) => smallestChange(0, ...args);

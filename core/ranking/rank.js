@@ -1,6 +1,5 @@
 import { ascending } from '../order.js';
 import { countedWeights, fitScore } from './fitScore.js';
-import { averageStars } from './tally.js';
 
 /** Best first: the exact score, then more of the weight rated, then the name. */
 export function byRank(a, b) {
@@ -14,7 +13,7 @@ export function byRank(a, b) {
 }
 
 /** Numbers sorted rows 1, 2, 2, 4: rows of equal value share a place. */
-function numberPlaces(rows, valueOf) {
+export function numberPlaces(rows, valueOf) {
   let above = null;
   rows.forEach((row, index) => {
     const value = valueOf(row);
@@ -39,15 +38,6 @@ export function rankColleges(colleges, weights) {
     counted,
     rows: numberPlaces(rows, ({ score }) => score),
   };
-}
-
-/** The same rows by their stars in one category; equals keep their rank order. */
-export function sortByCategory(rows, category) {
-  const starsOf = ({ college }) => averageStars(college, category);
-  const sorted = rows
-    .map((row) => ({ ...row }))
-    .sort((a, b) => (starsOf(b) ?? 0) - (starsOf(a) ?? 0));
-  return numberPlaces(sorted, starsOf);
 }
 
 export const isScored = ({ score }) => score !== null;

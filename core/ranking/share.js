@@ -1,43 +1,70 @@
 import Papa from 'papaparse';
+import { formatMoney } from '../format.js';
 import { INTEREST_BY_ID } from '../interest.js';
-import { scoreRange } from './fitScore.js';
+import { isPartlyRated, scoreRange } from './fitScore.js';
+import { categoryOf, PRICE } from './order.js';
 import { isScored } from './rank.js';
 import { averageStars } from './tally.js';
-import { categoryLabel, coverageText, weightsText } from './wording.js';
+import {
+  categoryLabel,
+  coverageText,
+  orderText,
+  spokenStars,
+  unplacedText,
+  weightsText,
+} from './wording.js';
 
 // Papa's own pattern misses a formula that runs over several lines.
 const STARTS_A_FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 // Without it, Excel reads "Mayagüez" in the computer's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** The ranking as a message. It leaves out prices, which hint at family income. */
-export function rankingAsText({ rows, counted }) {
-  const scored = rows.filter(isScored).map((row) => {
+function titleOf(order) {
+  if (order === PRICE)
+    return 'Colleges by price, lowest first, with Fit Scores (out of 100)';
+  return order
+    ? `Colleges by ${categoryLabel(order)} stars, with Fit Scores (out of 100)`
+    : 'College ranking by Fit Score (out of 100)';
+}
+
+/**
+ * The `listed` rows as a message, in their `order`. `priceOf(collegeId)` gives
+ * `{amount, label}`, or nothing where prices are to be left out.
+ */
+export function rankingAsText({ listed, counted, order }, priceOf) {
+  const category = categoryOf(order);
+  const lineOf = (row) => {
+    const price = priceOf(row.college.collegeId);
     const remarks = [
+      category && spokenStars(averageStars(row.college, category)),
       row.tied && 'tied',
-      row.ratedCount < counted.length && coverageText(row, counted),
+      isPartlyRated(row, counted) && coverageText(row, counted),
+      Number.isFinite(price?.amount) &&
+        `${price.label}: ${formatMoney(price.amount)} a year`,
     ]
       .filter(Boolean)
       .join(', ');
-    return `${row.place}. ${row.college.name}: ${row.score}${remarks && ` (${remarks})`}`;
-  });
-  const unrated = rows
-    .filter((row) => !isScored(row))
-    .map(({ college }) => college.name);
+    return `${row.place}. ${row.college.name}: ${row.score ?? '—'}${remarks && ` (${remarks})`}`;
+  };
+  const placed = listed.filter(({ place }) => place !== null);
+  const rest = listed.slice(placed.length).map(({ college }) => college.name);
 
   return [
-    ['College ranking by Fit Score (out of 100)', ...scored].join('\n'),
-    unrated.length > 0 && `Not rated yet: ${unrated.join('; ')}`,
-    `Weights: ${weightsText(counted)}`,
+    [titleOf(order), ...placed.map(lineOf)].join('\n'),
+    rest.length > 0 && `${unplacedText(order)}: ${rest.join('; ')}`,
+    `Weights: ${weightsText(counted) || 'none set'}`,
   ]
     .filter(Boolean)
     .join('\n\n');
 }
 
-/** The ranking as a spreadsheet, with the stars and weights that make each score. */
-export function rankingAsCsv({ rows, counted }, priceOf) {
+/** The same as a spreadsheet, with the stars and weights that make each score. */
+export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
+  const columns = weights.filter(
+    (entry) => counted.includes(entry) || entry.category === order
+  );
   const fields = [
-    'Place',
+    order ? `Place (${orderText(order)})` : 'Place',
     'College',
     'Fit Score',
     'Lowest possible',
@@ -45,11 +72,11 @@ export function rankingAsCsv({ rows, counted }, priceOf) {
     'Interest',
     'Price per year',
     'Kind of price',
-    ...counted.map(
+    ...columns.map(
       ({ category, weight }) => `${categoryLabel(category)} (weight ${weight})`
     ),
   ];
-  const data = rows.map((row) => {
+  const data = listed.map((row) => {
     const { college } = row;
     const price = priceOf(college.collegeId);
     const range = isScored(row) ? scoreRange(row, counted) : {};
@@ -62,7 +89,7 @@ export function rankingAsCsv({ rows, counted }, priceOf) {
       INTEREST_BY_ID[college.status]?.label,
       price?.amount,
       price?.label,
-      ...counted.map(({ category }) => {
+      ...columns.map(({ category }) => {
         const stars = averageStars(college, category);
         return stars && Number(stars.toFixed(4));
       }),

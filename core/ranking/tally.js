@@ -1,4 +1,7 @@
+import { townsAmong } from '../namesakes.js';
 import { byStart, hasBegun } from '../visits/states.js';
+
+const UNKNOWN = { name: 'Unknown college' };
 
 const greatestDivisor = (a, b) => (b === 0n ? a : greatestDivisor(b, a % b));
 
@@ -20,19 +23,29 @@ function putOnOneScale(college) {
   college.scale = scale;
 }
 
+function giveNames(colleges, summaryOf) {
+  const summaries = colleges.map(
+    ({ collegeId }) => summaryOf(collegeId) ?? UNKNOWN
+  );
+  const townOf = townsAmong(summaries);
+  colleges.forEach((college, at) => {
+    college.name = summaries[at].name + townOf(summaries[at]);
+    college.sortName = college.name.toLowerCase();
+  });
+}
+
 /**
  * Every saved or visited college, with the stars of its completed visits summed
  * by category. Weights play no part, so one tally serves a whole slider drag.
  */
-export function tallyColleges({ listEntry, visit, rating }, catalogueName) {
+export function tallyColleges({ listEntry, visit, rating }, summaryOf) {
   const colleges = new Map();
   const collegeFor = (collegeId) => {
     if (!colleges.has(collegeId)) {
-      const name = catalogueName(collegeId) ?? 'Unknown college';
       colleges.set(collegeId, {
         collegeId,
-        name,
-        sortName: name.toLowerCase(),
+        name: '',
+        sortName: '',
         status: listEntry[collegeId]?.status ?? null,
         completedVisits: [],
         stars: {},
@@ -67,8 +80,10 @@ export function tallyColleges({ listEntry, visit, rating }, catalogueName) {
     }
   }
 
-  colleges.forEach(putOnOneScale);
-  return [...colleges.values()];
+  const tallied = [...colleges.values()];
+  tallied.forEach(putOnOneScale);
+  giveNames(tallied, summaryOf);
+  return tallied;
 }
 
 /** A college's average stars in one category, or null. For display only. */

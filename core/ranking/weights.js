@@ -41,6 +41,9 @@ export function weightsFromPriorities(weights, priorities) {
     if (position >= 0) {
       return { ...entry, enabled: true, weight: MAX_WEIGHT - position };
     }
-    return entry.enabled ? { ...entry, weight: BACKGROUND_WEIGHT } : entry;
+    // A weight of 0 was set on purpose.
+    return entry.enabled && entry.weight > 0
+      ? { ...entry, weight: BACKGROUND_WEIGHT }
+      : entry;
   });
 }

@@ -1,6 +1,7 @@
 import { CATEGORY_BY_ID } from '../categories.js';
 import { countOf } from '../words.js';
-import { scoreRange } from './fitScore.js';
+import { isPartlyRated } from './fitScore.js';
+import { PRICE } from './order.js';
 import { scoreInTenths } from './tenths.js';
 
 export const categoryLabel = (category) => CATEGORY_BY_ID[category].label;
@@ -28,29 +29,15 @@ export const changeText = ({ category, from, to }) =>
 
 export const unroundedText = (row) => pointsText(scoreInTenths(row));
 
-/** What the two scores would be after a swap. */
-export function swapOutcomeText({ leader, rival }) {
-  const { name } = rival.college;
-  if (rival.score > leader.score) {
-    return `${name} would lead, ${rival.score} to ${leader.score}.`;
-  }
-  const [above, below] = [rival, leader].map(unroundedText);
-  return above === below
-    ? `Both would score ${rival.score}, with ${name} listed first.`
-    : `${name} would edge ahead, ${above} to ${below} before rounding.`;
-}
+export const orderText = (order) =>
+  order === PRICE
+    ? 'Lowest price'
+    : `Best ${order ? categoryLabel(order) : 'fit'}`;
 
-/** For two rows that no single weight can swap: what that means, and what still could. */
-export function noSwapText(leader, rival, counted) {
-  const { name } = leader.college;
-  const standing =
-    scoreInTenths(leader) === scoreInTenths(rival)
-      ? `They are tied, and ${name} is listed first`
-      : `${name} stays ahead`;
-  const { low } = scoreRange(leader, counted);
-  const { high } = scoreRange(rival, counted);
-  const isOpen = high > low;
-  return `${standing} wherever you move any one weight.${isOpen ? ' Rating what’s missing could swap them.' : ''}`;
+/** What the colleges that an order can't place have in common. */
+export function unplacedText(order) {
+  if (order === PRICE) return 'No price for a whole year';
+  return order ? `No ${categoryLabel(order)} rating yet` : 'Not rated yet';
 }
 
 export function mismatchText({ kind, row }) {
@@ -68,6 +55,17 @@ export const standingText = ({ place, tied, scoredCount }) =>
 export function spokenScore({ needsWeights, score }) {
   if (needsWeights) return 'Fit Score: set weights';
   return score === null ? 'No Fit Score yet' : `Fit Score ${score}`;
+}
+
+/** A row's score, and how much of it is rated if not all is. The row may be missing. */
+export function spokenFit(row, counted) {
+  const score = spokenScore({
+    needsWeights: counted.length === 0,
+    score: row?.score ?? null,
+  });
+  return isPartlyRated(row, counted)
+    ? `${score}, ${coverageText(row, counted)}`
+    : score;
 }
 
 export const spokenStars = (stars) =>

@@ -16,7 +16,7 @@ function rememberLast(compute) {
 }
 
 const tally = rememberLast((listEntry, visit, rating, byId) =>
-  tallyColleges({ listEntry, visit, rating }, (id) => byId[id]?.name)
+  tallyColleges({ listEntry, visit, rating }, (id) => byId[id])
 );
 
 const rank = rememberLast((colleges, savedWeights) => {
@@ -30,6 +30,7 @@ const rank = rememberLast((colleges, savedWeights) => {
     ...ranking,
     weights,
     colleges,
+    ruledOut,
     scoredCount: ranking.rows.filter(isScored).length,
     rowByCollege: new Map(
       [...ranking.rows, ...ruledOut].map((row) => [row.college.collegeId, row])
@@ -46,8 +47,8 @@ export const currentRanking = () =>
 
 /**
  * `rows` are in rank order, each with `college.collegeId`, `score` (null if
- * unrated) and `place`. Not Interested colleges are only in `rowByCollege`, a
- * Map, where they have a score and no place.
+ * unrated) and `place`. Not Interested colleges are in `ruledOut`, with a
+ * score and no place. `rowByCollege` is a Map of both.
  */
 export function useRanking() {
   const byId = useCatalogue((state) => state.byId);

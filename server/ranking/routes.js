@@ -23,7 +23,7 @@ export default async function rankingRoutes(app) {
       const records = await recordsSeenBy(app.db, user, stored);
       const { byId } = await app.catalogue.current();
       const { needsWeights, rows } = rankColleges(
-        tallyColleges(records, (collegeId) => byId.get(collegeId)?.name),
+        tallyColleges(records, (collegeId) => byId.get(collegeId)),
         withDefaultWeights(records.weight)
       );
       return {

@@ -40,3 +40,11 @@ export function runComparison() {
   if (requestAllowance('comparison'))
     keep(KEPT.comparison, afterRun(comparison));
 }
+
+/** Fills the slots with these colleges and compares them. Returns whether the result is there to see. */
+export function compareThese(collegeIds) {
+  const wanted = { ...current(), collegeIds };
+  const isAllowed = hasResult(wanted) || requestAllowance('comparison');
+  if (isAllowed) keep(KEPT.comparison, afterRun(wanted));
+  return isAllowed;
+}

@@ -5,7 +5,9 @@ import {
   categoryEdges,
   smallestSwap,
 } from '../../../core/ranking/headToHead.js';
-import { changeText, noSwapText } from '../../../core/ranking/wording.js';
+import { describeSwap } from '../../../core/ranking/swapWording.js';
+import { changeWeight } from '../../../core/ranking/weights.js';
+import { changeText } from '../../../core/ranking/wording.js';
 import {
   anyVisits,
   anyWeights,
@@ -96,12 +98,14 @@ test('the edges add up to the exact gap, follow the stars, and mirror', () => {
 
 test('with no swap, a tie is not called a lead, and missing ratings are not called settled', () => {
   const textFor = (first, second) => {
-    const { leader, rival, counted, swap } = duelOf(
+    const weights = weightsOf({ academics: 5, dining: 5 });
+    const { rows } = rankingOf(
       { Aspen: ratedOnce(first), Birch: ratedOnce(second) },
-      weightsOf({ academics: 5, dining: 5 })
+      weights
     );
-    assert.equal(swap, null);
-    return noSwapText(leader, rival, counted);
+    const { change, detail } = describeSwap(rows[0], rows[1], rows, weights);
+    assert.equal(change, null);
+    return detail;
   };
   const fours = { academics: 4, dining: 4 };
   assert.match(textFor(fours, fours), /^They are tied, .* weight\.$/);
@@ -124,7 +128,10 @@ test('the swap is real and the smallest, by brute force', () => {
             other === entry ? { ...entry, weight: to } : other
           )
         );
-        if (rows[0].college.name === rival.college.name && rows[1].score) {
+        if (
+          rows[0].college.name === rival.college.name &&
+          rows[1].place === 2
+        ) {
           swaps.push({ ...entry, to, size: Math.abs(to - entry.weight) });
         }
       }
@@ -138,4 +145,51 @@ test('the swap is real and the smallest, by brute force', () => {
     assert.equal(found.size, Math.min(...swaps.map(({ size }) => size)));
   });
   assert.ok(swapsSeen > 100);
+});
+
+test('what a head to head says is what the student then sees', () => {
+  const seen = { swap: 0, tie: 0, breaks: 0, newLeader: 0 };
+  const college = anyVisits.map((visits) => ({ visits }));
+  const colleges = fc.record({
+    Aspen: college,
+    Birch: college,
+    Cedar: college,
+    Elm: college,
+  });
+  holds(colleges, anyWeights, fc.nat(2), (listed, weights, at) => {
+    const before = rankingOf(listed, weights).rows;
+    const [leader, rival] = before.slice(at);
+    fc.pre(rival.score !== null);
+    const { title, detail, change } = describeSwap(
+      leader,
+      rival,
+      before,
+      weights
+    );
+    fc.pre(change);
+
+    const { rows } = rankingOf(
+      listed,
+      changeWeight(weights, change.category, { weight: change.to })
+    );
+    const find = (among, row) =>
+      among.find((it) => it.college.name === row.college.name);
+    const [was, is] = [find(rows, leader), find(rows, rival)];
+    const effect = title.split(' ').at(-1);
+    seen[effect] += 1;
+    assert.equal(effect === 'breaks', leader.place === rival.place);
+    if (effect === 'tie') {
+      assert.equal(is.place, was.place);
+      assert.match(detail, new RegExp(`Both would score ${is.score}\\.`));
+    } else {
+      assert.ok(is.place < was.place);
+      assert.match(detail, new RegExp(`${is.score} to ${was.score}\\.`));
+    }
+    for (const row of rows.filter((it) => it !== was && it !== is)) {
+      const hasRisen = row.place === 1 && find(before, row).place !== 1;
+      assert.equal(detail.includes(row.college.name), hasRisen);
+      if (hasRisen) seen.newLeader += 1;
+    }
+  });
+  for (const [kind, count] of Object.entries(seen)) assert.ok(count > 0, kind);
 });

@@ -1,16 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   firmnessText,
   leadReasons,
-  leadText,
 } from '../../../core/ranking/firstPlaceWording.js';
+import { countedWeights } from '../../../core/ranking/fitScore.js';
+import { categoryEdges } from '../../../core/ranking/headToHead.js';
 import {
   findMismatches,
   judgeFirstPlace,
 } from '../../../core/ranking/insights.js';
 import { mismatchText, ordinal } from '../../../core/ranking/wording.js';
-import { rankingOf, ratedOnce } from '../../support/rankingProperties.js';
+import {
+  anyVisits,
+  anyWeights,
+  holds,
+  rankingOf,
+  ratedOnce,
+} from '../../support/rankingProperties.js';
 import { weightsOf } from '../../support/rankingRecords.js';
 
 const WEIGHTS = weightsOf({ academics: 10, dining: 5 });
@@ -25,8 +33,10 @@ function judge(...ratings) {
 }
 
 const why = (first) => [
-  leadText(first),
-  ...leadReasons(first).map(({ text }) => text),
+  firmnessText(first),
+  ...leadReasons(
+    categoryEdges(first.leader, first.rival, countedWeights(WEIGHTS))
+  ),
 ];
 
 test('one score is no contest', () => {
@@ -37,7 +47,7 @@ test('a clear lead is safe, and says where it comes from', () => {
   const first = judge({ academics: 5, dining: 4 }, { academics: 3, dining: 5 });
   assert.equal(first.verdict, 'safe');
   assert.deepEqual(why(first), [
-    'Leads Birch by 20 points',
+    'It leads Birch by 20 points, and stays first if any one weight moves by up to 2.',
     'Ahead on Academics',
     'Behind on Dining',
   ]);
@@ -49,7 +59,7 @@ test('a lead is close when a small change lifts any rival, not only the second',
     { academics: 5, dining: 1 },
     { academics: 3, dining: 5 }
   );
-  assert.equal(first.runnerUp.college.name, 'Birch');
+  assert.equal(first.rival.college.name, 'Cedar');
   assert.equal(first.verdict, 'close');
   assert.equal(
     firmnessText(first),
@@ -66,7 +76,7 @@ test('a lead that rests on one five-star rating is not called safe', () => {
 test('a college is never said to be ahead on what it has no rating in', () => {
   const first = judge({ dining: 5 }, { academics: 2, dining: 5 });
   assert.deepEqual(why(first), [
-    'Leads Birch by 40 points',
+    'It leads Birch by 40 points, but is partly rated, and could land from 47 to 100.',
     'Gains 40 points from missing ratings',
   ]);
 });
@@ -75,7 +85,7 @@ test('equal scores are tied', () => {
   const first = judge({ academics: 4, dining: 3 }, { academics: 3, dining: 5 });
   assert.equal(first.verdict, 'tied');
   assert.deepEqual(why(first), [
-    'Tied at 73 with Birch',
+    'Tied at 73 with Birch. A star or two could decide it.',
     'Ahead on Academics',
     'Behind on Dining',
   ]);
@@ -84,7 +94,9 @@ test('equal scores are tied', () => {
 test('a three-way tie says so, and no Like in it is called the best', () => {
   const stars = { academics: 4, dining: 4 };
   const first = judge(stars, stars, stars);
-  assert.deepEqual(why(first), ['Tied at 80 with Birch and 1 other']);
+  assert.deepEqual(why(first), [
+    'Tied at 80 with Birch and 1 other. A star or two could decide it.',
+  ]);
   assert.match(
     mismatchText({ kind: 'likeRanksFirst', row: first.leader }),
     /ties for first/
@@ -115,5 +127,20 @@ test('ordinals', () => {
   assert.equal(
     [1, 2, 3, 4, 11, 12, 13, 21, 102, 111].map(ordinal).join(' '),
     '1st 2nd 3rd 4th 11th 12th 13th 21st 102nd 111th'
+  );
+});
+
+test('the verdict on first place names no college but the one whose head to head it opens', () => {
+  const college = anyVisits.map((visits) => ({ visits }));
+  holds(
+    fc.record({ Aspen: college, Birch: college, Cedar: college }),
+    anyWeights,
+    (colleges, weights) => {
+      const first = judgeFirstPlace(rankingOf(colleges, weights).rows, weights);
+      fc.pre(first);
+      assert.deepEqual(firmnessText(first).match(/Aspen|Birch|Cedar/g), [
+        first.rival.college.name,
+      ]);
+    }
   );
 });

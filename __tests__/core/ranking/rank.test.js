@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { withDefaultWeights } from '../../../core/categories.js';
-import { rankColleges, sortByCategory } from '../../../core/ranking/rank.js';
+import { inOrder } from '../../../core/ranking/order.js';
+import { rankColleges } from '../../../core/ranking/rank.js';
 import { tallyColleges } from '../../../core/ranking/tally.js';
 import {
   changedWeights,
@@ -64,7 +65,7 @@ test('ranks saved and visited colleges, and ignores the ratings of a deleted vis
   });
   delete records.visit['visited-1'];
   const { rows } = rankColleges(
-    tallyColleges(records, String),
+    tallyColleges(records, (name) => ({ name })),
     withDefaultWeights()
   );
   assert.deepEqual(
@@ -86,7 +87,7 @@ test('sorts by one category without renumbering the ranking itself', () => {
     },
     weightsOf({ academics: 10, dining: 1 })
   );
-  assert.deepEqual(places(sortByCategory(rows, 'dining')), [
+  assert.deepEqual(places(inOrder(rows, 'dining')), [
     ['Cedar', 1],
     ['Birch', 2],
     ['Alder', 2],
@@ -121,6 +122,30 @@ test('three priorities outweigh the rest, and turn on an optional category', () 
       'facilities 4',
       'location 4',
       'value 10',
+    ]
+  );
+});
+
+test('picking a top three leaves a weight of 0 alone', () => {
+  const before = weightsOf({ academics: 5, dining: 0, housing: 5 });
+  const after = weightsFromPriorities(before, ['academics', 'value', 'safety']);
+  assert.equal(after.find(({ category }) => category === 'dining').weight, 0);
+});
+
+test('namesakes are told apart by their towns', () => {
+  const summaries = {
+    east: { name: 'St. Jude College', city: 'Annapolis', state: 'MD' },
+    west: { name: 'St. Jude College', city: 'Santa Fe', state: 'NM' },
+    other: { name: 'Birch', city: 'Akron', state: 'OH' },
+  };
+  const like = { status: 'like' };
+  const records = recordsOf({ east: like, west: like, other: like });
+  assert.deepEqual(
+    tallyColleges(records, (id) => summaries[id]).map(({ name }) => name),
+    [
+      'St. Jude College (Annapolis, MD)',
+      'St. Jude College (Santa Fe, NM)',
+      'Birch',
     ]
   );
 });

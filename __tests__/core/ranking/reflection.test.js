@@ -23,7 +23,7 @@ const records = recordsOf({
 records.visit['Aspen-0'].startedAt = '2026-06-01T15:00:00.000Z';
 records.visit['Aspen-1'].startedAt = '2026-03-01T15:00:00.000Z';
 records.reflection['Aspen-0:worry'] = { answer: 'The winters' };
-const colleges = tallyColleges(records, String);
+const colleges = tallyColleges(records, (name) => ({ name }));
 
 test('a draft sends only what it changes, and clears what it empties', () => {
   const edits = reflectionEdits(savedReflection(records, 'Aspen-0'), {

@@ -4,22 +4,31 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { placeText, spokenScore } from '@/core/ranking/wording';
+import { placeText, spokenFit } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { usePriceText } from '../usePriceText';
 
 /** One side of a head to head. Pressing it offers another college. */
-export default function Contender({ row, isAhead, isChoosing, onPress }) {
+export default function Contender({
+  row,
+  counted,
+  isAhead,
+  isChoosing,
+  onPress,
+}) {
   const { name } = row.college;
+  const price = usePriceText(row.college.collegeId);
   const isStacked = useHasLargeText();
   return (
     <Card
-      aria-label={`${name}, ${spokenScore(row)}, ${placeText(row)}. Change`}
+      aria-label={`${name}, ${spokenFit(row, counted)}, ${placeText(row)}. Change`}
+      accessibilityHint={price}
       aria-expanded={isChoosing}
       onPress={onPress}
       style={[styles.card, !isStacked && styles.half]}
     >
       <View style={styles.head}>
-        <ScorePill score={row.score} isTop={isAhead} />
+        <ScorePill row={row} counted={counted} isTop={isAhead} />
         <Icon
           name={isChoosing ? 'expand-less' : 'expand-more'}
           tone="primary"
@@ -29,7 +38,7 @@ export default function Contender({ row, isAhead, isChoosing, onPress }) {
         {name}
       </Text>
       <Text variant="bodySmall" tone="muted">
-        {placeText(row)}
+        {[placeText(row), price].filter(Boolean).join(' · ')}
       </Text>
     </Card>
   );

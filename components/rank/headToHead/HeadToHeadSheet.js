@@ -5,7 +5,9 @@ import Text from '@/components/ui/content/Text';
 import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
+import { leadReasons } from '@/core/ranking/firstPlaceWording';
 import { categoryEdges } from '@/core/ranking/headToHead';
+import { isScored } from '@/core/ranking/rank';
 import { unroundedText } from '@/core/ranking/wording';
 import { useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
@@ -15,7 +17,7 @@ import SwapCard from './SwapCard';
 
 const idOf = ({ college }) => college.collegeId;
 
-function Choices({ rows, chosen, onChoose }) {
+function Choices({ rows, counted, chosen, onChoose }) {
   return (
     <View
       role="radiogroup"
@@ -31,7 +33,7 @@ function Choices({ rows, chosen, onChoose }) {
             row === chosen ? 'radio-button-checked' : 'radio-button-unchecked'
           }
           title={row.college.name}
-          trailing={<ScorePill score={row.score} />}
+          trailing={<ScorePill row={row} counted={counted} />}
           onPress={() => onChoose(idOf(row))}
         />
       ))}
@@ -44,6 +46,8 @@ function Matchup({ contenders, rows, onChange }) {
   const [choosingSide, setChoosingSide] = useState(null);
   const isStacked = useHasLargeText();
   const [left, right] = contenders;
+  const edges = categoryEdges(left, right, counted);
+  const reasons = leadReasons(edges);
 
   function choose(collegeId) {
     onChange(
@@ -61,6 +65,7 @@ function Matchup({ contenders, rows, onChange }) {
           <Contender
             key={side}
             row={row}
+            counted={counted}
             isAhead={row.score > contenders[1 - side].score}
             isChoosing={side === choosingSide}
             onPress={() => setChoosingSide(side === choosingSide ? null : side)}
@@ -69,8 +74,13 @@ function Matchup({ contenders, rows, onChange }) {
       </View>
       {choosingSide === null ? (
         <>
+          {reasons.length > 0 && (
+            <Text variant="bodyMedium">
+              {left.college.name}: {reasons.join('. ')}.
+            </Text>
+          )}
           <EdgeBars
-            edges={categoryEdges(left, right, counted)}
+            edges={edges}
             names={contenders.map(({ college }) => college.name)}
           />
           <Text variant="bodySmall" tone="muted">
@@ -82,6 +92,7 @@ function Matchup({ contenders, rows, onChange }) {
       ) : (
         <Choices
           rows={rows.filter((row) => row !== contenders[1 - choosingSide])}
+          counted={counted}
           chosen={contenders[choosingSide]}
           onChoose={choose}
         />
@@ -90,8 +101,9 @@ function Matchup({ contenders, rows, onChange }) {
   );
 }
 
-/** Two of the scored `rows`, by the ids in `pair`, category by category. Null hides it. */
-export default function HeadToHeadSheet({ pair, rows, onChange, onClose }) {
+/** Two of the scored colleges, by the ids in `pair`, category by category. Null hides it. */
+export default function HeadToHeadSheet({ pair, onChange, onClose }) {
+  const rows = useRanking().rows.filter(isScored);
   const hasLargeText = useHasLargeText();
   const contenders = (pair ?? []).flatMap((collegeId) =>
     rows.filter((row) => idOf(row) === collegeId)

@@ -4,31 +4,21 @@ import { useWeightEditor } from '@/components/rank/weights/useWeightEditor';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
-import { countedWeights } from '@/core/ranking/fitScore';
-import { smallestSwap } from '@/core/ranking/headToHead';
 import { byRank } from '@/core/ranking/rank';
-import {
-  categoryLabel,
-  changeText,
-  noSwapText,
-  swapOutcomeText,
-} from '@/core/ranking/wording';
+import { describeSwap } from '@/core/ranking/swapWording';
+import { categoryLabel } from '@/core/ranking/wording';
+import { listInWords } from '@/core/words';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useRanking } from '@/hooks/records/useRanking';
 
-function describe({ tried, swap, leader, rival, weights }) {
-  if (tried) {
-    return [
-      `${categoryLabel(tried.category)} went from ${tried.from} to ${tried.to}`,
-      `${leader.college.name} moved up. The new weight stays unless you undo it.`,
-    ];
-  }
-  if (swap) {
-    return [`${changeText(swap)} and these two swap`, swapOutcomeText(swap)];
-  }
-  return [
-    'No single change would swap them',
-    noSwapText(leader, rival, countedWeights(weights)),
-  ];
+function describeTried({ category, from, to }, rows) {
+  const first = rows
+    .filter(({ place }) => place === 1)
+    .map(({ college }) => college.name);
+  return {
+    title: `${categoryLabel(category)} went from ${from} to ${to}`,
+    detail: `${listInWords(first)} ${first.length > 1 ? 'share' : 'holds'} first place. The new weight stays unless you undo it.`,
+  };
 }
 
 /** The smallest change to one weight that swaps two rows, to try and to undo. */
@@ -37,10 +27,15 @@ export default function SwapCard({ left, right }) {
   const editor = useWeightEditor();
   const [lastTried, setLastTried] = useState(null);
   const [leader, rival] = [left, right].sort(byRank);
-  const { weights } = editor;
-  const swap = smallestSwap(leader, [rival], weights);
+  const { rows, weights } = useRanking();
   const tried = editor.canUndo ? lastTried : null;
-  const [title, detail] = describe({ tried, swap, leader, rival, weights });
+  const {
+    title,
+    detail,
+    change: swap,
+  } = tried
+    ? describeTried(tried, rows)
+    : describeSwap(leader, rival, rows, weights);
 
   function trySwap() {
     setLastTried(swap);

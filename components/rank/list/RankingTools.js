@@ -6,66 +6,77 @@ import IconButton from '@/components/ui/controls/IconButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { CATEGORY_BY_ID } from '@/core/categories';
-import { categoryLabel } from '@/core/ranking/wording';
+import { PRICE } from '@/core/ranking/order';
+import { isScored } from '@/core/ranking/rank';
+import { orderText } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import DecideSheet from './DecideSheet';
 import ShareRankingSheet from './ShareRankingSheet';
 
-const BY_SCORE = { id: null, label: 'Fit Score', icon: 'leaderboard' };
+const OTHER_ORDERS = [
+  { id: null, label: 'Fit Score', icon: 'leaderboard' },
+  { id: PRICE, label: 'Price', icon: 'payments' },
+];
 
-/** Sort, head to head and share, for a `view` from useRankingView. */
+/** Sort, decide and share, for a `view` from useRankingView. */
 export default function RankingTools({ view, onHeadToHead }) {
-  const { category, categories, sortBy } = view;
+  const { order, categories, setOrder } = view;
   const canEdit = useCanEdit();
   const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState(null);
   const close = () => setOpenSheet(null);
-  const order = category ? `Best ${categoryLabel(category)}` : 'Best fit';
+  const scored = view.rows.filter(isScored);
+  const decide = {
+    icon: 'balance',
+    label: 'Decide',
+    onPress: () => setOpenSheet('decide'),
+  };
 
   return (
     <View style={styles.tools}>
       <Chip
-        label={order}
-        aria-label={`Sort: ${order}`}
+        label={orderText(order)}
+        aria-label={`Sort: ${orderText(order)}`}
         trailingIcon="expand-more"
-        selected={category !== null}
+        selected={order !== null}
         onPress={() => setOpenSheet('sort')}
       />
-      {onHeadToHead && hasLargeText && (
-        <IconButton
-          icon="compare-arrows"
-          label="Head to head"
-          onPress={onHeadToHead}
-        />
-      )}
-      {onHeadToHead && !hasLargeText && (
-        <Chip
-          label="Head to head"
-          icon="compare-arrows"
-          onPress={onHeadToHead}
-        />
-      )}
+      {scored.length > 1 &&
+        (hasLargeText ? <IconButton {...decide} /> : <Chip {...decide} />)}
       {canEdit && (
-        <IconButton
-          icon="share"
-          label="Share ranking"
-          onPress={() => setOpenSheet('share')}
-          style={styles.share}
-        />
+        <View style={styles.share}>
+          <IconButton
+            icon="share"
+            label="Share ranking"
+            onPress={() => setOpenSheet('share')}
+          />
+        </View>
       )}
       <Sheet visible={openSheet === 'sort'} title="Sort by" onClose={close}>
         <ChoiceRows
           label="Sort by"
-          options={[BY_SCORE, ...categories.map((id) => CATEGORY_BY_ID[id])]}
-          value={category}
+          options={[
+            ...OTHER_ORDERS,
+            ...(scored.length > 0
+              ? categories.map((id) => CATEGORY_BY_ID[id])
+              : []),
+          ]}
+          value={order}
           onChange={(id) => {
-            sortBy(id);
+            setOrder(id);
             close();
           }}
         />
       </Sheet>
+      <DecideSheet
+        scored={scored}
+        visible={openSheet === 'decide'}
+        onClose={close}
+        onHeadToHead={onHeadToHead}
+      />
       <ShareRankingSheet
-        ranking={view}
+        view={view}
         visible={openSheet === 'share'}
         onClose={close}
       />

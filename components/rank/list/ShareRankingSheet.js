@@ -11,7 +11,7 @@ import { shareText } from '@/lib/device/sharing/shareText';
 import { useCatalogue } from '@/stores/catalogue';
 import { showToast } from '@/stores/ui/messages';
 
-export default function ShareRankingSheet({ ranking, visible, onClose }) {
+export default function ShareRankingSheet({ view, visible, onClose }) {
   const byId = useCatalogue((state) => state.byId);
   const [aboutMe] = useAboutMe();
 
@@ -39,7 +39,7 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
           icon="chat-bubble-outline"
           title="As text"
           detail="Places, scores and weights, for a message"
-          onPress={() => finish(shareText(rankingAsText(ranking)))}
+          onPress={() => finish(shareText(rankingAsText(view, priceOf)))}
         />
         <Row
           icon="grid-on"
@@ -49,7 +49,7 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
             finish(
               shareFile(
                 'college-ranking.csv',
-                rankingAsCsv(ranking, priceOf),
+                rankingAsCsv(view, priceOf),
                 'text/csv'
               )
             )
@@ -57,7 +57,7 @@ export default function ShareRankingSheet({ ranking, visible, onClose }) {
         />
         <SwitchRow
           icon="lock-outline"
-          title="Put your prices in the spreadsheet"
+          title="Include your prices"
           detail="Private: they hint at your family’s income"
           value={hasPrices}
           onChange={setHasPrices}

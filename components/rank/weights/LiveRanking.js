@@ -14,7 +14,7 @@ const placesOf = (rows) =>
 
 /** A one-line-a-college ranking, with how far each has moved since it appeared. */
 export default function LiveRanking({ colleges, weights }) {
-  const rowHeight = 20 + 22 * useTextScale();
+  const rowHeight = 8 + 38 * useTextScale();
   const hasLargeText = useHasLargeText();
   const ranking = rankColleges(colleges, weights);
   const rows = ranking.rows.filter(isScored);
@@ -59,21 +59,20 @@ export default function LiveRanking({ colleges, weights }) {
         aria-label="Ranking"
         style={[READABLE_WIDTH, { height: rows.length * rowHeight }]}
       >
-        {rows
-          .slice(first, topIndex + inView + SPARE_ROWS)
-          .map(({ college, score, place, tied }, index) => (
-            <SlidingRow
-              key={college.collegeId}
-              top={(first + index) * rowHeight}
-              height={rowHeight}
-              name={college.name}
-              nameLines={hasLargeText ? 2 : 1}
-              score={score}
-              place={place}
-              tied={tied}
-              climb={(startingPlaces.get(college.collegeId) ?? place) - place}
-            />
-          ))}
+        {rows.slice(first, topIndex + inView + SPARE_ROWS).map((row, index) => (
+          <SlidingRow
+            key={row.college.collegeId}
+            top={(first + index) * rowHeight}
+            height={rowHeight}
+            row={row}
+            counted={ranking.counted}
+            nameLines={hasLargeText ? 2 : 1}
+            climb={
+              (startingPlaces.get(row.college.collegeId) ?? row.place) -
+              row.place
+            }
+          />
+        ))}
       </View>
     </ScrollView>
   );

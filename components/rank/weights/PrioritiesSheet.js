@@ -19,7 +19,8 @@ export default function PrioritiesSheet({ visible, onPick, onClose }) {
     setPicked(
       picked.includes(id)
         ? picked.filter((other) => other !== id)
-        : [...picked, id]
+        : // With three picked, a new pick takes the last one's place.
+          [...picked.slice(0, PRIORITY_COUNT - 1), id]
     );
 
   return (
@@ -45,7 +46,6 @@ export default function PrioritiesSheet({ visible, onPick, onClose }) {
               key={id}
               role="checkbox"
               aria-checked={position > 0}
-              disabled={position === 0 && left === 0}
               icon={icon}
               title={label}
               detail={covers}

@@ -8,7 +8,7 @@ import ScorePill from '@/components/shared/score/ScorePill';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
-import { placeText, spokenScore } from '@/core/ranking/wording';
+import { placeText, spokenFit } from '@/core/ranking/wording';
 import PlaceNumber from '../PlaceNumber';
 
 const SLIDE_MS = 240;
@@ -17,13 +17,12 @@ const SLIDE_MS = 240;
 export default function SlidingRow({
   top,
   height,
-  name,
+  row,
+  counted,
   nameLines,
-  score,
-  place,
-  tied,
   climb,
 }) {
+  const { place, college } = row;
   const { colors } = useTheme();
   const moved =
     climb === 0 ? '' : `, ${climb > 0 ? 'up' : 'down'} ${Math.abs(climb)}`;
@@ -39,7 +38,7 @@ export default function SlidingRow({
     <Animated.View
       accessible
       role="listitem"
-      aria-label={`${placeText({ place, tied })}, ${name}, ${spokenScore({ score })}${moved}`}
+      aria-label={`${placeText(row)}, ${college.name}, ${spokenFit(row, counted)}${moved}`}
       style={[
         styles.row,
         { height, backgroundColor: colors.background },
@@ -53,7 +52,7 @@ export default function SlidingRow({
         ellipsizeMode="middle"
         style={styles.name}
       >
-        {name}
+        {college.name}
       </Text>
       {climb !== 0 && (
         <View style={styles.climb}>
@@ -67,7 +66,12 @@ export default function SlidingRow({
           </Text>
         </View>
       )}
-      <ScorePill score={score} isTop={place === 1} variant="titleSmall" />
+      <ScorePill
+        row={row}
+        counted={counted}
+        isTop={place === 1}
+        variant="titleSmall"
+      />
     </Animated.View>
   );
 }

@@ -3,8 +3,6 @@ import ScorePill from './ScorePill';
 
 /** A college's score, "—" or "Set weights". It is read, not pressed. */
 export default function FitScoreBadge({ collegeId, variant }) {
-  const { score, needsWeights } = useFitScore(collegeId);
-  return (
-    <ScorePill score={score} needsWeights={needsWeights} variant={variant} />
-  );
+  const { row, counted } = useFitScore(collegeId);
+  return <ScorePill row={row} counted={counted} variant={variant} />;
 }

@@ -2,28 +2,38 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/content/Text';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
-import { scoreText } from '@/core/ranking/fitScore';
-import { spokenScore } from '@/core/ranking/wording';
+import { isPartlyRated, scoreText } from '@/core/ranking/fitScore';
+import { spokenFit } from '@/core/ranking/wording';
 
-/** How a Fit Score looks everywhere. `isTop` fills it, for first place. */
+/**
+ * How a Fit Score looks everywhere, for a `row` of the ranking (or none) under the
+ * `counted` weights. `isTop` fills it, for first place. One that rests on only
+ * some of the categories is outlined, and says how many.
+ */
 export default function ScorePill({
-  score,
-  needsWeights = false,
+  row,
+  counted,
   isTop = false,
   variant = 'titleMedium',
 }) {
   const { colors } = useTheme();
-  const scored = isTop
-    ? ['primary', 'onFill']
-    : ['primaryContainer', 'onPrimaryContainer'];
+  const score = row?.score ?? null;
+  const needsWeights = counted.length === 0;
+  const isPartial = isPartlyRated(row, counted);
+  const whole = isTop
+    ? [{ backgroundColor: colors.primary }, 'onFill']
+    : [{ backgroundColor: colors.primaryContainer }, 'onPrimaryContainer'];
+  const scored = isPartial
+    ? [[styles.partial, { borderColor: colors.primary }], 'primary']
+    : whole;
   // A dash on a fill would look like a minus button.
-  const [fill, tone] = score === null ? [null, 'muted'] : scored;
+  const [look, tone] = score === null ? [null, 'muted'] : scored;
   return (
     <View
       accessible
       role="img"
-      aria-label={spokenScore({ needsWeights, score })}
-      style={[styles.pill, fill && { backgroundColor: colors[fill] }]}
+      aria-label={spokenFit(row, counted)}
+      style={[styles.pill, look]}
     >
       <Text
         variant={needsWeights ? 'labelSmall' : variant}
@@ -32,6 +42,11 @@ export default function ScorePill({
       >
         {scoreText({ needsWeights, score })}
       </Text>
+      {isPartial && (
+        <Text variant="labelSmall" tone="muted">
+          {row.ratedCount} of {counted.length}
+        </Text>
+      )}
     </View>
   );
 }
@@ -45,6 +60,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gap,
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS.dense,
+  },
+  partial: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    paddingHorizontal: 5,
+    paddingVertical: 0,
   },
   figure: { fontVariant: ['tabular-nums'] },
 });
