@@ -24,7 +24,7 @@ const photosStored = async (page) =>
   (await everythingStored(page)).split('<image/jpeg>').length - 1;
 
 /** A student with a note and a photo, on a device that holds both. */
-async function studentWithNotes({ server, openDevice }) {
+async function studentWithNotes(server, openDevice) {
   const student = await server.signUp();
   const visit = await addVisit(student);
   await addNote(student, visit, { text: 'Synced words' });
@@ -43,10 +43,7 @@ test('signing out erases the account, but for unsent things that the user keeps'
   server,
   openDevice,
 }) => {
-  const { student, visit, page } = await studentWithNotes({
-    server,
-    openDevice,
-  });
+  const { student, visit, page } = await studentWithNotes(server, openDevice);
   await openVisit(page, server, visit, '?compose=photo');
   await page.route(/entries$|media$/, (route) => route.abort());
   await pickFromLibrary(page, 'Choose from library', [await photoBytes()]);
@@ -56,8 +53,9 @@ test('signing out erases the account, but for unsent things that the user keeps'
   await expect(feedEntries(page)).toHaveCount(4);
 
   await pressSignOut(page, server);
-  await expect(shown(page, '2 items not uploaded yet')).toBeVisible();
-  await expect(shown(page, '1 unsaved draft')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(
+    /2 items not uploaded yet.*1 unsaved draft/
+  );
   await expectAccessible(page);
   await button(page, 'Keep here and sign out').click();
   await expect(shown(page, 'This device is keeping')).toBeVisible();
@@ -85,10 +83,7 @@ test('Settings renews the code and password, and another device follows', async 
   server,
   openDevice,
 }) => {
-  const { student, page: other } = await studentWithNotes({
-    server,
-    openDevice,
-  });
+  const { student, page: other } = await studentWithNotes(server, openDevice);
   await button(other, 'Settings').click();
   await student.patch('/me', { displayName: 'Renamed' });
   await expect(row(other, 'Renamed')).toBeVisible();
@@ -121,10 +116,7 @@ test('a deletion whose reply is lost is told truly, here and on a second device'
   server,
   openDevice,
 }) => {
-  const { student, page: other } = await studentWithNotes({
-    server,
-    openDevice,
-  });
+  const { student, page: other } = await studentWithNotes(server, openDevice);
   const page = await openDevice(student);
   await page.route('**/me', async (route) => {
     if (route.request().method() !== 'DELETE') return route.continue();
@@ -148,10 +140,7 @@ test('the notes of an account that a restore lost move into a new one', async ({
   server,
   openDevice,
 }) => {
-  const { student, visit, page } = await studentWithNotes({
-    server,
-    openDevice,
-  });
+  const { student, visit, page } = await studentWithNotes(server, openDevice);
   // All that restoring an older backup does to this account.
   await server.app.db
     .deleteFrom('users')

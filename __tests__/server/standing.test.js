@@ -7,7 +7,7 @@ import { readConfig } from '../../server/config.js';
 import { connect, startFamily } from '../support/family.js';
 import { startKeyServer } from '../support/keyServer.js';
 import { clientFor, startServer } from '../support/server.js';
-import { succeeded } from '../support/visits.js';
+import { addVisit, succeeded } from '../support/visits.js';
 
 const provider = await startKeyServer();
 const server = await startServer({
@@ -40,6 +40,28 @@ test('an account is open, deleted, or unknown', async () => {
     appleGrantRemains: false,
   });
   assert.deepEqual(await standingOf(randomUUID()), { standing: 'unknown' });
+});
+
+test('a device is told that the server has all of its copy only if it does', async () => {
+  const student = await server.signUp();
+  const hasAll = async (cursor) => {
+    const question = { accountId: student.id, cursor };
+    return (await server.anonymous.post('/auth/standing', question)).body
+      .hasAll;
+  };
+  await addVisit(student);
+  const { cursor } = await succeeded(student.get('/sync'));
+  assert.equal(await hasAll(cursor), true);
+
+  // As a snapshot from before the visit would have it.
+  const { db } = server.app;
+  await db.deleteFrom('records').where('ownerId', '=', student.id).execute();
+  await db
+    .updateTable('users')
+    .set({ seq: 0 })
+    .where('id', '=', student.id)
+    .execute();
+  assert.equal(await hasAll(cursor), false);
 });
 
 test('deletion revokes Apple’s grant, or says that it remains', async (t) => {

@@ -8,6 +8,8 @@ const { createInstallation } = load('../support/installation.js');
 const { clientFor } = load('../support/server.js');
 const { signUpAt, spawnServer } = load('../support/serverProcess.js');
 
+const { addNote, addVisit } = load('../support/visits.js');
+
 const keychain = require('../support/native/secureStore');
 
 let installation, server, student;
@@ -48,11 +50,11 @@ async function signedIn() {
 const statusFor = async (token) =>
   (await clientFor(server.url, token).get('/sync')).status;
 
+const eventually = (check) => waitFor(check, { timeout: 90_000 });
+
 async function expectRevoked(token) {
-  await waitFor(
-    async () =>
-      expect(await keychain.getItemAsync('tokensToRevoke')).toBeNull(),
-    { timeout: 90_000 }
+  await eventually(async () =>
+    expect(await keychain.getItemAsync('tokensToRevoke')).toBeNull()
   );
   expect(await statusFor(token)).toBe(401);
   expect(await keychain.getItemAsync('token')).toBeNull();
@@ -93,4 +95,42 @@ test('a token left in the keychain by a removed app is revoked', async () => {
   newPhone();
   await launch({ isOnline: true });
   await expectRevoked(token);
+});
+
+test('a phone that the server signs out erases what is synced, and keeps its outbox', async () => {
+  const visit = await addVisit(student);
+  await addNote(student, visit, { text: 'Synced words' });
+  const { signInThrough, useAccount, token } = await signedIn();
+  const { openStorage, workspace, write } = require('@/stores/records');
+  const copies = require('@/stores/account/leftCopies');
+  setOnline(true);
+  await workspace().sync();
+
+  await clientFor(server.url, token).post('/auth/logout');
+  await write(require('@/lib/sync/operations/entries').addEntry, {
+    id: crypto.randomUUID(),
+    visitId: visit.id,
+    kind: 'note',
+    text: 'Unsent words',
+  });
+  await eventually(() => expect(useAccount.getState().user).toBeNull());
+  const stop = copies.watchLeftCopies();
+  await eventually(() =>
+    expect(copies.useLeftCopies.getState().copies).toMatchObject([
+      { standing: 'open', isEmpty: false },
+    ])
+  );
+  stop();
+  const { database } = await openStorage(student.id);
+  expect(await database.readAll('records')).toEqual({});
+  await database.close();
+
+  await signInThrough('/auth/login', student.credentials);
+  await workspace().sync();
+  const { entries } = (await student.get(`/visits/${visit.id}`)).body;
+  expect(entries.map(({ text }) => text)).toEqual([
+    'Synced words',
+    'Unsent words',
+  ]);
+  await require('@/stores/records').closeRecords();
 });

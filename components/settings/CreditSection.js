@@ -19,8 +19,8 @@ export default function CreditSection() {
         </Text>
       )}
       <Text variant="bodyMedium" tone="muted">
-        College Visit Tracker {Constants.expoConfig?.version} has no ads,
-        analytics or trackers.
+        College Visit Tracker {Constants.expoConfig?.version} has no ads, and no
+        analytics or trackers of its own.
       </Text>
       <PrivacyPolicyLink />
     </Section>

@@ -1,5 +1,6 @@
 // What an account leaves on a device, worked on while it is signed out.
 import { IN_ACCOUNT, isDraftKey, KEPT } from '@/constants/StoredKeys';
+import { photoKeyOf } from '@/core/records';
 import { createPhotos } from './photos';
 import { recoveryItems } from './recovery';
 
@@ -24,29 +25,27 @@ const isOnlyHere = (keptKey) => isDraftKey(keptKey) || keptKey === KEPT.aboutMe;
 /** Erases all that the server can give back. Unsent items and drafts stay, with their photos. */
 export async function eraseSynced({ database, files }) {
   const { records, items, kept, sync } = await readCopy({ database });
-  const sent = items.filter(({ status }) => status === 'sent');
   const toUpload = items
-    .filter((item) => item.photoField && !sent.includes(item))
+    .filter(({ photoField }) => photoField)
     .map(({ subject }) => subject);
 
   const photos = createPhotos({ files });
-  const synced = [
-    ...Object.values(records),
-    ...sent.flatMap(({ changes }) => changes),
-  ];
-  const names = await files.names();
-  const withPhotos = new Set(names.map((name) => name.split('.')[0]));
-  for (const { id } of synced) {
-    if (withPhotos.has(id) && !toUpload.includes(id)) await photos.remove(id);
+  for (const change of Object.values(records).filter(photoKeyOf)) {
+    if (!toUpload.includes(change.id)) await photos.remove(change.id);
   }
 
+  // No pull has confirmed these, and sending one twice is harmless.
+  const sentAgain = items
+    .filter(({ status }) => status === 'sent')
+    .map((item) => ({
+      collection: IN_ACCOUNT.outbox,
+      key: item.id,
+      value: { ...item, status: 'pending' },
+    }));
   await database.commit([
     ...removals(IN_ACCOUNT.records, Object.keys(records)),
     ...removals(IN_ACCOUNT.sync, Object.keys(sync)),
-    ...removals(
-      IN_ACCOUNT.outbox,
-      sent.map(({ id }) => id)
-    ),
+    ...sentAgain,
     ...removals(
       IN_ACCOUNT.kept,
       Object.keys(kept).filter((key) => !isOnlyHere(key))

@@ -36,7 +36,7 @@ export const privacyPolicy = (contact) => `<!doctype html>
 <ul>
 <li><strong>A parent whom you approve</strong> reads your list, visits, notes, photos, ratings and weights, until either of you ends the link. They never read your reflection answers or contacts, and read About me only if you share it. You see their name and email.</li>
 <li><strong>Whoever runs this server,</strong> and any hosting company that they use, can read what it stores. It is not end-to-end encrypted.</li>
-<li><strong>Apple or Google</strong> learns that you use this app if you sign in through them, and which area you look at on a phone’s map. Google’s card reader works on your phone and sends no picture or text, but may report its own usage to Google.</li>
+<li><strong>Apple or Google</strong> learns that you use this app if you sign in through them, and which area you look at on a phone’s map. Google’s card reader works on your phone and sends no picture or text, but may report its own usage, with your phone’s model and an identifier, to Google.</li>
 </ul>
 
 <h2>How long it is kept</h2>
@@ -45,7 +45,7 @@ export const privacyPolicy = (contact) => `<!doctype html>
 <h2>Your choices</h2>
 <ul>
 <li><strong>Settings → Export everything</strong> gives you a copy.</li>
-<li><strong>Settings → Delete account</strong> erases your account from the server at once. It keeps only a fingerprint of the account’s random id, to tell your other devices. Earlier backups hold your account until whoever runs the server deletes them.</li>
+<li><strong>Settings → Delete account</strong> removes your account from the server at once. It keeps only a fingerprint of the account’s random id, to tell your other devices. Earlier backups, and the logs of some databases, hold your account until they are deleted or overwritten.</li>
 <li>To withdraw Sign in with Apple yourself, open your Apple Account’s settings, choose Sign in with Apple, and remove this app.</li>
 <li>Camera, photos, location and notifications are optional, and can be turned off in your device’s settings.</li>
 </ul>

@@ -23,7 +23,7 @@ export default function AskBlock({ text, isTold }) {
           {isTold ? 'About me' : text}
         </Text>
         <Text variant="bodySmall" tone={TONE}>
-          {isTold ? text : 'Optional, and private to your account'}
+          {isTold ? text : 'Optional, and private unless you share it'}
         </Text>
       </View>
       <Icon name={isTold ? 'edit' : 'chevron-right'} tone={TONE} />

@@ -12,6 +12,7 @@ import { STATE_NAMES } from '@/core/usStates';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useFormOn } from '@/hooks/forms/useForm';
 import { useHasOpened } from '@/hooks/screen/useHasOpened';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { useAccount } from '@/stores/account/account';
 import {
   saveAboutMe,
@@ -40,6 +41,7 @@ function useOwnAboutMe() {
 }
 
 function AboutMeForm({ visible, onClose }) {
+  const isStacked = useHasLargeText();
   // Only the fields that were touched, so that the rest follow another device.
   const [edits, setEdits] = useState({});
   const form = useFormOn(
@@ -71,19 +73,19 @@ function AboutMeForm({ visible, onClose }) {
           onChange={(id) => form.setValue('incomeBracket', id)}
         />
       </View>
-      <View style={styles.scores}>
+      <View style={[styles.scores, isStacked && styles.stacked]}>
         <TextField
           label="SAT total"
           placeholder="400–1600"
           inputMode="numeric"
-          style={styles.score}
+          style={!isStacked && styles.score}
           {...form.field('sat')}
         />
         <TextField
           label="ACT composite"
           placeholder="1–36"
           inputMode="numeric"
-          style={styles.score}
+          style={!isStacked && styles.score}
           {...form.field('act')}
         />
       </View>
@@ -98,6 +100,7 @@ export default function AboutMeSheet(props) {
 }
 
 const styles = StyleSheet.create({
-  scores: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.wide },
-  score: { flexGrow: 1, flexBasis: 140 },
+  scores: { flexDirection: 'row', gap: SPACE.wide },
+  stacked: { flexDirection: 'column' },
+  score: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { inTurns } from '@/lib/inTurns';
 const SET_UP = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
   CREATE TABLE IF NOT EXISTS stored (
     collection TEXT NOT NULL,
     key TEXT NOT NULL,
