@@ -1,9 +1,17 @@
+import { Socket } from 'node:net';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { statementNameOf } from './prepared.js';
 
 // Batches run one at a time, so a connection that fell silent would hold up all.
 const BATCH_TIMEOUT_MS = 30_000;
+
+/** pg corks around each query. Uncorking late sends a turn's queries in one packet. */
+class GatheringSocket extends Socket {
+  uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
 
 /** The client that Kysely asks for, with statements kept under their names. */
 const keepingStatements = (client) => ({
@@ -20,6 +28,7 @@ export function postgresDialect(connectionString) {
     connectionString,
     connectionTimeoutMillis: 10_000,
     pipeline: true,
+    stream: () => new GatheringSocket(),
   });
   // A lost connection fails its query and is replaced. Unheard, it would end the process.
   const ignore = () => {};
