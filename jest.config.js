@@ -25,6 +25,9 @@ export default {
     '^@/(.*)$': '<rootDir>/$1',
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
+  transform: {
+    '\\.[jt]sx?$': '<rootDir>/__tests__/support/native/transformer.cjs',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,

@@ -9,10 +9,14 @@ export const useLaunch = create(() => ({ isReady: false, hasFailed: false }));
 const readPreferences = onceUnlessFailed(loadPreferences);
 const readAccount = onceUnlessFailed(resumeAccount);
 
+/** All that the app needs to sync, with or without a screen. */
+export const openLastAccount = () =>
+  Promise.all([readPreferences(), readAccount()]);
+
 /** Reads what the first screen needs from the device. Never waits on a network. */
 export async function launch() {
   try {
-    await Promise.all([readPreferences(), readAccount(), loadCatalogue()]);
+    await Promise.all([openLastAccount(), loadCatalogue()]);
     useLaunch.setState({ isReady: true, hasFailed: false });
   } catch (error) {
     console.error(error);

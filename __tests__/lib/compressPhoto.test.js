@@ -1,44 +1,22 @@
-import { ImageManipulator } from 'expo-image-manipulator';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '@/core/visits/entries';
 import { compressPhoto } from '@/lib/device/photos/compressPhoto';
-
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {},
-}));
-
-const unreleased = new Set();
-
-function held(object) {
-  unreleased.add(object);
-  return Object.assign(object, { release: () => unreleased.delete(object) });
-}
-
-// A square picture, whose uri is its edge.
-ImageManipulator.manipulate = (source) => {
-  let width = source.width ?? Number(source);
-  return held({
-    resize: (size) => (width = size.width),
-    async renderAsync() {
-      if (!width) throw new Error('Not a picture.');
-      const size = { width, height: width };
-      const saveAsync = async () => ({ ...size, uri: String(width) });
-      return held({ ...size, saveAsync });
-    },
-  });
-};
+import { cachedFiles, cachePicture } from '../support/native/disk';
+import { unreleased } from '../support/native/imageManipulator';
+import { newPicture, sizeOf } from '../support/native/pictures';
 
 afterEach(() => expect(unreleased.size).toBe(0));
+
+test('a file that is no picture leaves no bitmap held, and no copy', async () => {
+  const notes = cachePicture('ImagePicker', 'Not a picture');
+  await expect(compressPhoto(notes)).rejects.toBeDefined();
+  expect(cachedFiles()).toEqual([]);
+});
 
 test.each([
   [4032, MAX_PHOTO_EDGE, THUMBNAIL_EDGE],
   [100, 100, 100],
-])('a picture of %i px leaves no bitmap held', async (edge, full, small) => {
-  expect(await compressPhoto(String(edge))).toEqual({
-    full: String(full),
-    thumbnail: String(small),
-  });
+])('a picture %i px tall becomes %i and %i', async (height, ...edges) => {
+  const { full, thumbnail } = await compressPhoto(await newPicture(80, height));
+  const sizes = await Promise.all([full, thumbnail].map(sizeOf));
+  expect(sizes.map((size) => size.height)).toEqual(edges);
 });
-
-test('nor does a file that is no picture', () =>
-  expect(compressPhoto('notes.txt')).rejects.toThrow('Not a picture.'));

@@ -40,11 +40,15 @@ function openStorage(phone, run) {
     },
     files: {
       names: async () => [...files.keys()],
-      copyIn: keep,
+      moveIn: keep,
       write: keep,
       uri: async (name) => (files.has(name) ? `file:${name}` : null),
-      formPart: async (name) =>
-        files.has(name) ? new Blob([files.get(name)]) : null,
+      async asUpload(name) {
+        if (!files.has(name)) return null;
+        const data = new FormData();
+        data.append('file', new Blob([files.get(name)]));
+        return { data };
+      },
       remove: async (name) => void (run.isKilled || files.delete(name)),
     },
   };

@@ -7,6 +7,7 @@ import { watchGroupKeys } from '@/lib/device/screen/groupKeys';
 import { useAccount } from '@/stores/account/account';
 import { watchRevocations } from '@/stores/account/revocations';
 import { watchServerConfig } from '@/stores/account/serverConfig';
+import { askForUploadTurns } from '@/stores/backgroundUploads';
 import { watchCatalogue } from '@/stores/catalogue';
 import {
   announceLinks,
@@ -26,6 +27,7 @@ const startVisitsFromNotifications = () =>
 
 const FOR_ANY_USER = [
   watchSync,
+  askForUploadTurns,
   watchCatalogue,
   watchPremium,
   watchLiveUpdates,

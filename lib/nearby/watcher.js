@@ -1,13 +1,15 @@
 // Runs with or without a screen, so all that it knows is in the device's database.
+import { AppState } from 'react-native';
 import { ON_DEVICE } from '@/constants/StoredKeys';
 import {
   campusAt,
   chooseFences,
+  hasLeft,
   MAX_FENCES,
   promptText,
   shouldPrompt,
 } from '@/core/nearby';
-import { dayOf } from '@/core/visits/times';
+import { dayOf } from '@/core/timeZones';
 import { listenToFences, setFences } from '@/lib/device/presence/geofences';
 import {
   currentPosition,
@@ -22,6 +24,8 @@ const NOTHING = {
   campuses: [],
   notifies: false,
   prompted: {},
+  /** `{id, day}` of an arrival that there was no way to show. */
+  unseen: null,
   fenced: '',
   fencedAround: null,
 };
@@ -52,16 +56,33 @@ async function prompt(campus, state, save) {
   const today = dayOf(Date.now());
   if (!campus || !shouldPrompt(campus, state.prompted, today)) return;
   const notifies = state.notifies && (await Notifier.hasPermission());
-  // A prompt that nobody can see must not use up the day's one.
-  if (!notifies && !screen) return;
+  // Only a notification shows from the background, and only the screen in front.
+  const isSeen = AppState.currentState === 'background' ? notifies : screen;
+  if (!isSeen) return save({ unseen: { id: campus.id, day: today } });
 
-  await save({ prompted: { ...state.prompted, [campus.id]: today } });
+  await save({
+    prompted: { ...state.prompted, [campus.id]: today },
+    unseen: null,
+  });
   screen?.onArrive(campus);
   if (notifies) {
     await Notifier.schedule(promptText(campus), 'Tap to start the timer.', {
       collegeId: campus.id,
     });
   }
+}
+
+const campusById = (state, collegeId) =>
+  state.campuses.find(({ id }) => id === collegeId);
+
+/** Shows today's unseen prompt, unless the device is known to have left since. */
+async function promptUnseen(state, save, position) {
+  const campus = campusById(state, state.unseen?.id);
+  if (!campus) return;
+  const isDue =
+    state.unseen.day === dayOf(Date.now()) &&
+    !(position && hasLeft(campus, position));
+  await (isDue ? prompt(campus, state, save) : save({ unseen: null }));
 }
 
 /** Setting fences makes the system report each one, so they are set only on a change, or `anew`. */
@@ -89,12 +110,13 @@ const onMove = (position) =>
   });
 
 const onEnter = (collegeId) =>
-  withState((state, save) => {
-    const campus = state.campuses.find(({ id }) => id === collegeId);
-    return prompt(campus, state, save);
-  });
+  withState((state, save) => prompt(campusById(state, collegeId), state, save));
 
-const onExit = (collegeId) => screen?.onLeave(collegeId);
+const onExit = (collegeId) =>
+  withState(async (state, save) => {
+    screen?.onLeave(collegeId);
+    if (state.unseen?.id === collegeId) await save({ unseen: null });
+  });
 
 export const listenForArrivals = () =>
   listenToFences({ onEnter, onExit, onMove });
@@ -113,6 +135,7 @@ export async function watchCampuses(campuses, { notifies }) {
   const position = campuses.length > 0 && (await currentPosition());
   if (position) await onMove(position);
   await withState(async (state, save) => {
+    await promptUnseen(state, save, position);
     // Android drops fences when location is switched off, so each launch sets them.
     await refence(state, save, { anew: !hasSetFences });
     hasSetFences = true;

@@ -33,7 +33,7 @@ export function createPhotos({ api, files, keepsRecords }) {
     /** Keeps the result of compressPhoto for a record about to be written. */
     async keep(recordId, uris) {
       await Promise.all(
-        SIZES.map((size) => files.copyIn(nameOf(recordId, size), uris[size]))
+        SIZES.map((size) => files.moveIn(nameOf(recordId, size), uris[size]))
       );
     },
 
@@ -58,18 +58,15 @@ export function createPhotos({ api, files, keepsRecords }) {
 
     /** Resolves to the new media key. */
     async upload(recordId) {
-      const part = await files.formPart(nameOf(recordId, 'full'));
-      if (!part) {
+      const upload = await files.asUpload(nameOf(recordId, 'full'));
+      if (!upload) {
         const message = 'The photo is no longer on this device.';
         throw new ApiError(422, { error: 'photo_gone', message });
       }
-      const form = new FormData();
-      form.append('file', part);
       const { data } = await api.send({
         method: 'POST',
         url: '/media',
-        data: form,
-        headers: { 'Content-Type': 'multipart/form-data' },
+        ...upload,
         timeout: TRANSFER_TIMEOUT_MS,
       });
       return data.mediaKey;

@@ -12,4 +12,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-location', () => require('./location'));
 jest.mock('expo-task-manager', () => require('./taskManager'));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-background-task', () => require('./backgroundTask'));
+jest.mock('expo-sharing', () => require('./sharing'));
+jest.mock('expo-camera', () => require('./camera'));
+jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
+jest.mock('react-native/Libraries/AppState/AppState', () =>
+  require('./appState')
+);
 jest.mock('expo-widgets', () => require('./widgets'));

@@ -1,7 +1,17 @@
 const factoryState = () => ({
   /** How the user answers each request, and what has been granted so far. */
-  answers: { location: true, background: true, notifications: true },
-  granted: { location: false, background: false, notifications: false },
+  answers: {
+    location: true,
+    background: true,
+    notifications: true,
+    camera: true,
+  },
+  granted: {
+    location: false,
+    background: false,
+    notifications: false,
+    camera: false,
+  },
   coords: null,
   /** The options of each registered task, by name. */
   tasks: new Map(),
@@ -9,6 +19,10 @@ const factoryState = () => ({
   lastTap: null,
   activities: [],
   allowsActivities: true,
+  appState: 'active',
+  /** The kind of session of each upload, and each file handed to the share sheet. */
+  uploadSessions: [],
+  shared: [],
 });
 
 /** What the stand-in phone's system holds. It outlives jest.resetModules, as it would the app. */

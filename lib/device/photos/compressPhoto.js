@@ -1,5 +1,6 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '@/core/visits/entries';
+import { discardPicture } from './discardPicture';
 import { editPicture } from './editPicture';
 
 const asItIs = () => {};
@@ -16,12 +17,15 @@ function shrink({ width, height }, source, edge) {
   );
 }
 
-/** Temporary JPEGs of a picture, upright and never enlarged: `{full, thumbnail}`. */
+/**
+ * Replaces a temporary picture with two temporary JPEGs, upright and never
+ * enlarged: `{full, thumbnail}`.
+ */
 export async function compressPhoto(uri) {
   // Measured once decoded, because a camera's own figures ignore rotation.
   const full = await editPicture(uri, asItIs, (upright) =>
     shrink(upright, upright, MAX_PHOTO_EDGE)
-  );
+  ).finally(() => discardPicture(uri));
   const thumbnail = await shrink(full, full.uri, THUMBNAIL_EDGE);
   return { full: full.uri, thumbnail: thumbnail.uri };
 }

@@ -1,21 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError } from '@/lib/api/ApiError';
+import { fileToShare } from '@/lib/device/storage/temporaryFiles';
 
 /** Hands the user a file from the server. It streams to disk, however large. */
 export async function saveDownload({ api, token }, path, name, mimeType) {
   const file = await File.downloadFileAsync(
     api.baseUrl + path,
-    new File(Paths.cache, name),
+    fileToShare(name),
     { headers: { Authorization: `Bearer ${token}` }, idempotent: true }
   ).catch(() => {
     throw new ApiError(0);
   });
   await shareAsync(file.uri, { mimeType });
-}
-
-/** Removes the app's own copy, which another app may read until then. */
-export function forgetDownload(name) {
-  const file = new File(Paths.cache, name);
-  if (file.exists) file.delete();
 }

@@ -4,6 +4,3 @@ export async function saveDownload({ api }, path, name, mimeType) {
   const content = await api.get(path, { responseType: 'blob', timeout: 0 });
   await shareFile(name, content, mimeType);
 }
-
-/** A browser leaves the app no copy. */
-export function forgetDownload() {}

@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { clearTemporaryFiles } from './temporaryFiles';
+import { uploadFile } from './uploadFile';
 
 /**
  * An account's photos, by file name. The folder is looked up each time,
@@ -8,6 +10,8 @@ export function openPhotoFiles(accountId) {
   const folder = () => new Directory(Paths.document, 'photos', accountId);
   const fileNamed = (name) => new File(folder(), name);
   let isDestroyed = false;
+  // Whatever the last run was closed in the middle of.
+  clearTemporaryFiles();
 
   // A file takes its name only once whole, so a crash leaves no half photo.
   async function place(name, fill) {
@@ -19,29 +23,28 @@ export function openPhotoFiles(accountId) {
     await partial.move(fileNamed(name), { overwrite: true });
   }
 
-  async function uri(name) {
-    const file = fileNamed(name);
-    return file.exists ? file.uri : null;
-  }
-
   return {
-    uri,
+    async uri(name) {
+      const file = fileNamed(name);
+      return file.exists ? file.uri : null;
+    },
     names: async () =>
       folder().exists
         ? folder()
             .list()
             .map(({ name }) => name)
         : [],
-    copyIn: (name, source) =>
-      place(name, (file) => new File(source).copy(file, { overwrite: true })),
+    moveIn: (name, source) =>
+      place(name, (file) => new File(source).move(file, { overwrite: true })),
     write: (name, bytes) =>
       place(name, (file) => {
         file.create({ overwrite: true });
         file.write(bytes);
       }),
-    async formPart(name) {
-      const path = await uri(name);
-      return path && { uri: path, name, type: 'image/jpeg' };
+    /** The options of axios that send this file, or null if it is gone. */
+    async asUpload(name) {
+      const file = fileNamed(name);
+      return file.exists ? { adapter: uploadFile(file) } : null;
     },
     async remove(name) {
       const file = fileNamed(name);
@@ -49,6 +52,7 @@ export function openPhotoFiles(accountId) {
     },
     async destroy() {
       isDestroyed = true;
+      clearTemporaryFiles();
       if (folder().exists) folder().delete();
     },
   };

@@ -1,4 +1,6 @@
+import { toFormData } from 'axios';
 import { IN_ACCOUNT } from '@/constants/StoredKeys';
+import { discardPicture } from '@/lib/device/photos/discardPicture';
 
 const collection = IN_ACCOUNT.photos;
 
@@ -18,11 +20,16 @@ export function openPhotoFiles(accountId, database) {
       return objectUrls.get(name);
     },
     names: async () => Object.keys(await database.readAll(collection)),
-    copyIn: async (name, source) =>
-      store(name, await (await fetch(source)).blob()),
+    async moveIn(name, source) {
+      await store(name, await (await fetch(source)).blob());
+      discardPicture(source);
+    },
     write: (name, bytes) =>
       store(name, new Blob([bytes], { type: 'image/jpeg' })),
-    formPart: read,
+    async asUpload(name) {
+      const file = await read(name);
+      return file && { data: toFormData({ file }) };
+    },
     remove(name) {
       URL.revokeObjectURL(objectUrls.get(name));
       objectUrls.delete(name);
