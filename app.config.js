@@ -37,7 +37,10 @@ export default {
   web: { output: 'single', favicon: './assets/mark.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK doesn't launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-apple-authentication',
+    'expo-background-task',
     'expo-sqlite',
     'expo-font',
     'expo-image',
@@ -52,6 +55,7 @@ export default {
         cameraPermission: CAMERA_USE,
         microphonePermission: false,
         recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
       },
     ],
     [
@@ -69,7 +73,9 @@ export default {
           'Show where you are on the map, and notice when you reach a college.',
         locationAlwaysAndWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: LOCATION_USE,
-        motionUsagePermission: false,
+        // Never asked for, but App Store Connect refuses expo-location without it.
+        motionUsagePermission:
+          'Part of the location features that notice when you reach a college. The app doesn’t read or keep your motion.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
@@ -84,6 +90,7 @@ export default {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
+    './plugins/withMlKit.cjs',
     '@react-native-vector-icons/material-icons',
     '@react-native-vector-icons/material-design-icons',
   ],

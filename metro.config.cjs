@@ -1,10 +1,14 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const requireServerUrl = require('./plugins/requireServerUrl.cjs');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so launch pays only for the first screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (entries, build) => {
+  requireServerUrl(build);
+  // A module runs when it is first used, so launch pays only for the first screen.
+  return {
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  };
+};
 
 module.exports = config;
