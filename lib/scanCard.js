@@ -1,7 +1,7 @@
 import { readAtBestAngle } from '@/core/cards';
-import { discardPicture } from '@/lib/device/photos/discardPicture';
 import { recognizeLines } from '@/lib/device/photos/textRecognition';
 import { turnPhoto } from '@/lib/device/photos/turnPhoto';
+import { discardPicture } from '@/lib/device/storage/temporaryFiles';
 
 /**
  * Takes the result of compressPhoto. Resolves to `{card, photo}`, the photo turned

@@ -29,7 +29,7 @@ async function startBundle() {
 
 async function photographVisit() {
   const { startVisit } = require('@/stores/actions/visits');
-  const { addPhotos } = require('@/stores/actions/entries');
+  const { addPhotos } = require('@/stores/actions/photos');
   const visitId = await startVisit('sample-01');
   await addPhotos(visitId, [await takePicture()]);
   await settle();

@@ -40,6 +40,7 @@ function openStorage(phone, run) {
     },
     files: {
       names: async () => [...files.keys()],
+      copyIn: keep,
       moveIn: keep,
       write: keep,
       uri: async (name) => (files.has(name) ? `file:${name}` : null),

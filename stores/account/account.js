@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { ON_DEVICE, SECRETS } from '@/constants/StoredKeys';
 import { publicApi } from '@/lib/api/publicApi';
-import { forgetDownload } from '@/lib/device/sharing/saveDownload';
 import { readSecret, writeSecret } from '@/lib/device/storage/secrets';
+import { clearTemporaryFiles } from '@/lib/device/storage/temporaryFiles';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { setPreference } from '@/stores/preferences';
 import { offerUpgrade } from '@/stores/premium/upgrade';
@@ -13,8 +13,6 @@ import { revoke } from './revocations';
 /** `recoveryCode` stays until the user says that they have saved it. */
 export const useAccount = create(() => ({ user: null, recoveryCode: null }));
 
-export const EXPORT_NAME = 'college-visits.zip';
-
 async function storeUser(value) {
   const database = await deviceDatabase();
   await database.commit([
@@ -23,6 +21,8 @@ async function storeUser(value) {
 }
 
 async function enter({ user, token, recoveryCode = null }) {
+  // Whatever the app was last closed in the middle of.
+  clearTemporaryFiles();
   await openRecords(
     { user, token },
     { onUnauthorized: expire, onHeld: ({ limit }) => offerUpgrade(limit) }
@@ -35,7 +35,7 @@ async function leave(keeps = 'nothing') {
   const { user } = useAccount.getState();
   const erase = keeps === 'nothing' || Boolean(user?.isDemo);
   useAccount.setState({ user: null, recoveryCode: null });
-  forgetDownload(EXPORT_NAME);
+  clearTemporaryFiles();
   const leaving = Promise.all([
     closeRecords({ erase }),
     writeSecret(SECRETS.token, null),

@@ -2,9 +2,10 @@ import { countOf } from '@/core/words';
 import { saveDownload } from '@/lib/device/sharing/saveDownload';
 import { workspace } from '@/stores/records';
 import { showToast } from '@/stores/ui/messages';
-import { eraseAfter, EXPORT_NAME, updateUser, useAccount } from './account';
+import { eraseAfter, updateUser, useAccount } from './account';
 import { askStanding, useLeftCopies } from './leftCopies';
 
+const EXPORT_NAME = 'college-visits.zip';
 // The server answers only once it has removed every photo.
 const DELETION_TIMEOUT_MS = 5 * 60_000;
 

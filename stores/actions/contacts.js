@@ -3,6 +3,7 @@ import { contactFormValues, withCardRead } from '@/core/contacts';
 import { changedFields } from '@/core/records';
 import { newId } from '@/lib/device/newId';
 import { compressPhoto } from '@/lib/device/photos/compressPhoto';
+import { discardPicture } from '@/lib/device/storage/temporaryFiles';
 import { scanCard } from '@/lib/scanCard';
 import * as operations from '@/lib/sync/operations/contacts';
 import { requestAllowance } from '@/stores/premium/allowance';
@@ -47,6 +48,8 @@ export async function scanIntoDraft(college, uri) {
   } catch (error) {
     console.warn(error);
     return failure;
+  } finally {
+    discardPicture(uri);
   }
 }
 

@@ -4,6 +4,7 @@ import { DRAFTS } from '@/constants/StoredKeys';
 import { countOf } from '@/core/words';
 import { newId } from '@/lib/device/newId';
 import { compressPhoto } from '@/lib/device/photos/compressPhoto';
+import { discardPicture } from '@/lib/device/storage/temporaryFiles';
 import { currentTime, keep, useRecords, workspace } from '@/stores/records';
 import { showToast } from '@/stores/ui/messages';
 import { addEntry } from './entries';
@@ -97,7 +98,9 @@ export async function addPhotos(visitId, uris) {
   const uriById = Object.fromEntries(
     waiting.map((id, index) => [id, uris[index]])
   );
-  return finish(batch, opened, uriById);
+  return finish(batch, opened, uriById).finally(() =>
+    uris.forEach(discardPicture)
+  );
 }
 
 export function retryPhotos(batch) {

@@ -40,6 +40,9 @@ export class File extends Entry {
   write(content) {
     fs.writeFileSync(this.path, content);
   }
+  async copy(target) {
+    fs.copyFileSync(this.path, target.path);
+  }
   async upload(url, { fieldName, mimeType, headers, sessionType, signal }) {
     system.uploadSessions.push(sessionType);
     const form = new nodeGlobals.FormData();

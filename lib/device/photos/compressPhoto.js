@@ -1,6 +1,5 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import { MAX_PHOTO_EDGE, THUMBNAIL_EDGE } from '@/core/visits/entries';
-import { discardPicture } from './discardPicture';
 import { editPicture } from './editPicture';
 
 const asItIs = () => {};
@@ -17,15 +16,12 @@ function shrink({ width, height }, source, edge) {
   );
 }
 
-/**
- * Replaces a temporary picture with two temporary JPEGs, upright and never
- * enlarged: `{full, thumbnail}`.
- */
+/** Temporary JPEGs of a picture, upright and never enlarged: `{full, thumbnail}`. */
 export async function compressPhoto(uri) {
   // Measured once decoded, because a camera's own figures ignore rotation.
   const full = await editPicture(uri, asItIs, (upright) =>
     shrink(upright, upright, MAX_PHOTO_EDGE)
-  ).finally(() => discardPicture(uri));
+  );
   const thumbnail = await shrink(full, full.uri, THUMBNAIL_EDGE);
   return { full: full.uri, thumbnail: thumbnail.uri };
 }

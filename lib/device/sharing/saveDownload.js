@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError } from '@/lib/api/ApiError';
-import { fileToShare } from '@/lib/device/storage/temporaryFiles';
+import { fileToShare } from './fileToShare';
 
 /** Hands the user a file from the server. It streams to disk, however large. */
 export async function saveDownload({ api, token }, path, name, mimeType) {

@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { fileToShare } from '@/lib/device/storage/temporaryFiles';
+import { fileToShare } from './fileToShare';
 
 /** Hands the user a file. `content` is text or a Uint8Array. */
 export async function shareFile(name, content, mimeType) {

@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { clearTemporaryFiles } from './temporaryFiles';
 import { uploadFile } from './uploadFile';
 
 /**
@@ -10,8 +9,6 @@ export function openPhotoFiles(accountId) {
   const folder = () => new Directory(Paths.document, 'photos', accountId);
   const fileNamed = (name) => new File(folder(), name);
   let isDestroyed = false;
-  // Whatever the last run was closed in the middle of.
-  clearTemporaryFiles();
 
   // A file takes its name only once whole, so a crash leaves no half photo.
   async function place(name, fill) {
@@ -34,6 +31,8 @@ export function openPhotoFiles(accountId) {
             .list()
             .map(({ name }) => name)
         : [],
+    copyIn: (name, source) =>
+      place(name, (file) => new File(source).copy(file, { overwrite: true })),
     moveIn: (name, source) =>
       place(name, (file) => new File(source).move(file, { overwrite: true })),
     write: (name, bytes) =>
@@ -52,7 +51,6 @@ export function openPhotoFiles(accountId) {
     },
     async destroy() {
       isDestroyed = true;
-      clearTemporaryFiles();
       if (folder().exists) folder().delete();
     },
   };

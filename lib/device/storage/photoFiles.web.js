@@ -1,6 +1,6 @@
 import { toFormData } from 'axios';
 import { IN_ACCOUNT } from '@/constants/StoredKeys';
-import { discardPicture } from '@/lib/device/photos/discardPicture';
+import { discardPicture } from './temporaryFiles';
 
 const collection = IN_ACCOUNT.photos;
 
@@ -9,6 +9,8 @@ export function openPhotoFiles(accountId, database) {
   const objectUrls = new Map();
   const read = async (key) => (await database.read(collection, key)) ?? null;
   const store = (key, value) => database.commit([{ collection, key, value }]);
+  const copyIn = async (name, source) =>
+    store(name, await (await fetch(source)).blob());
 
   return {
     async uri(name) {
@@ -20,8 +22,9 @@ export function openPhotoFiles(accountId, database) {
       return objectUrls.get(name);
     },
     names: async () => Object.keys(await database.readAll(collection)),
+    copyIn,
     async moveIn(name, source) {
-      await store(name, await (await fetch(source)).blob());
+      await copyIn(name, source);
       discardPicture(source);
     },
     write: (name, bytes) =>

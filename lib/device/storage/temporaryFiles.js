@@ -1,11 +1,11 @@
 // The cache outlives a photo's deletion and an account's, so nothing is left in it.
 import { Directory, File, Paths } from 'expo-file-system';
+import { SHARED_FOLDER } from '@/lib/device/sharing/fileToShare';
 
-const SHARED = 'Shared';
 // Where expo-camera, expo-image-picker and expo-image-manipulator write.
-const FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', SHARED];
+const PICTURE_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
-export function removeTemporary(entry) {
+function remove(entry) {
   try {
     if (entry.exists) entry.delete();
   } catch (error) {
@@ -14,13 +14,11 @@ export function removeTemporary(entry) {
   }
 }
 
-/** A place for a file that another app may read until the next clearing. */
-export function fileToShare(name) {
-  const folder = new Directory(Paths.cache, SHARED);
-  folder.create({ intermediates: true, idempotent: true });
-  return new File(folder, name);
-}
+/** Removes a picture that the camera, the library's picker or an edit made for us. */
+export const discardPicture = (uri) => remove(new File(uri));
 
 export function clearTemporaryFiles() {
-  for (const name of FOLDERS) removeTemporary(new Directory(Paths.cache, name));
+  for (const name of [...PICTURE_FOLDERS, SHARED_FOLDER]) {
+    remove(new Directory(Paths.cache, name));
+  }
 }
