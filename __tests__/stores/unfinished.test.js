@@ -21,7 +21,7 @@ import {
   workspace,
 } from '@/stores/records';
 import { useMessages } from '@/stores/ui/messages';
-import { disk } from '../support/native/disk';
+import { cachePicture, disk } from '../support/native/disk';
 
 jest.mock('@/lib/device/photos/compressPhoto', () => ({
   compressPhoto: jest.fn(),
@@ -35,7 +35,9 @@ const stranded = () =>
     text,
     reason,
   ]);
-const shrink = async (uri) => ({ full: uri, thumbnail: uri });
+const copyOf = (uri) =>
+  cachePicture('ImageManipulator', fs.readFileSync(uri.replace('file://', '')));
+const shrink = async (uri) => ({ full: copyOf(uri), thumbnail: copyOf(uri) });
 const copies = async () =>
   (await workspace().files.names()).filter((name) => name.includes('chosen'));
 
