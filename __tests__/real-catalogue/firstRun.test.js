@@ -53,7 +53,7 @@ async function firstRun(t, replies) {
   const { meta, college, allColleges } = await current();
   assert.equal(meta.sample, false, said);
   const broken = brokenRules(allColleges(), meta, familiesAt);
-  // Fall 2026's table has no year for degrees, which show the release's date.
+  // The 2026 releases have no known year for degrees, which show the release's date.
   const cases = Object.values(broken).flat();
   assert.deepEqual(
     cases.filter((one) => !one.endsWith('fieldShares')),

@@ -39,7 +39,12 @@ const FALL_2026 = {
 
 /** By the stamp in the file's name, MMDDYYYY. A group left out shows that date. */
 const STAMPED = {
-  '06102026': { ...yearsOfAnnualFile(2024), ...OUTCOMES_OF_2021 },
+  '06102026': {
+    ...yearsOfAnnualFile(2024),
+    ...OUTCOMES_OF_2021,
+    // Its shares of degrees don't match the 2023–24 completions.
+    degrees: null,
+  },
   10152026: FALL_2026,
   11022026: FALL_2026,
 };

@@ -11,8 +11,9 @@ const FEWEST_TO_MISS = 5;
 const LEAST_SHARE_KEPT = 0.5;
 const MOST_NAMED = 12;
 
-// These come and go with which file is the newer, and nothing is lost.
-const STAND_INS = [
+// These come and go between imports with nothing lost.
+const PASSING = [
+  'closed',
   'costs.roomBoardWithFamily',
   'costs.earlierWithFamily',
   'campus.placedByZip',
@@ -30,7 +31,7 @@ const isReported = (value) =>
 /** Each figure that most colleges have lost, as "hsi (604 colleges to 0)". */
 function lostFigures(pairs) {
   return FIGURE_PATHS.map((path) => path.join('.'))
-    .filter((path) => !STAND_INS.includes(path))
+    .filter((path) => !PASSING.includes(path))
     .flatMap((path) => {
       const [before, after] = ['before', 'after'].map(
         (when) =>

@@ -5,6 +5,7 @@ import { withUnsentEdits } from '@/lib/sync/operations/aboutMe';
 import { nextToSend } from '@/lib/sync/outboxRules';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
 import { updateUser, useAccount } from '@/stores/account/account';
+import { useCatalogue } from '@/stores/catalogue';
 import { onReconnect } from '@/stores/connection';
 import { keep, useRecords, workspace } from '@/stores/records';
 import { selectLedger } from './allowance';
@@ -13,12 +14,16 @@ import { closeUpgrade, useUpgrade } from './upgrade';
 
 const isDrained = ({ items }) => !nextToSend(items, () => false);
 
+const hasRealColleges = ({ meta }) => meta?.sample === false;
+
 /** Adds what the device's own records use. On a parent's they are a student's. */
 function keepLedger(ledger, recordsBefore) {
   const state = useRecords.getState();
   const followed =
     useAccount.getState().user?.role === 'student'
-      ? followRecords(ledger, recordsBefore ?? state.records, state.records)
+      ? followRecords(ledger, recordsBefore ?? state.records, state.records, {
+          hasRealColleges: hasRealColleges(useCatalogue.getState()),
+        })
       : ledger;
   if (followed !== selectLedger(state)) keep(KEPT.ledger, followed);
 }
@@ -72,6 +77,10 @@ export function watchPremium() {
     onReconnect(refresh.run),
     // Premium may have been granted, or have lapsed, since we last asked.
     useUpgrade.subscribe(({ offer }) => offer && refresh.run()),
+    useCatalogue.subscribe((now, before) => {
+      if (hasRealColleges(now) !== hasRealColleges(before))
+        keepLedger(selectLedger(useRecords.getState()));
+    }),
     useRecords.subscribe((now, before) => {
       const { visit, contact } = before.records;
       if (now.records.visit !== visit || now.records.contact !== contact) {
