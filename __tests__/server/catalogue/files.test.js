@@ -60,6 +60,9 @@ describe('the same colleges come from', () => {
       'a.zip',
       toZip({ 'a.csv': utf16(CSV).swap16() })
     ),
+    'ids saved as decimals': asScorecard(
+      ROWS.map((row) => ({ ...row, UNITID: `${row.UNITID}.0` }))
+    ),
     'decomposed accents': asScorecard(CSV.normalize('NFD')),
     'a folder with other files in it': {
       'codes.csv': 'code,label\n1,Yes\n',

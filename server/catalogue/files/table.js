@@ -57,7 +57,9 @@ function addRow(table, header, cells) {
       `it has ${cells.length} of ${header.length} columns, so ${cause}`
     );
   }
-  const cellOf = (name) => cleanCell(cells[header.indexOf(name)]);
+  // Data tools save an id as a number, such as 100654.0.
+  const cellOf = (name) =>
+    cleanCell(cells[header.indexOf(name)]).replace(/\.0$/, '');
   const unitId = cellOf('UNITID');
   if (!UNITID.test(unitId))
     throw new Error(`UNITID ${quoted(unitId)} is not a college's id`);
