@@ -10,8 +10,9 @@ import IconButton from '@/components/ui/controls/IconButton';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { INTERESTS } from '@/core/interest';
+import { useCatalogue } from '@/stores/catalogue';
 import { visitStanding } from '@/core/list';
-import { cityAndState, priceFigure } from '@/core/search/rowFigures';
+import { cityAndState, goneLabel, priceFigure } from '@/core/search/rowFigures';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useReadAhead } from '@/hooks/colleges/useCollege';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
@@ -29,6 +30,7 @@ const asScreenReaderAction = ({ id, label }) => ({
 function Facts({ college }) {
   const [aboutMe] = useAboutMe();
   const standing = visitStanding(useRecordsOf('visit'), college.id);
+  const meta = useCatalogue((state) => state.meta);
   const price = priceFigure(college, { aboutMe });
   return (
     <View style={styles.facts}>
@@ -36,12 +38,18 @@ function Facts({ college }) {
       <Text variant="bodyMedium" tone="muted">
         {cityAndState(college)}
       </Text>
-      {price.text && (
-        <Text variant="bodyMedium" tone="muted">
-          <Text variant="labelMedium">{price.text}</Text> {price.label}
-        </Text>
+      <Text variant="bodyMedium" tone="muted">
+        {price.text ? (
+          <>
+            <Text variant="labelMedium">{price.text}</Text> {price.label}
+          </>
+        ) : (
+          'Net price not reported'
+        )}
+      </Text>
+      {college.closed && (
+        <Tag icon="block" label={goneLabel(college, meta)} style={styles.tag} />
       )}
-      {college.closed && <Tag icon="block" label="Closed" style={styles.tag} />}
       {standing && <Tag {...standing} style={styles.tag} />}
     </View>
   );
