@@ -1,4 +1,4 @@
-import { button, expectAccessible, shown } from './support/app.js';
+import { button, expectAccessible, shown, signIn } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const rows = (page) =>
@@ -78,4 +78,27 @@ test('filters count, show as chips, sort and clear', async ({
   await expect(shown(page, 'Your filters hide 1 match')).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(rows(page)).toContainText(['Quillon Institute of Technology']);
+});
+
+test('a filter whose figure has vanished says so', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await page.route(/\/catalogue(\?.*)?$/, async (route) => {
+    const response = await route.fetch();
+    if (!response.ok()) return route.fulfill({ response });
+    const json = await response.json();
+    json.columns.hsi = json.columns.hsi.map((piece) =>
+      piece.replace(/true|false/g, 'null')
+    );
+    return route.fulfill({ response, json });
+  });
+  await signIn(page, server, await server.signUp());
+  await button(page, 'Filters').click();
+  await page.getByRole('switch', { name: 'Hispanic-serving' }).click();
+  await button(page, 'Show 0 colleges').click();
+  await expect(shown(page, 'This filter has no data')).toBeVisible();
+  await button(page, 'Remove this filter').click();
+  await expect(rows(page).first()).toBeVisible();
 });

@@ -10,7 +10,6 @@ import IconButton from '@/components/ui/controls/IconButton';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { INTERESTS } from '@/core/interest';
-import { useCatalogue } from '@/stores/catalogue';
 import { visitStanding } from '@/core/list';
 import { cityAndState, goneLabel, priceFigure } from '@/core/search/rowFigures';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
@@ -18,6 +17,7 @@ import { useReadAhead } from '@/hooks/colleges/useCollege';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { refile } from '@/stores/actions/list';
+import { useCatalogue } from '@/stores/catalogue';
 import SwipeActions from './SwipeActions';
 
 const REMOVE = { id: 'remove', label: 'Remove', icon: 'delete-outline' };

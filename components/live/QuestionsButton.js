@@ -22,7 +22,7 @@ function QuestionRows({ visit, onAsk }) {
   }
   if (questions.length === 0)
     return <Text>We have no questions to suggest for this college.</Text>;
-  return questions.map((question) => {
+  const rows = questions.map((question) => {
     const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
     return (
       <Row
@@ -35,6 +35,14 @@ function QuestionRows({ visit, onAsk }) {
       />
     );
   });
+  return (
+    <>
+      <Text variant="bodyMedium" tone="muted">
+        Tap a question to note the answer.
+      </Text>
+      <View>{rows}</View>
+    </>
+  );
 }
 
 /** Opens the questions worth asking on this college's tour. `onAsk` gets the one tapped. */
@@ -60,12 +68,7 @@ export default function QuestionsButton({ visit, onAsk }) {
         title="Ask on the tour"
         onClose={() => setIsOpen(false)}
       >
-        <Text variant="bodyMedium" tone="muted">
-          Tap a question to note the answer.
-        </Text>
-        <View>
-          <QuestionRows visit={visit} onAsk={ask} />
-        </View>
+        <QuestionRows visit={visit} onAsk={ask} />
       </Sheet>
     </>
   );
