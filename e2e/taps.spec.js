@@ -9,7 +9,7 @@ const middleOf = async (target) => {
 
 /** Time stands still meanwhile, so that a second tap is in time on any machine. */
 async function inAnInstant(page, taps) {
-  await page.clock.pauseAt((await page.evaluate(Date.now)) + 5000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await taps();
   await page.clock.resume();
 }

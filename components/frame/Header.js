@@ -61,8 +61,8 @@ export default function Header({ title, isTab, actions }) {
 
 const styles = StyleSheet.create({
   header: { ...READABLE_WIDTH, paddingHorizontal: SPACE.tight },
-  middle: { flex: 1, maxWidth: '100%', marginStart: 0, marginEnd: 0 },
-  inGutter: { marginStart: SPACE.wide },
+  middle: { flex: 1, maxWidth: '100%', marginHorizontal: 0 },
+  inGutter: { marginHorizontal: SPACE.wide },
   title: { position: 'absolute', width: '100%', paddingVertical: SPACE.tight },
   end: { flexGrow: 0, flexBasis: 'auto' },
 });
