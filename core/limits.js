@@ -59,9 +59,13 @@ const withCounted = (ledger, limit, ids) => ({
   counted: { ...ledger.counted, [limit]: ids },
 });
 
-/** The ledger as it stands on `day`. Its own day never moves backwards. */
+// Time zones put one moment up to two calendar days apart.
+const ZONES_SPAN_MS = 2 * 24 * 60 * 60 * 1000;
+
+/** The ledger as it stands on `day`. No time zone moves its day back, but a corrected clock does. */
 export function ledgerOn(ledger, day) {
-  if (day <= ledger.day) return ledger;
+  const aheadMs = Date.parse(ledger.day) - Date.parse(day);
+  if (aheadMs >= 0 && aheadMs <= ZONES_SPAN_MS) return ledger;
   const cleared = (soFar, limit) => withCounted(soFar, limit, []);
   return DAILY_LIMIT_IDS.reduce(cleared, { ...ledger, day });
 }

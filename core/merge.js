@@ -36,6 +36,12 @@ export function mergeEdit(type, state, fields, { at, base = {}, editId }) {
   return { record, times };
 }
 
+/** A keyed record that is only text, such as an answer, goes with its last word. */
+export function unlessEmptied(type, record) {
+  const { key, texts } = TYPES[type];
+  return key && texts?.every((field) => !record?.[field]) ? null : record;
+}
+
 /** The versions of a text that survive from two copies of its record. */
 function survivingVersions(stored, copy, field, isCopyLater) {
   const [earlier, later] = isCopyLater ? [stored, copy] : [copy, stored];

@@ -57,14 +57,6 @@ export const ratingChanges = (visitId, ratings) =>
     record: stars ? { visitId, category, stars } : null,
   }));
 
-/** Answers by question as changes. An empty answer clears it. */
-export const answerChanges = (visitId, answers) =>
-  Object.entries(answers).map(([questionId, answer]) => ({
-    type: 'reflection',
-    id: visitPartId(visitId, questionId),
-    record: answer ? { visitId, questionId, answer } : null,
-  }));
-
 /** Those of `fields` that differ from the record's, or null if none does. */
 export function changedFields(record, fields) {
   const changed = Object.entries(fields).filter(

@@ -57,3 +57,6 @@ export const withEditIds = (record, added) => ({
 /** Whether `record` has had every text edit that `other` has. */
 export const hasEditsOf = (record, other) =>
   editIdsOf(other).every((id) => editIdsOf(record).includes(id));
+
+/** Stands for a record's words without quoting them: its id, and each edit's. */
+export const marksOfWords = (id, record) => [id, ...editIdsOf(record)];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { collegeId, edit, email, mediaKey, text, uuid } from './fields.js';
+import { textFieldsOf } from '../records.js';
+import { collegeId, email, mediaKey, text, textEdit, uuid } from './fields.js';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_TITLE_LENGTH = 150;
@@ -33,4 +34,7 @@ export const contactCreation = contactDetails.extend({
   cardMediaKey: mediaKey.nullish(),
 });
 
-export const contactEdit = edit(contactDetails.partial().shape);
+export const contactEdit = textEdit(
+  contactDetails.partial().shape,
+  textFieldsOf('contact')
+);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatNumber } from '../format.js';
+import { MAX_NOTE_LENGTH } from '../visits/entries.js';
 
 const withoutNul = (value) => value.replaceAll('\0', '');
 
@@ -68,6 +69,27 @@ export const edit = (shape) =>
 export const editId = z
   .string()
   .regex(/^[\w-]{1,36}$/, 'An edit’s id is up to 36 letters and numbers.');
+
+/**
+ * The body of an edit to typed fields. `base` gives the text that each started
+ * from, and `editId` lets the edit be sent twice.
+ */
+export const textEdit = (shape, typedFields) =>
+  edit({
+    ...shape,
+    base: z
+      .partialRecord(
+        z.enum(typedFields),
+        text('A base', { max: MAX_NOTE_LENGTH }).nullable()
+      )
+      .optional(),
+    editId: editId.optional(),
+  });
+
+/** The body of a deletion, which may list the records and edits that were `seen`. */
+export const deletion = z
+  .object({ seen: z.array(z.string().max(80)).optional() })
+  .nullish();
 
 /** The first problem with each field, for a form to show beside it. */
 export function problemsByField(error) {

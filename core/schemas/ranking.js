@@ -3,7 +3,7 @@ import { CATEGORY_IDS, MAX_STARS, MAX_WEIGHT } from '../categories.js';
 import { INTERESTS } from '../interest.js';
 import { MAX_NOTE_LENGTH } from '../visits/entries.js';
 import { REFLECTION_QUESTIONS } from '../visits/questions.js';
-import { edit, oneOf, text, wholeNumber } from './fields.js';
+import { edit, oneOf, text, textEdit, wholeNumber } from './fields.js';
 
 export const category = oneOf('A category', CATEGORY_IDS);
 const idsOf = (items) => items.map(({ id }) => id);
@@ -21,19 +21,23 @@ export const ratingsEdit = edit({
 });
 
 export const questionId = oneOf('A question', idsOf(REFLECTION_QUESTIONS));
-export const answer = text('An answer', { max: MAX_NOTE_LENGTH });
+const answer = text('An answer', { max: MAX_NOTE_LENGTH });
 
-export const reflectionsEdit = edit({
-  answers: byId('Answers', questionId, answer),
-});
+export const reflectionsEdit = textEdit(
+  { answers: byId('Answers', questionId, answer) },
+  questionId.options
+);
 
+/** Either half of a weight can be left out, and then stays as it is. */
 export const weightsEdit = edit({
   weights: z
     .array(
       z.object({
         category,
-        enabled: z.boolean({ error: '“enabled” must be true or false.' }),
-        weight: wholeNumber('A weight', 0, MAX_WEIGHT),
+        enabled: z
+          .boolean({ error: '“enabled” must be true or false.' })
+          .optional(),
+        weight: wholeNumber('A weight', 0, MAX_WEIGHT).optional(),
       })
     )
     .max(CATEGORY_IDS.length, 'Give each category at most once.'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CATEGORY_IDS } from '../categories.js';
+import { textFieldsOf } from '../records.js';
 import {
   ENTRY_KINDS,
   entryTextProblem,
@@ -15,6 +16,7 @@ import {
   mediaKey,
   oneOf,
   text,
+  textEdit,
   uuid,
 } from './fields.js';
 
@@ -34,16 +36,19 @@ export const visitCreation = edit({
   ...visitDetails,
 });
 
-export const visitEdit = edit({
-  state: oneOf('A visit’s state', VISIT_STATES).optional(),
-  proposalState: oneOf('An answer', [
-    'accepted',
-    'declined',
-    'pending',
-  ]).optional(),
-  wasPlanned: z.boolean().optional(),
-  ...visitDetails,
-});
+export const visitEdit = textEdit(
+  {
+    state: oneOf('A visit’s state', VISIT_STATES).optional(),
+    proposalState: oneOf('An answer', [
+      'accepted',
+      'declined',
+      'pending',
+    ]).optional(),
+    wasPlanned: z.boolean().optional(),
+    ...visitDetails,
+  },
+  textFieldsOf('visit')
+);
 
 const entryContent = {
   text: text('A note', { max: MAX_NOTE_LENGTH }).nullish(),
@@ -71,4 +76,4 @@ export const entryCreation = z
     }
   });
 
-export const entryEdit = edit(entryContent);
+export const entryEdit = textEdit(entryContent, textFieldsOf('entry'));

@@ -20,7 +20,7 @@ export function startLiveUpdates({
   onLinks,
   onAccount,
 }) {
-  const { api, replica, pull, sync } = workspace;
+  const { api, replica, keepsRecords, pull, sync } = workspace;
   let visitSocket = null;
 
   const connect = (path, onFrame) =>
@@ -48,12 +48,17 @@ export function startLiveUpdates({
     }
   }
 
-  /** Receives one visit's changes as they happen, or with no id, none. */
+  /**
+   * Receives one visit's changes as they happen, or with no id, none. A device
+   * that keeps records takes them by pull alone: only a cursor can show that the
+   * server has since forgotten one.
+   */
   function watchVisit(visitId) {
     visitSocket?.close();
-    visitSocket = visitId
-      ? connect(`/live/${visitId}`, (frame) => receive(visitId, frame))
-      : null;
+    visitSocket =
+      visitId && !keepsRecords
+        ? connect(`/live/${visitId}`, (frame) => receive(visitId, frame))
+        : null;
   }
 
   return {

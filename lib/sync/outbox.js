@@ -1,3 +1,4 @@
+import { isAnyForgotten, queuedAgain } from './forgotten';
 import { concerns } from './outboxRules';
 
 /** What a person does to the outbox: write to it, retry and discard. */
@@ -10,11 +11,16 @@ export function createOutbox({
   keepsRecords,
   push,
 }) {
+  let mustResend = false;
+
   /** After every known edit, so that order survives a clock being put back. */
-  function nextTime() {
-    const earliest = Date.parse(replica.lastEdit()) + 1 || 0;
-    return new Date(Math.max(clock.now(), earliest)).toISOString();
-  }
+  const timeAfter = (times) =>
+    new Date(
+      times.reduce(
+        (latest, time) => Math.max(latest, Date.parse(time) + 1),
+        Math.max(clock.now(), clock.reading().heardAt + 1)
+      )
+    ).toISOString();
 
   /** Deleting a record calls off its refused items and unsent photos. */
   const madePointlessBy = ({ request, subject }) =>
@@ -52,11 +58,17 @@ export function createOutbox({
      */
     async write(operation, args) {
       if (args?.photo) await photos.keep(args.id, args.photo);
-      const at = nextTime();
+      const queued = replica.items();
+      const at = timeAfter(queued.map((item) => item.at));
+      // An item that has been redated keeps its id, and so its place.
+      const place = timeAfter(queued.map(({ id }) => id.split('/')[0]));
+      const unique = newId();
+      const editId = unique.slice(-12);
       const item = {
-        ...operation(args, { user, at, records: replica.records() }),
-        id: `${at}/${newId()}`,
+        ...operation(args, { user, at, editId, records: replica.records() }),
+        id: `${place}/${unique}`,
         at,
+        clock: clock.reading(),
         status: 'pending',
         attempts: 0,
       };
@@ -76,11 +88,24 @@ export function createOutbox({
       await removePhotosOf([item]);
     },
 
+    /** Called between uploads, so that what is sent again keeps its order. */
+    async requeueForgotten() {
+      if (!mustResend) return;
+      mustResend = false;
+      const items = queuedAgain(replica.items());
+      await replica.add(items, { replacing: items });
+    },
+
     /** Drops items whose effect the server's own records now show. */
     async retire(sentBeforePull) {
       // One that a restore has put back in the queue is no longer the same item.
       const current = new Set(replica.items());
       const sent = sentBeforePull.filter((item) => current.has(item));
+      mustResend ||= keepsRecords && isAnyForgotten(sent, replica.confirmedOf);
+      if (mustResend) {
+        push();
+        return;
+      }
       // Files go first, or a screen could be handed one that is about to go.
       if (!keepsRecords) await removePhotosOf(sent);
       await replica.remove(sent);

@@ -7,6 +7,8 @@ import { ascending } from '@/core/order';
  *             and kept only until a pull has brought back the server's version
  *   attempts  uploads of its photo that have failed
  *   reason    why it is held or failed
+ *   clock     the clock's reading when it was made, for redate.js
+ *   resends   times that it was queued again for a server that forgot things
  */
 
 export const PHOTO_ATTEMPTS_BEFORE_PASSING = 3;
@@ -54,11 +56,20 @@ export function groupOutbox(items) {
   return groups;
 }
 
+/** Whether the item is about something that is gone, and that the device has deleted too. */
+const isMoot = (error, item, items) =>
+  error.status === 404 &&
+  (item.request.method === 'DELETE' ||
+    items.some(
+      (later) =>
+        later.request.method === 'DELETE' && concerns(item, later.subject)
+    ));
+
 /** What a refused upload becomes. Null means that it stays pending. */
-export function statusAfter(error, item) {
+export function outcomeOfRefusal(error, item, items) {
   if (error.isPassing || error.status === 401) return null;
-  const isAlreadyGone =
-    error.status === 404 && item.request.method === 'DELETE';
-  if (error.status === 409 || isAlreadyGone || item.silent) return 'sent';
-  return error.status === 402 ? 'held' : 'failed';
+  if (error.status === 409 || item.silent) return { status: 'sent' };
+  if (isMoot(error, item, items)) return { status: 'sent', isMoot: true };
+  const status = error.status === 402 ? 'held' : 'failed';
+  return { status, reason: error.message };
 }

@@ -1,11 +1,21 @@
+import { mergeEdit, unlessEmptied } from '@/core/merge';
+
 /** A refused edit is undone on screen, but a refused creation stays readable. */
 const shows = (item) => item.status !== 'failed' || item.creates;
 
 export const keyOf = ({ type, id }) => `${type}/${id}`;
 
-function applyChange(record, change, { status, creates }) {
+/** As the server will merge it, if it is the latest edit. */
+function applyEdit(record, { type, fields, base, editId }, at) {
+  const edit = { at, base, editId };
+  const merged = mergeEdit(type, { record, times: {} }, fields, edit);
+  return unlessEmptied(type, merged.record);
+}
+
+function applyChange(record, change, { at, status, creates }) {
+  const start = record ?? change.blank;
   const changed = change.fields
-    ? record && { ...record, ...change.fields }
+    ? start && applyEdit(start, change, at)
     : change.record;
   if (!changed || status === 'sent') return changed;
   const hasFailed =

@@ -1,4 +1,5 @@
 import { PHOTO_TYPES } from '@/core/records';
+import { queuedAgain } from './forgotten';
 import { recoveryItems } from './recovery';
 
 const fetchPage = (api, cursor) => api.get('/sync', { params: { cursor } });
@@ -9,26 +10,23 @@ async function removeDeletedPhotos(photos, changes) {
   }
 }
 
-/** The server was restored from a backup: queue again all that it has forgotten. */
+/** The server was restored or rolled back: queue again all that it has forgotten. */
 async function recover({ api, replica, photos, clock, newId }, firstPage) {
   const onServer = [...firstPage.changes];
   let page = firstPage;
   while (page.more) {
     page = await fetchPage(api, page.cursor);
+    if (page.reset) onServer.length = 0;
     onServer.push(...page.changes);
   }
 
   const at = new Date(clock.now()).toISOString();
-  const sentAgain = replica
-    .items()
-    .filter(({ status }) => status === 'sent')
-    .map((item) => ({ ...item, status: 'pending' }));
   await removeDeletedPhotos(photos, onServer);
   await replica.startOver(
     onServer,
     [
       ...recoveryItems(replica.confirmed(), onServer, { at, newId }),
-      ...sentAgain,
+      ...queuedAgain(replica.items()),
     ],
     page.cursor
   );

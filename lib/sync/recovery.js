@@ -1,4 +1,5 @@
-import { photoKeyOf, RECORD_TYPES } from '@/core/records';
+import { photoKeyOf, RECORD_TYPES, textFieldsOf } from '@/core/records';
+import { versionsOf } from '@/core/textVersions';
 import { keyOf } from './overlay';
 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
@@ -7,7 +8,9 @@ function recoveryItem({ type, id, updatedAt, record }, isOnServer) {
   const needsPhoto = !isOnServer && photoKeyOf({ type, record });
   return {
     label: 'Sent again after a server restore',
-    text: record?.text ?? record?.answer,
+    text: textFieldsOf(type)
+      .flatMap((field) => versionsOf(record, field))
+      .join('\n\n'),
     subject: id,
     parent: record?.visitId,
     creates: !isOnServer,

@@ -53,7 +53,7 @@ export async function openReplica(
   const unsaved = new Set();
   let items = Object.values(outbox).sort(inSendingOrder);
   let records = indexRecords();
-  let lastEdit = '';
+  let restarts = 0;
   let shownStudentId = null;
 
   // A parent's one outbox holds suggestions for all of their students.
@@ -61,9 +61,6 @@ export async function openReplica(
     keepsRecords || !studentId || studentId === shownStudentId;
 
   function publish(touched) {
-    for (const { updatedAt = '' } of touched) {
-      if (updatedAt > lastEdit) lastEdit = updatedAt;
-    }
     records = overlay(records, touched, confirmed, items, belongs);
     onChange({ records, items });
   }
@@ -100,9 +97,9 @@ export async function openReplica(
     items: () => items,
     cursor: () => cursor,
     confirmed: () => [...confirmed.values()],
-    /** The time of the latest edit that this device knows of, sent or not. */
-    lastEdit: () =>
-      items.reduce((last, { at }) => (at > last ? at : last), lastEdit),
+    confirmedOf: (change) => confirmed.get(keyOf(change)),
+    /** How often it has started over. A reply from before that says nothing. */
+    restarts: () => restarts,
     isSaved: (item) => !unsaved.has(item.id),
 
     /** Shows the items at once, and takes them back if they cannot be saved. */
@@ -160,6 +157,7 @@ export async function openReplica(
         cursorWrite(newCursor),
       ]);
       cursor = newCursor;
+      restarts += 1;
       confirmed.clear();
       for (const change of changes) confirmed.set(keyOf(change), change);
       swap(changedItems, changedItems);

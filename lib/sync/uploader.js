@@ -2,7 +2,7 @@ import { ApiError } from '@/lib/api/ApiError';
 import {
   nextToSend,
   PHOTO_ATTEMPTS_BEFORE_PASSING,
-  statusAfter,
+  outcomeOfRefusal,
 } from './outboxRules';
 
 /** Sends the outbox in order. `drain` throws while anything is left to retry. */
@@ -10,6 +10,7 @@ export function createUploader({
   api,
   replica,
   photos,
+  beforeEach,
   onSent,
   onHeld,
   mayContinue,
@@ -39,18 +40,22 @@ export function createUploader({
   }
 
   async function settle(item) {
+    const restarts = replica.restarts();
     let outcome = { status: 'sent' };
     try {
       await send(item);
     } catch (error) {
-      const status = error instanceof ApiError && statusAfter(error, item);
+      outcome =
+        error instanceof ApiError &&
+        outcomeOfRefusal(error, item, replica.items());
       if (error.code === 'storage_full') {
         await replica.update(item.id, { reason: error.message });
       }
-      if (!status) throw error;
-      outcome = { status, reason: error.message };
-      if (status === 'held') onHeld?.(error.body);
+      if (!outcome) throw error;
+      if (outcome.status === 'held') onHeld?.(error.body);
     }
+    // It must follow the records that are being handed back, so it goes again.
+    if (replica.restarts() !== restarts) return;
     await replica.update(item.id, outcome);
     onSent(item);
   }
@@ -61,6 +66,7 @@ export function createUploader({
   return async function drain() {
     resting.clear();
     while (mayContinue()) {
+      await beforeEach();
       const item = nextToSend(replica.items(), ({ id }) => resting.has(id));
       // An item still being saved starts another drain once it has been.
       if (!item || !replica.isSaved(item)) break;

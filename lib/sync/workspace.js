@@ -5,6 +5,7 @@ import { createOutbox } from './outbox';
 import { createPhotoFetcher } from './photoFetcher';
 import { createPhotos } from './photos';
 import { pullOwnRecords } from './pullOwnRecords';
+import { redateOutbox } from './redate';
 import { openReplica } from './replica';
 import { createRetryLoop } from './retryLoop';
 import { createUploader } from './uploader';
@@ -53,15 +54,21 @@ export async function openWorkspace({ user, token, device, listeners }) {
     if (!mayContinue()) return;
     // Only a pull that begins after an upload is sure to include it.
     const sent = replica.items().filter(({ status }) => status === 'sent');
+    const restarts = replica.restarts();
     await (keepsRecords ? pullOwnRecords(parts) : following.pull());
+    if (isOpen) clock.save();
     await outbox.retire(sent);
     if (keepsRecords) photoLoop.run();
-    if (!hasPulled) pushLoop.run();
+    if (!hasPulled || replica.restarts() !== restarts) pushLoop.run();
     hasPulled = true;
   });
 
   const drain = createUploader({
     ...parts,
+    async beforeEach() {
+      await outbox.requeueForgotten();
+      await redateOutbox(parts);
+    },
     onSent: () => pullLoop.run(),
     onHeld: listeners.onHeld,
   });
@@ -86,6 +93,7 @@ export async function openWorkspace({ user, token, device, listeners }) {
 
   return {
     ...parts,
+    keepsRecords,
     outbox,
     following,
     pull: pullLoop.run,

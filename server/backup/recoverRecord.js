@@ -5,13 +5,10 @@ import { forbidden, invalid, notFound } from '../errors.js';
 import { chargeForContact, chargeForVisit } from '../limits/charges.js';
 import { attachMedia } from '../media/attachments.js';
 import { deleteRecord } from '../records/deleteRecord.js';
+import { wasRewound } from '../records/history.js';
 import { keepOneLive } from '../visits/lifecycle.js';
 
 const CHARGES = { visit: chargeForVisit, contact: chargeForContact };
-
-/** Whether the account has been put back to an earlier state, by any means. */
-export const wasRewound = (user) =>
-  Boolean(user.restoredAt ?? user.rolledBackAt);
 
 /** Only a rewound account can say that another account wrote something in it. */
 function withAuthor(user, type, record) {

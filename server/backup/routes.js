@@ -1,8 +1,9 @@
 import { recoveredChange } from '../../core/schemas/recovered.js';
 import { requireRole } from '../access.js';
 import { notPossible } from '../errors.js';
+import { wasRewound } from '../records/history.js';
 import { writeAccount } from '../records/writeAccount.js';
-import { recoverRecord, wasRewound } from './recoverRecord.js';
+import { recoverRecord } from './recoverRecord.js';
 
 export default async function recoveryRoutes(app) {
   app.post(

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { newContact } from '../../core/contacts.js';
 import { contactCreation, contactEdit } from '../../core/schemas/contacts.js';
-import { uuid } from '../../core/schemas/fields.js';
+import { deletion, uuid } from '../../core/schemas/fields.js';
 import { findVisibleRow, requireRole } from '../access.js';
-import { editTime, now } from '../clock.js';
+import { now, splitEdit } from '../clock.js';
 import { chargeForContact } from '../limits/charges.js';
 import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
@@ -60,16 +60,24 @@ export default async function contactRoutes(app) {
     { schema: { summary: 'Edit a contact', params, body: contactEdit } },
     (request) =>
       writeContact(request, (account, row) => {
-        const { updatedAt, ...fields } = request.body;
-        return account.edit(existing(row), fields, { at: editTime(updatedAt) });
+        const { fields, edit } = splitEdit(request.body);
+        return account.edit(existing(row), fields, edit);
       })
   );
 
   app.delete(
     '/contacts/:id',
-    { schema: { summary: 'Delete a contact and their card', params } },
+    {
+      schema: {
+        summary: 'Delete a contact and their card',
+        params,
+        body: deletion,
+      },
+    },
     async (request, reply) => {
-      await writeContact(request, deleteRecord);
+      await writeContact(request, (account, row) =>
+        deleteRecord(account, row, request.body?.seen)
+      );
       return reply.code(204).send();
     }
   );

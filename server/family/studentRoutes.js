@@ -57,7 +57,7 @@ export default async function studentRoutes(app) {
     },
     (request) =>
       readStudent(request, (student) =>
-        readFeed(db, request.user, student, request.query.cursor)
+        readFeed(app, request.user, student, request.query.cursor)
       )
   );
 }

@@ -20,7 +20,7 @@ export async function storeLedger({ db, owner }, changed) {
 
 // Canadian English writes dates as 2027-03-14.
 const todayIn = (timeZone) =>
-  new Date().toLocaleDateString('en-CA', { timeZone });
+  new Date(Date.now()).toLocaleDateString('en-CA', { timeZone });
 
 /** The caller's day. Some devices name a zone that no one knows: that is UTC. */
 function localDay({ headers }) {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { mergeCopy, mergeEdit } from '../../core/merge.js';
+import { mergeCopy, mergeEdit, unlessEmptied } from '../../core/merge.js';
 import {
   audienceOf,
   isSwitchedOn,
@@ -10,6 +10,7 @@ import { EVERY_PARENT, SHARE_SWITCH, TYPES } from '../../core/recordTypes.js';
 import {
   MAX_OTHER_VERSIONS,
   otherVersionsOf,
+  withEditIds,
 } from '../../core/textVersions.js';
 import { requireRoomForRecord } from '../capacity.js';
 import { believed, now } from '../clock.js';
@@ -40,6 +41,14 @@ function requireRoomForVersions(type, record) {
       'This text has too many versions. Choose among them, then retry.'
     );
   }
+}
+
+/** Every change to a text gets an id, whether or not its sender gave one. */
+function merge(type, state, fields, edit) {
+  const { record, times } = mergeEdit(type, state, fields, edit);
+  const isRetyped = (field) => record[field] !== state.record[field];
+  const needsId = !edit.editId && textFieldsOf(type).some(isRetyped);
+  return { record: needsId ? withEditIds(record, [shortId()]) : record, times };
 }
 
 const widerOf = (a, b) => (a && b && a !== b ? EVERY_PARENT : (a ?? b));
@@ -73,9 +82,8 @@ export class AccountWriter {
   }
 
   /** Merges an edit, `{at, base?, editId?}`, into a row. Returns the record. */
-  edit(row, fields, { editId = shortId(), ...edit }) {
-    const state = stateOf(row);
-    const merged = mergeEdit(row.type, state, fields, { editId, ...edit });
+  edit(row, fields, edit) {
+    const merged = merge(row.type, stateOf(row), fields, edit);
     return this.#storeMerged(row, merged, edit.at);
   }
 
@@ -92,18 +100,15 @@ export class AccountWriter {
   async set(type, id, fields, { blank = TYPES[type].blank, ...edit }) {
     const row = await this.find(type, id);
     if (row?.record && fields) return this.edit(row, fields, edit);
+    // Words with a base outlive a removal that their writer had not seen.
     const isTyped = fields && edit.base;
     if (row && edit.at < believed(row.updatedAt) && !isTyped) return row.record;
 
     const { visitId } = { ...row, ...fields };
     const start = { ...row, type, id, visitId, updatedAt: edit.at };
     if (!fields) return this.#store({ ...start, fieldTimes: null }, null);
-    const { record, times } = mergeEdit(
-      type,
-      { record: { ...blank }, times: {} },
-      fields,
-      { editId: shortId(), ...edit }
-    );
+    const state = { record: { ...blank }, times: {} };
+    const { record, times } = merge(type, state, fields, edit);
     return this.#store({ ...start, fieldTimes: JSON.stringify(times) }, record);
   }
 
@@ -127,17 +132,14 @@ export class AccountWriter {
     }
     requireRoomForVersions(row.type, record);
     const updatedAt = at > believed(row.updatedAt) ? at : row.updatedAt;
-    // A keyed record of texts alone, such as an answer, goes with its last word.
-    const { key, texts } = TYPES[row.type];
-    const isEmpty = key && texts?.every((field) => !record[field]);
-    return this.#store({ ...timed, updatedAt }, isEmpty ? null : record);
+    return this.#store({ ...timed, updatedAt }, record);
   }
 
   /** Stores `content` in place of what the row held. */
   async #store(row, content, seq = (this.seq += 1)) {
     const { type, updatedAt } = row;
     const ownerId = this.owner.id;
-    const record = content && { ...content, updatedAt };
+    const record = content && unlessEmptied(type, { ...content, updatedAt });
     const isSwitch = type === SHARE_SWITCH.type;
     const isSharing = isSwitch
       ? isSwitchedOn(record)

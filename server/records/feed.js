@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { rowsSeenBy } from '../access.js';
+import { hasHappened, noteRollback, wasRewound } from './history.js';
 import { asChange, readRowsAfter } from './read.js';
 
 const PAGE_SIZE = 1000;
@@ -7,20 +8,46 @@ const PAGE_SIZE = 1000;
 export const feedQuery = z.object({
   cursor: z
     .string()
-    .regex(/^([\w-]{1,40}\.\d{1,9})?$/, 'That cursor did not come from here.')
+    .regex(
+      /^([\w-]{1,40}\.\d{1,9}(\.\w{8})?)?$/,
+      'That cursor did not come from here.'
+    )
     .optional(),
 });
 
-/** A page of `owner`'s changes since the cursor, less those hidden from `user`. */
-export async function readFeed(db, user, owner, cursor) {
-  const [epoch, seq] = (cursor || `${owner.syncEpoch}.0`).split('.');
-  // A restore starts a new epoch: the device must compare everything.
-  const reset = epoch !== owner.syncEpoch;
-  const after = reset ? 0 : Number(seq);
-  const rows = await readRowsAfter(db, owner.id, { after, limit: PAGE_SIZE });
+const START = { seq: 0 };
+
+const cursorAt = (epoch, { seq, mark }) =>
+  [epoch, seq, mark ?? []].flat().join('.');
+
+/** Where a feed goes on from. With `reset`, the device must compare everything. */
+async function resume(services, user, owner, cursor) {
+  const { syncEpoch } = owner;
+  if (!cursor) return { epoch: syncEpoch, from: START, reset: false };
+  const [epoch, seq, mark] = cursor.split('.');
+  const from = { seq: Number(seq), mark };
+  const isThisEpoch = epoch === syncEpoch;
+  if (isThisEpoch && (await hasHappened(services.db, owner, from))) {
+    return { epoch, from, reset: false };
+  }
+  // Only the student's own word is taken for it.
+  const isNews = user.id === owner.id && (isThisEpoch || !wasRewound(owner));
+  return {
+    epoch: isNews ? await noteRollback(services, owner) : syncEpoch,
+    from: START,
+    reset: true,
+  };
+}
+
+/** A page of `owner`'s changes since the cursor, as `user` may see them. */
+export async function readFeed(services, user, owner, cursor) {
+  const { db } = services;
+  const { epoch, from, reset } = await resume(services, user, owner, cursor);
+  const page = { after: from.seq, limit: PAGE_SIZE };
+  const rows = await readRowsAfter(db, owner.id, page);
   return {
     changes: (await rowsSeenBy(db, user, rows)).map(asChange),
-    cursor: `${owner.syncEpoch}.${rows.at(-1)?.seq ?? after}`,
+    cursor: cursorAt(epoch, rows.at(-1) ?? from),
     more: rows.length === PAGE_SIZE,
     reset,
   };

@@ -9,6 +9,6 @@ export default async function syncRoutes(app) {
         querystring: feedQuery,
       },
     },
-    ({ user, query }) => readFeed(app.db, user, user, query.cursor)
+    ({ user, query }) => readFeed(app, user, user, query.cursor)
   );
 }

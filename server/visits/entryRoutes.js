@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { uuid } from '../../core/schemas/fields.js';
+import { deletion, uuid } from '../../core/schemas/fields.js';
 import { entryCreation, entryEdit } from '../../core/schemas/visits.js';
 import { entryTextProblem, newEntry } from '../../core/visits/entries.js';
 import { hasBegun } from '../../core/visits/states.js';
@@ -8,7 +8,7 @@ import {
   requireEntryRemover,
   requireMayHide,
 } from '../access.js';
-import { editTime, now } from '../clock.js';
+import { isFarAhead, now, splitEdit } from '../clock.js';
 import { invalid, notFound, notPossible } from '../errors.js';
 import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
@@ -26,6 +26,7 @@ async function addEntry(account, user, visitRow, fields) {
   if (!hasBegun(existing(visitRow).record)) {
     throw notPossible('This visit has not started.');
   }
+  if (isFarAhead(entry.createdAt)) entry.createdAt = at;
   if (entry.mediaKey) {
     await attachMedia(account, user, entry.mediaKey, 'entry', entry.id);
   }
@@ -72,26 +73,31 @@ export default async function entryRoutes(app) {
     },
     (request) =>
       writeEntry(request, (account, row) => {
-        const { updatedAt, ...fields } = request.body;
+        const { fields, edit } = splitEdit(request.body);
         requireEntryAuthor(request.user, row);
         requireMayHide(request.user, fields);
         const { kind } = existing(row).record;
         if (fields.text !== undefined) {
           const problem = entryTextProblem(kind, fields.text);
           if (problem) throw invalid(problem);
-          fields.text ||= null;
         }
-        return account.edit(row, fields, { at: editTime(updatedAt) });
+        return account.edit(row, fields, edit);
       })
   );
 
   app.delete(
     '/visits/:id/entries/:entryId',
-    { schema: { summary: 'Delete an entry', params: entryParams } },
+    {
+      schema: {
+        summary: 'Delete an entry',
+        params: entryParams,
+        body: deletion,
+      },
+    },
     async (request, reply) => {
       await writeEntry(request, async (account, row) => {
         requireEntryRemover(request.user, row);
-        await deleteRecord(account, row);
+        await deleteRecord(account, row, request.body?.seen);
       });
       return reply.code(204).send();
     }

@@ -4,7 +4,7 @@ import {
   judgeMove,
   newVisit,
 } from '../../core/visits/states.js';
-import { editTime } from '../clock.js';
+import { editTime, isFarAhead, now, splitEdit } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
 import { answerProposal, requireAccepted } from '../family/proposals.js';
 import { chargeForVisit } from '../limits/charges.js';
@@ -32,7 +32,23 @@ function requireEndAfterStart({ startedAt, endedAt }) {
   }
 }
 
-async function settle(account, visit) {
+/** Times from a clock far ahead move to the present, and the visit keeps its length. */
+function timesInPresent({ startedAt, endedAt }) {
+  if (!isFarAhead(startedAt)) return isFarAhead(endedAt) && { endedAt: now() };
+  const length = Math.max(
+    0,
+    Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)
+  );
+  const start = new Date(Math.max(0, Date.now() - length)).toISOString();
+  return { startedAt: start, endedAt: endedAt && now() };
+}
+
+async function settle(account, written) {
+  const times = timesInPresent(written);
+  const visit = times
+    ? await account.overrule(await account.find('visit', written.id), times)
+    : written;
+  requireEndAfterStart(visit);
   await chargeForVisit(account, visit);
   if (visit.state !== 'live') return visit;
   await keepOneLive(account);
@@ -43,7 +59,6 @@ export async function createVisit(account, user, fields) {
   await requireUnusedId(account, user, 'visit', fields.id);
   const at = editTime(fields.updatedAt);
   const visit = newVisit(fields, { studentId: account.owner.id, at });
-  requireEndAfterStart(visit);
   return settle(
     account,
     await account.create('visit', visit, { authorId: user.id, at })
@@ -68,28 +83,36 @@ async function moveVisit(account, row, { state, wasPlanned, ...times }, at) {
 
 const latest = (a, b) => (a > b ? a : b);
 
-export async function editVisit(account, original, changes) {
-  const at = editTime(changes.updatedAt);
-  const answered = await answerProposal(
-    account,
-    original,
-    changes.proposalState
-  );
-  const row = changes.state
-    ? await moveVisit(account, answered, changes, at)
-    : answered;
+const LAST_MS = 9e12;
 
-  const { plannedDate, notes, startedAt, endedAt } = changes;
+/**
+ * Where two devices both end a visit, the one that did so first knew best: the
+ * other can only have guessed. So an ending is dated in reverse, and before any
+ * real time, which lets an edit of the time overrule them both.
+ */
+async function takeEnding(account, row, endedAt, at) {
+  const reversed = `0000${LAST_MS - Date.parse(at)}`;
+  await account.edit(row, { endedAt }, { at: reversed });
+  return account.find('visit', row.id);
+}
+
+export async function editVisit(account, original, changes) {
+  const { edit } = splitEdit(changes);
+  const { state, plannedDate, notes, startedAt, endedAt } = changes;
+  let row = await answerProposal(account, original, changes.proposalState);
+  if (state) row = await moveVisit(account, row, changes, edit.at);
+
   const fields = { plannedDate, notes };
   // Where two devices both start one plan, the earlier start stands.
-  const isLaterStart =
-    changes.state === 'live' && startedAt >= row.record.startedAt;
+  const isLaterStart = state === 'live' && startedAt >= row.record.startedAt;
   if (startedAt && hasBegun(row.record) && !isLaterStart) {
     fields.startedAt = startedAt;
   }
-  if (endedAt && row.record.state === 'completed') fields.endedAt = endedAt;
-
-  const visit = await account.edit(row, fields, { at });
-  requireEndAfterStart(visit);
-  return settle(account, visit);
+  if (state === 'completed') {
+    const end = endedAt ?? row.record.endedAt;
+    row = await takeEnding(account, row, end, edit.at);
+  } else if (endedAt && row.record.state === 'completed') {
+    fields.endedAt = endedAt;
+  }
+  return settle(account, await account.edit(row, fields, edit));
 }

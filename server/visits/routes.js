@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { byCreation } from '../../core/order.js';
-import { uuid } from '../../core/schemas/fields.js';
+import { deletion, uuid } from '../../core/schemas/fields.js';
 import { visitCreation, visitEdit } from '../../core/schemas/visits.js';
+import { otherVersionsOf } from '../../core/textVersions.js';
 import { findVisibleRow, recordsSeenBy, requireOwner } from '../access.js';
 import { proposeVisit, withdrawProposal } from '../family/proposals.js';
 import { deleteRecord } from '../records/deleteRecord.js';
@@ -14,6 +15,17 @@ const params = z.object({ id: uuid });
 
 const mapOf = (records, key, value) =>
   Object.fromEntries(Object.values(records).map((r) => [r[key], r[value]]));
+
+function describeAnswers(records) {
+  const others = Object.values(records)
+    .map((record) => [record.questionId, otherVersionsOf(record, 'answer')])
+    .filter(([, versions]) => versions.length > 0);
+  return {
+    reflections: mapOf(records, 'questionId', 'answer'),
+    otherReflections:
+      others.length > 0 ? Object.fromEntries(others) : undefined,
+  };
+}
 
 export default async function visitRoutes(app) {
   app.post(
@@ -46,10 +58,7 @@ export default async function visitRoutes(app) {
         ...row.record,
         entries: Object.values(parts.entry).sort(byCreation),
         ratings: mapOf(parts.rating, 'category', 'stars'),
-        reflections:
-          user.id === row.ownerId
-            ? mapOf(parts.reflection, 'questionId', 'answer')
-            : undefined,
+        ...(user.id === row.ownerId && describeAnswers(parts.reflection)),
       };
     }
   );
@@ -75,11 +84,17 @@ export default async function visitRoutes(app) {
 
   app.delete(
     '/visits/:id',
-    { schema: { summary: 'Delete a visit and its photos', params } },
-    async ({ user, params: { id } }, reply) => {
+    {
+      schema: {
+        summary: 'Delete a visit and its photos',
+        params,
+        body: deletion,
+      },
+    },
+    async ({ user, params: { id }, body }, reply) => {
       await writeVisit(app, user, id, (account, row) => {
         requireOwner(user, row);
-        return deleteRecord(account, row);
+        return deleteRecord(account, row, body?.seen);
       });
       return reply.code(204).send();
     }

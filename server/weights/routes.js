@@ -12,9 +12,11 @@ export default async function weightRoutes(app) {
     async ({ user, body }) => {
       requireRole(user, 'student');
       const at = editTime(body.updatedAt);
+      const defaults = withDefaultWeights();
       return writeAccount(app, user.id, async (account) => {
         for (const weight of body.weights) {
-          await account.set('weight', weight.category, weight, { at });
+          const blank = defaults.find((it) => it.category === weight.category);
+          await account.set('weight', weight.category, weight, { at, blank });
         }
         const records = await readRecords(account.db, user.id, ['weight']);
         return { weights: withDefaultWeights(records.weight) };

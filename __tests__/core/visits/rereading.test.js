@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
-  answerChanges,
+  visitPartId,
   indexRecords,
   ratingChanges,
 } from '../../../core/records.js';
@@ -50,7 +50,11 @@ const recordsWith = (entries) =>
     })),
     ...entries.map((record) => ({ type: 'entry', id: record.id, record })),
     ...ratingChanges(EARLY.id, { dining: 2, academics: 4 }),
-    ...answerChanges(EARLY.id, { worry: 'The winters' }),
+    {
+      type: 'reflection',
+      id: visitPartId(EARLY.id, 'worry'),
+      record: { visitId: EARLY.id, questionId: 'worry', answer: 'The winters' },
+    },
   ]);
 
 const RECORDS = recordsWith([

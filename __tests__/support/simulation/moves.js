@@ -1,8 +1,5 @@
 // What people do in the simulation. Each move writes through a phone, and notes it in the ledger.
-import {
-  deleteEntry,
-  editEntry,
-} from '../../../lib/sync/operations/entries.js';
+import { deleteEntry } from '../../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../../lib/sync/operations/list.js';
 import { rateVisit, setWeights } from '../../../lib/sync/operations/ranking.js';
 import {
@@ -12,6 +9,13 @@ import {
   startPlannedVisit,
 } from '../../../lib/sync/operations/visits.js';
 import { writeNote, writePhoto, writeVisit } from '../writes.js';
+import {
+  deleteWords,
+  onOne,
+  TYPING_MOVES,
+  typeInto,
+  typeWord,
+} from './typing.js';
 
 export const newLedger = () => ({
   visits: new Set(),
@@ -21,23 +25,18 @@ export const newLedger = () => ({
   deleted: new Set(),
   // `type/id/field` to the last value that each phone gave it.
   lastValues: new Map(),
-  count: 0,
+  // Each word typed to `{id, visitId, phone}`, and those that someone chose to lose.
+  words: new Map(),
+  dropped: new Set(),
+  // Each phone's open draft.
+  drafts: new Map(),
+  wasRolledBack: false,
 });
 
 function noteValue({ ledger, phone }, key, value) {
   if (!ledger.lastValues.has(key)) ledger.lastValues.set(key, new Map());
   ledger.lastValues.get(key).set(phone, value);
 }
-
-const uniqueText = ({ ledger }) => `Text ${(ledger.count += 1)}`;
-
-/** A move on one record that the phone shows. With none to choose from, it is skipped. */
-const onOne = (type, suits, move) => (turn) => {
-  const choices = Object.values(turn.phone.records()[type]).filter((record) =>
-    suits(record, turn)
-  );
-  return choices.length > 0 && move(turn, turn.pick(choices));
-};
 
 const onVisit = (states, move) =>
   onOne('visit', ({ state }) => states.includes(state), move);
@@ -46,17 +45,15 @@ const isOwn = (entry, { phone }) => entry.authorId === phone.user.id;
 const addTo = (states, write) =>
   onVisit(states, async (turn, { id: visitId }) => {
     const { phone, ledger } = turn;
-    ledger.entries.set(await write(phone, visitId, uniqueText(turn)), {
-      visitId,
-      phone,
-    });
+    const place = { visitId };
+    const text = write === writeNote && typeWord(turn, place);
+    place.id = await write(phone, visitId, text);
+    ledger.entries.set(place.id, { visitId, phone });
   });
 
-const editOwnEntry = onOne('entry', isOwn, async (turn, { id, visitId }) => {
-  const text = uniqueText(turn);
-  await turn.phone.write(editEntry, { id, visitId, text });
-  noteValue(turn, `entry/${id}/text`, text);
-});
+const editOwnEntry = onOne('entry', isOwn, (turn, { id, visitId }) =>
+  typeInto(turn, { type: 'entry', id, visitId })
+);
 
 const BEGUN = ['live', 'completed'];
 
@@ -73,6 +70,7 @@ export const STUDENT_MOVES = [
   addTo(BEGUN, writePhoto),
   editOwnEntry,
   editOwnEntry,
+  ...TYPING_MOVES,
   onVisit(['planned'], ({ phone }, { id }) =>
     phone.write(startPlannedVisit, { id })
   ),
@@ -83,16 +81,11 @@ export const STUDENT_MOVES = [
   }),
   onVisit(
     ['completed', 'cancelled'],
-    async ({ phone, ledger, chance }, { id }) => {
-      if (chance(0.5)) return;
-      await phone.write(deleteVisit, { id });
-      ledger.deleted.add(id);
-    }
+    (turn, { id }) => turn.chance(0.5) && deleteWords(turn, deleteVisit, { id })
   ),
-  onOne('entry', Boolean, async ({ phone, ledger }, { id, visitId }) => {
-    await phone.write(deleteEntry, { id, visitId });
-    ledger.deleted.add(id);
-  }),
+  onOne('entry', Boolean, (turn, { id, visitId }) =>
+    deleteWords(turn, deleteEntry, { id, visitId })
+  ),
   onVisit(BEGUN, async (turn, { id: visitId }) => {
     const [category, stars] = [
       turn.pick(['dining', 'housing']),
@@ -124,7 +117,7 @@ export const STUDENT_MOVES = [
 
 export const PARENT_MOVES = [
   addTo(['live'], writeNote),
-  addTo(['live'], writeNote),
+  addTo(BEGUN, writeNote),
   addTo(['live'], writePhoto),
   editOwnEntry,
 ];

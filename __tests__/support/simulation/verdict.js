@@ -1,34 +1,71 @@
 import assert from 'node:assert/strict';
 import { readRecords } from '../../../server/records/read.js';
+import { wordsIn } from './typing.js';
 
-/** A student's item may fail only if its subject is gone, or it cancels a visit that began. */
+/**
+ * A student's item may fail only if its subject is gone, it cancels a visit that
+ * began, or it hands back a photo that only the other phone had.
+ */
 function checkFailures(phones, { deleted }) {
   for (const phone of phones) {
     const { pending, held, failed } = phone.outbox();
     assert.deepEqual([...pending, ...held], [], 'every queue drains');
     if (phone.user.role === 'parent') continue;
     for (const { subject, parent, request, reason } of failed) {
-      const isMoot =
+      const isExpected =
         deleted.has(subject) ||
         deleted.has(parent) ||
-        request.body?.state === 'cancelled';
-      assert.ok(isMoot, `${request.method} ${request.path} failed: ${reason}`);
+        request.body?.state === 'cancelled' ||
+        (request.path === '/sync/recovered' && /photo/.test(reason));
+      assert.ok(
+        isExpected,
+        `${request.method} ${request.path} failed: ${reason}`
+      );
     }
+  }
+}
+
+/** A parent's phone keeps nothing, so it cannot give back what a rollback took. */
+const isBeyondRecovery = (ledger, phone) =>
+  ledger.wasRolledBack && phone.user.role === 'parent';
+
+/** Every word typed, and not knowingly replaced or deleted, can still be read. */
+function checkWords(stored, phones, ledger) {
+  const failed = phones.flatMap((phone) => phone.outbox().failed);
+  const readable = new Set([
+    ...wordsIn(stored),
+    ...wordsIn(failed.map(({ text }) => text)),
+  ]);
+  for (const [word, { place, phone }] of ledger.words) {
+    // Handing records back, phones cannot tell what a deletion had seen.
+    const lostToDeletion =
+      ledger.wasRolledBack &&
+      [place.id, place.visitId].some((id) => ledger.deleted.has(id));
+    const mayBeGone =
+      ledger.dropped.has(word) ||
+      lostToDeletion ||
+      isBeyondRecovery(ledger, phone);
+    assert.ok(
+      mayBeGone || readable.has(word),
+      `${word} in ${place.id} is lost`
+    );
   }
 }
 
 const hasFailedOn = (phone, id) =>
   phone.outbox().failed.some(({ subject }) => subject === id);
 
-function checkNothingLost(stored, { visits, ended, entries, deleted }) {
-  const keptVisits = [...visits].filter((id) => !deleted.has(id));
-  assert.deepEqual(
-    Object.keys(stored.visit).sort(),
-    keptVisits.sort(),
-    'visits'
-  );
-  for (const id of keptVisits.filter((visit) => ended.has(visit))) {
-    assert.equal(stored.visit[id].state, 'completed');
+function checkNothingLost(stored, phones, ledger) {
+  const { visits, ended, entries, deleted } = ledger;
+  // A deletion is refused, and says so, if it would take words that it had not seen.
+  const isRefused = (id) => phones.some((phone) => hasFailedOn(phone, id));
+  for (const id of Object.keys(stored.visit)) {
+    assert.ok(visits.has(id), 'no visit is doubled');
+    assert.ok(!deleted.has(id) || isRefused(id), 'no visit comes back');
+    if (ended.has(id)) assert.equal(stored.visit[id].state, 'completed');
+  }
+  for (const id of visits) {
+    assert.ok(stored.visit[id] || deleted.has(id), 'no visit is lost');
   }
   assert.ok(
     Object.values(stored.visit).filter(({ state }) => state === 'live')
@@ -39,10 +76,13 @@ function checkNothingLost(stored, { visits, ended, entries, deleted }) {
     assert.ok(entries.has(id), 'no entry is doubled');
   for (const [id, { visitId, phone }] of entries) {
     if (deleted.has(id) || deleted.has(visitId)) {
-      assert.ok(!stored.entry[id], 'nothing deleted comes back');
+      const isKept = isRefused(id) || isRefused(visitId);
+      assert.ok(!stored.entry[id] || isKept, 'no entry comes back');
     } else {
       assert.ok(
-        stored.entry[id] || hasFailedOn(phone, id),
+        stored.entry[id] ||
+          hasFailedOn(phone, id) ||
+          isBeyondRecovery(ledger, phone),
         'an entry is stored, or visibly failed'
       );
     }
@@ -53,7 +93,6 @@ function checkNothingLost(stored, { visits, ended, entries, deleted }) {
 function checkEdits(stored, { lastValues, deleted }) {
   for (const [key, byPhone] of lastValues) {
     const [type, id, field] = key.split('/');
-    if (type === 'entry' && !stored.entry[id]) continue;
     if (deleted.has(id.split(':')[0])) continue;
     if ([...byPhone.keys()].some((phone) => hasFailedOn(phone, id))) continue;
     const value = stored[type][id]?.[field] ?? null;
@@ -89,7 +128,8 @@ export async function checkOutcome({
   const types = Object.keys(phones[0].records());
   const stored = await readRecords(server.app.db, student.id, types);
   checkFailures(phones, ledger);
-  checkNothingLost(stored, ledger);
+  checkNothingLost(stored, phones, ledger);
+  checkWords(stored, phones, ledger);
   checkEdits(stored, ledger);
   await checkPhotos(server, student, stored);
 
@@ -98,7 +138,8 @@ export async function checkOutcome({
       await phone.app.outbox.discard(item);
     const isParent = phone.user.role === 'parent';
     for (const type of types) {
-      const isHidden = isParent && (isRevoked || type === 'reflection');
+      const isHidden =
+        isParent && (isRevoked || ['reflection', 'contact'].includes(type));
       assert.deepEqual(
         phone.records()[type],
         isHidden ? {} : stored[type],

@@ -1,4 +1,5 @@
 import { newContact } from '@/core/contacts';
+import { deletion, recordEdit } from './texts';
 
 const aboutContact = (id, records) => ({
   subject: id,
@@ -26,21 +27,19 @@ export function addContact(fields, { user, at }) {
 }
 
 /** Give only the fields that changed, so that edits from two devices merge. */
-export const editContact = ({ id, ...fields }, { at, records }) => ({
-  ...aboutContact(id, records),
-  label: 'Edited contact',
-  text: Object.values(fields).filter(Boolean).join('\n'),
-  request: {
-    method: 'PATCH',
-    path: `/contacts/${id}`,
-    body: { ...fields, updatedAt: at },
-  },
-  changes: [{ type: 'contact', id, fields }],
-});
+export function editContact({ id, ...fields }, context) {
+  const { body, change } = recordEdit('contact', id, fields, context);
+  return {
+    ...aboutContact(id, context.records),
+    label: 'Edited contact',
+    text: Object.values(change.fields).filter(Boolean).join('\n'),
+    request: { method: 'PATCH', path: `/contacts/${id}`, body },
+    changes: [change],
+  };
+}
 
-export const deleteContact = ({ id }, { records }) => ({
-  ...aboutContact(id, records),
+export const deleteContact = ({ id }, context) => ({
+  ...aboutContact(id, context.records),
   label: 'Deleted contact',
-  request: { method: 'DELETE', path: `/contacts/${id}` },
-  changes: [{ type: 'contact', id, record: null }],
+  ...deletion(`/contacts/${id}`, [{ type: 'contact', id }], context),
 });

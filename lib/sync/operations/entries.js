@@ -1,10 +1,13 @@
 import { newEntry } from '@/core/visits/entries';
+import { deletion, recordEdit } from './texts';
 
 const LABEL_BY_KIND = {
   note: 'Note',
   photo: 'Photo',
   impression: 'Impression',
 };
+
+const entryPath = (visitId, id) => `/visits/${visitId}/entries/${id}`;
 
 function aboutEntry(id, visitId, { user, records }) {
   const { collegeId, studentId } = records.visit[visitId] ?? {};
@@ -13,7 +16,7 @@ function aboutEntry(id, visitId, { user, records }) {
   return { subject: id, parent: visitId, ...whose };
 }
 
-/** Takes `{id, visitId, kind, text?, tag?, category?, createdAt?, photo?}`. */
+/** Takes `{id, visitId, kind, text?, tag?, category?, private?, createdAt?, photo?}`. */
 export function addEntry({ visitId, ...fields }, context) {
   const { user, at } = context;
   const entry = newEntry(fields, { visitId, author: user, at });
@@ -27,28 +30,34 @@ export function addEntry({ visitId, ...fields }, context) {
     request: {
       method: 'POST',
       path: `/visits/${visitId}/entries`,
-      body: { id, kind, text, tag, category, createdAt },
+      body: {
+        id,
+        kind,
+        text,
+        tag,
+        category,
+        createdAt,
+        private: entry.private,
+      },
     },
     changes: [{ type: 'entry', id, record: entry }],
   };
 }
 
 /** Give only the fields that changed, so that edits from two devices merge. */
-export const editEntry = ({ id, visitId, ...fields }, context) => ({
-  ...aboutEntry(id, visitId, context),
-  label: 'Edited entry',
-  text: fields.text,
-  request: {
-    method: 'PATCH',
-    path: `/visits/${visitId}/entries/${id}`,
-    body: { ...fields, updatedAt: context.at },
-  },
-  changes: [{ type: 'entry', id, fields }],
-});
+export function editEntry({ id, visitId, ...fields }, context) {
+  const { body, change } = recordEdit('entry', id, fields, context);
+  return {
+    ...aboutEntry(id, visitId, context),
+    label: 'Edited entry',
+    text: fields.text,
+    request: { method: 'PATCH', path: entryPath(visitId, id), body },
+    changes: [change],
+  };
+}
 
 export const deleteEntry = ({ id, visitId }, context) => ({
   ...aboutEntry(id, visitId, context),
   label: 'Deleted entry',
-  request: { method: 'DELETE', path: `/visits/${visitId}/entries/${id}` },
-  changes: [{ type: 'entry', id, record: null }],
+  ...deletion(entryPath(visitId, id), [{ type: 'entry', id }], context),
 });

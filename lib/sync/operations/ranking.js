@@ -1,5 +1,7 @@
 // Give these only what changed, so that edits from two devices merge.
-import { answerChanges, ratingChanges } from '@/core/records';
+import { withDefaultWeights } from '@/core/categories';
+import { changedFields, ratingChanges, visitPartId } from '@/core/records';
+import { recordEdit } from './texts';
 
 const visitPut = (visitId, part, body, { at, records }) => ({
   parent: visitId,
@@ -17,23 +19,45 @@ export const rateVisit = ({ visitId, ratings }, context) => ({
   changes: ratingChanges(visitId, ratings),
 });
 
-export const answerQuestions = ({ visitId, answers }, context) => ({
-  ...visitPut(visitId, 'reflections', { answers }, context),
-  label: 'Reflection',
-  text: Object.values(answers).filter(Boolean).join('\n\n'),
-  changes: answerChanges(visitId, answers),
-});
+/** `base` holds, by question, the answer that each edit started from. */
+export function answerQuestions({ visitId, answers, base = {} }, context) {
+  const changes = Object.entries(answers).map(([questionId, answer]) => {
+    const id = visitPartId(visitId, questionId);
+    const from = { answer: base[questionId] };
+    const { change } = recordEdit(
+      'reflection',
+      id,
+      { answer, base: from },
+      context
+    );
+    return { ...change, blank: { visitId, questionId } };
+  });
+  const bases = changes.map((it) => [it.blank.questionId, it.base.answer]);
+  const { editId } = context;
+  const body = { answers, base: Object.fromEntries(bases), editId };
+  return {
+    ...visitPut(visitId, 'reflections', body, context),
+    label: 'Reflection',
+    text: Object.values(answers).filter(Boolean).join('\n\n'),
+    changes,
+  };
+}
 
-export const setWeights = ({ weights }, { at }) => ({
-  label: 'Weights',
-  request: {
-    method: 'PUT',
-    path: '/weights',
-    body: { weights, updatedAt: at },
-  },
-  changes: weights.map((record) => ({
-    type: 'weight',
-    id: record.category,
-    record,
-  })),
-});
+/** Sends only the half of each weight that differs from what the device shows. */
+export function setWeights({ weights }, { at, records }) {
+  const shown = withDefaultWeights(records.weight);
+  const changes = weights.map(({ category, ...wanted }) => {
+    const blank = shown.find((weight) => weight.category === category);
+    const fields = { category, ...(changedFields(blank, wanted) ?? wanted) };
+    return { type: 'weight', id: category, fields, blank };
+  });
+  return {
+    label: 'Weights',
+    request: {
+      method: 'PUT',
+      path: '/weights',
+      body: { weights: changes.map(({ fields }) => fields), updatedAt: at },
+    },
+    changes,
+  };
+}

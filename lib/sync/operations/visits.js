@@ -1,5 +1,6 @@
 import { VISIT_PART_TYPES } from '@/core/records';
 import { newVisit } from '@/core/visits/states';
+import { deletion, recordEdit } from './texts';
 
 const LABEL_BY_STATE = {
   planned: 'Planned visit',
@@ -36,18 +37,21 @@ export function createVisit(fields, { user, at }) {
   };
 }
 
-export const visitPatch = (label, id, fields, { at, records }, extra) => ({
-  label,
-  text: fields.notes,
-  collegeId: records.visit[id]?.collegeId,
-  subject: id,
-  request: {
-    method: 'PATCH',
-    path: `/visits/${id}`,
-    body: { ...fields, ...extra, updatedAt: at },
-  },
-  changes: [{ type: 'visit', id, fields }],
-});
+export function visitPatch(label, id, fields, context, extra) {
+  const { body, change } = recordEdit('visit', id, fields, context);
+  return {
+    label,
+    text: fields.notes,
+    collegeId: context.records.visit[id]?.collegeId,
+    subject: id,
+    request: {
+      method: 'PATCH',
+      path: `/visits/${id}`,
+      body: { ...body, ...extra },
+    },
+    changes: [change],
+  };
+}
 
 /** Give only the fields that changed, so that edits from two devices merge. */
 export const editVisit = ({ id, ...fields }, context) =>
@@ -75,17 +79,17 @@ export function endVisit({ id, endedAt }, context) {
 export const cancelVisit = ({ id }, context) =>
   visitPatch('Cancelled visit', id, { state: 'cancelled' }, context);
 
-export function deleteVisit({ id }, { records }) {
+export function deleteVisit({ id }, context) {
+  const { records } = context;
   const parts = VISIT_PART_TYPES.flatMap((type) =>
     Object.keys(records[type])
       .filter((partId) => records[type][partId].visitId === id)
-      .map((partId) => ({ type, id: partId, record: null }))
+      .map((partId) => ({ type, id: partId }))
   );
   return {
     label: 'Deleted visit',
     collegeId: records.visit[id]?.collegeId,
     subject: id,
-    request: { method: 'DELETE', path: `/visits/${id}` },
-    changes: [{ type: 'visit', id, record: null }, ...parts],
+    ...deletion(`/visits/${id}`, [{ type: 'visit', id }, ...parts], context),
   };
 }

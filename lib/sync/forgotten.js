@@ -1,0 +1,57 @@
+// A server can accept an item and then be rolled back before the device has
+// pulled it. No cursor shows that, so a sent item is checked against the pull.
+import { changedFields } from '@/core/records';
+import { editIdsOf, EDITS_REMEMBERED } from '@/core/textVersions';
+import { keyOf } from './overlay';
+
+const MOST_RESENDS = 2;
+
+function hasEdit(record, editId) {
+  const editIds = editIdsOf(record);
+  return editIds.includes(editId) || editIds.length === EDITS_REMEMBERED;
+}
+
+function hasValues(record, change) {
+  const wanted = change.fields ?? change.record;
+  if (!wanted || !record) return !wanted === !record;
+  return !changedFields(record, { ...wanted, updatedAt: record.updatedAt });
+}
+
+/** Whether the server's records lack the effect of any of these sent items. */
+export function isAnyForgotten(sent, confirmedOf) {
+  const lastChanges = new Map(
+    sent.flatMap(({ changes }) => changes).map((it) => [keyOf(it), it])
+  );
+
+  function isKept(item, change) {
+    const known = confirmedOf(change);
+    if (!known) return change.record === null;
+    if (item.creates) return true;
+    if (change.editId && known.record) {
+      return hasEdit(known.record, change.editId);
+    }
+    const isOvertaken =
+      known.updatedAt >= item.at || lastChanges.get(keyOf(change)) !== change;
+    return isOvertaken || hasValues(known.record, change);
+  }
+
+  return sent.some(
+    (item) =>
+      !item.isMoot &&
+      (item.resends ?? 0) < MOST_RESENDS &&
+      !item.changes.every((change) => isKept(item, change))
+  );
+}
+
+/** What to queue again for a server that has forgotten things, which is also why some failed. */
+export const queuedAgain = (items) =>
+  items
+    .filter(({ status }) => status === 'sent' || status === 'failed')
+    .filter(({ changes }) => changes.length > 0)
+    .map((item) => ({
+      ...item,
+      status: 'pending',
+      reason: null,
+      isMoot: false,
+      resends: (item.resends ?? 0) + 1,
+    }));

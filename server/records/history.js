@@ -1,0 +1,51 @@
+/*
+ * A server started from a copy of its files, or a database snapshot, reuses
+ * numbers that devices have seen. Each change also has a random mark, which its
+ * cursor carries, so a cursor from the lost history matches nothing here.
+ */
+import { randomUUID } from 'node:crypto';
+import { now } from '../clock.js';
+import { prepared } from '../db/prepared.js';
+import { writeAccount } from './writeAccount.js';
+
+const marksAt = prepared((db, change) => {
+  const from = (table) =>
+    db
+      .selectFrom(table)
+      .select('mark')
+      .where((where) => where.and(change));
+  return from('records').unionAll(from('pastMarks'));
+});
+
+/** Whether the owner's history holds this change. Those of release 0.1.0 have no mark. */
+export async function hasHappened(db, owner, { seq, mark = null }) {
+  if (seq === 0) return true;
+  const [found] = await marksAt(db, { ownerId: owner.id, seq });
+  return found ? found.mark === mark : !mark && seq <= owner.seq;
+}
+
+/** Whether the account has been put back to an earlier state, by any means. */
+export const wasRewound = (user) =>
+  Boolean(user.restoredAt ?? user.rolledBackAt);
+
+/**
+ * Does for one account what a restore does: every device compares its records,
+ * and parents, who may have been revoked since, wait for approval. Resolves to
+ * the new epoch.
+ */
+export const noteRollback = (services, { id, syncEpoch: noticedIn }) =>
+  writeAccount(services, id, async ({ db, owner }) => {
+    if (owner.syncEpoch !== noticedIn) return owner.syncEpoch;
+    const syncEpoch = randomUUID();
+    await db
+      .updateTable('users')
+      .set({ syncEpoch, rolledBackAt: now() })
+      .where('id', '=', id)
+      .execute();
+    await db
+      .updateTable('links')
+      .set({ state: 'pending' })
+      .where((where) => where.and({ studentId: id, state: 'active' }))
+      .execute();
+    return syncEpoch;
+  });
