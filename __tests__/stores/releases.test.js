@@ -9,9 +9,11 @@ test.each(readdirSync(RELEASES))(
   'a phone last used with %s opens whole',
   async (release) => {
     jest.resetModules();
-    const { changes, liveVisitId } = JSON.parse(
-      readFileSync(join(RELEASES, release, 'contents.json'))
-    );
+    const {
+      changes,
+      liveVisitId,
+      queued = ['Note', 'Photo'],
+    } = JSON.parse(readFileSync(join(RELEASES, release, 'contents.json')));
     const { disk } = require('../support/native/disk');
     disk.root = mkdtempSync(join(tmpdir(), 'visit-tracker-release-'));
     cpSync(join(RELEASES, release, 'phone'), disk.root, { recursive: true });
@@ -27,7 +29,7 @@ test.each(readdirSync(RELEASES))(
     for (const { type, id, record } of changes) {
       expect(records[type][id] ?? null).toEqual(record);
     }
-    expect(items.map(({ label }) => label)).toEqual(['Note', 'Photo']);
+    expect(items.map(({ label }) => label)).toEqual(queued);
     expect(kept[`composer:${liveVisitId}`]).toMatchObject({
       note: 'Half typed',
     });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import EmailAddress from '@/components/ui/content/EmailAddress';
 import Icon from '@/components/ui/content/Icon';
 import Photo from '@/components/ui/content/Photo';
@@ -85,6 +86,7 @@ export default function ContactCard({ contact, style }) {
           <EmailAddress address={email} />
         </ContactLink>
       )}
+      <OtherVersions type="contact" record={contact} />
       <EditContactSheet
         contact={contact}
         visible={isEditing}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import { lookOf } from '@/components/shared/visit/entryLooks';
 import { useAuthorTone } from '@/components/shared/visit/useAuthorTone';
 import Icon from '@/components/ui/content/Icon';
@@ -111,6 +112,7 @@ export default function EntryCard({ entry, endedAt, onEdit, onView }) {
             label="Edit not saved yet"
           />
         )}
+        <OtherVersions type="entry" record={entry} />
         {syncState in SYNC_LOOKS && <SyncMark state={syncState} />}
       </View>
     </Card>

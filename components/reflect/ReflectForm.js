@@ -115,7 +115,7 @@ export default function ReflectForm({ visit }) {
           <Text variant="bodyMedium" tone="muted">
             Only you can read these, not a linked parent.
           </Text>
-          <Questions answers={answers} />
+          <Questions visitId={visit.id} answers={answers} />
         </Section>
       </Page>
       <Dock style={[styles.foot, { borderColor: colors.outlineVariant }]}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -71,12 +72,13 @@ export default function RecapReflection({ visit }) {
       )}
       {answers.length > 0 && (
         <Section title="Reflection">
-          {answers.map(({ questionId, answer }) => (
-            <View key={questionId}>
+          {answers.map((record) => (
+            <View key={record.questionId}>
               <Text variant="labelMedium" tone="muted">
-                {questionText(questionId)}
+                {questionText(record.questionId)}
               </Text>
-              <Text selectable>{answer}</Text>
+              <Text selectable>{record.answer}</Text>
+              <OtherVersions type="reflection" record={record} />
             </View>
           ))}
         </Section>

@@ -21,7 +21,7 @@ export const ratingsEdit = edit({
 });
 
 export const questionId = oneOf('A question', idsOf(REFLECTION_QUESTIONS));
-const answer = text('An answer', { max: MAX_NOTE_LENGTH });
+export const answer = text('An answer', { max: MAX_NOTE_LENGTH });
 
 export const reflectionsEdit = textEdit(
   { answers: byId('Answers', questionId, answer) },

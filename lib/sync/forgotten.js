@@ -14,6 +14,8 @@ function hasEdit(record, editId) {
 function hasValues(record, change) {
   const wanted = change.fields ?? change.record;
   if (!wanted || !record) return !wanted === !record;
+  // The time of a start or an end may have yielded to another device's.
+  if (wanted.state) return wanted.state === record.state;
   return !changedFields(record, { ...wanted, updatedAt: record.updatedAt });
 }
 

@@ -1,5 +1,6 @@
 // A device whose token has died must learn whether signing in again is possible.
 import { digest } from '../auth/secrets.js';
+import { hasHappened, parseCursor } from '../records/history.js';
 
 /** Called before the deletion, so that no crash leaves one unexplained. */
 export function noteDeletion(db, accountId, { appleGrantRemains }) {
@@ -23,9 +24,7 @@ export async function readStanding(db, { accountId, cursor }) {
     .executeTakeFirst();
   if (user) {
     const hasAll =
-      Boolean(cursor) &&
-      cursor.startsWith(`${user.syncEpoch}.`) &&
-      Number(cursor.split('.')[1]) <= user.seq;
+      Boolean(cursor) && (await hasHappened(db, user, parseCursor(cursor)));
     return { standing: 'open', hasAll };
   }
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { rowsSeenBy } from '../access.js';
-import { hasHappened, noteRollback, wasRewound } from './history.js';
+import {
+  cursorAt,
+  hasHappened,
+  noteRollback,
+  parseCursor,
+  wasRewound,
+} from './history.js';
 import { asChange, readRowsAfter } from './read.js';
 
 const PAGE_SIZE = 1000;
@@ -17,19 +23,15 @@ export const feedQuery = z.object({
 
 const START = { seq: 0 };
 
-const cursorAt = (epoch, { seq, mark }) =>
-  [epoch, seq, mark ?? []].flat().join('.');
-
 /** Where a feed goes on from. With `reset`, the device must compare everything. */
 async function resume(services, user, owner, cursor) {
   const { syncEpoch } = owner;
   if (!cursor) return { epoch: syncEpoch, from: START, reset: false };
-  const [epoch, seq, mark] = cursor.split('.');
-  const from = { seq: Number(seq), mark };
-  const isThisEpoch = epoch === syncEpoch;
-  if (isThisEpoch && (await hasHappened(services.db, owner, from))) {
-    return { epoch, from, reset: false };
+  const from = parseCursor(cursor);
+  if (await hasHappened(services.db, owner, from)) {
+    return { epoch: syncEpoch, from, reset: false };
   }
+  const isThisEpoch = from.epoch === syncEpoch;
   // Only the student's own word is taken for it.
   const isNews = user.id === owner.id && (isThisEpoch || !wasRewound(owner));
   return {

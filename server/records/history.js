@@ -17,11 +17,21 @@ const marksAt = prepared((db, change) => {
   return from('records').unionAll(from('pastMarks'));
 });
 
-/** Whether the owner's history holds this change. Those of release 0.1.0 have no mark. */
-export async function hasHappened(db, owner, { seq, mark = null }) {
-  if (seq === 0) return true;
+/** A cursor names a change: `epoch.seq.mark`. Those of release 0.1.0 have no mark. */
+export const cursorAt = (epoch, { seq, mark }) =>
+  [epoch, seq, mark ?? []].flat().join('.');
+
+export function parseCursor(cursor) {
+  const [epoch, seq, mark = null] = cursor.split('.');
+  return { epoch, seq: Number(seq), mark };
+}
+
+/** Whether the owner's history holds the cursor's change, and so all before it. */
+export async function hasHappened(db, owner, { epoch, seq, mark }) {
+  const isPossible = Number.isInteger(seq) && seq >= 0 && seq <= owner.seq;
+  if (epoch !== owner.syncEpoch || !isPossible) return false;
   const [found] = await marksAt(db, { ownerId: owner.id, seq });
-  return found ? found.mark === mark : !mark && seq <= owner.seq;
+  return (found?.mark ?? null) === mark;
 }
 
 /** Whether the account has been put back to an earlier state, by any means. */

@@ -1,3 +1,4 @@
+import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import Text from '@/components/ui/content/Text';
 import Card from '@/components/ui/layout/Card';
 
@@ -10,6 +11,7 @@ export default function PlanNotes({ visit }) {
         Notes from the plan
       </Text>
       <Text selectable>{visit.notes}</Text>
+      <OtherVersions type="visit" record={visit} />
     </Card>
   );
 }
