@@ -52,7 +52,7 @@ export async function fillAccount({ phone, student, parent }) {
   const liveVisitId = await writeVisit(phone, { collegeId: 'sample-02' });
   await phone.settle();
 
-  await succeeded(student.put('/about-me', { homeState: 'OH', sat: 1370 }));
+  await succeeded(student.patch('/about-me', { homeState: 'OH', sat: 1370 }));
   await succeeded(propose(parent, student, { notes: 'In March?' }));
   await succeeded(recommend(parent, student, { note: 'Have a look' }));
   await addNote(parent, { id: liveVisitId }, { text: 'From a parent' });

@@ -92,25 +92,25 @@ test('what was missed while the sockets were down arrives unasked', async (t) =>
   await until(() => phones.every((phone) => `${textsOn(phone)}` === 'Missed'));
 });
 
-test('a change from the socket is stored as a pull gives it, which a restore needs', async (t) => {
-  const { student, parent, visit, studentPhone } = await shareVisit(t);
-  studentPhone.network = () => Promise.reject(new Error('Only sockets work'));
-  await studentPhone.app.pull();
-  // The socket replays nothing, so notes are added until it is open.
+test('a parent takes a change from the socket, and a student only from a pull', async (t) => {
+  const { student, visit, studentPhone, parentPhone, phones } =
+    await shareVisit(t);
+  for (const phone of phones) await phone.settle();
+  const failPulls = () => Promise.reject(new Error('No answer'));
+  for (const phone of phones) phone.network = failPulls;
   let note;
-  while (textsOn(studentPhone).length === 0)
-    note = await addNote(parent, visit);
-  await parent.delete(`/visits/${visit.id}/entries/${note.id}`);
-  const isDeletion = ({ record }) => !record;
-  await until(() => studentPhone.app.replica.confirmed().some(isDeletion));
-
-  const { changes } = (await student.get('/sync')).body;
-  for (const change of studentPhone.app.replica.confirmed()) {
-    assert.deepEqual(
-      change,
-      changes.find(({ id }) => id === change.id)
-    );
+  // Until the visit's socket is open.
+  for (
+    let tries = 0;
+    tries < 200 && textsOn(parentPhone).length === 0;
+    tries += 1
+  ) {
+    note = await addNote(student, visit);
+    await delay(20);
   }
+  await until(() => parentPhone.records().entry[note.id]);
+  assert.deepEqual(parentPhone.records().entry[note.id], note);
+  assert.deepEqual(textsOn(studentPhone), []);
 });
 
 test('a parent’s offline photo lands after the end, and leaves no copy', async (t) => {

@@ -19,6 +19,7 @@ import { createServerFaults } from '../support/simulation/serverFaults.js';
 import { checkOutcome } from '../support/simulation/verdict.js';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 50);
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const TURNS = 70;
 const HOUR = 3_600_000;
 
@@ -139,7 +140,7 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
   });
 }
 
-const seeds = Array.from({ length: SEEDS }, (_, index) => index + 1);
+const seeds = Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index);
 const hasWrongClock = (seed) => seed % 5 === 0;
 
 describe('nothing is lost, doubled or brought back', { concurrency: 4 }, () => {
