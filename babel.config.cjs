@@ -7,5 +7,6 @@ const PLUGINS = {
 
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  plugins: PLUGINS[api.env()] ?? [],
+  // preval packs the ZIP codes while bundling.
+  plugins: ['preval', ...(PLUGINS[api.env()] ?? [])],
 });

@@ -112,7 +112,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{server,scripts,bench,e2e,__tests__}/**', '*.js', '*.cjs'],
+    files: ['{server,scripts,bench,e2e,__tests__}/**', '*.js', '**/*.cjs'],
     languageOptions: { globals: globals.node },
     // Only the app has its environment written in when it is bundled.
     rules: { 'expo/no-env-var-destructuring': 'off' },

@@ -136,6 +136,9 @@ export function sourceOf(college, meta, group) {
   return meta?.sources[own ?? group] ?? { source: null, year: null };
 }
 
+/** The catalogue was imported without majors, majorPay, teams, grants or homes. */
+export const lacksFile = (meta, kind) => !meta?.files?.includes(kind);
+
 export const isFourYear = ({ level }) => level === 'four_year';
 
 /** Colleges are similar when they share a level and a type. */
