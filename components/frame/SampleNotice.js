@@ -22,7 +22,7 @@ export default function SampleNotice({ isBrief, style }) {
           />
         }
       >
-        {isBrief ? 'Sample data' : 'Sample data: these colleges are invented.'}
+        {isBrief ? 'Sample data' : 'Sample data: invented colleges.'}
       </Notice>
       <Sheet visible={isOpen} title={TITLE} onClose={() => setIsOpen(false)}>
         <Text>
@@ -31,8 +31,8 @@ export default function SampleNotice({ isBrief, style }) {
         </Text>
         <Text>
           Whoever runs it should connect it to the internet and start it again.
-          It then downloads about 40 MB. If that fails, it prints which files to
-          save by hand, and where.
+          It then downloads about 40&nbsp;MB. If that fails, it prints which
+          files to save by hand, and where.
         </Text>
         <Text>
           The real colleges appear the next time you open the app. Your notes
