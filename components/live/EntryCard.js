@@ -14,6 +14,7 @@ import { DRAFTS } from '@/constants/StoredKeys';
 import { CATEGORY_BY_ID } from '@/core/categories';
 import { entryTimeText } from '@/core/visits/times';
 import { useCanEdit, useUser } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
 import { deleteEntry } from '@/stores/actions/entries';
 import { useRecords } from '@/stores/records';
@@ -57,16 +58,17 @@ function EntryAction({ entry, onEdit }) {
   );
 }
 
-export default function EntryCard({ entry, endedAt, onEdit, onView }) {
+export default function EntryCard({ entry, visit, onEdit, onView }) {
   const { colors } = useTheme();
   const { kind, text, category, syncState, authorRole } = entry;
   const tone = useAuthorTone(entry);
+  const zone = useCampusZone(visit.collegeId);
   const hasDraft = useRecords(({ kept }) =>
     Boolean(kept[DRAFTS.entry(entry.id)])
   );
   const details = [
     CATEGORY_BY_ID[category]?.label,
-    entryTimeText(entry, endedAt),
+    entryTimeText(entry, visit, zone),
   ];
 
   return (

@@ -26,13 +26,12 @@ export default function EntryFeed({
   const [editedId, setEditedId] = useState(null);
   const [viewedId, setViewedId] = useState(null);
   const edited = editedId && entries.find(({ id }) => id === editedId);
-  const { endedAt } = visit;
 
   const renderEntry = ({ item }) => (
     <View style={styles.row}>
       <EntryCard
         entry={item}
-        endedAt={endedAt}
+        visit={visit}
         onEdit={setEditedId}
         onView={setViewedId}
       />

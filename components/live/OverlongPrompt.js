@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { KEPT } from '@/constants/StoredKeys';
-import { isOverlong, mayAskAgain } from '@/core/visits/states';
+import { isOverlong, mayAskAgain } from '@/core/visits/lateEnd';
 import { MINUTE_MS } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useKeptState } from '@/hooks/records/useKeptState';

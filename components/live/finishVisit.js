@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { KEPT } from '@/constants/StoredKeys';
-import { isOverlong } from '@/core/visits/states';
+import { isOverlong } from '@/core/visits/lateEnd';
 import { endVisit } from '@/stores/actions/visits';
 import { currentTime, keep } from '@/stores/records';
 import { askToConfirm } from '@/stores/ui/messages';

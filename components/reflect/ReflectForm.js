@@ -11,6 +11,7 @@ import Section from '@/components/ui/layout/Section';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
 import { dayText } from '@/core/visits/times';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { currentFit, useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
@@ -29,6 +30,7 @@ function savedMessage(fit) {
 }
 
 export default function ReflectForm({ visit }) {
+  const zone = useCampusZone(visit.collegeId);
   const { collegeId } = visit;
   const { colors } = useTheme();
   const college = useCollege(collegeId);
@@ -76,7 +78,7 @@ export default function ReflectForm({ visit }) {
             How was {college?.name ?? 'your visit'}?
           </Text>
           <Text variant="bodyMedium" tone="muted">
-            {dayText(visit.startedAt)}. Skip anything, or change it later.
+            {dayText(visit.startedAt, zone)}. Skip anything, or change it later.
           </Text>
           {reflection.isResumed && (
             <Notice

@@ -6,6 +6,7 @@ import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { excerptOf } from '@/core/visits/noteSearch';
 import { dayText } from '@/core/visits/times';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 
 // More than four lines can hold, so that a long note costs no more than a short one.
@@ -15,6 +16,7 @@ const MOST_WORDS = 80;
 export default function FoundNote({ found, query }) {
   const { id, visit, text } = found;
   const name = useCollegeName(visit.collegeId);
+  const zone = useCampusZone(visit.collegeId);
   const { label, tone } = lookOf(found);
   const day = visit.startedAt ?? visit.plannedDate;
   const open = () =>
@@ -40,7 +42,7 @@ export default function FoundNote({ found, query }) {
         <Text variant="labelMedium" tone={tone}>
           {label}
         </Text>
-        {day ? ` · ${dayText(day)}` : ''}
+        {day ? ` · ${dayText(day, zone)}` : ''}
       </Text>
     </Card>
   );

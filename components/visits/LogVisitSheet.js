@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import UsesLeft from '@/components/shared/premium/UsesLeft';
+import CampusClockNote from '@/components/shared/visit/CampusClockNote';
 import { openVisit } from '@/components/shared/visit/openVisit';
 import Text from '@/components/ui/content/Text';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
@@ -9,6 +10,7 @@ import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { pastVisitForm } from '@/core/schemas/visitForms';
 import { dayOf, lengthText, MINUTE_MS } from '@/core/visits/times';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useForm } from '@/hooks/forms/useForm';
 import { useNow } from '@/hooks/screen/useNow';
@@ -26,7 +28,8 @@ const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
 /** Logs a visit that already happened, with photos from the library, and opens its recap. */
 export default function LogVisitSheet({ collegeId, onClose }) {
   const name = useCollegeName(collegeId);
-  const today = dayOf(useNow(MINUTE_MS));
+  const zone = useCampusZone(collegeId);
+  const now = useNow(MINUTE_MS);
   const [uris, setUris] = useState([]);
 
   async function save(times) {
@@ -38,7 +41,7 @@ export default function LogVisitSheet({ collegeId, onClose }) {
   }
 
   const form = useForm(
-    pastVisitForm(currentTime),
+    pastVisitForm(currentTime, zone),
     { day: '', time: '10:00', minutes: 120 },
     save
   );
@@ -64,8 +67,9 @@ export default function LogVisitSheet({ collegeId, onClose }) {
       footer={<SubmitButton form={form}>Save visit</SubmitButton>}
     >
       <Text variant="titleSmall">{name}</Text>
-      <DateField label="Date" max={today} {...form.field('day')} />
+      <DateField label="Date" max={dayOf(now, zone)} {...form.field('day')} />
       <DateField label="Arrived at" mode="time" {...form.field('time')} />
+      <CampusClockNote zone={zone} day={form.values.day} now={now} />
       <View>
         <Text variant="labelMedium" aria-hidden>
           Stayed about

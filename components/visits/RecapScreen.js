@@ -13,8 +13,9 @@ import Notice from '@/components/ui/feedback/Notice';
 import Section from '@/components/ui/layout/Section';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { contentsText, isPhoto } from '@/core/visits/digest';
-import { whenText } from '@/core/visits/times';
+import { fullWhenText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useVisitEntries } from '@/hooks/records/useVisitParts';
 import {
   saveLeftovers,
@@ -33,6 +34,7 @@ export default function RecapScreen({ visit }) {
   const { entry: wantedId, compose } = useLocalSearchParams();
   const entries = useVisitEntries(visit.id);
   const canEdit = useCanEdit();
+  const zone = useCampusZone(visit.collegeId);
   const hasUnsavedWords = useRecords(
     (state) => unsavedWords(selectDraft(state, visit.id)).length > 0
   );
@@ -71,7 +73,7 @@ export default function RecapScreen({ visit }) {
       )}
       <VisitHeading
         visit={visit}
-        when={whenText(visit)}
+        when={fullWhenText(visit, zone)}
         action={
           canEdit && (
             <IconButton

@@ -6,6 +6,7 @@ import SwitchRow from '@/components/ui/controls/SwitchRow';
 import Card from '@/components/ui/layout/Card';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { PUBLIC_PART_IDS, recapAsText, recapParts } from '@/core/visits/recap';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { shareText } from '@/lib/device/sharing/shareText';
 import { useRecords } from '@/stores/records';
@@ -15,8 +16,9 @@ import { showToast } from '@/stores/ui/messages';
 export default function RecapShareSheet({ visit, onClose }) {
   const records = useRecords((state) => state.records);
   const name = useCollegeName(visit.collegeId);
+  const timeZone = useCampusZone(visit.collegeId);
   const [partIds, setPartIds] = useState(PUBLIC_PART_IDS);
-  const text = recapAsText(records, visit, name, partIds);
+  const text = recapAsText(records, visit, { name, timeZone }, partIds);
 
   const choose = (id, isChosen) =>
     setPartIds(

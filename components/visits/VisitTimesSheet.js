@@ -1,8 +1,10 @@
+import CampusClockNote from '@/components/shared/visit/CampusClockNote';
 import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { visitTimesForm, visitTimesOf } from '@/core/schemas/visitForms';
 import { dayOf, MINUTE_MS } from '@/core/visits/times';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useForm } from '@/hooks/forms/useForm';
 import { useNow } from '@/hooks/screen/useNow';
 import { editVisit } from '@/stores/actions/visits';
@@ -10,10 +12,12 @@ import { currentTime } from '@/stores/records';
 
 /** Corrects when a completed visit began and ended. */
 export default function VisitTimesSheet({ visit, onClose }) {
-  const today = dayOf(useNow(MINUTE_MS));
+  const zone = useCampusZone(visit.collegeId);
+  const now = useNow(MINUTE_MS);
+  const today = dayOf(now, zone);
   const form = useForm(
-    visitTimesForm(visit, currentTime),
-    visitTimesOf(visit),
+    visitTimesForm(visit, currentTime, zone),
+    visitTimesOf(visit, zone),
     async (times) => (await editVisit(visit, times)) && onClose()
   );
   const { startDay, endDay } = form.values;
@@ -31,6 +35,7 @@ export default function VisitTimesSheet({ visit, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Save times</SubmitButton>}
     >
+      <CampusClockNote zone={zone} day={startDay} now={now} />
       <DateField
         label="Arrived on"
         max={today}

@@ -1,3 +1,4 @@
+// Days and times are typed on the clock of the campus's `zone`.
 import { z } from 'zod';
 import { entryTextProblem, MAX_NOTE_LENGTH } from '../visits/entries.js';
 import { dayOf, instantOf, MINUTE_MS, timeOfDay } from '../visits/times.js';
@@ -37,28 +38,28 @@ export const planForm = (today, savedDay) =>
   });
 
 /** Refuses an instant that is still to come, at its time field if it is today's. */
-function refuseFuture(context, instant, now, [dayField, timeField]) {
-  return dayOf(instant) === dayOf(now)
+function refuseFuture(context, instant, now, zone, [dayField, timeField]) {
+  return dayOf(instant, zone) === dayOf(now, zone)
     ? refuse(context, timeField, 'That time hasn’t come yet.')
     : refuse(context, dayField, 'Choose today or an earlier date.');
 }
 
 /** Gives `{startedAt, endedAt}` for a visit that already happened. */
-export const pastVisitForm = (currentTime) =>
+export const pastVisitForm = (currentTime, zone) =>
   z.object({ day, time, minutes: z.number() }).transform((values, context) => {
     const now = currentTime();
-    const startedAt = instantOf(values.day, values.time);
+    const startedAt = instantOf(values.day, values.time, zone);
     if (Date.parse(startedAt) > now) {
-      return refuseFuture(context, startedAt, now, ['day', 'time']);
+      return refuseFuture(context, startedAt, now, zone, ['day', 'time']);
     }
     const end = Date.parse(startedAt) + values.minutes * MINUTE_MS;
     return { startedAt, endedAt: new Date(Math.min(end, now)).toISOString() };
   });
 
 /** Gives the instant at which a visit that was left running ended. */
-export const lateEndForm = (startedAt, currentTime) =>
+export const lateEndForm = (startedAt, currentTime, zone) =>
   z.object({ day, time }).transform((values, context) => {
-    const endedAt = instantOf(values.day, values.time);
+    const endedAt = instantOf(values.day, values.time, zone);
     if (endedAt < startedAt) {
       return refuse(context, 'time', 'Choose a time after the visit started.');
     }
@@ -67,32 +68,35 @@ export const lateEndForm = (startedAt, currentTime) =>
       : endedAt;
   });
 
-export const visitTimesOf = ({ startedAt, endedAt }) => ({
-  startDay: dayOf(startedAt),
-  startTime: timeOfDay(startedAt),
-  endDay: dayOf(endedAt),
-  endTime: timeOfDay(endedAt),
+export const visitTimesOf = ({ startedAt, endedAt }, zone) => ({
+  startDay: dayOf(startedAt, zone),
+  startTime: timeOfDay(startedAt, zone),
+  endDay: dayOf(endedAt, zone),
+  endTime: timeOfDay(endedAt, zone),
 });
 
 /** The fields hold whole minutes, so one left alone keeps its `saved` seconds. */
-const corrected = (saved, newDay, newTime) =>
-  dayOf(saved) === newDay && timeOfDay(saved) === newTime
+const corrected = (saved, newDay, newTime, zone) =>
+  dayOf(saved, zone) === newDay && timeOfDay(saved, zone) === newTime
     ? saved
-    : instantOf(newDay, newTime);
+    : instantOf(newDay, newTime, zone);
 
 /** Gives `{startedAt, endedAt}` for a completed visit whose times are being corrected. */
-export const visitTimesForm = (visit, currentTime) =>
+export const visitTimesForm = (visit, currentTime, zone) =>
   z
     .object({ startDay: day, startTime: time, endDay: day, endTime: time })
     .transform(({ startDay, startTime, endDay, endTime }, context) => {
       const now = currentTime();
-      const startedAt = corrected(visit.startedAt, startDay, startTime);
-      const endedAt = corrected(visit.endedAt, endDay, endTime);
+      const startedAt = corrected(visit.startedAt, startDay, startTime, zone);
+      const endedAt = corrected(visit.endedAt, endDay, endTime, zone);
       if (Date.parse(startedAt) > now) {
-        return refuseFuture(context, startedAt, now, ['startDay', 'startTime']);
+        return refuseFuture(context, startedAt, now, zone, [
+          'startDay',
+          'startTime',
+        ]);
       }
       if (Date.parse(endedAt) > now) {
-        return refuseFuture(context, endedAt, now, ['endDay', 'endTime']);
+        return refuseFuture(context, endedAt, now, zone, ['endDay', 'endTime']);
       }
       if (endedAt < startedAt) {
         const field = endDay < startDay ? 'endDay' : 'endTime';

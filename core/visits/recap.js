@@ -1,7 +1,7 @@
 import { CATEGORY_BY_ID, MAX_STARS } from '../categories.js';
 import { answersOf, entriesOf, ratingsOf } from './digest.js';
 import { questionText } from './questions.js';
-import { whenText } from './times.js';
+import { fullWhenText } from './times.js';
 
 const GROUPS = [
   ['Impressions', ({ kind }) => kind === 'impression'],
@@ -77,7 +77,7 @@ export const PUBLIC_PART_IDS = PARTS.filter(({ isPrivate }) => !isPrivate).map(
 export function recapAsText(
   records,
   visit,
-  collegeName,
+  college,
   partIds = PUBLIC_PART_IDS
 ) {
   const { entries, ratings, answers } = contentsOf(records, visit, partIds);
@@ -87,7 +87,7 @@ export function recapAsText(
     `${CATEGORY_BY_ID[category].label}: ${stars} of ${MAX_STARS}`;
 
   return [
-    `${collegeName}\n${whenText(visit)}`,
+    `${college.name}\n${fullWhenText(visit, college.timeZone)}`,
     ...GROUPS.map(([title, belongs]) =>
       listed(title, entries.filter(belongs).map(credited))
     ),

@@ -9,8 +9,6 @@ const NEXT_STATES = {
   cancelled: [],
 };
 
-const OVERLONG_AFTER_MS = 12 * 60 * 60 * 1000;
-
 /**
  * Judges a request to move a visit to `state`: 'move', 'done' where it has been
  * there already, or 'refuse'. `wasPlanned` says that the device still saw a
@@ -71,14 +69,6 @@ export function findPlannedVisit(visits, collegeId) {
     .filter((visit) => visit.collegeId === collegeId && isPlanned(visit))
     .sort(byPlannedDate)[0];
 }
-
-export const isOverlong = (visit, nowMs) =>
-  visit.state === 'live' &&
-  nowMs - Date.parse(visit.startedAt) > OVERLONG_AFTER_MS;
-
-/** An overnight guest who says "still here" is left alone for as long again. */
-export const mayAskAgain = (putOffAtMs, nowMs) =>
-  nowMs - putOffAtMs > OVERLONG_AFTER_MS;
 
 /** A whole visit record, from the fields given when it is created. */
 export function newVisit(fields, { studentId, at }) {

@@ -1,33 +1,89 @@
-import { clockText, dateText, dayOf, daysBetween } from '../timeZones.js';
+// A visit's times in words. `zone` is the campus's; without one it is the device's.
+import {
+  clockText,
+  dateText,
+  dayOf,
+  daysBetween,
+  instantOf,
+  offsetAt,
+} from '../timeZones.js';
 import { countOf } from '../words.js';
 
 export const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const USUAL_VISIT_MS = 2 * HOUR_MS;
 
-const USUAL_VISIT_MS = 2 * HOUR_MS;
-const LONGEST_PAUSE_MS = 6 * HOUR_MS;
-const WRAP_UP_MS = 15 * MINUTE_MS;
+// A logged visit's times are rough, and a photo this near them was taken on it.
+const AROUND_VISIT_MS = 12 * HOUR_MS;
 
 export { dayOf, instantOf, timeOfDay } from '../timeZones.js';
 
+// By hours from UTC in winter. Phones cannot be asked for a zone's name.
+const US_ZONES = {
+  [-4]: 'Atlantic',
+  [-5]: 'Eastern',
+  [-6]: 'Central',
+  [-7]: 'Mountain',
+  [-8]: 'Pacific',
+  [-9]: 'Alaska',
+  [-10]: 'Hawaii',
+};
+const A_WINTER_DAY = '2027-01-15';
+
+function zoneName(zone) {
+  // Arizona keeps no summer time, so "Mountain" would be an hour out.
+  if (zone === 'America/Phoenix') return 'Arizona';
+  const city = zone.split('/').at(-1).replaceAll('_', ' ');
+  return US_ZONES[offsetAt(A_WINTER_DAY, zone) / HOUR_MS] ?? city;
+}
+
+/** "Pacific time" if at that instant the campus's clock differs from the device's, or null. */
+export const otherZoneText = (instant, zone) =>
+  zone && offsetAt(instant, zone) !== offsetAt(instant)
+    ? `${zoneName(zone)} time`
+    : null;
+
+/** An instant on the campus's clock: 9:10 PM, or from elsewhere 9:10 PM Pacific time. */
+export const campusTimeText = (instant, zone, pattern = 'p') =>
+  [clockText(instant, pattern, zone), otherZoneText(instant, zone)]
+    .filter(Boolean)
+    .join(' ');
+
 /** Takes a calendar date, which stays the same day in any time zone, or an instant. */
-export const dayText = (iso) =>
-  dateText(iso.includes('T') ? dayOf(iso) : iso, 'EEE, MMM d, yyyy');
+export const dayText = (iso, zone) =>
+  dateText(iso.includes('T') ? dayOf(iso, zone) : iso, 'EEE, MMM d, yyyy');
 
 /** A time like 14:30 as a clock shows it: 2:30 PM. */
 export const clockFaceText = (time) => dateText(`2000-01-01T${time}Z`, 'p');
 
-function daysAwayText(day, nowMs) {
-  const days = daysBetween(dayOf(nowMs), day);
+export function daysAwayText(day, nowMs, zone) {
+  const days = daysBetween(dayOf(nowMs, zone), day);
   if (Math.abs(days) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][days + 1];
   return days > 0 ? `In ${days} days` : `${-days} days ago`;
 }
 
-export function planDayText({ state, plannedDate }, nowMs) {
-  if (!plannedDate) return 'No date yet';
+/** When a plan begins, or null if it has no time. */
+export const plannedStart = ({ plannedDate, plannedTime }, zone) =>
+  plannedDate && plannedTime ? instantOf(plannedDate, plannedTime, zone) : null;
+
+export function planTimeText(plan, zone) {
+  const start = plannedStart(plan, zone);
+  return start && campusTimeText(start, zone);
+}
+
+/** A plan's date, and its time if it has one. */
+export const planDateText = (plan, zone) =>
+  [dayText(plan.plannedDate), planTimeText(plan, zone)]
+    .filter(Boolean)
+    .join(' · ');
+
+export function planDayText(plan, nowMs, zone) {
+  if (!plan.plannedDate) return 'No date yet';
   const standing =
-    state === 'cancelled' ? 'Canceled' : daysAwayText(plannedDate, nowMs);
-  return `${standing} · ${dayText(plannedDate)}`;
+    plan.state === 'cancelled'
+      ? 'Canceled'
+      : daysAwayText(plan.plannedDate, nowMs, zone);
+  return `${standing} · ${planDateText(plan, zone)}`;
 }
 
 /** A running timer: 40:00, or 2:05:09. */
@@ -50,33 +106,32 @@ export function lengthText(lengthMs) {
     .join(' ');
 }
 
-const lengthOf = ({ startedAt, endedAt }) =>
-  Date.parse(endedAt) - Date.parse(startedAt);
+const withLength = (text, { startedAt, endedAt }) =>
+  endedAt
+    ? `${text} · ${lengthText(Date.parse(endedAt) - Date.parse(startedAt))}`
+    : text;
 
 /** The date of a visit that has begun, and its length once it has ended. */
-export const whenText = (visit) =>
-  visit.endedAt
-    ? `${dayText(visit.startedAt)} · ${lengthText(lengthOf(visit))}`
-    : dayText(visit.startedAt);
+export const whenText = (visit, zone) =>
+  withLength(dayText(visit.startedAt, zone), visit);
 
-/** The time of an entry, or its date if it was added after the visit. */
-export const entryTimeText = ({ createdAt }, endedAt) =>
-  endedAt && createdAt > endedAt
-    ? `Added ${clockText(createdAt, 'MMM d')}`
-    : clockText(createdAt, 'p');
+/** The same, and on a second line the time of arrival. */
+export const fullWhenText = (visit, zone) =>
+  `${whenText(visit, zone)}\nArrived at ${campusTimeText(visit.startedAt, zone)}`;
 
-/**
- * When a visit left running most likely ended: soon after the last of its
- * `entries` (oldest first), leaving out afterthoughts that follow a long pause.
- */
-export function likelyEnd(visit, entries, nowMs) {
-  const start = Date.parse(visit.startedAt);
-  let last = start;
-  for (const { createdAt } of entries) {
-    const time = Date.parse(createdAt);
-    if (time - last > LONGEST_PAUSE_MS) break;
-    last = Math.max(last, time);
+export const isAroundVisit = (instant, { startedAt, endedAt }) =>
+  Date.parse(instant) >= Date.parse(startedAt) - AROUND_VISIT_MS &&
+  (!endedAt || Date.parse(instant) <= Date.parse(endedAt) + AROUND_VISIT_MS);
+
+/** An entry's time, with its weekday after the first day, or its date if it was added after the visit. */
+export function entryTimeText({ kind, createdAt }, visit, zone) {
+  const { startedAt, endedAt } = visit;
+  const wasTakenThere = kind === 'photo' && isAroundVisit(createdAt, visit);
+  if (endedAt && createdAt > endedAt && !wasTakenThere) {
+    return `Added ${clockText(createdAt, 'MMM d', zone)}`;
   }
-  const end = last > start ? last + WRAP_UP_MS : start + USUAL_VISIT_MS;
-  return new Date(Math.max(start, Math.min(end, nowMs))).toISOString();
+  // A parent who restarts with no signal has no start time.
+  const isFirstDay =
+    !startedAt || dayOf(createdAt, zone) === dayOf(startedAt, zone);
+  return campusTimeText(createdAt, zone, isFirstDay ? 'p' : 'EEE p');
 }

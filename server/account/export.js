@@ -4,6 +4,7 @@ import yazl from 'yazl';
 import { CATEGORY_BY_ID } from '../../core/categories.js';
 import { describeAboutMe } from '../../core/profile/aboutMe.js';
 import { indexRecords, photoKeyOf, RECORD_TYPES } from '../../core/records.js';
+import { clockText } from '../../core/timeZones.js';
 import { questionText } from '../../core/visits/questions.js';
 import { mayFollow, rowsSeenBy } from '../access.js';
 import { listEveryLink } from '../family/links.js';
@@ -29,12 +30,28 @@ async function findExportable(db, user, links) {
 
 const isAccepted = ({ proposalState }) => proposalState === 'accepted';
 
+/** The times of a visit or an entry as the campus's clock showed them. */
+function onCampusClock({ visitId, createdAt, startedAt, endedAt }, college) {
+  const times = Object.entries(
+    visitId ? { createdAt } : { startedAt, endedAt }
+  ).filter(([, instant]) => instant);
+  const timeZone = college?.timeZone;
+  if (!timeZone || times.length === 0) return undefined;
+  const shown = times.map(([field, instant]) => [
+    field,
+    clockText(instant, 'EEE, MMM d, yyyy, p', timeZone),
+  ]);
+  return { ...Object.fromEntries(shown), timeZone };
+}
+
 /** In words, what a record names by id. A field that does not apply is undefined. */
 function inWords({ type, record }, visits, colleges) {
   const { collegeId } = visits[record.visitId] ?? record;
+  const college = colleges.get(collegeId);
   const key = photoKeyOf({ type, record });
   return {
-    collegeName: colleges.get(collegeId)?.name,
+    collegeName: college?.name,
+    campusTime: onCampusClock(record, college),
     categoryName: CATEGORY_BY_ID[record.category]?.label,
     question: record.questionId && questionText(record.questionId),
     summary: type === 'aboutMe' ? describeAboutMe(record) : undefined,

@@ -1,12 +1,8 @@
 // Every visit is started, planned, logged and ended here, and nowhere else.
 import { changedFields } from '@/core/records';
 import { entriesOf } from '@/core/visits/digest';
-import {
-  findLiveVisit,
-  findPlannedVisit,
-  isOverlong,
-} from '@/core/visits/states';
-import { likelyEnd } from '@/core/visits/times';
+import { isOverlong, unaskedEnd } from '@/core/visits/lateEnd';
+import { findLiveVisit, findPlannedVisit } from '@/core/visits/states';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
 import { useCatalogue } from '@/stores/catalogue';
@@ -28,12 +24,12 @@ async function create(fields) {
   return (await write(operations.createVisit, { id, ...fields })) ? id : null;
 }
 
-/** A visit left running for hours ends when it most likely did, unless told when. */
+/** A visit left running for hours ends soon after its last entry, unless told when. */
 export async function endVisit(visit, endedAt) {
   await saveLeftovers(visit.id);
   const now = currentTime();
   const fallback = isOverlong(visit, now)
-    ? likelyEnd(visit, entriesOf(records(), visit.id), now)
+    ? unaskedEnd(visit, entriesOf(records(), visit.id), now)
     : undefined;
   return write(operations.endVisit, {
     id: visit.id,

@@ -128,11 +128,13 @@ test('the best pro and worst con follow the student’s words and stars', () => 
   assert.equal(strongestNote([note('Neutral')], ratings, 'pro'), null);
 });
 
+const WRENFIELD = { name: 'Wrenfield College' };
+
 test('a recap as text holds one visit, and credits a parent’s words', () => {
   assert.equal(
-    recapAsText(RECORDS, EARLY, 'Wrenfield College'),
+    recapAsText(RECORDS, EARLY, WRENFIELD),
     [
-      'Wrenfield College\nMon, Mar 1, 2027 · 2 hr 15 min',
+      'Wrenfield College\nMon, Mar 1, 2027 · 2 hr 15 min\nArrived at 10:00 AM',
       'Pros\n• The café’s crêpes',
       'Cons\n• Small dorm\n  No elevator (Test Parent)',
       'Photo captions\n• Old library',
@@ -147,9 +149,9 @@ test('a recap holds private answers only once they are chosen, and no part that 
     ['own', 'parents', 'ratings', 'answers']
   );
   assert.equal(
-    recapAsText(RECORDS, EARLY, 'Wrenfield College', ['parents', 'answers']),
+    recapAsText(RECORDS, EARLY, WRENFIELD, ['parents', 'answers']),
     [
-      'Wrenfield College\nMon, Mar 1, 2027 · 2 hr 15 min',
+      'Wrenfield College\nMon, Mar 1, 2027 · 2 hr 15 min\nArrived at 10:00 AM',
       'Cons\n• Small dorm\n  No elevator (Test Parent)',
       'What worried you, even a little?\nThe winters',
     ].join('\n\n')

@@ -9,10 +9,13 @@ import {
   visitTimesForm,
   visitTimesOf,
 } from '../../../core/schemas/visitForms.js';
+import { likelyEnd, unaskedEnd } from '../../../core/visits/lateEnd.js';
 import {
   dayText,
+  entryTimeText,
+  fullWhenText,
+  otherZoneText,
   lengthText,
-  likelyEnd,
   MINUTE_MS,
   planDayText,
   timerText,
@@ -60,6 +63,75 @@ test('a forgotten visit likely ended soon after its last entry on campus', () =>
   assert.equal(endOf([10, 95]), isoAfter(110));
   assert.equal(endOf([10, 95, 700]), isoAfter(110));
   assert.equal(endOf([]), isoAfter(120));
+});
+
+test('an overnight stay ends after the morning’s notes', () => {
+  assert.equal(endOf([10, 300, 960, 1000]), isoAfter(1015));
+
+  // These came before the app asked, so only an end that nobody checks counts them.
+  const visit = { startedAt: isoAfter(0) };
+  const entries = [10, 630].map((at) => ({ createdAt: isoAfter(at) }));
+  const parents = { createdAt: isoAfter(1200), authorRole: 'parent' };
+  const ends = [likelyEnd, unaskedEnd].map((end) =>
+    end(visit, [...entries, parents], after(1400))
+  );
+  assert.deepEqual(ends, [isoAfter(25), isoAfter(645)]);
+});
+
+const NEW_YORK = 'America/New_York';
+
+test('a visit reads on its campus’s clock, which is named only from elsewhere', () => {
+  // Monday, 9:10 PM on this device.
+  const visit = { startedAt: isoAfter(670), endedAt: isoAfter(730) };
+  assert.equal(
+    fullWhenText(visit, 'America/Los_Angeles'),
+    'Mon, Mar 1, 2027 · 1 hr\nArrived at 9:10 PM'
+  );
+  assert.equal(
+    fullWhenText(visit, NEW_YORK),
+    'Tue, Mar 2, 2027 · 1 hr\nArrived at 12:10 AM Eastern time'
+  );
+  const plan = { plannedDate: '2027-03-02', plannedTime: '14:30' };
+  assert.equal(
+    planDayText(plan, after(670), NEW_YORK),
+    'Today · Tue, Mar 2, 2027 · 2:30 PM Eastern time'
+  );
+
+  assert.deepEqual(
+    ['America/Indiana/Knox', 'America/Phoenix', 'Pacific/Guam', undefined].map(
+      (zone) => otherZoneText(START, zone)
+    ),
+    ['Central time', 'Arizona time', 'Guam time', null]
+  );
+  assert.equal(otherZoneText('2027-07-01T12:00Z', 'America/Phoenix'), null);
+});
+
+test('an entry shows its time, its weekday on a later day, or that it was added afterwards', () => {
+  const visit = { startedAt: isoAfter(0), endedAt: isoAfter(700) };
+  const shown = (kind, minutes) =>
+    entryTimeText({ kind, createdAt: isoAfter(minutes) }, visit, NEW_YORK);
+  assert.equal(shown('note', 5), '1:05 PM Eastern time');
+  assert.equal(shown('note', 670), 'Tue 12:10 AM Eastern time');
+  assert.equal(shown('note', 710), 'Added Mar 2');
+  assert.equal(shown('photo', 710), 'Tue 12:50 AM Eastern time');
+  assert.equal(shown('photo', 3000), 'Added Mar 3');
+});
+
+test('every form reads and shows the campus’s clock', () => {
+  const now = () => after(120);
+  const [day, time] = ['2027-03-01', '13:30'];
+  const logged = pastVisitForm(now, NEW_YORK).parse({ day, time, minutes: 30 });
+  assert.deepEqual(logged, { startedAt: isoAfter(30), endedAt: isoAfter(60) });
+  assert.equal(
+    lateEndForm(isoAfter(0), now, NEW_YORK).parse({ day, time }),
+    isoAfter(30)
+  );
+  const shown = visitTimesOf(logged, NEW_YORK);
+  assert.equal(shown.startTime, time);
+  assert.deepEqual(
+    visitTimesForm(logged, now, NEW_YORK).parse({ ...shown, endTime: '14:30' }),
+    { ...logged, endedAt: isoAfter(90) }
+  );
 });
 
 test('the suggested end is never before the start or in the future', () => {

@@ -8,12 +8,13 @@ import { visitPartId } from '@/core/records';
 import { byStart } from '@/core/visits/states';
 import { dayText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useRecord } from '@/hooks/records/useRecordsOf';
 
 function VisitEvidence({ visit, category, onLeave }) {
   const canEdit = useCanEdit();
   const rating = useRecord('rating', visitPartId(visit.id, category));
-  const day = dayText(visit.startedAt);
+  const day = dayText(visit.startedAt, useCampusZone(visit.collegeId));
   return (
     <View>
       <View style={styles.visit}>

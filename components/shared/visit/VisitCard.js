@@ -7,6 +7,7 @@ import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { contentsText, isPhoto, strongestNote } from '@/core/visits/digest';
 import { whenText } from '@/core/visits/times';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import {
   useVisitEntries,
@@ -45,6 +46,7 @@ function Standing({ visit, ratings }) {
 /** A visit that has begun, as what tells it from the others. It opens the recap. */
 export default function VisitCard({ visit, showsCollege = true }) {
   const name = useCollegeName(visit.collegeId);
+  const when = whenText(visit, useCampusZone(visit.collegeId));
   const entries = useVisitEntries(visit.id);
   const ratings = useVisitRatings(visit.id);
   const cover = entries.find(isPhoto);
@@ -59,12 +61,10 @@ export default function VisitCard({ visit, showsCollege = true }) {
       )}
       <View style={styles.body}>
         <View>
-          <Text variant="titleSmall">
-            {showsCollege ? name : whenText(visit)}
-          </Text>
+          <Text variant="titleSmall">{showsCollege ? name : when}</Text>
           {showsCollege && (
             <Text variant="bodyMedium" tone="muted">
-              {whenText(visit)}
+              {when}
             </Text>
           )}
         </View>
