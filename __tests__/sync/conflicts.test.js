@@ -192,6 +192,28 @@ test('a photo taken, captioned and deleted offline leaves nothing to sync', asyn
   assert.ok(isSynced(a));
 });
 
+test('an entry that arrives after its own deletion stays deleted', async (t) => {
+  const { student, a, visitId, reconnect } = await twoPhones(t);
+  const id = await writePhoto(a, visitId);
+  await a.write(deleteEntry, { id, visitId });
+  await reconnect();
+  const late = { id, kind: 'note', text: 'Held up on the way' };
+  const { status } = await student.post(`/visits/${visitId}/entries`, late);
+  assert.equal(status, 409);
+});
+
+test('a visit whose start is slightly ahead can still be ended', async (t) => {
+  const { student, visitId } = await twoPhones(t);
+  const path = `/visits/${visitId}`;
+  const [startedAt, at] = [-30, 0].map(minutesAgo);
+  await succeeded(student.patch(path, { startedAt }));
+  const ending = { state: 'completed', endedAt: at, updatedAt: at };
+  assert.equal(
+    (await succeeded(student.patch(path, ending))).endedAt,
+    startedAt
+  );
+});
+
 test('a weight set on one phone survives its switch being flipped on the other', async (t) => {
   const { a, b, reconnect } = await twoPhones(t);
   const set = (phone, enabled, weight) =>

@@ -73,7 +73,7 @@ export default function RecapReflection({ visit }) {
       {answers.length > 0 && (
         <Section title="Reflection">
           {answers.map((record) => (
-            <View key={record.questionId}>
+            <View key={record.questionId} style={styles.answer}>
               <Text variant="labelMedium" tone="muted">
                 {questionText(record.questionId)}
               </Text>
@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.gap,
   },
+  answer: { gap: SPACE.tight },
   stars: { flexDirection: 'row' },
 });

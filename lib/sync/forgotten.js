@@ -27,7 +27,8 @@ export function isAnyForgotten(sent, confirmedOf) {
 
   function isKept(item, change) {
     const known = confirmedOf(change);
-    if (!known) return change.record === null;
+    // Deleting a visit leaves no trace of parts that never arrived.
+    if (!known) return change.record === null && change.id !== item.subject;
     if (item.creates) return true;
     if (change.editId && known.record) {
       return hasEdit(known.record, change.editId);

@@ -8,6 +8,7 @@ import {
   requireEntryRemover,
   requireMayHide,
 } from '../access.js';
+import { requireRoomForRecord } from '../capacity.js';
 import { isFarAhead, now, splitEdit } from '../clock.js';
 import { invalid, notFound, notPossible } from '../errors.js';
 import { attachMedia } from '../media/attachments.js';
@@ -33,9 +34,18 @@ async function addEntry(account, user, visitRow, fields) {
   return account.create('entry', entry, { authorId: user.id, at });
 }
 
+/** A deletion can arrive ahead of its entry. A tombstone then keeps the entry out. */
+async function forestall(account, user, { id: visitId, entryId: id }) {
+  const isOwner = user.id === account.owner.id;
+  if (!isOwner || (await account.findAnywhere('entry', id))) return;
+  await requireRoomForRecord(account, { visitId });
+  await account.erase({ type: 'entry', id, visitId, authorId: user.id });
+}
+
 export default async function entryRoutes(app) {
-  const writeEntry = ({ user, params }, work) =>
+  const writeEntry = ({ user, params, body }, work) =>
     writeVisit(app, user, params.id, async (account) => {
+      if (body?.seen) await forestall(account, user, params);
       const row = await account.find('entry', params.entryId);
       if (row?.visitId !== params.id) throw notFound('entry');
       return work(account, row);

@@ -110,7 +110,9 @@ export async function editVisit(account, original, changes) {
   }
   if (state === 'completed') {
     const end = endedAt ?? row.record.endedAt;
-    row = await takeEnding(account, row, end, edit.at);
+    // A queued ending was in order on its device, so only clocks can disagree.
+    const earliest = changes.updatedAt ? row.record.startedAt : end;
+    row = await takeEnding(account, row, latest(end, earliest), edit.at);
   } else if (endedAt && row.record.state === 'completed') {
     fields.endedAt = endedAt;
   }

@@ -4,19 +4,26 @@ import { wordsIn } from './typing.js';
 
 /**
  * A student's item may fail only if its subject is gone, it cancels a visit that
- * began, or it hands back a photo that only the other phone had.
+ * began, or it is about a photo to hand back that only the other phone had.
  */
 function checkFailures(phones, { deleted }) {
   for (const phone of phones) {
     const { pending, held, failed } = phone.outbox();
     assert.deepEqual([...pending, ...held], [], 'every queue drains');
     if (phone.user.role === 'parent') continue;
+    const lacksPhoto = (id) =>
+      failed.some(
+        ({ subject, request, reason }) =>
+          subject === id &&
+          request.path === '/sync/recovered' &&
+          /photo/.test(reason)
+      );
     for (const { subject, parent, request, reason } of failed) {
       const isExpected =
         deleted.has(subject) ||
         deleted.has(parent) ||
         request.body?.state === 'cancelled' ||
-        (request.path === '/sync/recovered' && /photo/.test(reason));
+        lacksPhoto(subject);
       assert.ok(
         isExpected,
         `${request.method} ${request.path} failed: ${reason}`
