@@ -41,6 +41,7 @@ export const KEPT = {
 
 /** Unsaved typing and chosen photos in the same collection. */
 export const DRAFTS = {
+  aboutMe: 'aboutMe:form',
   composer: (visitId) => `composer:${visitId}`,
   contact: (contactId) => `contact:${contactId}`,
   entry: (entryId) => `entry:${entryId}`,

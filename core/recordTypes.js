@@ -17,9 +17,9 @@
  *   whileShared  true if parents read it only while the SHARE_SWITCH is on
  */
 import { z } from 'zod';
-import { INCOME_BRACKETS } from './catalogue/college.js';
 import { MAX_STARS, MAX_WEIGHT } from './categories.js';
-import { NOTHING_ABOUT_ME, TEST_SCALES } from './profile/aboutMe.js';
+import { NOTHING_ABOUT_ME } from './profile/aboutMe.js';
+import { aboutMeFields } from './schemas/aboutMe.js';
 import { displayName, role } from './schemas/accounts.js';
 import {
   calendarDate,
@@ -31,7 +31,6 @@ import {
   wholeNumber,
 } from './schemas/fields.js';
 import { category, listEdit, questionId } from './schemas/ranking.js';
-import { STATE_NAMES } from './usStates.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
 import { furthestState, isAdopted, VISIT_STATES } from './visits/states.js';
 
@@ -44,8 +43,6 @@ export const SHARE_SWITCH = { type: 'aboutMe', id: SOLE_ID, field: 'isShared' };
 
 const everyParent = () => EVERY_PARENT;
 const words = () => text('Text', { max: MAX_NOTE_LENGTH }).nullish();
-const score = ({ lowest, highest }) =>
-  wholeNumber('A score', lowest, highest).nullable();
 
 export const TYPES = {
   listEntry: {
@@ -159,15 +156,7 @@ export const TYPES = {
     audience: ({ parentId }) => parentId,
   },
   aboutMe: {
-    fields: () => ({
-      homeState: z
-        .enum(Object.keys(STATE_NAMES), 'The home state is a code such as OH.')
-        .nullable(),
-      incomeBracket: z.enum(INCOME_BRACKETS).nullable(),
-      sat: score(TEST_SCALES.sat),
-      act: score(TEST_SCALES.act),
-      isShared: z.boolean(),
-    }),
+    fields: () => ({ ...aboutMeFields(), isShared: z.boolean() }),
     key: [],
     blank: { ...NOTHING_ABOUT_ME, isShared: false },
     audience: everyParent,

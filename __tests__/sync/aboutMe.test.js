@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { firstTold, NOTHING_ABOUT_ME } from '../../core/profile/aboutMe.js';
 import { TYPES } from '../../core/recordTypes.js';
-import { aboutMeForm } from '../../core/schemas/aboutMe.js';
+import { aboutMeForm } from '../../core/schemas/aboutMeForm.js';
 import {
   editAboutMe,
   withUnsentEdits,
@@ -35,6 +35,7 @@ test('two offline devices that tell different things end with both', async (t) =
   for (const phone of phones) phone.isOnline = false;
   phones[1].clockError = 500;
   await phones[0].write(editAboutMe, { homeState: 'OH', sat: 1200 });
+  await phones[0].write(editAboutMe, { majors: ['nursing', '51.0602'] });
   await phones[1].write(editAboutMe, { incomeBracket: '0-30000', sat: 1310 });
   assert.equal(shownOn(phones[0]).homeState, 'OH');
 
@@ -42,7 +43,12 @@ test('two offline devices that tell different things end with both', async (t) =
     phones[index].isOnline = true;
     await phones[index].settle();
   }
-  const both = { homeState: 'OH', incomeBracket: '0-30000', sat: 1310 };
+  const both = {
+    homeState: 'OH',
+    incomeBracket: '0-30000',
+    sat: 1310,
+    majors: ['nursing', '51.0602'],
+  };
   for (const phone of phones) {
     assert.deepEqual(shownOn(phone), { ...NOTHING_ABOUT_ME, ...both });
   }
@@ -87,4 +93,11 @@ test('what is not a state or a score is refused by name', async () => {
     (await student.patch('/about-me', fields)).body.message;
   assert.match(await refusal({ homeState: 'ZZ' }), /home state/);
   assert.match(await refusal({ sat: 1700 }), /400 to 1600/);
+  assert.match(await refusal({ zip: '4321' }), /five digits/);
+  assert.match(await refusal({ majors: ['wizardry'] }), /major/);
+  const four = ['nursing', 'biology', 'history', 'art'];
+  assert.match(await refusal({ majors: four }), /up to 3/);
+  assert.match(await refusal({ sport: 'quidditch' }), /sport/);
+  assert.match(await refusal({ budget: -1 }), /budget/);
+  assert.match(await refusal({ sizes: ['huge'] }), /size/);
 });

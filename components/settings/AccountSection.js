@@ -32,7 +32,7 @@ export default function AccountSection({ user }) {
         <Row
           icon="badge"
           title="About me"
-          detail="Home state, income and test scores"
+          detail="Majors, sport, home, budget and scores"
           onPress={() => setSheet('aboutMe')}
         />
         <SignOutRow />

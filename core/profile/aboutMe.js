@@ -1,5 +1,10 @@
 import { INCOME_BRACKETS } from '../catalogue/college.js';
+import { formatMoney } from '../format.js';
+import { majorById } from '../majors/majors.js';
+import { SIZE_BANDS } from '../sizeBands.js';
+import { sportById } from '../sports.js';
 import { STATE_NAMES, US_STATES } from '../usStates.js';
+import { countOf, listInWords } from '../words.js';
 
 /** What a family may tell the app. A new field goes here, in recordTypes.js and in the form. */
 export const NOTHING_ABOUT_ME = {
@@ -7,7 +12,29 @@ export const NOTHING_ABOUT_ME = {
   incomeBracket: null,
   sat: null,
   act: null,
+  zip: null,
+  majors: null,
+  sport: null,
+  team: null,
+  maxMiles: null,
+  budget: null,
+  sizes: null,
 };
+
+export const MOST_MAJORS = 3;
+export const MOST_MILES = 10000;
+
+export const TEAM_LABELS = { women: 'Women’s', men: 'Men’s' };
+
+/** The student's Majors. The catalogue's `meta` names those chosen by federal title. */
+export const majorsOf = ({ majors }, meta) =>
+  (majors ?? []).flatMap((id) => majorById(id, meta) ?? []);
+
+/** Such as "Women’s cross country", or null with no sport told. */
+export function teamInWords({ sport, team }) {
+  const label = sportById(sport)?.label ?? null;
+  return label && team ? `${TEAM_LABELS[team]} ${label.toLowerCase()}` : label;
+}
 
 /** Each field from the first of these that tells it. */
 export function firstTold(sources) {
@@ -69,13 +96,26 @@ export function stateMeant(typed) {
   return isNamedBy(typed, best) || !other ? best.id : undefined;
 }
 
+const sizesInWords = (sizes) =>
+  listInWords(
+    SIZE_BANDS.map(({ id }) => id).filter((id) => sizes.includes(id))
+  );
+
 /** Such as "Ohio · Over $110,000 · SAT 1310", or '' if nothing was told. */
-export const describeAboutMe = ({ homeState, incomeBracket, sat, act }) =>
-  [
-    STATE_NAMES[homeState],
+export function describeAboutMe(told) {
+  const { homeState, zip, incomeBracket, sat, act } = told;
+  const { maxMiles, budget, sizes } = told;
+  return [
+    [STATE_NAMES[homeState], zip].filter(Boolean).join(' '),
     incomeLabel(incomeBracket),
     sat && `SAT ${sat}`,
     act && `ACT ${act}`,
+    ...majorsOf(told).map(({ label }) => label),
+    teamInWords(told),
+    maxMiles && `Within ${countOf(maxMiles, 'mile')}`,
+    Number.isInteger(budget) && `Budget ${formatMoney(budget)} a year`,
+    sizes && `A ${sizesInWords(sizes).replace(' and ', ' or ')} college`,
   ]
     .filter(Boolean)
     .join(' · ');
+}

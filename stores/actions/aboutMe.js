@@ -1,6 +1,5 @@
 import { KEPT } from '@/constants/StoredKeys';
-import { NOTHING_ABOUT_ME } from '@/core/profile/aboutMe';
-import { changedFields } from '@/core/records';
+import { aboutMeEdit, stillOnlyHere } from '@/core/profile/aboutMeEdit';
 import { SOLE_ID } from '@/core/recordTypes';
 import { editAboutMe } from '@/lib/sync/operations/aboutMe';
 import { updateUser, useAccount } from '@/stores/account/account';
@@ -15,19 +14,20 @@ export const selectParentsAboutMe = ({ user }) => user?.aboutMe;
 /** Release 0.1.0 promised to keep this on the device, so only saving the form uploads it. */
 export const selectDeviceAboutMe = ({ kept }) => kept[KEPT.aboutMe];
 
-/** Saves the user's own. Resolves to whether it could. */
+/** Saves these fields of the user's own. Resolves to whether it could. */
 export async function saveAboutMe(told) {
   const account = useAccount.getState();
   const isParent = account.user.role === 'parent';
   const saved = isParent
     ? selectParentsAboutMe(account)
     : selectStudentsAboutMe(useRecords.getState());
-  const fields = changedFields({ ...NOTHING_ABOUT_ME, ...saved }, told);
+  const onDevice = selectDeviceAboutMe(useRecords.getState());
+  const fields = aboutMeEdit(saved, told, onDevice);
   if (fields) {
     if (!(await write(editAboutMe, fields))) return false;
     if (isParent) await updateUser({ aboutMe: { ...saved, ...fields } });
   }
-  keep(KEPT.aboutMe, undefined);
+  if (onDevice) keep(KEPT.aboutMe, stillOnlyHere(onDevice, told));
   return true;
 }
 

@@ -5,7 +5,10 @@ import { withDefaultWeights } from '../../../core/categories.js';
 import { familyPrice } from '../../../core/profile/familyPrice.js';
 import { sameTrip } from '../../../core/profile/nearby.js';
 import { tourQuestions } from '../../../core/profile/tourQuestions.js';
-import { aboutMeForm } from '../../../core/schemas/aboutMe.js';
+import {
+  aboutMeAsTyped,
+  aboutMeForm,
+} from '../../../core/schemas/aboutMeForm.js';
 import {
   colleges,
   COMMUNITY,
@@ -73,13 +76,7 @@ test('a price that assumes the district says so, even to a family in the state',
 });
 
 const parse = (typed) =>
-  aboutMeForm.safeParse({
-    homeState: '',
-    incomeBracket: null,
-    sat: '',
-    act: '',
-    ...typed,
-  });
+  aboutMeForm.safeParse({ ...aboutMeAsTyped(told()), ...typed });
 
 test('About me takes what people type', () => {
   assert.deepEqual(parse({}).data, told());

@@ -54,7 +54,11 @@ export default function PricePrompt({ style }) {
         tone={TONE}
         onPress={() => setIsDismissed(true)}
       />
-      <AboutMeSheet visible={isAsking} onClose={() => setIsAsking(false)} />
+      <AboutMeSheet
+        part="price"
+        visible={isAsking}
+        onClose={() => setIsAsking(false)}
+      />
     </View>
   );
 }

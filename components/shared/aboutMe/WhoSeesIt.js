@@ -9,10 +9,11 @@ import {
 } from '@/stores/actions/aboutMe';
 import { useRecords } from '@/stores/records';
 
-export function WhereItGoes() {
+export function WhereItGoes({ fields }) {
   const isStudent = useCanEdit();
   const students = useRecords(selectStudentsAboutMe);
-  const isOnlyHere = describeAboutMe(useRecords(selectDeviceAboutMe) ?? {});
+  const onDevice = useRecords(selectDeviceAboutMe);
+  const isOnlyHere = fields.some((field) => onDevice?.[field]);
   const shared = !isStudent && describeAboutMe(students ?? {});
   return (
     <>
@@ -20,6 +21,7 @@ export function WhereItGoes() {
         {isOnlyHere ? 'So far this is only on this device.' : 'All optional.'}{' '}
         Saving keeps it in your account on the server, for all your devices.
         {!isStudent && ' Your student doesn’t see it.'}
+        {isStudent && students?.isShared && ' Your parents see it.'}
       </Notice>
       {shared ? (
         <Notice icon="family-restroom">

@@ -1,5 +1,6 @@
 import { formatNumber } from '../../format.js';
 import { restsOnFew } from '../fewPeople.js';
+import { satTotal } from '../scores.js';
 
 const APPLICANTS = 'People who applied to start as first-year students.';
 const SCORE_SENDERS =
@@ -49,15 +50,6 @@ const senders = (test) => ({
   covers: 'First-years who enrolled.',
   source: 'applicants',
 });
-
-function satTotal({ admissions: { satReading, satMath } }) {
-  if (!satReading || !satMath) return null;
-  const add = (key) =>
-    satReading[key] === null || satMath[key] === null
-      ? null
-      : satReading[key] + satMath[key];
-  return { low: add('low'), mid: add('mid'), high: add('high') };
-}
 
 export const ADMISSIONS_FIGURES = [
   {

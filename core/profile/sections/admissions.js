@@ -2,6 +2,7 @@ import { countOf } from '../../words.js';
 import { TEST_SCALES } from '../aboutMe.js';
 import { restsOnFew } from '../fewPeople.js';
 import { sentences, shareInWords } from '../phrases.js';
+import { placeScore } from '../scores.js';
 import {
   ask,
   bars,
@@ -35,12 +36,6 @@ function whoGetsIn(college) {
   if (acceptanceRate === 1)
     return 'It admitted every applicant in the latest year reported.';
   return `${shareInWords(acceptanceRate, 'applicants', ['gets in', 'get in'])}.`;
-}
-
-/** Says where a score falls, and never what its chances are. */
-function placeScore(score, { low, high }) {
-  if (score < low) return 'below';
-  return score > high ? 'above' : 'within';
 }
 
 function scoreRanges({ read, aboutMe }) {

@@ -78,6 +78,7 @@ function invitation(college, told) {
 
 export function overview(context) {
   const { college, read, aboutMe } = context;
+  const { homeState, incomeBracket } = aboutMe;
   const earnings = [read('outcomes.earnings10'), read('outcomes.earnings6')];
   const admission = read('acceptanceRate');
   const price = priceAtAGlance(context);
@@ -101,7 +102,8 @@ export function overview(context) {
         ),
         (isReported(admission) || college.openAdmission) && admission,
       ]),
-      dependsOnFamily(college) && invitation(college, describeAboutMe(aboutMe)),
+      dependsOnFamily(college) &&
+        invitation(college, describeAboutMe({ homeState, incomeBracket })),
     ],
   };
 }
