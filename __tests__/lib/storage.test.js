@@ -47,3 +47,16 @@ test('a queued photo shows and uploads after the documents folder moves', async 
   expect(await openPhotoFiles('another').names()).toEqual([]);
   expect(await openPhotoFiles('another').uri('entry.full.jpg')).toBeNull();
 });
+
+test('in a large commit the last write to each key wins', async () => {
+  const database = await openDatabase('large');
+  const keys = Array.from({ length: 1200 }, (_, at) => `key-${at}`);
+  await database.commit(keys.map((key) => note(key, 'first')));
+  await database.commit([
+    note('added', 1),
+    ...keys.map((key) => note(key, undefined)),
+    note('added', undefined),
+    note('key-1100', 'last'),
+  ]);
+  expect(await database.readAll('notes')).toEqual({ 'key-1100': 'last' });
+});

@@ -20,6 +20,7 @@ import { mirrorLiveVisit } from '@/stores/presence/lockScreen';
 import { clearCampuses, mirrorCampuses } from '@/stores/presence/nearby';
 import { watchSync } from '@/stores/records';
 import { clearMessages } from '@/stores/ui/messages';
+import { watchMotionSetting } from '@/stores/ui/motion';
 import { stopAll, whenChanged } from '@/stores/whenChanged';
 
 const startVisitsFromNotifications = () =>
@@ -70,4 +71,10 @@ const stopOnSignOut = () =>
 
 /** What runs whoever is signed in. Call it once the account is known. */
 export const startDeviceWork = () =>
-  start([stopOnSignOut, watchServerConfig, watchRevocations, watchGroupKeys]);
+  start([
+    stopOnSignOut,
+    watchServerConfig,
+    watchRevocations,
+    watchMotionSetting,
+    watchGroupKeys,
+  ]);

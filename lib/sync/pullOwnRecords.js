@@ -32,16 +32,27 @@ async function recover({ api, replica, photos, clock, newId }, firstPage) {
   );
 }
 
-/** Brings a student's device up to date, a page at a time. */
+/** Brings a student's device up to date. Pages show as they come, and are stored together. */
 export async function pullOwnRecords(parts) {
   const { api, replica, photos } = parts;
-  let page = { cursor: replica.cursor(), more: true };
-  while (page.more) {
-    const { cursor } = page;
-    page = await fetchPage(api, cursor);
-    if (page.reset) return recover(parts, page);
-    if (page.cursor === cursor) return;
-    await removeDeletedPhotos(photos, page.changes);
-    await replica.receive(page.changes, page.cursor);
+  const received = [];
+  const before = replica.cursor();
+  let cursor = before;
+  let page = { more: true };
+  try {
+    while (page.more) {
+      page = await fetchPage(api, cursor);
+      if (page.reset) break;
+      replica.show(page.changes);
+      received.push(...page.changes);
+      cursor = page.cursor;
+    }
+  } finally {
+    // What came before a dropped connection is kept too.
+    if (cursor !== before) {
+      await removeDeletedPhotos(photos, received);
+      await replica.receive(received, cursor);
+    }
   }
+  if (page.reset) await recover(parts, page);
 }

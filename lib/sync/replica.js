@@ -75,6 +75,9 @@ export async function openReplica(
 
   const isNews = (change) => isLater(change, confirmed.get(keyOf(change)));
 
+  const isLatest = (change) =>
+    change.seq >= (confirmed.get(keyOf(change))?.seq ?? 0);
+
   function confirm(changes) {
     const news = changes.filter(isNews);
     for (const change of news) confirmed.set(keyOf(change), change);
@@ -133,10 +136,13 @@ export async function openReplica(
       swap(removed, []);
     },
 
+    /** Shows changes from the server ahead of `receive`, which stores them. */
+    show: confirm,
+
     /** Takes changes from the server, in any order. A pull gives the cursor that follows them. */
     async receive(changes, newCursor) {
       if (keepsRecords) {
-        const writes = changes.filter(isNews).map((change) => ({
+        const writes = changes.filter(isLatest).map((change) => ({
           ...recordWrite(change, change),
           onlyIf: (known) => isLater(change, known),
         }));

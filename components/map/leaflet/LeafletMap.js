@@ -11,11 +11,11 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import Supercluster from 'supercluster';
 import { SPACE, TARGET } from '@/constants/Layout';
 import { clearOfPins, spreadPins } from '@/core/map/crowding';
 import { CLUSTERING, featureOf, markOfSpots, spotsIn } from '@/core/map/marks';
+import { useMotion } from '@/stores/ui/motion';
 import MapButton from '../MapButton';
 import Mark from '../Mark';
 import { NO_SPOTS } from '../useSpots';
@@ -61,7 +61,7 @@ export default function LeafletMap({
   onPressMap,
 }) {
   const { colors } = useTheme();
-  const isStill = useReducedMotion();
+  const { isStill } = useMotion();
   const element = useRef(null);
   const [drawn, setDrawn] = useState(null);
   const [view, setView] = useState(null);

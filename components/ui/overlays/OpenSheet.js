@@ -9,7 +9,6 @@ import {
   View,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
@@ -18,6 +17,7 @@ import { RADIUS, READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { oncePerTap } from '@/stores/ui/lastTap';
 import { noteSheetOpen } from '@/stores/ui/messages';
+import { useMotion } from '@/stores/ui/motion';
 import Overlay from './Overlay';
 import SheetGrip from './SheetGrip';
 import Toast from './Toast';
@@ -46,7 +46,7 @@ export default function OpenSheet({
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isStill = useReducedMotion();
+  const { isStill } = useMotion();
   const hasLargeText = useHasLargeText();
   const share = hasLargeText ? '92%' : '80%';
   const [progress] = useState(() => new Animated.Value(0));

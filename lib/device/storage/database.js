@@ -12,6 +12,9 @@ const SET_UP = `
     PRIMARY KEY (collection, key)
   );`;
 
+// Far below SQLite's limit on a statement's parameters.
+const ROWS_A_STATEMENT = 500;
+
 /**
  * JSON values by collection and key. `commit` takes `{collection, key, value}`
  * writes and applies all or none, in the order called; no value means delete.
@@ -21,17 +24,30 @@ export async function openDatabase(name) {
   const sqlite = await openDatabaseAsync(file);
   await sqlite.execAsync(SET_UP);
 
-  const apply = ({ collection, key, value }) =>
-    value === undefined
-      ? sqlite.runAsync('DELETE FROM stored WHERE collection = ? AND key = ?', [
-          collection,
-          key,
-        ])
-      : sqlite.runAsync('INSERT OR REPLACE INTO stored VALUES (?, ?, ?)', [
-          collection,
-          key,
-          JSON.stringify(value),
-        ]);
+  // Each call crosses to the system's thread and back, so rows go many at a time.
+  async function runForRows(statement, rows) {
+    for (let at = 0; at < rows.length; at += ROWS_A_STATEMENT) {
+      const some = rows.slice(at, at + ROWS_A_STATEMENT);
+      const values = some.map((row) => `(${row.map(() => '?')})`);
+      await sqlite.runAsync(statement(`VALUES ${values}`), some.flat());
+    }
+  }
+
+  async function apply(writes) {
+    const byKey = new Map(
+      writes.map((it) => [`${it.collection}/${it.key}`, it])
+    );
+    const [removed, stored] = [[], []];
+    for (const { collection, key, value } of byKey.values()) {
+      if (value === undefined) removed.push([collection, key]);
+      else stored.push([collection, key, JSON.stringify(value)]);
+    }
+    await runForRows(
+      (rows) => `DELETE FROM stored WHERE (collection, key) IN (${rows})`,
+      removed
+    );
+    await runForRows((rows) => `INSERT OR REPLACE INTO stored ${rows}`, stored);
+  }
 
   // One connection holds one transaction at a time, so everything takes turns.
   const inTurn = inTurns();
@@ -56,11 +72,7 @@ export async function openDatabase(name) {
         );
       }),
     commit: (writes) =>
-      inTurn(() =>
-        sqlite.withTransactionAsync(async () => {
-          for (const write of writes) await apply(write);
-        })
-      ),
+      inTurn(() => sqlite.withTransactionAsync(() => apply(writes))),
     // Only a browser has other tabs to hear from.
     watch() {},
     close: () => inTurn(() => sqlite.closeAsync()),
