@@ -5,6 +5,7 @@ const STEPS = [
   ['check:format', 'Checking the format'],
   ['test:node', 'Testing the rules, the server and sync'],
   ['test:app', 'Testing the phone’s code'],
+  ['test:android', 'Walking through the app as Android'],
   ['test:browser', 'Testing in a browser'],
 ];
 

@@ -7,7 +7,7 @@ import {
   type,
 } from '../support/native/phoneApp';
 import { whileSuspended } from '../support/native/suspension';
-import { RIVAL } from './commonSteps';
+import { COLLEGE, RIVAL } from './commonSteps';
 
 const { addNote, addVisit } = loadInNode('../visits.js');
 
@@ -23,6 +23,7 @@ export async function followLinkFromSheet() {
 /** What the student does while the parent's phone is pocketed shows on its return. */
 export async function joinVisitFromPocket(student) {
   const visit = await whileSuspended(() => addVisit(student));
+  await see(`Test student is visiting ${COLLEGE}`);
   await press('Join live visit');
   await whileSuspended(() => addNote(student, visit, { text: 'Missed it' }));
   await see('Missed it');

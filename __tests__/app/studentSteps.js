@@ -28,24 +28,25 @@ import { COLLEGE, NOTE, pickCollege, RIVAL } from './commonSteps';
 export async function research() {
   await lookInto(/^Filters/, /^Show \d+ colleges/);
   const hideKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-  expect(canSwipePages()).toBe(true);
+  await until(() => expect(canSwipePages()).toBe(true));
   await swipeToPage(1);
   await isOnTab('Map');
   expect(hideKeyboard).toHaveBeenCalled();
-  expect(canSwipePages()).toBe(false);
+  await until(() => expect(canSwipePages()).toBe(false));
 
   await arriveByLink('/college/sample-01');
   await press('Love', 'checkbox');
+  for (const page of SECTIONS.keys()) await swipeToPage(page);
+  await openTab('Overview');
   await swipeToPage(1);
   await isOnTab(SECTIONS[1].label);
-  for (const { label } of SECTIONS) await openTab(label);
   await press('Back');
 }
 
 export async function sortList() {
   await openTab('List');
   await lookInto(`Actions for ${COLLEGE}`, 'Remove from list');
-  expect(canSwipePages()).toBe(false);
+  await until(() => expect(canSwipePages()).toBe(false));
 
   const row = screen
     .getAllByTestId('saved-college')
@@ -57,7 +58,9 @@ export async function sortList() {
   await pressElement(
     within(row).getByText('Like', { includeHiddenElements: true })
   );
-  await see('Moved to Like');
+  const { listEntry } =
+    require('@/stores/records').useRecords.getState().records;
+  expect(listEntry['sample-01'].status).toBe('like');
 }
 
 export async function saveContact() {
@@ -95,22 +98,23 @@ export async function visitAndReflect() {
   await press(/^5 stars/, 'radio');
   await press('Save');
   await press('Back');
+  await openTab('Visits');
   await openTab('Past');
   await see('2 visits');
 }
 
 export async function rank() {
   await openTab('Rank');
-  await lookInto('Head to head', 'Head to head');
+  await lookInto('Decide', 'Head to head');
   await press('Share ranking');
   await press(/As a spreadsheet/);
   await until(() =>
     expect(String(system.shared.at(-1).bytes)).toContain(RIVAL)
   );
-  expect(canSwipePages()).toBe(true);
+  await until(() => expect(canSwipePages()).toBe(true));
   await press('Weights');
   await press('Raise Academics');
-  expect(canSwipePages()).toBe(false);
+  await until(() => expect(canSwipePages()).toBe(false));
   await press('Done');
 }
 

@@ -4,6 +4,15 @@ import { loadInNode } from './node';
 const { createInstallation } = loadInNode('../installation.js');
 const { signUpAt, spawnServer } = loadInNode('../serverProcess.js');
 
+const NodeWebSocket = loadInNode('ws');
+export const openSockets = new Set();
+
+function openSocket(url) {
+  const socket = new NodeWebSocket(url);
+  openSockets.add(socket);
+  return socket.on('close', () => openSockets.delete(socket));
+}
+
 /** The app's modules must be required after the tests have begun, to get its address. */
 export function serveForTests() {
   let installation, running;
@@ -14,7 +23,7 @@ export function serveForTests() {
     running = await spawnServer(installation.settings);
     server.url = running.url;
     jest.doMock('@/lib/api/serverUrl', () => ({ SERVER_URL: server.url }));
-    globalThis.WebSocket = loadInNode('ws');
+    globalThis.WebSocket = openSocket;
   });
 
   afterAll(async () => {

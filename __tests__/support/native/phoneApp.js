@@ -1,9 +1,11 @@
 // Drives the whole app as a phone renders it, on real timers and a real network.
-import { readFileSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { settle } from './appProcess';
+import { disk } from './disk';
 
 const PATIENCE = { timeout: 90_000 };
 const TEXT_HOSTS = ['Text', 'TextInput', 'RNSVGText', 'RNSVGTSpan'];
@@ -46,6 +48,26 @@ export function relaunchApp(initialUrl) {
   launchApp(initialUrl);
 }
 
+/** Ends the app with no chance to save, and opens it again where it was. */
+export async function killAndReopen() {
+  const path = screen.getPathname();
+  await settle();
+  const lastState = `${disk.root}-killed`;
+  cpSync(disk.root, lastState, { recursive: true });
+  screen.unmount();
+  await require('@/stores/records').closeRecords();
+
+  disk.root = lastState;
+  await require('@/stores/account/account').resumeAccount();
+  relaunchApp(path);
+}
+
+/** A phone-sized window. React Native's own stand-in is a tablet's, with text at double size. */
+export function setTextSize(fontScale) {
+  const window = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window, screen: window });
+}
+
 export const until = (expectation) => waitFor(expectation, PATIENCE);
 
 /** Of several that match, the last is the one on top. */
@@ -57,17 +79,22 @@ async function topmost(findAll) {
 
 export const see = (text) => topmost(() => screen.getAllByText(text));
 
+// Not awaited: a handler may be waiting for the next press, as a question does.
+export const pressElement = (element) =>
+  act(async () => void fireEvent.press(element));
+
 export async function press(name, role = 'button') {
-  const target = await topmost(() =>
-    screen.getAllByRole(role, { name, disabled: false })
+  await pressElement(
+    await topmost(() => screen.getAllByRole(role, { name, disabled: false }))
   );
-  // Not awaited: a handler may be waiting for the next press, as a question does.
-  await act(async () => void fireEvent.press(target));
 }
 
 export const arriveByLink = (path) => act(async () => router.push(path));
 
 export const openTab = (name) => press(name, 'tab');
+
+export const isOnTab = (name) =>
+  until(() => screen.getByRole('tab', { name, selected: true }));
 
 export async function type(label, text) {
   const field = await topmost(() => screen.getAllByLabelText(label));
