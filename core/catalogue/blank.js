@@ -3,6 +3,7 @@
  * which fields the offline copy holds, and stands in for those that an older copy
  * lacks. After changing it, raise COPY_FORMAT in offlineCopy.js.
  */
+import { divisionOf, faithOf } from './affiliations.js';
 import { figureAt, INCOME_BRACKETS } from './college.js';
 
 const each = (value, names) =>
@@ -15,8 +16,8 @@ export const BLANK_COLLEGE = {
   ...nulls(`id name city state lat lon size setting type level hbcu hsi womens
     testPolicy acceptanceRate applicants gradCohort openAdmission satMid actMid
     tuitionIn tuitionOut stickerOut programPrice gradRate netPrice website
-    roomBoard`),
-  ...lists('fields aliases'),
+    roomBoard timeZone majorCodes teamCodes division faith religion peerMedians`),
+  ...lists('fields aliases conferences peerIds peerLikeness'),
   ...noes('serviceAcademy closed'),
   districtDiscount: 0,
   netPriceByIncome: nulls(INCOME_BRACKETS.join(' ')),
@@ -35,22 +36,22 @@ export const BLANK_COLLEGE = {
     'offered beds firstYearsLiveIn mealPlan room board roomAndBoard'
   ),
   aidStats: nulls(`pellShare loanShare medianDebt tuitionGuarantee prepaidPlan
-    paymentPlan url`),
+    paymentPlan url firstYears ownGrantCount ownGrantShare ownGrantAverage`),
   outcomes: nulls(`source cohortSize pellCohortSize gradRateSpan gradRateOnTime
     gradRatePell retention transferRate earnings6 earnings10`),
   demographics: {
     ...nulls(`graduateStudents men women international partTime over25
-      firstGeneration`),
+      firstGeneration homes`),
     ...lists('race'),
   },
   athletics: {
     ...nulls('division men women undergraduates aid'),
-    ...lists('associations conferences'),
+    ...lists('associations conferences teams'),
   },
   academics: {
     ...nulls(`studentFacultyRatio fullTimeFaculty calendar studyAbroad rotc
       apCredit onlineOnly accreditor`),
-    ...lists('fieldShares degrees'),
+    ...lists('fieldShares degrees majors cipsWithoutGraduates'),
   },
   campus: {
     ...nulls('locale address zip phone religion mainCampusId'),
@@ -74,6 +75,19 @@ const REPEATED = {
   programPrice: 'costs.program.price',
 };
 
+/** The summary fields that filters need of a College's athletics and campus. */
+export function affiliationsOf({ athletics, campus }) {
+  const names = athletics.conferences.map(({ name }) => name);
+  // A branch's row says nothing of religion, which is not to say that it has none.
+  const isSilent = campus.mainCampusId !== null && campus.religion === null;
+  return {
+    division: divisionOf(athletics.division),
+    conferences: [...new Set(names)].filter((name) => name !== 'Other'),
+    faith: isSilent ? null : faithOf(campus.religion),
+    religion: campus.religion,
+  };
+}
+
 /** A College of any format, with exactly the fields of this one. */
 export function inCurrentShape(college) {
   const shaped = {};
@@ -84,5 +98,6 @@ export function inCurrentShape(college) {
   }
   for (const [field, path] of Object.entries(REPEATED))
     shaped[field] = college[field] ?? figureAt(shaped, path);
-  return shaped;
+  const hasOnlyDetails = college.campus && college.conferences === undefined;
+  return hasOnlyDetails ? { ...shaped, ...affiliationsOf(shaped) } : shaped;
 }

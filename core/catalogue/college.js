@@ -27,7 +27,9 @@
  * housing        offered, beds, firstYearsLiveIn (true or null), mealPlan,
  *                room, board; roomAndBoard where it sets one charge for both
  * aidStats       pellShare, loanShare, medianDebt, tuitionGuarantee, prepaidPlan,
- *                paymentPlan, url
+ *                paymentPlan, url; of its full-time firstYears, the ownGrantCount
+ *                and ownGrantShare who had a grant from the college itself, for
+ *                need, merit or sport, and ownGrantAverage among them
  * outcomes       cohortSize, gradRateOnTime, gradRatePell, retention,
  *                transferRate, earnings6, earnings10, pellCohortSize, source;
  *                gradRateSpan, the time that gradRate allows: six_years,
@@ -35,20 +37,35 @@
  *                associate's) or by_program (150% of each program's length)
  * demographics   graduateStudents, men, women, international, partTime, over25,
  *                firstGeneration; race: [{label, share}], largest first, which
- *                with `international` makes up the whole
+ *                with `international` makes up the whole;
+ *                homes: null, or counts {firstYears, inState, outOfState, abroad,
+ *                unknown}
  * athletics      associations, division, conferences: [{sport, name}], men, women,
- *                undergraduates (full-time, in the athletes' year), aid
+ *                undergraduates (full-time, in the athletes' year), aid;
+ *                teams: [{sport, men, women, isCoed}], roster sizes, or null for
+ *                a team that it lacks
  * academics      fieldShares: [{id, share}], largest first; degrees,
  *                studentFacultyRatio, fullTimeFaculty, calendar, studyAbroad, rotc,
- *                apCredit, onlineOnly, accreditor
+ *                apCredit, onlineOnly, accreditor;
+ *                majors: [{cip, title, award, graduates, earnings, debt, isShared}],
+ *                most graduates first. `award` is bachelor, associate or
+ *                certificate. Earnings (four years on) and debt are those of the
+ *                four-digit field, and if isShared, of several campuses together;
+ *                cipsWithoutGraduates: programs that it lists but nobody finished
  * campus         locale (in words), address, zip, phone (ten digits), religion,
  *                services, designations, serviceAcademy, mainCampusId (of a branch),
  *                placedByZip (lat and lon are the middle of its ZIP code),
  *                sharesAidRecords (its debt, earnings and first-generation share
  *                are those of several campuses together)
+ * peerIds        the colleges most like it, closest first
+ * peerLikeness   for each of them, which of size, selectivity, price and majors
+ *                are close to its own
+ * peerMedians    null, or their medians in the shape that `similarColleges` gives
  *
- * The catalogue's `meta` is {sample, count, sources, medians}: `count` is of open
- * colleges, `sources` is read with `sourceOf`, and `medians` with `similarColleges`.
+ * The catalogue's `meta` is {sample, count, sources, files, medians, cipTitles,
+ * fieldMedians}: `count` is of open colleges, `sources` is read with `sourceOf`,
+ * `files` with `lacksFile`, `medians` with `similarColleges`, and the last two by
+ * core/majors.
  */
 
 /** What search, filters, lists and the map need, and start-up loads. */
@@ -88,6 +105,17 @@ export const SUMMARY_FIELDS = [
   // How much less tuition is in its own district, which net prices then assume.
   'districtDiscount',
   'fields',
+  // An IANA name.
+  'timeZone',
+  // Read with givesMajor in core/majors/offered.js and hasTeam in core/sports.js.
+  'majorCodes',
+  'teamCodes',
+  // Ids from affiliations.js.
+  'division',
+  'faith',
+  // Names.
+  'conferences',
+  'religion',
   'closed',
   'search',
 ];

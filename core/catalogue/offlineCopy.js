@@ -3,15 +3,17 @@
  * split into shards of JSON text, so that a phone stores them without parsing
  * and reads one college by parsing one small shard.
  */
-import { FIGURE_PATHS } from './blank.js';
+import { cipTitle } from '../majors/majors.js';
+import { BLANK_COLLEGE } from './blank.js';
 import { SUMMARY_FIELDS } from './college.js';
+import { packColumn, readColumn } from './column.js';
 import { plainSummary } from './summaries.js';
 
 /**
  * Raise it when a College's fields or the search index change. A copy of another
  * format, on a server or a device, is then packed afresh when it is opened.
  */
-export const COPY_FORMAT = 2;
+export const COPY_FORMAT = 3;
 
 export const SHARD_COUNT = 128;
 
@@ -20,30 +22,44 @@ export const shardOf = (id) =>
   [...id].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) % 65521, 0) %
   SHARD_COUNT;
 
-/** Names each field once a shard. */
-export function packDetails(colleges) {
-  const paths = FIGURE_PATHS.filter(
-    ([field]) => !SUMMARY_FIELDS.includes(field)
+const DETAIL_FIELDS = Object.keys(BLANK_COLLEGE).filter(
+  (field) => !SUMMARY_FIELDS.includes(field)
+);
+
+function detailsOf(college) {
+  const details = Object.fromEntries(
+    DETAIL_FIELDS.map((field) => [field, college[field]])
   );
-  const shards = Array.from({ length: SHARD_COUNT }, () => ({
-    paths,
-    rows: {},
-  }));
-  for (const college of colleges) {
-    shards[shardOf(college.id)].rows[college.id] = paths.map(([field, key]) =>
-      key ? college[field]?.[key] : college[field]
-    );
-  }
-  return shards.map((shard) => JSON.stringify(shard));
+  // The titles are in `meta`, once each.
+  const majors = college.academics?.majors?.map(({ title, ...rest }) => rest);
+  return { ...details, academics: { ...details.academics, majors } };
 }
 
-/** The whole College, from its summary and its parsed shard. */
-export function withDetails(summary, { paths, rows }) {
-  const college = plainSummary(summary);
-  const values = rows[college.id];
-  paths.forEach(([field, key], index) => {
-    if (key) (college[field] ??= {})[key] = values[index];
-    else college[field] = values[index];
-  });
-  return college;
+// One wide character would double the memory that the whole download takes.
+const inAscii = (json) =>
+  json.replace(
+    /[^ -~]/g,
+    (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`
+  );
+
+export function packDetails(colleges) {
+  const shards = Array.from({ length: SHARD_COUNT }, () => []);
+  for (const college of colleges) shards[shardOf(college.id)].push(college);
+  return shards.map((members) =>
+    inAscii(
+      JSON.stringify({
+        ids: members.map(({ id }) => id),
+        details: packColumn(members.map(detailsOf)),
+      })
+    )
+  );
+}
+
+/** The whole College, from its summary, its parsed shard and the catalogue's `meta`. */
+export function withDetails(summary, shard, meta) {
+  const place = shard.ids.indexOf(summary.id);
+  const [details] = readColumn(shard.details, place, place + 1);
+  for (const major of details.academics.majors ?? [])
+    major.title = cipTitle(major.cip, meta);
+  return { ...plainSummary(summary), ...details };
 }

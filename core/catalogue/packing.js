@@ -21,14 +21,34 @@ export function packCopy(colleges) {
   };
 }
 
-/** The Colleges in a copy of any format. Without `shards`, their details are blank. */
-export function unpackCopy(columns, shards) {
-  const parsed = shards?.map((shard) => JSON.parse(shard));
-  return openColumns(columns).map((summary) =>
-    inCurrentShape(
-      parsed
-        ? withDetails(summary, parsed[shardOf(summary.id)])
-        : plainSummary(summary)
-    )
-  );
+/** Up to format 2, a shard has a row of values for each college. */
+function withRow(summary, { paths, rows }) {
+  const college = plainSummary(summary);
+  paths.forEach(([field, key], index) => {
+    const value = rows[college.id][index];
+    if (key) (college[field] ??= {})[key] = value;
+    else college[field] = value;
+  });
+  return college;
+}
+
+/**
+ * The Colleges in a copy of any format, a shard at a time to spare memory. Without
+ * `shards`, their details are blank.
+ */
+export function* unpackCopy({ columns, meta }, shards) {
+  const summaries = openColumns(columns);
+  if (!shards) {
+    for (const summary of summaries)
+      yield inCurrentShape(plainSummary(summary));
+    return;
+  }
+  const members = shards.map(() => []);
+  for (const summary of summaries) members[shardOf(summary.id)].push(summary);
+  for (const [index, text] of shards.entries()) {
+    const shard = JSON.parse(text);
+    const whole = shard.paths ? withRow : withDetails;
+    for (const summary of members[index])
+      yield inCurrentShape(whole(summary, shard, meta));
+  }
 }

@@ -3,17 +3,20 @@
  * read. Launch and a search then pay for the few figures on screen, and not for all.
  */
 import { SUMMARY_FIELDS } from './college.js';
+import { packColumn, readColumn } from './column.js';
 
 const COLLEGE_FIELDS = SUMMARY_FIELDS.filter((field) => field !== 'search');
 
 const ROWS_PER_PIECE = 256;
 
-const packColumn = (values) =>
+const packPieces = (values) =>
   Array.from(
     { length: Math.ceil(values.length / ROWS_PER_PIECE) },
     (_, piece) =>
       JSON.stringify(
-        values.slice(piece * ROWS_PER_PIECE, (piece + 1) * ROWS_PER_PIECE)
+        packColumn(
+          values.slice(piece * ROWS_PER_PIECE, (piece + 1) * ROWS_PER_PIECE)
+        )
       )
   );
 
@@ -21,9 +24,11 @@ export const packColumns = (colleges) =>
   Object.fromEntries(
     SUMMARY_FIELDS.map((field) => [
       field,
-      packColumn(colleges.map((college) => college[field])),
+      packPieces(colleges.map((college) => college[field] ?? null)),
     ])
   );
+
+const readPiece = (text) => readColumn(JSON.parse(text), 0, ROWS_PER_PIECE);
 
 /** The summaries in order. Their fields are getters: copy one with `plainSummary`. */
 export function openColumns({ id: ids, ...columns }) {
@@ -39,12 +44,12 @@ export function openColumns({ id: ids, ...columns }) {
     Object.defineProperty(Summary.prototype, field, {
       get() {
         const { piece, place } = this;
-        return (parsed[piece] ??= JSON.parse(pieces[piece]))[place];
+        return (parsed[piece] ??= readPiece(pieces[piece]))[place];
       },
     });
   }
   return ids.flatMap((text, piece) =>
-    JSON.parse(text).map((id, place) => new Summary(id, piece, place))
+    readPiece(text).map((id, place) => new Summary(id, piece, place))
   );
 }
 

@@ -49,6 +49,15 @@ const FIRST_YEARS = {
   describe: only('first-year'),
 };
 
+const AID_CLASS = {
+  count: ({ aidStats }) => aidStats.firstYears,
+  describe: only('first-year'),
+};
+const GRANT_HOLDERS = {
+  count: ({ aidStats }) => aidStats.ownGrantCount,
+  describe: only('student'),
+};
+
 const each = (counted, ...paths) => paths.map((path) => [path, counted]);
 
 /** Whom each rate counts, by its figure's id. */
@@ -82,6 +91,8 @@ const COUNTED = Object.fromEntries([
     'demographics.partTime',
     'demographics.over25'
   ),
+  ...each(AID_CLASS, 'aidStats.ownGrantShare'),
+  ...each(GRANT_HOLDERS, 'aidStats.ownGrantAverage'),
   ...each(SPORTS_COUNT, 'athleteShare'),
 ]);
 

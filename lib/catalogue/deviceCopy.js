@@ -20,9 +20,9 @@ function readable(summaries, shards) {
   // What comes later for summaries that were packed here is in the server's format.
   if (summaries.format === COPY_FORMAT && !summaries.isRepacked)
     return { summaries, shards };
-  const { shards: repacked, ...summarized } = packCopy(
-    unpackCopy(summaries.columns, shards)
-  );
+  const { shards: repacked, ...summarized } = packCopy([
+    ...unpackCopy(summaries, shards),
+  ]);
   return {
     summaries: { ...summaries, ...summarized, isRepacked: true },
     shards: shards && repacked,
@@ -119,7 +119,8 @@ export async function openDeviceCopy(database, onChange) {
   async function readCollege(summary) {
     return withDetails(
       summary,
-      JSON.parse(await read(shardKey(shardOf(summary.id))))
+      JSON.parse(await read(shardKey(shardOf(summary.id)))),
+      summaries.meta
     );
   }
 

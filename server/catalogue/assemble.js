@@ -1,9 +1,15 @@
+import { affiliationsOf } from '../../core/catalogue/blank.js';
+import { packMajorCodes } from '../../core/majors/offered.js';
+import { packTeamCodes } from '../../core/sports.js';
 import { readCollege } from './figures/college.js';
+import { surveyFields, titlesInUse } from './figures/majors.js';
 import { findSharedAidIds } from './figures/place.js';
 import { similarMedians } from './medians.js';
+import { addPeers } from './peers/peers.js';
 import { describeSources } from './provenance.js';
-import { identifyRelease } from './releases.js';
+import { identifyFieldRelease, identifyRelease } from './releases.js';
 import { SOURCES } from './sources.js';
+import { withTimeZones } from './timeZones.js';
 
 /** For each college in the Scorecard file, its row in every table. */
 export function joinTables(tables) {
@@ -21,22 +27,44 @@ export function tallyOpen(colleges) {
   return { count: open.length, medians: similarMedians(open) };
 }
 
+/** With the summary fields by which filters answer for its details. */
+function withFilterFields(college, rows) {
+  const { academics, athletics } = college;
+  return Object.assign(college, affiliationsOf(college), {
+    majorCodes: rows.majors ? packMajorCodes(college, academics.majors) : null,
+    teamCodes: rows.teams ? packTeamCodes(athletics.teams) : null,
+  });
+}
+
 /** `{meta, colleges, release}` from `{[source id]: {name, year, rows}}`. */
 export function assembleCatalogue(tables) {
   const joined = joinTables(tables);
+  const cipTitles = titlesInUse(tables.programTitles, joined);
+  const { fieldMedians, sharedFields } = surveyFields(joined);
   // Every reader gets these beside a college's own rows.
   const context = {
     years: Object.fromEntries(
       SOURCES.map(({ id }) => [id, tables[id]?.year ?? null])
     ),
     release: identifyRelease(tables, joined),
+    fieldRelease: identifyFieldRelease(tables.majorPay),
     sharedAidIds: findSharedAidIds(joined),
+    sharedFields,
+    cipTitles,
   };
-  const colleges = joined.map((rows) => readCollege({ ...rows, ...context }));
+  const colleges = withTimeZones(
+    joined.map((rows) =>
+      withFilterFields(readCollege({ ...rows, ...context }), rows)
+    )
+  );
+  addPeers(colleges);
   return {
     meta: {
       sample: false,
       sources: describeSources(context),
+      files: SOURCES.map(({ id }) => id).filter((id) => tables[id]),
+      cipTitles,
+      fieldMedians,
       ...tallyOpen(colleges),
     },
     colleges,

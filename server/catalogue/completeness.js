@@ -5,10 +5,15 @@ import {
   admissions,
   athletics,
   directory,
+  grants,
+  homes,
   housing,
+  majorPay,
+  majors,
   offerings,
   prices,
   scorecard,
+  teams,
 } from './sources.js';
 
 // A file cut between two rows parses cleanly, and only the others can tell. The
@@ -29,7 +34,11 @@ const SHOULD_HAVE = [
   [housing, isOpenMainCampus],
   [prices, reports(scorecard.number('TUITIONFEE_IN'))],
   [admissions, reports(scorecard.rate('ADM_RATE'))],
-  [athletics, (rows) => inNcaa(rows) === 1],
+  ...[athletics, teams].map((source) => [source, (rows) => inNcaa(rows) === 1]),
+  ...[majors, majorPay, grants, homes].map((source) => [
+    source,
+    reports(scorecard.number('UGDS')),
+  ]),
 ];
 
 /** Throws unless `found` is nearly `expected`. */

@@ -1,11 +1,12 @@
 import { mkdir, readdir, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { fetchPage, fetchZip } from './fetchFile.js';
+import { fetchPage, fetchFile } from './fetchFile.js';
 import { stampInName } from './files/names.js';
 
 const SCORECARD = 'https://ed-public-download.scorecard.network/downloads/';
 const SCORECARD_PAGE = 'https://collegescorecard.ed.gov/data/';
 const IPEDS = 'https://nces.ed.gov/ipeds/complete-data-files/';
+const CIP = 'https://nces.ed.gov/ipeds/cipcode/Files/';
 const EADA = 'https://ope.ed.gov/athletics/api/dataFiles/file?fileName=';
 
 /**
@@ -23,6 +24,15 @@ export const PINNED_FILES = [
   { from: IPEDS, name: 'IC2024.zip' },
   { from: IPEDS, name: 'COST1_2024.zip' },
   { from: IPEDS, name: 'ADM2024.zip' },
+  { from: IPEDS, name: 'C2024_A.zip' },
+  { from: IPEDS, name: 'SFA2324.zip' },
+  { from: IPEDS, name: 'DRVEF2024.zip' },
+  { from: CIP, name: 'CIPCode2020.csv' },
+  {
+    from: SCORECARD,
+    name: 'Most-Recent-Cohorts-Field-of-Study_06102026.zip',
+    listedAt: SCORECARD_PAGE,
+  },
   { from: EADA, name: 'EADA_2024-2025.zip' },
 ];
 
@@ -73,7 +83,7 @@ async function download(file, folder, held, options) {
   async function save({ href, name }) {
     const { onProgress = drawProgress } = options;
     let latest;
-    await fetchZip(href, join(folder, name), {
+    await fetchFile(href, join(folder, name), {
       ...options,
       onProgress: (progress) => onProgress((latest = { name, ...progress })),
     });

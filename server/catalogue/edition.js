@@ -12,6 +12,7 @@ import {
 import { packCopy, unpackCopy } from '../../core/catalogue/packing.js';
 import { openColumns } from '../../core/catalogue/summaries.js';
 import { createFinder } from '../../core/search/finder.js';
+import { withTimeZones } from './timeZones.js';
 
 export const decompress = promisify(gunzip);
 
@@ -47,9 +48,12 @@ export async function openEdition({ version, summaries, details }) {
     await decompress(summaries)
   );
   const readShards = () => JSON.parse(gunzipSync(details)).shards;
-  const allColleges = () => unpackCopy(columns, readShards());
-  if (format !== COPY_FORMAT)
-    return openEdition(await packEdition({ meta, colleges: allColleges() }));
+  const eachCollege = () => unpackCopy({ columns, meta }, readShards());
+  const allColleges = () => [...eachCollege()];
+  if (format !== COPY_FORMAT) {
+    const colleges = withTimeZones(allColleges());
+    return openEdition(await packEdition({ meta, colleges }));
+  }
 
   const colleges = openColumns(columns);
   const byId = new Map(colleges.map((summary) => [summary.id, summary]));
@@ -58,7 +62,7 @@ export async function openEdition({ version, summaries, details }) {
   function college(id) {
     if (!byId.has(id)) return null;
     shards ??= readShards();
-    return withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]));
+    return withDetails(byId.get(id), JSON.parse(shards[shardOf(id)]), meta);
   }
 
   const finder = createFinder(colleges, wordIndex);
@@ -70,6 +74,7 @@ export async function openEdition({ version, summaries, details }) {
     byId,
     finder,
     college,
+    eachCollege,
     allColleges,
   };
 }

@@ -66,16 +66,20 @@ async function fetchWithRetries(url, consume, options) {
 export const fetchPage = (url, { stallMs, retryMs }) =>
   fetchWithRetries(url, text, { stallMs, retryMs });
 
-/** Leaves a whole zip file at `path`, or nothing. */
-export async function fetchZip(url, path, options) {
+async function checkZip(path) {
+  const zip = await yauzl.openPromise(path).catch(() => {
+    throw failure('what came is not a whole zip file', { isNoZip: true });
+  });
+  zip.close();
+}
+
+/** Leaves a whole file at `path`, or nothing. */
+export async function fetchFile(url, path, options) {
   const partial = join(dirname(path), `.${basename(path)}.${process.pid}`);
   const save = (chunks) => pipeline(chunks, createWriteStream(partial));
   try {
     await fetchWithRetries(url, save, options);
-    const zip = await yauzl.openPromise(partial).catch(() => {
-      throw failure('what came is not a whole zip file', { isNoZip: true });
-    });
-    zip.close();
+    if (path.endsWith('.zip')) await checkZip(partial);
     await rename(partial, path);
   } finally {
     await rm(partial, { force: true });

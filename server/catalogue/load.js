@@ -13,6 +13,7 @@ const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const IMPORTER_CODE = [
   'server/catalogue',
   'core/catalogue',
+  'core/majors',
   'core/search',
   'core/profile',
 ];

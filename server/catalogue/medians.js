@@ -27,6 +27,8 @@ const COMPARED_FIGURES = [
   'aidStats.pellShare',
   'aidStats.loanShare',
   'aidStats.medianDebt',
+  'aidStats.ownGrantShare',
+  'aidStats.ownGrantAverage',
   'outcomes.gradRateOnTime',
   'outcomes.gradRatePell',
   'outcomes.retention',
@@ -42,25 +44,35 @@ const COMPARED_FIGURES = [
 ];
 
 function median(values) {
-  const sorted = values.toSorted((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   const middle = (sorted.length - 1) / 2;
   const value = (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
   return values.every(Number.isInteger) && value > 1
     ? Math.round(value)
-    : Number(value.toFixed(4));
+    : Math.round(value * 1e4) / 1e4;
 }
 
-function mediansOf(colleges) {
-  const figures = {};
-  for (const path of COMPARED_FIGURES) {
-    const values = colleges
-      .filter((college) => !restsOnFew(college, path))
-      .map((college) => figureAt(college, path))
-      .filter((value) => value !== null);
-    if (values.length >= FEWEST_REPORTING)
-      figures[path] = { median: median(values), count: values.length };
-  }
-  return { count: colleges.length, figures };
+/** The median of the values that are reported, or null where too few are. */
+export function medianOf(values) {
+  const reported = values.filter((value) => value !== null);
+  return reported.length < FEWEST_REPORTING
+    ? null
+    : { median: median(reported), count: reported.length };
+}
+
+/** What a college brings to medians, in the order of COMPARED_FIGURES. */
+export const comparedFigures = (college) =>
+  COMPARED_FIGURES.map((path) =>
+    restsOnFew(college, path) ? null : figureAt(college, path)
+  );
+
+/** `{count, figures}`, from each college's `comparedFigures`. */
+export function mediansOf(members) {
+  const figures = COMPARED_FIGURES.map((path, at) => [
+    path,
+    medianOf(members.map((values) => values[at])),
+  ]).filter(([, found]) => found);
+  return { count: members.length, figures: Object.fromEntries(figures) };
 }
 
 /** The medians of each group of similar colleges. */
@@ -71,7 +83,11 @@ export function similarMedians(colleges) {
       .sort()
       .map((key) => [
         key,
-        mediansOf(colleges.filter((college) => similarityKey(college) === key)),
+        mediansOf(
+          colleges
+            .filter((college) => similarityKey(college) === key)
+            .map(comparedFigures)
+        ),
       ])
   );
 }

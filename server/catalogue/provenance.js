@@ -4,7 +4,7 @@ import { fallOf, schoolYear } from './years.js';
 const startedIn = (year) => `students who started in ${fallOf(year)}`;
 
 /** `meta.sources`: a source and year for each kind of file, and each of Scorecard's groups. */
-export function describeSources({ years, release }) {
+export function describeSources({ years, release, fieldRelease }) {
   // The campus file gives places only, which are no figure with a year.
   const ofFiles = Object.fromEntries(
     SOURCES.filter((source) => source !== branches).map(
@@ -19,8 +19,16 @@ export function describeSources({ years, release }) {
     year: release.years[group] ? describe(release.years[group]) : release.label,
   });
 
+  const ofField = (group) => ({
+    source: [scorecard.title, fieldRelease.credit].filter(Boolean).join(', '),
+    year: fieldRelease.years[group] ?? fieldRelease.label,
+  });
+
   return {
     ...ofFiles,
+    majorPay: ofField(),
+    majorEarnings: ofField('earnings'),
+    majorDebt: ofField('debt'),
     scorecardAdmissions: inRelease('admissions', fallOf),
     applicants: ofFiles.admissions,
     scorecardPrices: inRelease('prices', schoolYear),

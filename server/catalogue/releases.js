@@ -49,11 +49,13 @@ const STAMPED = {
   11022026: FALL_2026,
 };
 
+const TRUEWISE = 'through Truewise (CC BY 4.0)';
+
 /** What a file with no stamp carries over from older years, by the year of its prices. */
 const CARRIED_OVER = {
   2023: {
     ...OUTCOMES_OF_2021,
-    firstGenerationCredit: 'through Truewise (CC BY 4.0)',
+    firstGenerationCredit: TRUEWISE,
   },
 };
 
@@ -100,5 +102,25 @@ export function identifyRelease(tables, joined) {
     label: `${schoolYear(year)} release`,
     isKnown: true,
     years: { ...yearsOfAnnualFile(year), ...CARRIED_OVER[year] },
+  };
+}
+
+const FIELD_YEARS = {
+  '06102026': {
+    earnings: '2017–19 graduates in 2022–23, in 2024 dollars',
+  },
+};
+
+// Truewise's extract of the June 2026 release, which the app was developed on.
+const TRUEWISE_EXTRACT = /(^|\/)scorecard-field-of-study\./;
+
+/** `{label, years, credit}` of the field-of-study file, which states no year either. */
+export function identifyFieldRelease({ name = '' } = {}) {
+  const isExtract = TRUEWISE_EXTRACT.test(name);
+  const stamped = stampInName(isExtract ? '_06102026' : name);
+  return {
+    label: stamped && `${longDate(stamped.date)} release`,
+    years: FIELD_YEARS[stamped?.stamp] ?? {},
+    credit: isExtract ? TRUEWISE : null,
   };
 }

@@ -23,6 +23,8 @@ export const SOURCES = [];
  * gaps          how it writes a missing value
  * optional      columns whose absence is not worth a note
  * without       what its absence costs, if not just its figures
+ * isOfColleges  false for a file with no UNITID, whose rows `idOf` names
+ * keeps         whether a row is wanted, from `cellOf(column)`
  * idOf          the college that a row is about, from `cellOf(column)`
  * hasManyRows   a college has several: read them with `each(reader)`
  */
@@ -40,6 +42,8 @@ export function defineSource({ id, gaps = IPEDS_GAPS, ...traits }) {
     neverMissing: [],
     optional: [],
     without: 'what only it has will read "Not reported"',
+    isOfColleges: true,
+    keeps: () => true,
     idOf: (cellOf) => cellOf('UNITID'),
     ...traits,
     columns,
@@ -129,4 +133,85 @@ export const athletics = defineSource({
   signature: ['CLASSIFICATIONCODE', 'UNDUP_CT_PARTIC_MEN'],
   published: /eada[_ ]?(20\d\d)|instlevel/,
   gaps: [''],
+});
+
+export const teams = defineSource({
+  id: 'teams',
+  title: 'Equity in Athletics (EADA), by sport',
+  signature: ['SPORTS', 'PARTIC_MEN', 'PARTIC_WOMEN'],
+  published: /eada[_ ]?(20\d\d)/,
+  gaps: [''],
+  hasManyRows: true,
+});
+
+/** Undergraduate awards, by the completions file's AWLEVEL. */
+export const AWARDS = {
+  5: 'bachelor',
+  3: 'associate',
+  ...Object.fromEntries([1, 2, 4, 20, 21].map((code) => [code, 'certificate'])),
+};
+
+/** The same, by the field-of-study file's CREDLEV. */
+export const CREDENTIALS = { 1: 'certificate', 2: 'associate', 3: 'bachelor' };
+
+const EVERY_PROGRAM = 99;
+const SECOND_MAJOR = 2;
+
+export const majors = defineSource({
+  id: 'majors',
+  title: 'IPEDS Completions',
+  signature: ['MAJORNUM', 'AWLEVEL', 'CTOTALT'],
+  published: /c(20\d\d)_a/,
+  // C2024_A counts the awards of 2023–24.
+  describeYear: (year) => schoolYear(year && year - 1),
+  neverMissing: ['CIPCODE'],
+  hasManyRows: true,
+  keeps: (cellOf) =>
+    Number(cellOf('AWLEVEL')) in AWARDS &&
+    Number(cellOf('MAJORNUM')) !== SECOND_MAJOR &&
+    Number(cellOf('CIPCODE')) !== EVERY_PROGRAM,
+});
+
+export const majorPay = defineSource({
+  id: 'majorPay',
+  title: 'College Scorecard, by field of study',
+  signature: ['CIPDESC', 'CREDLEV', 'IPEDSCOUNT1'],
+  published: /(?:most-recent-cohorts-|scorecard-)field-of-study\w*/,
+  gaps: SCORECARD_GAPS,
+  neverMissing: ['CIPCODE'],
+  hasManyRows: true,
+  // Colleges that have closed are listed with no UNITID.
+  keeps: (cellOf) =>
+    Number(cellOf('CREDLEV')) in CREDENTIALS &&
+    !SCORECARD_GAPS.includes(cellOf('UNITID')),
+});
+
+export const programTitles = defineSource({
+  id: 'programTitles',
+  title: 'Classification of Instructional Programs',
+  signature: ['CIPFAMILY', 'CIPTITLE', 'ACTION'],
+  published: /cipcode(20\d\d)/,
+  describeYear: (year) => year && String(year),
+  without: 'majors are named by their family and code',
+  isOfColleges: false,
+  keeps: (cellOf) => !['Deleted', 'Moved from'].includes(cellOf('ACTION')),
+  // Written ="01.0000", so that a spreadsheet keeps its zeros.
+  idOf: (cellOf) => cellOf('CIPCODE').replace(/[="]/g, ''),
+});
+
+export const grants = defineSource({
+  id: 'grants',
+  title: 'IPEDS Student Financial Aid',
+  signature: ['SCUGFFN', 'IGRNT_N', 'IGRNT_A'],
+  published: /sfa(\d\d)\d\d/,
+  // SFA2324 is of 2023–24.
+  describeYear: (year) => schoolYear(year && 2000 + year),
+});
+
+export const homes = defineSource({
+  id: 'homes',
+  title: 'IPEDS Fall Enrollment',
+  signature: ['RMINSTTN', 'RMOUSTTN', 'EFUG1ST'],
+  published: /drvef(20\d\d)/,
+  describeYear: fallOf,
 });

@@ -1,10 +1,10 @@
 // What a new catalogue owes to the one that it replaces.
 import { FIGURE_PATHS } from '../../core/catalogue/blank.js';
-import { figureAt } from '../../core/catalogue/college.js';
 import { formatNumber } from '../../core/format.js';
 import { tallyOpen } from './assemble.js';
 import { CatalogueError } from './CatalogueError.js';
 import { expectMost } from './completeness.js';
+import { addPeers, NO_PEERS } from './peers/peers.js';
 import { SOURCES } from './sources.js';
 
 const FEWEST_TO_MISS = 5;
@@ -28,19 +28,42 @@ function listed(names) {
 const isReported = (value) =>
   value !== null && value !== false && value.length !== 0;
 
-/** Each figure that most colleges have lost, as "hsi (604 colleges to 0)". */
-function lostFigures(pairs) {
-  return FIGURE_PATHS.map((path) => path.join('.'))
-    .filter((path) => !PASSING.includes(path))
-    .flatMap((path) => {
-      const [before, after] = ['before', 'after'].map(
-        (when) =>
-          pairs.filter((pair) => isReported(figureAt(pair[when], path))).length
-      );
-      return before >= FEWEST_TO_MISS && after < before * LEAST_SHARE_KEPT
-        ? `${path} (${formatNumber(before)} colleges to ${formatNumber(after)})`
-        : [];
-    });
+const WATCHED = FIGURE_PATHS.filter(
+  (path) => !PASSING.includes(path.join('.'))
+);
+
+/**
+ * Goes once through the previous colleges, which are too large to hold beside the new.
+ * `lost` has each figure that most have lost, as "hsi (604 colleges to 0)"; `back`
+ * the new colleges that were closed; and `gone` the previous that the new files lack.
+ */
+function compare(previous, colleges) {
+  const byId = new Map(colleges.map((college) => [college.id, college]));
+  const counts = WATCHED.map((path) => ({ path, before: 0, after: 0 }));
+  const reports = (college, [field, key]) =>
+    isReported(key ? college[field][key] : college[field]);
+  const back = [];
+  const gone = [];
+  for (const before of previous.eachCollege()) {
+    const after = byId.get(before.id);
+    if (!after) gone.push(before);
+    if (!after || after.closed) continue;
+    if (before.closed) back.push(after);
+    for (const count of counts) {
+      count.before += reports(before, count.path);
+      count.after += reports(after, count.path);
+    }
+  }
+  const lost = counts
+    .filter(
+      ({ before, after }) =>
+        before >= FEWEST_TO_MISS && after < before * LEAST_SHARE_KEPT
+    )
+    .map(
+      ({ path, before, after }) =>
+        `${path.join('.')} (${formatNumber(before)} colleges to ${formatNumber(after)})`
+    );
+  return { lost, back, gone };
 }
 
 /** A release may stop publishing a figure, but a file left out is a slip. */
@@ -63,14 +86,7 @@ function refuseIfLeftOut(lost, { missing }, missingBefore) {
  * `missingBefore` is the kinds of file that `previous` was imported without.
  */
 export function updated(previous, catalogue, { missingBefore, allowLoss }) {
-  const before = new Map(
-    previous.allColleges().map((college) => [college.id, college])
-  );
-  const pairs = catalogue.colleges
-    .filter(({ id, closed }) => before.has(id) && !closed)
-    .map((after) => ({ before: before.get(after.id), after }));
-
-  const lost = lostFigures(pairs);
+  const { lost, back, gone } = compare(previous, catalogue.colleges);
   if (!previous.meta.sample) {
     expectMost({
       found: catalogue.meta.count,
@@ -89,16 +105,19 @@ export function updated(previous, catalogue, { missingBefore, allowLoss }) {
   );
   const mayReopen = ({ id, campus }) =>
     hasNeverHadDirectory || listedAsActive.has(campus.mainCampusId ?? id);
-  const back = pairs.filter((pair) => pair.before.closed).map((p) => p.after);
   const stillClosed = new Set(back.filter((college) => !mayReopen(college)));
 
   const colleges = catalogue.colleges.map((college) =>
     stillClosed.has(college) ? { ...college, closed: true } : college
   );
+  if (stillClosed.size > 0) addPeers(colleges);
   // Records may point at a college that the new files lack, so it stays, closed.
-  for (const { id } of colleges) before.delete(id);
-  for (const college of before.values())
-    colleges.push({ ...college, closed: true });
+  const cipTitles = { ...catalogue.meta.cipTitles };
+  for (const college of gone) {
+    colleges.push({ ...college, ...NO_PEERS, closed: true });
+    for (const { cip, title } of college.academics.majors)
+      cipTitles[cip] ??= title;
+  }
 
   const namesOf = (some) => [...some].map(({ name }) => name);
   const notes = [
@@ -109,7 +128,7 @@ export function updated(previous, catalogue, { missingBefore, allowLoss }) {
     names.length > 0 ? `${what}: ${listed(names)}.` : []
   );
   return {
-    meta: { ...catalogue.meta, ...tallyOpen(colleges) },
+    meta: { ...catalogue.meta, cipTitles, ...tallyOpen(colleges) },
     colleges,
     notes,
   };

@@ -17,12 +17,12 @@ import {
 } from '../../../core/catalogue/summaries.js';
 import { buildSample } from '../../../server/catalogue/sample/index.js';
 
-const { colleges } = buildSample();
+const { colleges, meta } = buildSample();
 
 test('a summary and its shard give back the whole college', () => {
   const shards = packDetails(colleges);
   const whole = openColumns(packColumns(colleges)).map((summary) =>
-    withDetails(summary, JSON.parse(shards[shardOf(summary.id)]))
+    withDetails(summary, JSON.parse(shards[shardOf(summary.id)]), meta)
   );
   assert.deepEqual(whole, colleges);
 });

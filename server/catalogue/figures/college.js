@@ -8,6 +8,8 @@ import {
 import {
   athletics,
   directory,
+  grants,
+  homes,
   housing,
   offerings,
   scorecard,
@@ -46,6 +48,7 @@ import {
   yesNo,
 } from './readers.js';
 import { academics, fields } from './studies.js';
+import { rosters } from './teams.js';
 
 const { number, rate, text } = scorecard;
 
@@ -67,6 +70,17 @@ const enrolledShare = (column) =>
   derived([number('UGDS'), rate(column)], (size, share) =>
     size > 0 ? share : null
   );
+
+const homeCounts = group({
+  firstYears: homes.number('EFUG1ST'),
+  inState: homes.number('RMINSTTN'),
+  outOfState: homes.number('RMOUSTTN'),
+  abroad: homes.number('RMFRGNCN'),
+  unknown: homes.number('RMUNKNWN'),
+});
+const firstYearHomes = derived([homeCounts], (counts) =>
+  counts.firstYears > 0 && !Object.values(counts).includes(null) ? counts : null
+);
 
 export const readCollege = group({
   id: (rows) => rows.id,
@@ -124,6 +138,10 @@ export const readCollege = group({
     prepaidPlan: yesNo(housing.number('TUITPL2')),
     paymentPlan: yesNo(housing.number('TUITPL3')),
     url: directory.column('FAIDURL', parseWebAddress),
+    firstYears: grants.number('SCUGFFN'),
+    ownGrantCount: grants.number('IGRNT_N'),
+    ownGrantShare: derived([grants.number('IGRNT_P')], (share) => share / 100),
+    ownGrantAverage: grants.number('IGRNT_A'),
   }),
   outcomes,
   demographics: group({
@@ -144,6 +162,7 @@ export const readCollege = group({
     partTime: enrolledShare('PPTUG_EF'),
     over25: rate('UG25ABV'),
     firstGeneration: rate('FIRST_GEN'),
+    homes: firstYearHomes,
   }),
   athletics: group({
     associations: labelsWhere(offerings, {
@@ -164,6 +183,7 @@ export const readCollege = group({
     women: athletics.number('UNDUP_CT_PARTIC_WOMEN'),
     undergraduates: athletics.number('EFTOTALCOUNT'),
     aid: athletics.number('STUDENTAID_TOTAL'),
+    teams: rosters,
   }),
   academics,
   campus,

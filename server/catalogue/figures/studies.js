@@ -1,6 +1,7 @@
 import { FIELDS_OF_STUDY } from '../../../core/catalogue/fieldsOfStudy.js';
 import { offerings, scorecard } from '../sources.js';
 import { CALENDARS } from './codes.js';
+import { cipsWithoutGraduates, majorsGiven } from './majors.js';
 import {
   coded,
   except,
@@ -45,4 +46,6 @@ export const academics = group({
   apCredit: yesNo(offerings.number('CREDITS3')),
   onlineOnly: yesNo(scorecard.number('DISTANCEONLY')),
   accreditor: except(scorecard.text('ACCREDAGENCY'), 'EXEMPT'),
+  majors: majorsGiven,
+  cipsWithoutGraduates,
 });

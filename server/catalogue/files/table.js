@@ -60,15 +60,19 @@ function addRow(table, header, cells) {
   // Data tools save an id as a number, such as 100654.0.
   const cellOf = (name) =>
     cleanCell(cells[header.indexOf(name)]).replace(/\.0$/, '');
-  const unitId = cellOf('UNITID');
-  if (!UNITID.test(unitId))
-    throw new Error(`UNITID ${quoted(unitId)} is not a college's id`);
   const { source, rows } = table;
+  if (!source.keeps(cellOf)) return;
+  const unitId = cellOf('UNITID');
+  if (source.isOfColleges && !UNITID.test(unitId))
+    throw new Error(`UNITID ${quoted(unitId)} is not a college's id`);
   const id = source.idOf(cellOf);
   const row = parseRow(table, cells);
   if (!rows.has(id)) rows.set(id, source.hasManyRows ? [row] : row);
   else if (source.hasManyRows) rows.get(id).push(row);
-  else throw new Error(`UNITID ${id} appears twice`);
+  else
+    throw new Error(
+      `${source.isOfColleges ? 'UNITID' : 'the code'} ${id} appears twice`
+    );
 }
 
 /**
@@ -101,13 +105,14 @@ export class TableReader {
       throw new Error('it is a web page, not a data file');
     if (names.join().includes('\0'))
       throw new Error('it is not UTF-8 text. Save it as CSV UTF-8');
-    if (!names.includes('UNITID'))
+    const kinds = SOURCES.filter(
+      (source) => lackingColumns(source, names).length === 0
+    );
+    if (!names.includes('UNITID') && kinds.every((kind) => kind.isOfColleges))
       return this.rowsRead <= MOST_ROWS_ABOVE_HEADER;
 
     this.header = names;
-    this.tables = SOURCES.filter(
-      (source) => lackingColumns(source, names).length === 0
-    ).map((source) => emptyTable(source, names));
+    this.tables = kinds.map((source) => emptyTable(source, names));
     return this.tables.length > 0;
   }
 }

@@ -14,10 +14,14 @@ import {
   admissionsRow,
   athleticsRow,
   directoryRow,
+  grantsRow,
+  homesRow,
   offeringsRow,
   pricesRow,
   programPricesRow,
+  teamRows,
 } from './otherRows.js';
+import { completionRows, payRows, TITLE_ROWS } from './programRows.js';
 import { scorecardRow } from './scorecardRow.js';
 
 const UNITID_BASE = 900000;
@@ -31,6 +35,11 @@ const ROW_MAKERS = {
   'ic2023_py.csv': programPricesRow,
   'adm2023.csv': admissionsRow,
   'eada2023.csv': athleticsRow,
+  'eada2023-schools.csv': teamRows,
+  'c2024_a.csv': completionRows,
+  'Most-Recent-Cohorts-Field-of-Study_06102026.csv': payRows,
+  'sfa2324.csv': grantsRow,
+  'drvef2023.csv': homesRow,
   'campuses2023.csv': ({ kind, lat, lon, locale }) =>
     kind === 'branch' && {
       UNITID: BRANCH_ID.slice(0, 6),
@@ -79,13 +88,20 @@ function readOutlines() {
 /** `{[file name]: rows}`, each row an object keyed by the federal column names. */
 export function sampleFiles(colleges = readOutlines()) {
   const rowsBy = (makeRow) =>
-    colleges.flatMap((college) => {
-      const row = makeRow(college);
-      return row ? { UNITID: college.id, ...row } : [];
-    });
-  return Object.fromEntries(
-    Object.entries(ROW_MAKERS).map(([name, makeRow]) => [name, rowsBy(makeRow)])
-  );
+    colleges.flatMap((college) =>
+      [makeRow(college) || []]
+        .flat()
+        .map((row) => ({ UNITID: college.id, ...row }))
+    );
+  return {
+    ...Object.fromEntries(
+      Object.entries(ROW_MAKERS).map(([name, makeRow]) => [
+        name,
+        rowsBy(makeRow),
+      ])
+    ),
+    'CIPCode2020.csv': TITLE_ROWS,
+  };
 }
 
 /** Rows as a header and arrays of cells. */
@@ -100,7 +116,7 @@ function readSampleTables(colleges) {
     const reader = new TableReader();
     for (const cells of toGrid(rows)) reader.add(cells);
     for (const table of reader.tables)
-      tables[table.source.id] = { ...table, year: yearInName(name) };
+      tables[table.source.id] = { ...table, name, year: yearInName(name) };
   }
   return tables;
 }
@@ -124,6 +140,7 @@ export function buildSample() {
     colleges: colleges.map((college) => ({
       ...college,
       id: ids.get(college.id),
+      peerIds: college.peerIds.map((id) => ids.get(id)),
       campus: {
         ...college.campus,
         mainCampusId: ids.get(college.campus.mainCampusId) ?? null,

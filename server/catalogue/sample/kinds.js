@@ -15,7 +15,7 @@ export const KINDS = {
 };
 
 /** Shares of degrees, by field of study. */
-export const FIELD_MIXES = {
+const FIELD_MIXES = {
   general: {
     52: 0.22,
     51: 0.14,
@@ -34,3 +34,6 @@ export const FIELD_MIXES = {
   beauty: { 12: 1 },
   welding: { 48: 0.85, 46: 0.15 },
 };
+
+export const fieldMixOf = ({ has, fields }) =>
+  FIELD_MIXES[['technical', 'arts'].find(has) ?? fields];

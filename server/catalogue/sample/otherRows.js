@@ -108,3 +108,62 @@ export function athleticsRow({ livingIn, size, has }) {
     STUDENTAID_TOTAL: large ? size * 450 : 0,
   };
 }
+
+// [sport, men, women, the fewest students with which a college has it]
+const TEAMS = [
+  ['Basketball', 15, 14, 0],
+  ['Soccer', 28, 26, 0],
+  ['Volleyball', null, 16, 1000],
+  ['Baseball', 36, null, 1500],
+  ['Softball', null, 21, 1500],
+  ['Swimming and Diving', 24, 27, 3500],
+  ['Football', 104, null, 5000],
+];
+
+export function teamRows({ kind, livingIn, size, number, has }) {
+  // The service academies don't file.
+  if (!livingIn || kind === 'academy') return null;
+  const running =
+    number % 2
+      ? ['All Track Combined', 62, 58, 0]
+      : ['Track and Field, X-Country', 13, 12, 0];
+  return [...TEAMS, running]
+    .filter(([, , , fewest]) => size >= fewest)
+    .map(([sport, men, women]) => ({
+      SPORTS: sport,
+      PARTIC_MEN: has('womens') ? null : men,
+      PARTIC_WOMEN: women,
+      PARTIC_COED_MEN: 0,
+      PARTIC_COED_WOMEN: 0,
+    }));
+}
+
+const firstYearsOf = ({ size }) => Math.round(size / 4);
+
+export function grantsRow(college) {
+  const { size, tuition, livingIn, CONTROL } = college;
+  if (!size) return null;
+  const firstYears = Math.round(firstYearsOf(college) * 0.95);
+  const usualShare = livingIn ? (CONTROL === 2 ? 0.93 : 0.55) : 0.12;
+  const holders = tuition ? Math.round(firstYears * usualShare) : 0;
+  return {
+    SCUGFFN: firstYears,
+    IGRNT_N: holders,
+    IGRNT_P: Math.round((holders / firstYears) * 100),
+    IGRNT_A: holders ? Math.round(tuition * 0.45) : null,
+  };
+}
+
+export function homesRow(college) {
+  if (!college.size) return null;
+  const firstYears = firstYearsOf(college);
+  const inState = Math.round(firstYears * (college.CONTROL === 2 ? 0.35 : 0.8));
+  const abroad = Math.round(firstYears * 0.04);
+  return {
+    EFUG1ST: firstYears,
+    RMINSTTN: inState,
+    RMOUSTTN: firstYears - inState - abroad,
+    RMFRGNCN: abroad,
+    RMUNKNWN: 0,
+  };
+}

@@ -1,4 +1,4 @@
-import { FIELD_MIXES } from './kinds.js';
+import { fieldMixOf } from './kinds.js';
 
 const TEST_CODES = { required: 1, optional: 5, blind: 3 };
 const NET_PRICE_BY_INCOME = [0.6, 0.68, 0.88, 1.2, 1.5];
@@ -109,11 +109,11 @@ function results({ graduates, strength, size, tuition, ICLEVEL }) {
   };
 }
 
-function students({ has, size, strength, livingIn, fields }) {
+function students(college) {
+  const { has, size, strength, livingIn } = college;
   const women = has('womens') ? 1 : 0.45 + (size % 7) / 40;
   const black = has('hbcu') ? 0.66 : 0.09;
   const hispanic = has('hsi') ? 0.48 : 0.11;
-  const mix = FIELD_MIXES[['technical', 'arts'].find(has) ?? fields];
   return {
     UGDS: size,
     GRADS: livingIn && size > 3000 ? tens(size * 0.27) : null,
@@ -132,7 +132,10 @@ function students({ has, size, strength, livingIn, fields }) {
     STUFACR: Math.round(26 - strength * 18),
     PFTFAC: 0.3 + strength / 2,
     ...Object.fromEntries(
-      Object.entries(mix).map(([id, share]) => [`PCIP${id}`, share])
+      Object.entries(fieldMixOf(college)).map(([id, share]) => [
+        `PCIP${id}`,
+        share,
+      ])
     ),
   };
 }

@@ -1,0 +1,113 @@
+/*
+ * How far apart two colleges are. Each gap is measured in steps that a counselor
+ * would notice, and the distance is the sum of their squares. No outcome enters it,
+ * since outcomes are what peers are then compared on.
+ */
+import { isFourYear } from '../../../core/catalogue/college.js';
+import { FIELDS_OF_STUDY } from '../../../core/catalogue/fieldsOfStudy.js';
+import { restsOnFew } from '../../../core/profile/fewPeople.js';
+
+const STEPS = {
+  size: Math.log(1.7),
+  price: Math.log(1.25),
+  // In log-odds: 10% to 17%, or 50% to 65%.
+  admitting: 0.6,
+  sat: 55,
+  // Graduate students tell a research university from a college.
+  graduateShare: 0.18,
+  // The Hellinger distance between the shares of degrees by field.
+  majors: 0.17,
+};
+
+// Above this, a rate says more about how applications are counted than who gets in.
+const ADMITS_NEARLY_ALL = 0.85;
+const UNKNOWN_GAP = 1;
+const LARGEST_GAP = 4;
+
+/** What it costs to differ in each of these. */
+const COSTS = { mission: 4, online: 6, faith: 1, pricing: 4, state: 1 };
+
+/** Within these, a peer is said to be close. */
+const CLOSE = { size: 1.5, price: 1.2, admitting: 0.5, sat: 80, majors: 0.36 };
+
+const logOdds = (rate) => Math.log(rate / (1 - rate));
+const reported = (college, field) =>
+  restsOnFew(college, field) ? null : college[field];
+
+/** NaN stands for unknown. */
+export function traitsOf(college) {
+  const { size, academics, demographics } = college;
+  const rate = college.openAdmission ? 1 : reported(college, 'acceptanceRate');
+  const graduates = demographics.graduateStudents ?? 0;
+  const shareOf = ({ id }) =>
+    academics.fieldShares.find((field) => field.id === id)?.share ?? 0;
+  return {
+    size: Math.log(size),
+    price: Math.log(college.programPrice || college.tuitionOut || NaN),
+    admitting: logOdds(Math.min(rate || NaN, ADMITS_NEARLY_ALL)),
+    sat: reported(college, 'satMid') ?? NaN,
+    graduateShare: graduates / (graduates + size),
+    majors:
+      academics.fieldShares.length > 0
+        ? Float32Array.from(FIELDS_OF_STUDY.map(shareOf), Math.sqrt)
+        : null,
+    mission: [college.hbcu, college.womens, college.serviceAcademy]
+      .map(Boolean)
+      .join(),
+    online: Boolean(academics.onlineOnly),
+    faith: college.faith,
+    pricing: Boolean(college.programPrice),
+    state: college.state,
+    // Students rarely move for less than a bachelor's degree.
+    isLocal: !isFourYear(college),
+  };
+}
+
+function majorsApart(a, b) {
+  if (!a.majors || !b.majors) return NaN;
+  let overlap = 0;
+  for (let at = 0; at < a.majors.length; at += 1)
+    overlap += a.majors[at] * b.majors[at];
+  return Math.sqrt(Math.max(0, 1 - overlap));
+}
+
+const squared = (gap, step) =>
+  Number.isNaN(gap)
+    ? UNKNOWN_GAP ** 2
+    : Math.min(Math.abs(gap) / step, LARGEST_GAP) ** 2;
+
+/** Gives up with Infinity once past `limit`, which spares most pairs their majors. */
+export function distance(a, b, limit) {
+  const admitting = squared(a.admitting - b.admitting, STEPS.admitting);
+  const scoreGap = a.sat - b.sat;
+  const partial =
+    squared(a.size - b.size, STEPS.size) +
+    squared(a.price - b.price, STEPS.price) +
+    admitting +
+    // Without both scores, the rate speaks for them.
+    (Number.isNaN(scoreGap)
+      ? admitting + (Number.isNaN(a.sat) ? 0 : UNKNOWN_GAP ** 2)
+      : squared(scoreGap, STEPS.sat)) +
+    squared(a.graduateShare - b.graduateShare, STEPS.graduateShare) +
+    (a.mission === b.mission ? 0 : COSTS.mission) +
+    (a.online === b.online ? 0 : COSTS.online) +
+    (a.faith === b.faith ? 0 : COSTS.faith) +
+    (a.pricing === b.pricing ? 0 : COSTS.pricing) +
+    (a.state === b.state ? 0 : COSTS.state * (a.isLocal ? 2 : 0.5));
+  return partial >= limit
+    ? Infinity
+    : partial + squared(majorsApart(a, b), STEPS.majors);
+}
+
+/** Which of size, selectivity, price and majors are known to be close. */
+export function likeness(a, b) {
+  const gap = (trait) => Math.abs(a[trait] - b[trait]);
+  return [
+    gap('size') <= Math.log(CLOSE.size) && 'size',
+    gap('admitting') <= CLOSE.admitting &&
+      !(gap('sat') > CLOSE.sat) &&
+      'selectivity',
+    a.pricing === b.pricing && gap('price') <= Math.log(CLOSE.price) && 'price',
+    majorsApart(a, b) <= CLOSE.majors && 'majors',
+  ].filter(Boolean);
+}
