@@ -34,7 +34,6 @@ const SPORT_NAMES = [
   ['Squash'],
   ['Swimming', 'swim, swimming and diving, swim and dive'],
   ['Table tennis', 'ping pong'],
-  ['Team handball', 'handball'],
   ['Tennis'],
   ['Track and field', 'track, track field, indoor track, outdoor track'],
   ['Volleyball'],

@@ -1,28 +1,20 @@
 // A first run, with the real names and headers of the pinned downloads and a few rows.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import { gunzipSync } from 'node:zlib';
-import Papa from 'papaparse';
 import { sourceOf } from '../../core/catalogue/college.js';
 import { stickerPrices } from '../../core/profile/sticker.js';
 import { PINNED_FILES } from '../../server/catalogue/downloads.js';
 import { installation } from '../support/catalogueSite.js';
-import { toCsv, toZip } from '../support/federalFiles.js';
+import { toCsv, toWorkbook, toZip } from '../support/federalFiles.js';
 import { brokenRules } from '../support/profileRules.js';
 import { familiesAt } from '../support/profiles.js';
+import { realRows, realText } from '../support/realFiles.js';
 
-const FOLDER = process.env.CATALOGUE_DIR ?? '../shared/catalogue';
 const [ALABAMA, MONTGOMERY, TROY_BRANCH] = ['100751', '100830', '10236801'];
 const IDS = [ALABAMA, MONTGOMERY, TROY_BRANCH, '125028', '136455'];
 
-function rowsOf(name) {
-  const bytes = readFileSync(join(FOLDER, name));
-  const text = String(name.endsWith('.gz') ? gunzipSync(bytes) : bytes);
-  const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
-  return data.filter((row) => IDS.includes(row.UNITID ?? row.unitid));
-}
+const rowsOf = (name) =>
+  realRows(name).filter((row) => IDS.includes(row.UNITID ?? row.unitid));
 
 const scorecardRows = [
   ...rowsOf(
@@ -44,7 +36,18 @@ const OTHERS = {
     '../cases/next-release/cost1_2024-two-rows.csv'
   ),
   'ADM2024.zip': zipOf('adm2024.csv', 'adm2024.csv.gz'),
-  'EADA_2024-2025.zip': zipOf('instLevel.csv', 'EADA_2024-2025/instLevel.csv'),
+  'C2024_A.zip': zipOf('c2024_a.csv', 'c2024_a.csv.gz'),
+  'SFA2324.zip': zipOf('sfa2324.csv', 'sfa2324.csv.gz'),
+  'DRVEF2024.zip': zipOf('drvef2024.csv', 'drvef2024.csv.gz'),
+  'CIPCode2020.csv': realText('CIPCode2020.csv.gz'),
+  'Most-Recent-Cohorts-Field-of-Study_06102026.zip': zipOf(
+    'Most-Recent-Cohorts-Field-of-Study.csv',
+    'scorecard-field-of-study.csv.gz'
+  ),
+  'EADA_2024-2025.zip': toZip({
+    'instLevel.csv': toCsv(rowsOf('EADA_2024-2025/instLevel.csv')),
+    'schools.xlsx': toWorkbook(rowsOf('EADA_2023-2024/schools.csv.gz')),
+  }),
 };
 
 async function firstRun(t, replies) {
@@ -81,6 +84,10 @@ test('the pinned files, whose prices are a year apart, lack no column and no yea
   const alabama = college(ALABAMA);
   assert.equal(sourceOf(alabama, meta, 'prices').year, '2025–26');
   assert.equal(withFamily(alabama), 28003);
+  const nursing = alabama.academics.majors.find(({ cip }) => cip === '51.3801');
+  assert.match(nursing.title, /^Registered Nursing/);
+  assert.ok(nursing.earnings > 0 && alabama.aidStats.ownGrantAverage > 0);
+  assert.ok(alabama.athletics.teams.length > 0 && alabama.demographics.homes);
   const branch = college(TROY_BRANCH);
   assert.ok(branch.campus.placedByZip && branch.lat > 30 && branch.lon < -84);
 });

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { sourceOf } from '../../core/catalogue/college.js';
 import { buildCatalogue } from '../../server/catalogue/build.js';
 import { openEdition, packEdition } from '../../server/catalogue/edition.js';
+import { testAgainstFiles } from './againstFiles.js';
+import { testPeers } from './peers.js';
 
 const catalogue = await buildCatalogue(
   process.env.CATALOGUE_DIR ?? '../shared/catalogue'
@@ -140,3 +142,7 @@ test('the offline copy holds every figure in under 4 MB', async () => {
     assert.deepEqual(edition.college(college.id), college);
   }
 });
+
+// These share this file's import, which takes seconds.
+testAgainstFiles(catalogue);
+testPeers(catalogue);

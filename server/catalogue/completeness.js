@@ -20,11 +20,14 @@ import {
 // files run in UNITID order, and a year or two apart they differ by a few percent.
 const LEAST_SHARE = 0.85;
 const FEWEST_TO_JUDGE = 20;
+// At a smaller college, every field's earnings and debt may be suppressed.
+const LARGE_ENOUGH_FOR_PAY = 1000;
 
 const isOpenMainCampus = (rows) =>
   rows.id.length === 6 && operating(rows) !== 0;
 const reports = (read) => (rows) =>
   isOpenMainCampus(rows) && read(rows) !== null;
+const size = scorecard.number('UGDS');
 const inNcaa = offerings.number('ASSOC1');
 
 /** Which of Scorecard's colleges each other file should have. */
@@ -34,11 +37,12 @@ const SHOULD_HAVE = [
   [housing, isOpenMainCampus],
   [prices, reports(scorecard.number('TUITIONFEE_IN'))],
   [admissions, reports(scorecard.rate('ADM_RATE'))],
+  [
+    majorPay,
+    (rows) => isOpenMainCampus(rows) && size(rows) >= LARGE_ENOUGH_FOR_PAY,
+  ],
   ...[athletics, teams].map((source) => [source, (rows) => inNcaa(rows) === 1]),
-  ...[majors, majorPay, grants, homes].map((source) => [
-    source,
-    reports(scorecard.number('UGDS')),
-  ]),
+  ...[majors, grants, homes].map((source) => [source, reports(size)]),
 ];
 
 /** Throws unless `found` is nearly `expected`. */

@@ -1,10 +1,15 @@
+import { identifyFieldRelease } from './releases.js';
 import { branches, scorecard, SOURCES } from './sources.js';
 import { fallOf, schoolYear } from './years.js';
 
 const startedIn = (year) => `students who started in ${fallOf(year)}`;
 
 /** `meta.sources`: a source and year for each kind of file, and each of Scorecard's groups. */
-export function describeSources({ years, release, fieldRelease }) {
+export function describeSources({
+  years,
+  release,
+  fieldRelease = identifyFieldRelease(),
+}) {
   // The campus file gives places only, which are no figure with a year.
   const ofFiles = Object.fromEntries(
     SOURCES.filter((source) => source !== branches).map(

@@ -52,8 +52,13 @@ export function defineSource({ id, gaps = IPEDS_GAPS, ...traits }) {
     degrees: (name) => column(name, parseNumber),
     rate: (name) => column(name, parseRate),
     text: (name) => column(name, parseText),
-    each: (read) => (rows) =>
-      (rows[id] ?? []).map((row) => read({ ...rows, [id]: row })),
+    each: (read) => (rows) => {
+      const one = { ...rows };
+      return (rows[id] ?? []).map((row) => {
+        one[id] = row;
+        return read(one);
+      });
+    },
   };
   SOURCES.push(source);
   return source;
@@ -175,15 +180,20 @@ export const majors = defineSource({
 export const majorPay = defineSource({
   id: 'majorPay',
   title: 'College Scorecard, by field of study',
-  signature: ['CIPDESC', 'CREDLEV', 'IPEDSCOUNT1'],
+  signature: ['CIPDESC', 'CREDLEV', 'EARN_MDN_4YR'],
   published: /(?:most-recent-cohorts-|scorecard-)field-of-study\w*/,
   gaps: SCORECARD_GAPS,
   neverMissing: ['CIPCODE'],
   hasManyRows: true,
-  // Colleges that have closed are listed with no UNITID.
-  keeps: (cellOf) =>
-    Number(cellOf('CREDLEV')) in CREDENTIALS &&
-    !SCORECARD_GAPS.includes(cellOf('UNITID')),
+  // Colleges that have closed have no UNITID, and most rows have neither figure.
+  keeps(cellOf) {
+    const has = (column) => !SCORECARD_GAPS.includes(cellOf(column));
+    return (
+      Number(cellOf('CREDLEV')) in CREDENTIALS &&
+      has('UNITID') &&
+      (has('EARN_MDN_4YR') || has('DEBT_ALL_STGP_EVAL_MDN'))
+    );
+  },
 });
 
 export const programTitles = defineSource({

@@ -17,6 +17,7 @@ import {
 
 const FILES = sampleFiles();
 const SCORECARD = PINNED_FILES[0].name;
+const BY_FIELD = 'Most-Recent-Cohorts-Field-of-Study_06102026';
 const zipOf = (member, name) => toZip({ [member]: toCsv(FILES[name]) });
 
 const published = () => ({
@@ -25,8 +26,14 @@ const published = () => ({
   'IC2024.zip': zipOf('ic2024.csv', 'ic2023.csv'),
   'COST1_2024.zip': zipOf('cost1_2024.csv', 'ic2023_ay.csv'),
   'ADM2024.zip': zipOf('adm2024.csv', 'adm2023.csv'),
+  'C2024_A.zip': zipOf('c2024_a.csv', 'c2024_a.csv'),
+  'SFA2324.zip': zipOf('sfa2324.csv', 'sfa2324.csv'),
+  'DRVEF2024.zip': zipOf('drvef2024.csv', 'drvef2023.csv'),
+  'CIPCode2020.csv': toCsv(FILES['CIPCode2020.csv']),
+  [`${BY_FIELD}.zip`]: zipOf('by-field.csv', `${BY_FIELD}.csv`),
   'EADA_2024-2025.zip': toZip({
     'instLevel.xlsx': toWorkbook(FILES['eada2023.csv']),
+    'schools.xlsx': toWorkbook(FILES['eada2023-schools.csv']),
   }),
 });
 

@@ -64,7 +64,7 @@ test('the offline copy is compressed, cached by ETag, and equals the profiles', 
   const [summary] = openColumns(summaries.body.columns);
   const shard = JSON.parse(details.body.shards[shardOf(summary.id)]);
   assert.deepEqual(
-    withDetails(summary, shard),
+    withDetails(summary, shard, summaries.body.meta),
     (await student.get(`/colleges/${summary.id}`)).body
   );
 });

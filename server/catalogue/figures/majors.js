@@ -42,7 +42,7 @@ const completions = majors.each(
   })
 );
 
-const fieldsPaid = majorPay.each(
+const publishedFields = majorPay.each(
   group({
     aidId: majorPay.number('OPEID6'),
     cip: majorPay.column('CIPCODE', parseField),
@@ -51,9 +51,6 @@ const fieldsPaid = majorPay.each(
     debt: majorPay.number('DEBT_ALL_STGP_EVAL_MDN'),
   })
 );
-
-const publishedFields = (rows) =>
-  fieldsPaid(rows).filter(({ earnings, debt }) => (earnings ?? debt) !== null);
 
 const titleIn = programTitles.text('CIPTITLE');
 

@@ -3,8 +3,15 @@
 /** A reader for a whole object, from an object of readers. */
 export function group(readers) {
   const entries = Object.entries(readers);
-  return (rows) =>
-    Object.fromEntries(entries.map(([key, read]) => [key, read(rows)]));
+  // V8 lays out a copy of a parsed object far more tightly than one built key by key.
+  const blank = JSON.parse(
+    JSON.stringify(readers, (key, value) => (key ? null : value))
+  );
+  return (rows) => {
+    const values = { ...blank };
+    for (const [key, read] of entries) values[key] = read(rows);
+    return values;
+  };
 }
 
 /** `compute` on the readers' values; null if any of them is missing. */

@@ -9,23 +9,28 @@ import { restsOnFew } from '../../../core/profile/fewPeople.js';
 
 const STEPS = {
   size: Math.log(1.7),
-  price: Math.log(1.25),
+  price: Math.log(1.2),
   // In log-odds: 10% to 17%, or 50% to 65%.
   admitting: 0.6,
   sat: 55,
   // Graduate students tell a research university from a college.
   graduateShare: 0.18,
   // The Hellinger distance between the shares of degrees by field.
-  majors: 0.17,
+  majors: 0.13,
 };
 
 // Above this, a rate says more about how applications are counted than who gets in.
 const ADMITS_NEARLY_ALL = 0.85;
-const UNKNOWN_GAP = 1;
-const LARGEST_GAP = 4;
+// In steps. A college that doesn't report what this one does is seldom its peer.
+const UNREPORTED_GAP = 3;
+const UNREPORTED_SCORE_GAP = 1.5;
+// Past this a gap counts less than its square, so that one trait can't decide alone.
+const WIDE_GAP = 2.5;
+// Added to tuition, so that $5,000 and $8,000 are not as far apart as $50,000 and $80,000.
+const LIVING_COSTS = 12_000;
 
 /** What it costs to differ in each of these. */
-const COSTS = { mission: 4, online: 6, faith: 1, pricing: 4, state: 1 };
+const COSTS = { mission: 6, online: 6, faith: 1, pricing: 4, state: 1 };
 
 /** Within these, a peer is said to be close. */
 const CLOSE = { size: 1.5, price: 1.2, admitting: 0.5, sat: 80, majors: 0.36 };
@@ -38,12 +43,14 @@ const reported = (college, field) =>
 export function traitsOf(college) {
   const { size, academics, demographics } = college;
   const rate = college.openAdmission ? 1 : reported(college, 'acceptanceRate');
+  const tuition = college.programPrice ?? college.tuitionOut ?? NaN;
   const graduates = demographics.graduateStudents ?? 0;
   const shareOf = ({ id }) =>
     academics.fieldShares.find((field) => field.id === id)?.share ?? 0;
   return {
     size: Math.log(size),
-    price: Math.log(college.programPrice || college.tuitionOut || NaN),
+    tuition: Math.log(tuition),
+    price: Math.log(tuition + LIVING_COSTS),
     admitting: logOdds(Math.min(rate || NaN, ADMITS_NEARLY_ALL)),
     sat: reported(college, 'satMid') ?? NaN,
     graduateShare: graduates / (graduates + size),
@@ -71,24 +78,28 @@ function majorsApart(a, b) {
   return Math.sqrt(Math.max(0, 1 - overlap));
 }
 
-const squared = (gap, step) =>
-  Number.isNaN(gap)
-    ? UNKNOWN_GAP ** 2
-    : Math.min(Math.abs(gap) / step, LARGEST_GAP) ** 2;
+const costOf = (steps) =>
+  steps <= WIDE_GAP ? steps ** 2 : WIDE_GAP * (2 * steps - WIDE_GAP);
 
-/** Gives up with Infinity once past `limit`, which spares most pairs their majors. */
+function gapCost(own, other, step, unreported = UNREPORTED_GAP) {
+  if (Number.isNaN(own)) return Number.isNaN(other) ? 0 : 1;
+  return costOf(
+    Number.isNaN(other) ? unreported : Math.abs(own - other) / step
+  );
+}
+
+/** From `a` to `b`. Gives up with Infinity past `limit`, which spares most their majors. */
 export function distance(a, b, limit) {
-  const admitting = squared(a.admitting - b.admitting, STEPS.admitting);
-  const scoreGap = a.sat - b.sat;
+  const size = gapCost(a.size, b.size, STEPS.size);
+  if (size >= limit) return Infinity;
+  const admitting = gapCost(a.admitting, b.admitting, STEPS.admitting);
   const partial =
-    squared(a.size - b.size, STEPS.size) +
-    squared(a.price - b.price, STEPS.price) +
-    admitting +
+    size +
+    gapCost(a.price, b.price, STEPS.price) +
     // Without both scores, the rate speaks for them.
-    (Number.isNaN(scoreGap)
-      ? admitting + (Number.isNaN(a.sat) ? 0 : UNKNOWN_GAP ** 2)
-      : squared(scoreGap, STEPS.sat)) +
-    squared(a.graduateShare - b.graduateShare, STEPS.graduateShare) +
+    admitting * (Number.isNaN(a.sat - b.sat) ? 1.5 : 1) +
+    gapCost(a.sat, b.sat, STEPS.sat, UNREPORTED_SCORE_GAP) +
+    gapCost(a.graduateShare, b.graduateShare, STEPS.graduateShare) +
     (a.mission === b.mission ? 0 : COSTS.mission) +
     (a.online === b.online ? 0 : COSTS.online) +
     (a.faith === b.faith ? 0 : COSTS.faith) +
@@ -96,7 +107,7 @@ export function distance(a, b, limit) {
     (a.state === b.state ? 0 : COSTS.state * (a.isLocal ? 2 : 0.5));
   return partial >= limit
     ? Infinity
-    : partial + squared(majorsApart(a, b), STEPS.majors);
+    : partial + gapCost(a.majors ? 0 : NaN, majorsApart(a, b), STEPS.majors);
 }
 
 /** Which of size, selectivity, price and majors are known to be close. */
@@ -107,7 +118,9 @@ export function likeness(a, b) {
     gap('admitting') <= CLOSE.admitting &&
       !(gap('sat') > CLOSE.sat) &&
       'selectivity',
-    a.pricing === b.pricing && gap('price') <= Math.log(CLOSE.price) && 'price',
+    a.pricing === b.pricing &&
+      gap('tuition') <= Math.log(CLOSE.price) &&
+      'price',
     majorsApart(a, b) <= CLOSE.majors && 'majors',
   ].filter(Boolean);
 }

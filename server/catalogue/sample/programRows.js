@@ -85,7 +85,6 @@ export const payRows = (college) =>
       CIPCODE: cip.slice(0, 5).replace('.', ''),
       CIPDESC: 'Invented',
       CREDLEV: LEVELS[PREDDEG].CREDLEV,
-      IPEDSCOUNT1: graduates,
       EARN_MDN_4YR: isPublished
         ? Math.round((30000 + strength * 40000) * pay)
         : 'PS',
