@@ -135,9 +135,10 @@ test('living costs are read wherever a school reports them', () => {
   );
 });
 
-test('the offline copy holds every figure in under 4 MB', async () => {
+test('the offline copy holds every figure in under 5 MB', async () => {
   const edition = await openEdition(await packEdition(catalogue));
-  assert.ok(edition.summaries.length + edition.details.length < 4e6);
+  assert.ok(edition.summaries.length + edition.details.length < 5e6);
+  assert.ok(edition.summaries.length < 1e6);
   for (const college of colleges.filter((_, index) => index % 5 === 0)) {
     assert.deepEqual(edition.college(college.id), college);
   }

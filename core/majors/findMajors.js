@@ -53,7 +53,11 @@ export const trackNamed = (phrase) => tracks.named(withoutFillers(phrase));
 export function findMajors(typed, meta, limit = 20) {
   const text = withoutFillers(typed);
   const track = tracks.named(text);
-  if (track) return { majors: track.majors, track };
+  if (track) {
+    // A few colleges do give a degree of that very name.
+    const sameName = titled(meta).named(text) ?? [];
+    return { majors: track.majors.concat(sameName), track };
+  }
 
   const byName = named.find(text);
   if (byName.length >= limit)
