@@ -1,9 +1,16 @@
+import { byCreation } from './order.js';
+import { foldText } from './search/normalize.js';
+
 const DEFAULT_WEIGHT = 5;
 export const MAX_WEIGHT = 10;
 export const MAX_STARS = 5;
+/** What a form holds in place of stars for "Didn't see". It is sent as null. */
+export const UNSEEN = 0;
+export const MAX_OWN_CATEGORIES = 5;
+export const MAX_LABEL_LENGTH = 40;
 
 /**
- * What a campus is rated on, in the order shown. Icons are Material Icons.
+ * What every student rates a campus on, in the order shown. Icons are Material Icons.
  * `anchors` say what 1, 3 and 5 stars mean, so that a 4 in March equals a 4 in June.
  */
 export const CATEGORIES = [
@@ -136,15 +143,60 @@ export const CATEGORIES = [
 
 export const CATEGORY_IDS = CATEGORIES.map(({ id }) => id);
 
-export const CATEGORY_BY_ID = Object.fromEntries(
-  CATEGORIES.map((category) => [category.id, category])
-);
+export const isOwnCategory = (id) => !CATEGORY_IDS.includes(id);
 
-/** A weight for every category: the student's own, else the default. */
-export function withDefaultWeights(savedByCategory = {}) {
-  return CATEGORIES.map(({ id, optional }) => ({
-    category: id,
-    enabled: savedByCategory[id]?.enabled ?? !optional,
-    weight: savedByCategory[id]?.weight ?? DEFAULT_WEIGHT,
-  }));
+// All different, since a crowded chart has only icons to name its axes.
+const OWN_ICONS = ['label', 'flag', 'bookmark', 'push-pin', 'extension'];
+const OWN_ANCHORS = {
+  1: 'Missing, or not for me',
+  3: 'Good enough',
+  5: 'Just what I hoped for',
+};
+
+/** Whether a reader would take two labels for one name. Emoji fold to nothing. */
+export const isSameLabel = (a, b) => (foldText(a) || a) === (foldText(b) || b);
+
+function listCategories(ownById) {
+  const all = [...CATEGORIES];
+  const isTaken = (name) => all.some(({ label }) => isSameLabel(label, name));
+  Object.values(ownById)
+    .sort(byCreation)
+    .forEach(({ id, label: typed }, index) => {
+      // Two devices can add one name offline. Both stay, with their stars.
+      let label = typed;
+      for (let copy = 2; isTaken(label); copy += 1)
+        label = `${typed} (${copy})`;
+      const icon = OWN_ICONS[index % OWN_ICONS.length];
+      all.push({ id, label, icon, anchors: OWN_ANCHORS, isOwn: true });
+    });
+  return { all, byId: Object.fromEntries(all.map((it) => [it.id, it])) };
+}
+
+const NO_OWN = {};
+// Every row on a screen asks at once, so each version of the records is listed once.
+const listings = new WeakMap();
+
+/**
+ * A student's categories, `{all, byId}`, from their `category` records: the
+ * eleven, then their own, oldest first. An unsent note or a draft can name one
+ * that is deleted, which `byId` lacks.
+ */
+export function categoriesWith(ownById = NO_OWN) {
+  if (!listings.has(ownById)) listings.set(ownById, listCategories(ownById));
+  return listings.get(ownById);
+}
+
+/** A `weight` record as it stands until the student changes it. */
+export const defaultWeight = (category) => ({
+  category,
+  enabled: !categoriesWith().byId[category]?.optional,
+  weight: DEFAULT_WEIGHT,
+});
+
+/** `{category, label, enabled, weight}` for every category: as saved, else the default. */
+export function withDefaultWeights(savedByCategory = {}, ownById = NO_OWN) {
+  return categoriesWith(ownById).all.map(({ id, label }) => {
+    const { enabled, weight } = savedByCategory[id] ?? defaultWeight(id);
+    return { category: id, label, enabled, weight };
+  });
 }

@@ -30,7 +30,12 @@ import {
   uuid,
   wholeNumber,
 } from './schemas/fields.js';
-import { category, listEdit, questionId } from './schemas/ranking.js';
+import {
+  category,
+  categoryLabel,
+  listEdit,
+  questionId,
+} from './schemas/ranking.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
 import { furthestState, isAdopted, VISIT_STATES } from './visits/states.js';
 
@@ -48,6 +53,11 @@ export const TYPES = {
   listEntry: {
     fields: () => ({ userId: uuid, collegeId, status: listEdit.shape.status }),
     key: ['collegeId'],
+    audience: everyParent,
+  },
+  // Ahead of the weights, entries and ratings that name it.
+  category: {
+    fields: () => ({ id: uuid, label: categoryLabel, createdAt: instant }),
     audience: everyParent,
   },
   weight: {
@@ -99,6 +109,7 @@ export const TYPES = {
       text: words(),
       tag: z.enum(NOTE_TAGS).nullable(),
       category: category.nullable(),
+      dealBreaker: z.boolean().optional(),
       mediaKey: mediaKey.nullish(),
       private: z.boolean().optional(),
       createdAt: instant,
@@ -115,6 +126,13 @@ export const TYPES = {
       category,
       stars: wholeNumber('A rating', 1, MAX_STARS),
     }),
+    key: ['visitId', 'category'],
+    partOf: 'visit',
+    audience: everyParent,
+  },
+  // "Didn't see". Stars in the same category of the same visit outrank it.
+  unseen: {
+    fields: () => ({ visitId: uuid, category }),
     key: ['visitId', 'category'],
     partOf: 'visit',
     audience: everyParent,

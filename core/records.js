@@ -11,6 +11,11 @@ export const VISIT_PART_TYPES = RECORD_TYPES.filter(
   (type) => TYPES[type].partOf === 'visit'
 );
 
+/** Records that belong to a category, and go when it does. */
+export const CATEGORY_PART_TYPES = RECORD_TYPES.filter((type) =>
+  TYPES[type].key?.includes('category')
+);
+
 export const PHOTO_TYPES = typesWith('photo');
 
 /** Records that the share switch shows and hides. */
@@ -49,13 +54,18 @@ export function indexRecords(changes = []) {
   return records;
 }
 
-/** Stars by category as changes. Null stars clear a rating. */
-export const ratingChanges = (visitId, ratings) =>
-  Object.entries(ratings).map(([category, stars]) => ({
-    type: 'rating',
-    id: visitPartId(visitId, category),
-    record: stars ? { visitId, category, stars } : null,
-  }));
+/**
+ * Stars by category as changes. Null is "Didn't see", which clears any stars.
+ * Stars clear that mark from those of the visit's `unseen` records that they meet.
+ */
+export const ratingChanges = (visitId, ratings, unseen = {}) =>
+  Object.entries(ratings).flatMap(([category, stars]) => {
+    const id = visitPartId(visitId, category);
+    const part = { visitId, category };
+    const rating = { type: 'rating', id, record: stars && { ...part, stars } };
+    const mark = { type: 'unseen', id, record: stars ? null : part };
+    return stars && !unseen[id] ? [rating] : [rating, mark];
+  });
 
 /** Those of `fields` that differ from the record's, or null if none does. */
 export function changedFields(record, fields) {

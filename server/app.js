@@ -7,6 +7,7 @@ import { authenticate } from './auth/sessions.js';
 import recoveryRoutes from './backup/routes.js';
 import billingRoutes from './billing/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
+import categoryRoutes from './categories/routes.js';
 import contactRoutes from './contacts/routes.js';
 import linkRoutes from './family/linkRoutes.js';
 import recommendationRoutes from './family/recommendationRoutes.js';
@@ -34,6 +35,7 @@ const FEATURES = [
   authRoutes,
   billingRoutes,
   catalogueRoutes,
+  categoryRoutes,
   contactRoutes,
   entryRoutes,
   linkRoutes,

@@ -15,6 +15,7 @@ import {
 } from '../support/family.js';
 import { startServer } from '../support/server.js';
 import {
+  addCategory,
   addNote,
   addPhoto,
   addVisit,
@@ -74,6 +75,7 @@ async function buildScene() {
     visit,
     note: await addNote(student, visit, { text: 'shared-words' }),
     photo: await addPhoto(student, visit),
+    category: await addCategory(student, 'shared-words'),
     contact: await succeeded(student.post('/contacts', card)),
     recommendation: await succeeded(recommend(linked, student)),
   };

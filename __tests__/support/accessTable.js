@@ -36,6 +36,7 @@ const request = (body) => (actor, scene, route) => {
     'students/:id': scene.student.id,
     'visits/:id': scene.visit.id,
     'entries/:entryId': scene.note.id,
+    'categories/:id': scene.category.id,
     'contacts/:id': scene.contact.id,
     'recommendations/:id': scene.recommendation.id,
     'media/:key': scene.photo.mediaKey,
@@ -123,6 +124,7 @@ export const ACCESS_TABLE = [
     request({ answers: { belonging: 'Yes' } }),
   ],
   ['PATCH /visits/:id/entries/:entryId', STUDENT, request({ text: 'Changed' })],
+  ['PUT /categories/:id', STUDENT, request({ label: 'Changed' })],
   ['PATCH /contacts/:id', STUDENT, request({ title: 'Changed' })],
   ['PATCH /recommendations/:id', STUDENT, request({ state: 'saved' })],
 
@@ -151,6 +153,7 @@ export const ACCESS_TABLE = [
 export const DESTRUCTIVE_TABLE = [
   ['DELETE /visits/:id/entries/:entryId', STUDENT],
   ['DELETE /visits/:id', STUDENT],
+  ['DELETE /categories/:id', STUDENT],
   ['DELETE /contacts/:id', STUDENT],
   ['DELETE /recommendations/:id', ['linked']],
   [

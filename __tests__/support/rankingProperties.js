@@ -1,8 +1,26 @@
 import fc from 'fast-check';
-import { CATEGORY_IDS } from '../../core/categories.js';
+import { categoriesWith } from '../../core/categories.js';
 import { rankColleges } from '../../core/ranking/rank.js';
 import { tallyColleges } from '../../core/ranking/tally.js';
 import { recordsOf } from './rankingRecords.js';
+
+const OWN = [
+  'Nursing program',
+  'Marching band',
+  'Surfing',
+  'Greek life',
+  'Co-ops',
+];
+
+/** The eleven, and as many of a student's own as there can be. */
+export const { all: EVERY_CATEGORY } = categoriesWith(
+  Object.fromEntries(
+    OWN.map((label, index) => {
+      const id = `00000000-0000-4000-8000-00000000000${index}`;
+      return [id, { id, label }];
+    })
+  )
+);
 
 export const holds = (...property) =>
   fc.assert(fc.property(...property), { seed: 20260906, numRuns: 400 });
@@ -15,17 +33,22 @@ export const anyVisits = fc.array(
       { weight: 6, arbitrary: fc.constant('completed') },
       fc.constantFrom('live', 'cancelled', 'planned')
     ),
-    ratings: fc.dictionary(fc.constantFrom(...CATEGORY_IDS), anyStars, {
-      minKeys: 2,
-    }),
+    ratings: fc.dictionary(
+      fc.constantFrom(...EVERY_CATEGORY.map(({ id }) => id)),
+      anyStars,
+      {
+        minKeys: 2,
+      }
+    ),
   }),
   { minLength: 1, maxLength: 7 }
 );
 
 export const anyWeights = fc.tuple(
-  ...CATEGORY_IDS.map((category) =>
+  ...EVERY_CATEGORY.map(({ id, label }) =>
     fc.record({
-      category: fc.constant(category),
+      category: fc.constant(id),
+      label: fc.constant(label),
       enabled: fc.oneof(fc.constant(true), fc.boolean()),
       weight: fc.integer({ min: 0, max: 10 }),
     })

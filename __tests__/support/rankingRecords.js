@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '../../core/categories.js';
+import { CATEGORIES } from '../../core/categories.js';
 import { indexRecords, visitPartId } from '../../core/records.js';
 
 /** Records for colleges given as `{[collegeId]: {status?, visits?: [{state?, ratings}]}}`. */
@@ -23,8 +23,9 @@ export function recordsOf(colleges) {
 
 /** A weight for every category, with only those named turned on. */
 export const weightsOf = (enabledWeights) =>
-  CATEGORY_IDS.map((category) => ({
+  CATEGORIES.map(({ id: category, label }) => ({
     category,
+    label,
     enabled: category in enabledWeights,
     weight: enabledWeights[category] ?? 5,
   }));

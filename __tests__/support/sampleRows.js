@@ -35,6 +35,12 @@ export function sampleRows({ student, parent, visit: { id: visitId } }) {
       BOTH,
     ],
     [
+      'category',
+      { id: randomUUID(), label: 'my category', createdAt: at },
+      'my category',
+      BOTH,
+    ],
+    [
       'weight',
       { category: 'dining', enabled: true, weight: 9 },
       '"weight":9',
@@ -47,6 +53,12 @@ export function sampleRows({ student, parent, visit: { id: visitId } }) {
     ['entry', entry({ text: 'for everyone' }), 'for everyone', BOTH],
     ['entry', entry({ text: 'only me', private: true }), 'only me', []],
     ['rating', { visitId, category: 'housing', stars: 2 }, '"stars":2', BOTH],
+    [
+      'unseen',
+      { visitId, category: 'safety' },
+      '"category":"safety","updatedAt"',
+      BOTH,
+    ],
     [
       'reflection',
       { visitId, questionId: 'worry', answer: 'my answer' },

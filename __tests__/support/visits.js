@@ -37,3 +37,6 @@ export async function addPhoto(client, visit, bytes) {
 
 export const minutesAgo = (minutes) =>
   new Date(Date.now() - minutes * 60_000).toISOString();
+
+export const addCategory = (student, label) =>
+  succeeded(student.put(`/categories/${randomUUID()}`, { label }));

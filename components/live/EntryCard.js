@@ -11,10 +11,10 @@ import Tappable from '@/components/ui/controls/Tappable';
 import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE, TARGET } from '@/constants/Layout';
 import { DRAFTS } from '@/constants/StoredKeys';
-import { CATEGORY_BY_ID } from '@/core/categories';
 import { entryTimeText } from '@/core/visits/times';
 import { useCanEdit, useUser } from '@/hooks/account/useUser';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
+import { useCategories } from '@/hooks/records/useCategories';
 import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
 import { deleteEntry } from '@/stores/actions/entries';
 import { useRecords } from '@/stores/records';
@@ -67,7 +67,7 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
     Boolean(kept[DRAFTS.entry(entry.id)])
   );
   const details = [
-    CATEGORY_BY_ID[category]?.label,
+    useCategories().byId[category]?.label,
     entryTimeText(entry, visit, zone),
   ];
 

@@ -8,17 +8,13 @@ import ChipGroup from '@/components/ui/controls/ChipGroup';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
-import { CATEGORIES } from '@/core/categories';
 import { entryForm } from '@/core/schemas/visitForms';
 import { NOTE_TAGS } from '@/core/visits/entries';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useCategories } from '@/hooks/records/useCategories';
 import { deleteEntry, editEntry } from '@/stores/actions/entries';
 
 const TAG_OPTIONS = NOTE_TAGS.map((id) => ({ id, ...ENTRY_LOOKS[id] }));
-const CATEGORY_OPTIONS = [
-  { id: null, label: 'None' },
-  ...CATEGORIES.map(({ id, label }) => ({ id, label })),
-];
 
 const labelIn = (options) => (chosen) =>
   options.find(({ id }) => id === chosen)?.label;
@@ -26,6 +22,11 @@ const labelIn = (options) => (chosen) =>
 /** Edits or deletes one's own entry. */
 export default function EntrySheet({ entry, onClose }) {
   const { kind, tag, category } = entry;
+  const categories = useCategories();
+  const categoryOptions = [
+    { id: null, label: 'None' },
+    ...categories.all.map(({ id, label }) => ({ id, label })),
+  ];
 
   async function save(values) {
     const isSaved = await editEntry(entry, {
@@ -71,15 +72,15 @@ export default function EntrySheet({ entry, onClose }) {
         </Text>
         <ChipGroup
           label="Category"
-          options={CATEGORY_OPTIONS}
-          value={form.values.category}
+          options={categoryOptions}
+          value={categories.byId[form.values.category]?.id ?? null}
           onChange={(id) => form.setValue('category', id)}
         />
       </View>
       <SetAside
         versions={form.setAside}
         name="category"
-        describe={labelIn(CATEGORY_OPTIONS)}
+        describe={labelIn(categoryOptions)}
       />
       {form.hasDraft && (
         <Button mode="text" icon="undo" onPress={form.discardDraft}>

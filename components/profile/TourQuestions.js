@@ -4,12 +4,13 @@ import Text from '@/components/ui/content/Text';
 import Card from '@/components/ui/layout/Card';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID } from '@/core/categories';
 import { useQuestionsAbout } from '@/hooks/colleges/useTourQuestions';
+import { useCategories } from '@/hooks/records/useCategories';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 export default function TourQuestions({ college }) {
   const questions = useQuestionsAbout(college);
+  const { byId } = useCategories();
   const hasLargeText = useHasLargeText();
   if (questions.length === 0) return null;
   return (
@@ -24,11 +25,7 @@ export default function TourQuestions({ college }) {
         {questions.map(({ id, category, text, reason }) => (
           <View key={id} role="listitem" style={styles.question}>
             {!hasLargeText && (
-              <Icon
-                name={CATEGORY_BY_ID[category].icon}
-                size={22}
-                tone="primary"
-              />
+              <Icon name={byId[category].icon} size={22} tone="primary" />
             )}
             <View style={styles.words}>
               <Text>{text}</Text>

@@ -5,20 +5,23 @@ import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
-import { categoryLabel } from '@/core/ranking/wording';
+import { savedStars } from '@/core/ranking/reflection';
 import { visitPartId } from '@/core/records';
-import { useRecord } from '@/hooks/records/useRecordsOf';
+import { useCategories } from '@/hooks/records/useCategories';
 import { saveRatings } from '@/stores/actions/ranking';
+import { useRecords } from '@/stores/records';
 
-function Gap({ gap: { visitId, category }, title }) {
-  const rating = useRecord('rating', visitPartId(visitId, category));
+function Gap({ gap: { visitId, category }, title, anchors }) {
+  const stars = useRecords(({ records }) =>
+    savedStars(records, visitId, category)
+  );
   return (
     <View style={styles.gap}>
       <StarPicker
         title={title}
-        category={category}
-        stars={rating?.stars}
-        onChange={(stars) => saveRatings(visitId, { [category]: stars })}
+        anchors={anchors}
+        stars={stars}
+        onChange={(to) => saveRatings(visitId, { [category]: to || null })}
       />
       <VisitNotes visitId={visitId} category={category} />
     </View>
@@ -30,14 +33,17 @@ function Gap({ gap: { visitId, category }, title }) {
  * categories of one college, or one category of several. Null hides it.
  */
 export default function QuickRateSheet({ gaps, onClose }) {
-  const [first] = gaps ?? [];
-  const isOneCollege = gaps?.every(({ visitId }) => visitId === first.visitId);
+  const { byId } = useCategories();
+  // Another device can delete a category while the sheet is open.
+  const shown = gaps?.filter(({ category }) => byId[category]) ?? [];
+  const [first] = shown;
+  const isOneCollege = shown.every(({ visitId }) => visitId === first.visitId);
   return (
     <Sheet
       visible={Boolean(first)}
       title={
         first &&
-        `Rate ${isOneCollege ? first.name : categoryLabel(first.category)}`
+        `Rate ${isOneCollege ? first.name : byId[first.category].label}`
       }
       onClose={onClose}
       footer={<Button onPress={onClose}>Done</Button>}
@@ -45,11 +51,12 @@ export default function QuickRateSheet({ gaps, onClose }) {
       <Text variant="bodyMedium" tone="muted">
         Stars are saved with your latest visit. Skip what you didn’t see.
       </Text>
-      {gaps?.map((gap) => (
+      {shown.map((gap) => (
         <Gap
           key={visitPartId(gap.visitId, gap.category)}
           gap={gap}
-          title={isOneCollege ? categoryLabel(gap.category) : gap.name}
+          title={isOneCollege ? byId[gap.category].label : gap.name}
+          anchors={byId[gap.category].anchors}
         />
       ))}
     </Sheet>

@@ -29,11 +29,11 @@ const group = (title, rows) =>
   rows.length > 0 ? [{ title, count: rows.length }, ...rows] : [];
 
 /** The rows with a place, then those without, and Not Interested last. */
-function itemsOf({ listed, ruledOut, order }, showsRuledOut) {
+function itemsOf({ listed, ruledOut, order, weights }, showsRuledOut) {
   const placed = listed.filter(({ place }) => place !== null);
   return [
     ...placed,
-    ...group(unplacedText(order), listed.slice(placed.length)),
+    ...group(unplacedText(order, weights), listed.slice(placed.length)),
     ...group('Not Interested', showsRuledOut ? ruledOut : []),
   ];
 }

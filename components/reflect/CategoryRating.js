@@ -4,29 +4,28 @@ import StarPicker from '@/components/shared/score/StarPicker';
 import VisitNotes from '@/components/shared/visit/VisitNotes';
 import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID } from '@/core/categories';
 import { countOf } from '@/core/words';
 import StarsElsewhere from './StarsElsewhere';
 
 /** One category of Reflect: its stars, and what helps to choose them. */
 export default function CategoryRating({ visit, category, ratings }) {
-  const { label, icon } = CATEGORY_BY_ID[category];
+  const { id, label, icon, anchors } = category;
   return (
     <Card style={styles.card}>
       <StarPicker
         title={label}
         icon={icon}
-        category={category}
-        stars={ratings.values[category]}
-        onChange={(stars) => ratings.change(category, stars)}
+        anchors={anchors}
+        stars={ratings.values[id]}
+        onChange={(stars) => ratings.change(id, stars)}
       />
       <SetAside
         versions={ratings.setAside}
-        name={category}
-        describe={(stars) => countOf(stars, 'star')}
+        name={id}
+        describe={(stars) => (stars ? countOf(stars, 'star') : 'Didn’t see')}
       />
-      <VisitNotes visitId={visit.id} category={category} />
-      <StarsElsewhere collegeId={visit.collegeId} category={category} />
+      <VisitNotes visitId={visit.id} category={id} />
+      <StarsElsewhere collegeId={visit.collegeId} category={id} />
     </Card>
   );
 }

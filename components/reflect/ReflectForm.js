@@ -38,11 +38,12 @@ export default function ReflectForm({ visit }) {
   const [isSaving, setIsSaving] = useState(false);
   const hasLargeText = useHasLargeText();
   const page = useRef(null);
-  const categories = useRanking()
-    .weights.filter(({ enabled }) => enabled)
-    .map(({ category }) => category);
+  const { weights, categoryById } = useRanking();
+  const categories = weights
+    .filter(({ enabled }) => enabled)
+    .map(({ category }) => categoryById[category]);
   const { ratings, answers } = reflection;
-  const ratedCount = categories.filter((id) => ratings.values[id]).length;
+  const ratedCount = categories.filter(({ id }) => ratings.values[id]).length;
 
   async function save() {
     if (!reflection.isValid) {
@@ -106,7 +107,7 @@ export default function ReflectForm({ visit }) {
           )}
           {categories.map((category) => (
             <CategoryRating
-              key={category}
+              key={category.id}
               visit={visit}
               category={category}
               ratings={ratings}

@@ -14,10 +14,9 @@ export const answerProblem = (text) =>
 
 /** A visit's `ratings` and `answers`, each a draftOver what is saved that outlasts a restart. */
 export function useReflection(visitId) {
-  const rating = useRecords((state) => state.records.rating);
-  const reflection = useRecords((state) => state.records.reflection);
+  const records = useRecords((state) => state.records);
   const [stored, keepStored] = useKeptState(DRAFTS.reflection(visitId), {});
-  const saved = savedReflection({ rating, reflection }, visitId);
+  const saved = savedReflection(records, visitId);
 
   const store = (parts) =>
     keepStored(parts.ratings || parts.answers ? parts : undefined);

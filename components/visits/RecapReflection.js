@@ -7,18 +7,20 @@ import Button from '@/components/ui/controls/Button';
 import Card from '@/components/ui/layout/Card';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID, MAX_STARS } from '@/core/categories';
+import { MAX_STARS } from '@/core/categories';
 import { questionText } from '@/core/visits/questions';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCategories } from '@/hooks/records/useCategories';
 import {
   useVisitAnswers,
   useVisitRatings,
 } from '@/hooks/records/useVisitParts';
 
 function RatingRow({ category, stars }) {
+  const { byId } = useCategories();
   return (
     <View style={styles.rating}>
-      <Text>{CATEGORY_BY_ID[category].label}</Text>
+      <Text>{byId[category]?.label}</Text>
       <View
         accessible
         role="img"

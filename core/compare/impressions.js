@@ -1,4 +1,3 @@
-import { CATEGORY_BY_ID } from '../categories.js';
 import { averageStars } from '../ranking/tally.js';
 import { entriesOf } from '../visits/digest.js';
 import { arrangeVisits } from '../visits/states.js';
@@ -8,14 +7,17 @@ import { arrangeVisits } from '../visits/states.js';
  * are those turned on that any of them has a rating in. `rated` are the columns
  * with a rating, each with `stars` for every category: null where it has none.
  */
-export function compareRatings(columns, { weights, rowByCollege }) {
+export function compareRatings(
+  columns,
+  { weights, categoryById, rowByCollege }
+) {
   const starsOf = ({ id }, category) =>
     rowByCollege.has(id)
       ? averageStars(rowByCollege.get(id).college, category)
       : null;
   const categories = weights
     .filter(({ enabled }) => enabled)
-    .map(({ category }) => CATEGORY_BY_ID[category])
+    .map(({ category }) => categoryById[category])
     .filter(({ id }) => columns.some((column) => starsOf(column, id) !== null));
   const rated = columns
     .map((column) => ({

@@ -1,4 +1,4 @@
-import { CATEGORY_BY_ID } from '../categories.js';
+import { isOwnCategory } from '../categories.js';
 import { CATEGORY_ORDER, questionsByKind } from './questionsByKind.js';
 import { standouts } from './standouts.js';
 
@@ -14,20 +14,18 @@ function fromWeights(askAbout, weights) {
   const average =
     counted.reduce((sum, { weight }) => sum + weight, 0) / counted.length;
   return counted
+    .filter(({ category }) => !isOwnCategory(category))
     .sort(
       (a, b) =>
         b.weight - a.weight ||
         CATEGORY_ORDER.indexOf(a.category) - CATEGORY_ORDER.indexOf(b.category)
     )
-    .map(({ category, weight }) => {
-      const { label } = CATEGORY_BY_ID[category];
-      return {
-        id: category,
-        category,
-        text: askAbout(category),
-        reason: weight > average ? `${label} is a priority` : label,
-      };
-    })
+    .map(({ category, label, weight }) => ({
+      id: category,
+      category,
+      text: askAbout(category),
+      reason: weight > average ? `${label} is a priority` : label,
+    }))
     .filter(({ text }) => text);
 }
 

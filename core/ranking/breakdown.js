@@ -10,8 +10,9 @@ export function scoreBreakdown(row, counted) {
   const { college } = row;
   const lines = counted
     .filter(({ category }) => college.stars[category])
-    .map(({ category, weight }) => ({
+    .map(({ category, label, weight }) => ({
       category,
+      label,
       weight,
       stars: averageStars(college, category),
       tenths: inTenths(

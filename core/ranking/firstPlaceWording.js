@@ -3,7 +3,7 @@ import { countOf, listInWords } from '../words.js';
 import { isRatedAtBoth } from './headToHead.js';
 import { CLOSE_WEIGHT_CHANGE } from './insights.js';
 import { sumOfTenths } from './tenths.js';
-import { categoryLabel, changeText } from './wording.js';
+import { changeText } from './wording.js';
 
 const MOST_NAMED = 3;
 
@@ -13,7 +13,7 @@ function namedEdges(edges, direction) {
     .filter(isRatedAtBoth)
     .filter(({ tenths }) => Math.sign(tenths) === direction)
     .sort((a, b) => Math.abs(b.tenths) - Math.abs(a.tenths))
-    .map(({ category }) => categoryLabel(category));
+    .map(({ label }) => label);
   if (labels.length <= MOST_NAMED) return listInWords(labels);
   const named = labels.slice(0, MOST_NAMED - 1);
   return listInWords([...named, `${labels.length - named.length} more`]);

@@ -27,8 +27,9 @@ export function categoryEdges(a, b, counted) {
   const leadIn = (category) =>
     worthIn(a, category) * b.possible - worthIn(b, category) * a.possible;
   return rated
-    .map(({ category, weight }) => ({
+    .map(({ category, label, weight }) => ({
       category,
+      label,
       weight,
       tenths: inTenths(BigInt(100 * weight) * leadIn(category), whole),
       stars: [a, b].map(({ college }) => averageStars(college, category)),
@@ -41,10 +42,10 @@ export const isRatedAtBoth = ({ stars }) => !stars.includes(null);
 function changesOfSize(weights, size) {
   return weights
     .filter(({ enabled }) => enabled)
-    .flatMap(({ category, weight }) =>
+    .flatMap(({ category, label, weight }) =>
       [weight + size, weight - size]
         .filter((to) => to >= 0 && to <= MAX_WEIGHT)
-        .map((to) => ({ category, from: weight, to }))
+        .map((to) => ({ category, label, from: weight, to }))
     );
 }
 

@@ -6,7 +6,7 @@ import { categoryOf, PRICE } from './order.js';
 import { isScored } from './rank.js';
 import { averageStars } from './tally.js';
 import {
-  categoryLabel,
+  labelIn,
   coverageText,
   orderText,
   spokenStars,
@@ -19,11 +19,11 @@ const STARTS_A_FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 // Without it, Excel reads "Mayagüez" in the computer's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-function titleOf(order) {
+function titleOf(order, weights) {
   if (order === PRICE)
     return 'Colleges by price, lowest first, with Fit Scores (out of 100)';
   return order
-    ? `Colleges by ${categoryLabel(order)} stars, with Fit Scores (out of 100)`
+    ? `Colleges by ${labelIn(weights, order)} stars, with Fit Scores (out of 100)`
     : 'College ranking by Fit Score (out of 100)';
 }
 
@@ -31,7 +31,7 @@ function titleOf(order) {
  * The `listed` rows as a message, in their `order`. `priceOf(collegeId)` gives
  * `{amount, label}`, or nothing where prices are to be left out.
  */
-export function rankingAsText({ listed, counted, order }, priceOf) {
+export function rankingAsText({ listed, counted, weights, order }, priceOf) {
   const category = categoryOf(order);
   const lineOf = (row) => {
     const price = priceOf(row.college.collegeId);
@@ -50,8 +50,8 @@ export function rankingAsText({ listed, counted, order }, priceOf) {
   const rest = listed.slice(placed.length).map(({ college }) => college.name);
 
   return [
-    [titleOf(order), ...placed.map(lineOf)].join('\n'),
-    rest.length > 0 && `${unplacedText(order)}: ${rest.join('; ')}`,
+    [titleOf(order, weights), ...placed.map(lineOf)].join('\n'),
+    rest.length > 0 && `${unplacedText(order, weights)}: ${rest.join('; ')}`,
     `Weights: ${weightsText(counted) || 'none set'}`,
   ]
     .filter(Boolean)
@@ -64,7 +64,7 @@ export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
     (entry) => counted.includes(entry) || entry.category === order
   );
   const fields = [
-    order ? `Place (${orderText(order)})` : 'Place',
+    order ? `Place (${orderText(order, weights)})` : 'Place',
     'College',
     'Fit Score',
     'Lowest possible',
@@ -72,9 +72,7 @@ export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
     'Interest',
     'Price per year',
     'Kind of price',
-    ...columns.map(
-      ({ category, weight }) => `${categoryLabel(category)} (weight ${weight})`
-    ),
+    ...columns.map(({ label, weight }) => `${label} (weight ${weight})`),
   ];
   const data = listed.map((row) => {
     const { college } = row;

@@ -1,4 +1,4 @@
-import { MAX_WEIGHT, withDefaultWeights } from '../categories.js';
+import { defaultWeight, MAX_WEIGHT } from '../categories.js';
 import { countedWeights, totalWeight } from './fitScore.js';
 
 export const PRIORITY_COUNT = 3;
@@ -16,8 +16,11 @@ export const changedWeights = (before, after) =>
       enabled !== before[index].enabled || weight !== before[index].weight
   );
 
+export const resetWeights = (weights) =>
+  weights.map((entry) => ({ ...entry, ...defaultWeight(entry.category) }));
+
 export const areDefaultWeights = (weights) =>
-  changedWeights(withDefaultWeights(), weights).length === 0;
+  changedWeights(resetWeights(weights), weights).length === 0;
 
 /**
  * Each counted category's percentage of the whole. Each is rounded alone, so

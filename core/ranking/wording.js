@@ -1,10 +1,10 @@
-import { CATEGORY_BY_ID } from '../categories.js';
 import { countOf } from '../words.js';
 import { isPartlyRated } from './fitScore.js';
 import { PRICE } from './order.js';
 import { scoreInTenths } from './tenths.js';
 
-export const categoryLabel = (category) => CATEGORY_BY_ID[category].label;
+export const labelIn = (weights, category) =>
+  weights.find((entry) => entry.category === category).label;
 
 export function ordinal(number) {
   const isTeen = Math.floor((number % 100) / 10) === 1;
@@ -24,20 +24,20 @@ export const placeText = ({ place, tied }) =>
 export const coverageText = ({ ratedCount }, counted) =>
   `${ratedCount} of ${counted.length} rated`;
 
-export const changeText = ({ category, from, to }) =>
-  `${to > from ? 'Raise' : 'Lower'} ${categoryLabel(category)} from ${from} to ${to}`;
+export const changeText = ({ label, from, to }) =>
+  `${to > from ? 'Raise' : 'Lower'} ${label} from ${from} to ${to}`;
 
 export const unroundedText = (row) => pointsText(scoreInTenths(row));
 
-export const orderText = (order) =>
+export const orderText = (order, weights) =>
   order === PRICE
     ? 'Lowest price'
-    : `Best ${order ? categoryLabel(order) : 'fit'}`;
+    : `Best ${order ? labelIn(weights, order) : 'fit'}`;
 
 /** What the colleges that an order can't place have in common. */
-export function unplacedText(order) {
+export function unplacedText(order, weights) {
   if (order === PRICE) return 'No price for a whole year';
-  return order ? `No ${categoryLabel(order)} rating yet` : 'Not rated yet';
+  return order ? `No ${labelIn(weights, order)} rating yet` : 'Not rated yet';
 }
 
 export function mismatchText({ kind, row }) {
@@ -78,7 +78,7 @@ export function weightsText(counted, most = counted.length) {
   const named = [...counted]
     .sort((a, b) => b.weight - a.weight)
     .slice(0, most)
-    .map(({ category, weight }) => `${categoryLabel(category)} ${weight}`)
+    .map(({ label, weight }) => `${label} ${weight}`)
     .join(', ');
   const rest = counted.length - most;
   return rest > 0 ? `${named} and ${rest} more` : named;

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { CATEGORY_IDS } from '../categories.js';
 import { textFieldsOf } from '../records.js';
 import {
   ENTRY_KINDS,
@@ -19,6 +18,7 @@ import {
   textEdit,
   uuid,
 } from './fields.js';
+import { category } from './ranking.js';
 
 const visitDetails = {
   plannedDate: calendarDate.nullish(),
@@ -53,7 +53,10 @@ export const visitEdit = textEdit(
 const entryContent = {
   text: text('A note', { max: MAX_NOTE_LENGTH }).nullish(),
   tag: oneOf('A tag', NOTE_TAGS).nullish(),
-  category: oneOf('A category', CATEGORY_IDS).nullish(),
+  category: category.nullish(),
+  dealBreaker: z
+    .boolean({ error: '“dealBreaker” must be true or false.' })
+    .optional(),
   private: z.boolean({ error: '“private” must be true or false.' }).optional(),
 };
 

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '../categories.js';
+import { categoriesWith } from '../categories.js';
 import { byCreation } from '../order.js';
 import { visitPartId } from '../records.js';
 import { countOf } from '../words.js';
@@ -30,9 +30,9 @@ export function entriesOf({ entry: entriesById }, visitId) {
 
 /** A visit's rating records, in the order of the categories. */
 export const ratingsOf = (records, visitId) =>
-  CATEGORIES.map(({ id }) => records.rating[visitPartId(visitId, id)]).filter(
-    Boolean
-  );
+  categoriesWith(records.category)
+    .all.map(({ id }) => records.rating[visitPartId(visitId, id)])
+    .filter(Boolean);
 
 /** A visit's reflection records, in the order of the questions. */
 export const answersOf = (records, visitId) =>

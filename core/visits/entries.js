@@ -21,6 +21,7 @@ export function newEntry(fields, { visitId, author, at }) {
     tag: fields.tag ?? (fields.kind === 'note' ? 'neutral' : null),
     category: fields.category ?? null,
     mediaKey: fields.mediaKey ?? null,
+    ...(fields.dealBreaker && { dealBreaker: true }),
     ...(fields.private && { private: true }),
     createdAt: fields.createdAt ?? at,
   };

@@ -1,4 +1,4 @@
-import { CATEGORY_BY_ID } from '../categories.js';
+import { categoriesWith } from '../categories.js';
 import { ascending } from '../order.js';
 import { foldText, foldWords } from '../search/normalize.js';
 
@@ -18,9 +18,9 @@ function folded(record, words) {
 
 /** Every piece of writing in the records, with the other words that find it. */
 function* writings(records) {
+  const { byId } = categoriesWith(records.category);
   for (const entry of Object.values(records.entry)) {
-    const labels = [entry.tag, CATEGORY_BY_ID[entry.category]?.label];
-    yield [entry, entry, labels];
+    yield [entry, entry, [entry.tag], byId[entry.category]];
   }
   for (const [id, reflection] of Object.entries(records.reflection)) {
     const { visitId, answer: text } = reflection;
@@ -62,11 +62,14 @@ export function searchNotes(records, query, collegeOf) {
   }
 
   const found = [];
-  for (const [record, writing, labels] of writings(records)) {
+  for (const [record, writing, labels, category] of writings(records)) {
     const { id, visitId, kind, tag, text, createdAt = id } = writing;
     const wanted = wantedByVisit.get(visitId);
     if (!wanted || !text) continue;
-    const haystack = folded(record, [text, ...labels]);
+    // A category is folded apart, since it can be renamed while its notes stay.
+    const haystack =
+      folded(record, [text, ...labels]) +
+      (category ? folded(category, [category.label]) : '');
     if (wanted.every((matches) => matches(haystack))) {
       const isDirect = matchers.some((matches) => matches(haystack));
       const visit = records.visit[visitId];

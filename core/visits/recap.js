@@ -1,4 +1,4 @@
-import { CATEGORY_BY_ID, MAX_STARS } from '../categories.js';
+import { categoriesWith, MAX_STARS } from '../categories.js';
 import { answersOf, entriesOf, ratingsOf } from './digest.js';
 import { questionText } from './questions.js';
 import { fullWhenText } from './times.js';
@@ -84,7 +84,7 @@ export function recapAsText(
   const credited = ({ text, authorId, authorName }) =>
     authorId === visit.studentId ? text : `${text} (${authorName})`;
   const rated = ({ category, stars }) =>
-    `${CATEGORY_BY_ID[category].label}: ${stars} of ${MAX_STARS}`;
+    `${categoriesWith(records.category).byId[category].label}: ${stars} of ${MAX_STARS}`;
 
   return [
     `${college.name}\n${fullWhenText(visit, college.timeZone)}`,

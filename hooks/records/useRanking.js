@@ -1,4 +1,4 @@
-import { withDefaultWeights } from '@/core/categories';
+import { categoriesWith, withDefaultWeights } from '@/core/categories';
 import { isInTheRunning, isScored, rankColleges } from '@/core/ranking/rank';
 import { tallyColleges } from '@/core/ranking/tally';
 import { useCatalogue } from '@/stores/catalogue';
@@ -19,8 +19,8 @@ const tally = rememberLast((listEntry, visit, rating, byId) =>
   tallyColleges({ listEntry, visit, rating }, (id) => byId[id])
 );
 
-const rank = rememberLast((colleges, savedWeights) => {
-  const weights = withDefaultWeights(savedWeights);
+const rank = rememberLast((colleges, savedWeights, ownCategories) => {
+  const weights = withDefaultWeights(savedWeights, ownCategories);
   const ranking = rankColleges(colleges.filter(isInTheRunning), weights);
   const ruledOut = rankColleges(
     colleges.filter((college) => !isInTheRunning(college)),
@@ -29,6 +29,7 @@ const rank = rememberLast((colleges, savedWeights) => {
   return {
     ...ranking,
     weights,
+    categoryById: categoriesWith(ownCategories).byId,
     colleges,
     ruledOut,
     scoredCount: ranking.rows.filter(isScored).length,
@@ -38,8 +39,8 @@ const rank = rememberLast((colleges, savedWeights) => {
   };
 });
 
-const rankingOf = ({ listEntry, visit, rating, weight }, byId) =>
-  rank(tally(listEntry, visit, rating, byId), weight);
+const rankingOf = ({ listEntry, visit, rating, weight, category }, byId) =>
+  rank(tally(listEntry, visit, rating, byId), weight, category);
 
 /** The ranking as it stands, for code that runs outside a render. */
 export const currentRanking = () =>

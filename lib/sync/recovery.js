@@ -37,7 +37,8 @@ export function recoveryItems(confirmed, onServer, { at, newId }) {
     const theirs = serverByKey.get(keyOf(own));
     if (theirs && !differ(own.record, theirs.record)) return [];
     // The type's place goes into the id, so that a visit is sent before its parts.
-    const id = `${at}/${RECORD_TYPES.indexOf(own.type)}/${newId()}`;
+    const place = String(RECORD_TYPES.indexOf(own.type)).padStart(2, '0');
+    const id = `${at}/${place}/${newId()}`;
     return {
       ...recoveryItem(own, Boolean(theirs)),
       id,

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
-import { CATEGORY_BY_ID } from '../../core/categories.js';
+import { categoriesWith } from '../../core/categories.js';
 import { describeAboutMe } from '../../core/profile/aboutMe.js';
 import { indexRecords, photoKeyOf, RECORD_TYPES } from '../../core/records.js';
 import { clockText } from '../../core/timeZones.js';
@@ -45,14 +45,14 @@ function onCampusClock({ visitId, createdAt, startedAt, endedAt }, college) {
 }
 
 /** In words, what a record names by id. A field that does not apply is undefined. */
-function inWords({ type, record }, visits, colleges) {
-  const { collegeId } = visits[record.visitId] ?? record;
+function inWords({ type, record }, records, colleges) {
+  const { collegeId } = records.visit[record.visitId] ?? record;
   const college = colleges.get(collegeId);
   const key = photoKeyOf({ type, record });
   return {
     collegeName: college?.name,
     campusTime: onCampusClock(record, college),
-    categoryName: CATEGORY_BY_ID[record.category]?.label,
+    categoryName: categoriesWith(records.category).byId[record.category]?.label,
     question: record.questionId && questionText(record.questionId),
     summary: type === 'aboutMe' ? describeAboutMe(record) : undefined,
     photo: key ? photoPath(key) : undefined,
@@ -62,9 +62,12 @@ function inWords({ type, record }, visits, colleges) {
 /** Records by type, made readable without the app. */
 function describeRecords(rows, colleges) {
   const byType = Object.fromEntries(RECORD_TYPES.map((type) => [type, []]));
-  const visits = indexRecords(rows).visit;
+  const records = indexRecords(rows);
   for (const row of rows) {
-    byType[row.type].push({ ...row.record, ...inWords(row, visits, colleges) });
+    byType[row.type].push({
+      ...row.record,
+      ...inWords(row, records, colleges),
+    });
   }
   return byType;
 }

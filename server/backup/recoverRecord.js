@@ -1,5 +1,6 @@
 import { idOf } from '../../core/records.js';
 import { TYPES } from '../../core/recordTypes.js';
+import { standingOf } from '../categories/references.js';
 import { believed, editTime } from '../clock.js';
 import { forbidden, invalid, notFound } from '../errors.js';
 import { chargeForContact, chargeForVisit } from '../limits/charges.js';
@@ -56,8 +57,21 @@ async function findOwnRow(account, { type, id, record }) {
   return row;
 }
 
+/** A part of a deleted category goes with it, and an entry stays under no category. */
+async function inHeldCategory(account, change) {
+  const { type, record } = change;
+  if (!record?.category) return change;
+  const standing = await standingOf(account, record.category);
+  if (standing === 'held') return change;
+  if (type === 'entry')
+    return { ...change, record: { ...record, category: null } };
+  if (standing === 'unknown') throw notFound('category');
+  return { ...change, record: null };
+}
+
 /** Merges a record, or a deletion, that a device holds and the server lacks. */
-export async function recoverRecord(account, user, change) {
+export async function recoverRecord(account, user, sent) {
+  const change = await inHeldCategory(account, sent);
   const { type, id, record } = change;
   const at = editTime(change.updatedAt);
   if (record && id !== idOf(type, record)) {

@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { withDefaultWeights } from '../../core/categories.js';
 import { byCreation } from '../../core/order.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { recordsSeenBy, requireFollower } from '../access.js';
 import { feedQuery, readFeed } from '../records/feed.js';
 import { findRowsOfTypes } from '../records/read.js';
+import { shownWeights, WEIGHT_TYPES } from '../weights/shownWeights.js';
 
 const params = z.object({ id: uuid });
 
-const OVERVIEW_TYPES = ['listEntry', 'visit', 'weight', 'recommendation'];
+const OVERVIEW_TYPES = [
+  'listEntry',
+  'visit',
+  'recommendation',
+  ...WEIGHT_TYPES,
+];
 
 async function readOverview(db, user, student) {
   const rows = await findRowsOfTypes(db, student.id, OVERVIEW_TYPES);
@@ -18,7 +23,7 @@ async function readOverview(db, user, student) {
     displayName: student.displayName,
     list: Object.values(records.listEntry),
     visits: Object.values(records.visit).sort(byCreation),
-    weights: withDefaultWeights(records.weight),
+    weights: shownWeights(records),
     recommendations: Object.values(records.recommendation).sort(byCreation),
   };
 }

@@ -6,7 +6,7 @@ import { uuid } from '../../core/schemas/fields.js';
 import { recordsSeenBy, requireFollower } from '../access.js';
 import { findRowsOfTypes } from '../records/read.js';
 
-const SCORED_FROM = ['listEntry', 'visit', 'rating', 'weight'];
+const SCORED_FROM = ['listEntry', 'visit', 'rating', 'category', 'weight'];
 
 export default async function rankingRoutes(app) {
   app.get(
@@ -24,7 +24,7 @@ export default async function rankingRoutes(app) {
       const { byId } = await app.catalogue.current();
       const { needsWeights, rows } = rankColleges(
         tallyColleges(records, (collegeId) => byId.get(collegeId)),
-        withDefaultWeights(records.weight)
+        withDefaultWeights(records.weight, records.category)
       );
       return {
         needsWeights,

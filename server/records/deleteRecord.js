@@ -1,5 +1,6 @@
 import { photoKeyOf, textFieldsOf } from '../../core/records.js';
 import { marksOfWords } from '../../core/textVersions.js';
+import { releaseCategory } from '../categories/references.js';
 import { notPossible } from '../errors.js';
 import { refundIfEmpty } from '../limits/charges.js';
 import { releaseMedia } from '../media/attachments.js';
@@ -26,6 +27,7 @@ export async function deleteRecord(account, row, seen) {
   const rows = [...parts, row];
   if (seen) requireWordsSeen(rows, new Set(seen));
   if (isVisit) await refundIfEmpty(account, row, parts);
+  if (row.type === 'category') await releaseCategory(account, row.id);
   await releaseMedia(account, rows.map(photoKeyOf));
   for (const each of rows) await account.erase(each);
 }

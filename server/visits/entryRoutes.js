@@ -9,6 +9,7 @@ import {
   requireMayHide,
 } from '../access.js';
 import { requireRoomForRecord } from '../capacity.js';
+import { withHeldCategory } from '../categories/references.js';
 import { isFarAhead, now, splitEdit } from '../clock.js';
 import { invalid, notFound, notPossible } from '../errors.js';
 import { attachMedia } from '../media/attachments.js';
@@ -23,7 +24,11 @@ async function addEntry(account, user, visitRow, fields) {
   requireMayHide(user, fields);
   await requireUnusedId(account, user, 'entry', fields.id);
   const at = now();
-  const entry = newEntry(fields, { visitId: visitRow.id, author: user, at });
+  const entry = newEntry(await withHeldCategory(account, fields), {
+    visitId: visitRow.id,
+    author: user,
+    at,
+  });
   if (!hasBegun(existing(visitRow).record)) {
     throw notPossible('This visit has not started.');
   }
@@ -82,7 +87,7 @@ export default async function entryRoutes(app) {
       },
     },
     (request) =>
-      writeEntry(request, (account, row) => {
+      writeEntry(request, async (account, row) => {
         const { fields, edit } = splitEdit(request.body);
         requireEntryAuthor(request.user, row);
         requireMayHide(request.user, fields);
@@ -91,7 +96,7 @@ export default async function entryRoutes(app) {
           const problem = entryTextProblem(kind, fields.text);
           if (problem) throw invalid(problem);
         }
-        return account.edit(row, fields, edit);
+        return account.edit(row, await withHeldCategory(account, fields), edit);
       })
   );
 

@@ -1,34 +1,59 @@
 import { z } from 'zod';
-import { ratingChanges, visitPartId } from '../../core/records.js';
+import {
+  indexRecords,
+  ratingChanges,
+  visitPartId,
+} from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { ratingsEdit, reflectionsEdit } from '../../core/schemas/ranking.js';
 import { hasBegun } from '../../core/visits/states.js';
 import { requireOwner } from '../access.js';
-import { splitEdit } from '../clock.js';
+import { setInCategories, unknownCategory } from '../categories/references.js';
+import { editTime, splitEdit } from '../clock.js';
 import { notPossible } from '../errors.js';
-import { existing } from '../records/read.js';
+import { existing, findRows } from '../records/read.js';
 import { writeVisit } from './writeVisit.js';
 
 const params = z.object({ id: uuid });
 
 const answerChanges = (visitId, { answers, base = {} }) =>
   Object.entries(answers).map(([questionId, answer]) => ({
-    type: 'reflection',
     id: visitPartId(visitId, questionId),
     record: { visitId, questionId, answer },
     base: questionId in base ? { answer: base[questionId] } : undefined,
   }));
 
 export default async function reflectRoutes(app) {
-  async function store({ user, params: { id: visitId }, body }, changes) {
-    const { at, editId } = splitEdit(body).edit;
-    await writeVisit(app, user, visitId, async (account, row) => {
+  const writeParts = ({ user, params: { id } }, work) =>
+    writeVisit(app, user, id, (account, row) => {
       requireOwner(user, row);
       if (!hasBegun(existing(row).record)) {
         throw notPossible('This visit has not taken place.');
       }
-      for (const { type, id, record, base } of changes) {
-        await account.set(type, id, record, { at, base, editId });
+      return work(account, id);
+    });
+
+  async function rate(request) {
+    const { ratings, updatedAt } = request.body;
+    const at = editTime(updatedAt);
+    const hasUnknown = await writeParts(request, async (account, visitId) => {
+      const marks = await findRows(account.db, { visitId, type: 'unseen' });
+      const changes = ratingChanges(
+        visitId,
+        ratings,
+        indexRecords(marks).unseen
+      );
+      return setInCategories(account, changes, at);
+    });
+    if (hasUnknown) throw unknownCategory();
+    return { ok: true };
+  }
+
+  async function answer(request) {
+    const { at, editId } = splitEdit(request.body).edit;
+    await writeParts(request, async (account, visitId) => {
+      for (const { id, record, base } of answerChanges(visitId, request.body)) {
+        await account.set('reflection', id, record, { at, base, editId });
       }
     });
     return { ok: true };
@@ -38,13 +63,12 @@ export default async function reflectRoutes(app) {
     '/visits/:id/ratings',
     {
       schema: {
-        summary: 'Rate a visit; null clears',
+        summary: 'Rate a visit; null clears, as “Didn’t see”',
         params,
         body: ratingsEdit,
       },
     },
-    (request) =>
-      store(request, ratingChanges(request.params.id, request.body.ratings))
+    rate
   );
 
   app.put(
@@ -56,6 +80,6 @@ export default async function reflectRoutes(app) {
         body: reflectionsEdit,
       },
     },
-    (request) => store(request, answerChanges(request.params.id, request.body))
+    answer
   );
 }

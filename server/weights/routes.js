@@ -1,9 +1,11 @@
-import { withDefaultWeights } from '../../core/categories.js';
+import { defaultWeight } from '../../core/categories.js';
 import { weightsEdit } from '../../core/schemas/ranking.js';
 import { requireRole } from '../access.js';
+import { setInCategories, unknownCategory } from '../categories/references.js';
 import { editTime } from '../clock.js';
 import { readRecords } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
+import { shownWeights, WEIGHT_TYPES } from './shownWeights.js';
 
 export default async function weightRoutes(app) {
   app.put(
@@ -12,15 +14,18 @@ export default async function weightRoutes(app) {
     async ({ user, body }) => {
       requireRole(user, 'student');
       const at = editTime(body.updatedAt);
-      const defaults = withDefaultWeights();
-      return writeAccount(app, user.id, async (account) => {
-        for (const weight of body.weights) {
-          const blank = defaults.find((it) => it.category === weight.category);
-          await account.set('weight', weight.category, weight, { at, blank });
-        }
-        const records = await readRecords(account.db, user.id, ['weight']);
-        return { weights: withDefaultWeights(records.weight) };
-      });
+      const changes = body.weights.map((record) => ({
+        type: 'weight',
+        id: record.category,
+        record,
+        blank: defaultWeight(record.category),
+      }));
+      const hasUnknown = await writeAccount(app, user.id, (account) =>
+        setInCategories(account, changes, at)
+      );
+      if (hasUnknown) throw unknownCategory();
+      const records = await readRecords(app.db, user.id, WEIGHT_TYPES);
+      return { weights: shownWeights(records) };
     }
   );
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { categoriesWith } from '../../../core/categories.js';
 import { compareRatings } from '../../../core/compare/impressions.js';
 import { columnsOf } from '../../../core/compare/names.js';
 import { traceStars } from '../../../core/compare/radar.js';
@@ -142,6 +143,7 @@ test('ratings are averages in the categories turned on, and null where there is 
     ['twice', 'saved', 'unknown', 'once'].map((id) => ({ id })),
     {
       weights,
+      categoryById: categoriesWith().byId,
       rowByCollege: new Map(rows.map((row) => [row.college.collegeId, row])),
     }
   );

@@ -31,7 +31,7 @@ test('a draft sends only what it changes, and clears what it empties', () => {
     answers: { worry: '  ', belonging: ' Yes \n', best_moment: '' },
   });
   assert.deepEqual(edits, {
-    ratings: { dining: null, location: 5 },
+    ratings: { dining: null, housing: null, location: 5 },
     answers: { worry: null, belonging: 'Yes' },
   });
 });

@@ -4,21 +4,16 @@ import StarFigure from '@/components/shared/score/StarFigure';
 import Text from '@/components/ui/content/Text';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { isRatedAtBoth } from '@/core/ranking/headToHead';
-import {
-  categoryLabel,
-  pointsText,
-  spokenPoints,
-  spokenStars,
-} from '@/core/ranking/wording';
+import { pointsText, spokenPoints, spokenStars } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Meter from '../Meter';
 
-function spokenEdge({ category, tenths, stars }, names) {
+function spokenEdge({ label, tenths, stars }, names) {
   const lead =
     tenths === 0
       ? 'even'
       : `${names[tenths > 0 ? 0 : 1]} ahead by ${spokenPoints(Math.abs(tenths))}`;
-  return `${categoryLabel(category)}: ${lead}, ${stars.map(spokenStars).join(' against ')}`;
+  return `${label}: ${lead}, ${stars.map(spokenStars).join(' against ')}`;
 }
 
 function Side({ stars, tenths, isEarned, style }) {
@@ -49,13 +44,13 @@ function Side({ stars, tenths, isEarned, style }) {
 }
 
 function Edge({ edge, names, largest }) {
-  const { category, weight, tenths, stars } = edge;
+  const { weight, tenths, stars } = edge;
   const isStacked = useHasLargeText();
   const isEarned = isRatedAtBoth(edge);
   const bar = { color: isEarned ? 'primary' : 'outline', style: styles.half };
   const label = (
     <Text variant="bodyMedium" style={styles.label}>
-      {categoryLabel(category)}{' '}
+      {edge.label}{' '}
       <Text variant="bodySmall" tone="muted">
         ×{weight}
       </Text>

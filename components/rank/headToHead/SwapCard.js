@@ -6,17 +6,16 @@ import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { byRank } from '@/core/ranking/rank';
 import { describeSwap } from '@/core/ranking/swapWording';
-import { categoryLabel } from '@/core/ranking/wording';
 import { listInWords } from '@/core/words';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useRanking } from '@/hooks/records/useRanking';
 
-function describeTried({ category, from, to }, rows) {
+function describeTried({ label, from, to }, rows) {
   const first = rows
     .filter(({ place }) => place === 1)
     .map(({ college }) => college.name);
   return {
-    title: `${categoryLabel(category)} went from ${from} to ${to}`,
+    title: `${label} went from ${from} to ${to}`,
     detail: `${listInWords(first)} ${first.length > 1 ? 'share' : 'holds'} first place. The new weight stays unless you undo it.`,
   };
 }

@@ -9,12 +9,8 @@ import { SPACE } from '@/constants/Layout';
 import { INTEREST_BY_ID } from '@/core/interest';
 import { categoryOf } from '@/core/ranking/order';
 import { averageStars } from '@/core/ranking/tally';
-import {
-  categoryLabel,
-  placeText,
-  spokenFit,
-  spokenStars,
-} from '@/core/ranking/wording';
+import { placeText, spokenFit, spokenStars } from '@/core/ranking/wording';
+import { useCategories } from '@/hooks/records/useCategories';
 import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import PlaceNumber, { PLACE_WIDTH } from '../PlaceNumber';
 import { usePriceText } from '../usePriceText';
@@ -40,13 +36,13 @@ export default function RankingRow({ row, counted, order, onExplain, onRate }) {
   const { college, place } = row;
   const interest = INTEREST_BY_ID[college.status];
   const price = usePriceText(college.collegeId);
-  const category = categoryOf(order);
-  const stars = category && averageStars(college, category);
+  const category = useCategories().byId[categoryOf(order)];
+  const stars = category && averageStars(college, category.id);
   const spoken = [
     place && placeText(row),
     college.name,
     spokenFit(row, counted),
-    category && `${categoryLabel(category)} ${spokenStars(stars)}`,
+    category && `${category.label} ${spokenStars(stars)}`,
     interest?.label,
     price,
   ];

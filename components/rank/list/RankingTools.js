@@ -5,7 +5,6 @@ import ChoiceRows from '@/components/ui/controls/ChoiceRows';
 import IconButton from '@/components/ui/controls/IconButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID } from '@/core/categories';
 import { PRICE } from '@/core/ranking/order';
 import { isScored } from '@/core/ranking/rank';
 import { orderText } from '@/core/ranking/wording';
@@ -21,7 +20,7 @@ const OTHER_ORDERS = [
 
 /** Sort, decide and share, for a `view` from useRankingView. */
 export default function RankingTools({ view, onHeadToHead }) {
-  const { order, categories, setOrder } = view;
+  const { order, weights, categories, categoryById, setOrder } = view;
   const canEdit = useCanEdit();
   const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState(null);
@@ -36,8 +35,8 @@ export default function RankingTools({ view, onHeadToHead }) {
   return (
     <View style={styles.tools}>
       <Chip
-        label={orderText(order)}
-        aria-label={`Sort: ${orderText(order)}`}
+        label={orderText(order, weights)}
+        aria-label={`Sort: ${orderText(order, weights)}`}
         trailingIcon="expand-more"
         selected={order !== null}
         onPress={() => setOpenSheet('sort')}
@@ -59,7 +58,7 @@ export default function RankingTools({ view, onHeadToHead }) {
           options={[
             ...OTHER_ORDERS,
             ...(scored.length > 0
-              ? categories.map((id) => CATEGORY_BY_ID[id])
+              ? categories.map((id) => categoryById[id])
               : []),
           ]}
           value={order}

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/Layout';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { latestVisit } from '@/core/ranking/tally';
-import { categoryLabel } from '@/core/ranking/wording';
+import { labelIn } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/account/useUser';
 
 function stepFor(row, counted, onRate) {
@@ -24,7 +24,7 @@ function stepFor(row, counted, onRate) {
   const { low, high } = scoreRange(row, counted);
   return {
     status: `Could land ${low}–${high}`,
-    action: `Rate ${missing.length === 1 ? categoryLabel(missing[0]) : `${missing.length} more`}`,
+    action: `Rate ${missing.length === 1 ? labelIn(counted, missing[0]) : `${missing.length} more`}`,
     onPress: () => onRate(ratingGaps([college], missing)),
   };
 }

@@ -4,7 +4,7 @@ import Button from '@/components/ui/controls/Button';
 import Card from '@/components/ui/layout/Card';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
-import { categoryLabel } from '@/core/ranking/wording';
+import { labelIn } from '@/core/ranking/wording';
 import { listInWords } from '@/core/words';
 import { useCanEdit } from '@/hooks/account/useUser';
 import QuickRateSheet from '../QuickRateSheet';
@@ -24,7 +24,7 @@ export default function MissingRatings({ row, counted }) {
             Could still land from {low} to {high}
           </Text>
           <Text variant="bodyMedium" tone="muted">
-            {listInWords(missing.map(categoryLabel))}{' '}
+            {listInWords(missing.map((id) => labelIn(counted, id)))}{' '}
             {missing.length === 1 ? 'is' : 'are'} left out until rated.
           </Text>
           {canEdit && (

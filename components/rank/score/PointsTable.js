@@ -8,12 +8,7 @@ import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
 import { scoreBreakdown } from '@/core/ranking/breakdown';
-import {
-  categoryLabel,
-  pointsText,
-  spokenPoints,
-  spokenStars,
-} from '@/core/ranking/wording';
+import { pointsText, spokenPoints, spokenStars } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Meter from '../Meter';
 import CategoryEvidence from './CategoryEvidence';
@@ -21,9 +16,8 @@ import CategoryEvidence from './CategoryEvidence';
 const COLUMNS = ['Weight', 'Stars', 'Points'];
 
 function PointsLine({ line, largest, isOpen, onPress }) {
-  const { category, weight, stars, tenths, most } = line;
+  const { label, weight, stars, tenths, most } = line;
   const isStacked = useHasLargeText();
-  const label = categoryLabel(category);
   return (
     <Tappable
       aria-label={`${label}: weight ${weight}, ${spokenStars(stars)}, ${spokenPoints(tenths)} of ${most / 10}`}

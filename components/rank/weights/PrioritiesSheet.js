@@ -6,13 +6,14 @@ import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
-import { CATEGORIES } from '@/core/categories';
 import { PRIORITY_COUNT } from '@/core/ranking/weights';
 import { ordinal } from '@/core/ranking/wording';
+import { useCategories } from '@/hooks/records/useCategories';
 
 /** A quick start: the three categories that matter most, in order. */
 export default function PrioritiesSheet({ visible, onPick, onClose }) {
   const [picked, setPicked] = useState([]);
+  const { all } = useCategories();
   const left = PRIORITY_COUNT - picked.length;
 
   const toggle = (id) =>
@@ -39,7 +40,7 @@ export default function PrioritiesSheet({ visible, onPick, onClose }) {
         much as the rest, and you can fine-tune after.
       </Text>
       <View role="group" aria-label="Your top three">
-        {CATEGORIES.map(({ id, label, icon, covers }) => {
+        {all.map(({ id, label, icon, covers }) => {
           const position = picked.indexOf(id) + 1;
           return (
             <Row

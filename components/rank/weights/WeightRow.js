@@ -5,14 +5,14 @@ import Button from '@/components/ui/controls/Button';
 import IconButton from '@/components/ui/controls/IconButton';
 import SwitchRow from '@/components/ui/controls/SwitchRow';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID, MAX_WEIGHT } from '@/core/categories';
+import { MAX_WEIGHT } from '@/core/categories';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { countOf } from '@/core/words';
 import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import WeightSlider from './WeightSlider';
 
 /** Offers to rate a category at the colleges that were scored without it. */
-function UnratedOffer({ colleges, category, onRate }) {
+function UnratedOffer({ colleges, category, label, onRate }) {
   const rated = colleges.filter(({ stars }) => Object.keys(stars).length > 0);
   const gaps = ratingGaps(rated, [category]);
   if (gaps.length === 0) return null;
@@ -24,13 +24,13 @@ function UnratedOffer({ colleges, category, onRate }) {
       onPress={() => onRate(gaps)}
       style={styles.offer}
     >
-      Rate {CATEGORY_BY_ID[category].label} at {countOf(gaps.length, 'college')}
+      Rate {label} at {countOf(gaps.length, 'college')}
     </Button>
   );
 }
 
 export default function WeightRow({
-  category,
+  category: { id: category, label, icon, covers },
   enabled,
   weight,
   share,
@@ -42,7 +42,6 @@ export default function WeightRow({
   const { colors } = useTheme();
   const minWidth = 38 * useTextScale();
   const hasLargeText = useHasLargeText();
-  const { label, icon, covers } = CATEGORY_BY_ID[category];
   const setWeight = (to) => onChange(category, { weight: to });
 
   return (
@@ -89,6 +88,7 @@ export default function WeightRow({
           <UnratedOffer
             colleges={colleges}
             category={category}
+            label={label}
             onRate={onRate}
           />
         </>

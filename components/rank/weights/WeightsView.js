@@ -5,13 +5,14 @@ import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import IconButton from '@/components/ui/controls/IconButton';
 import { SPACE } from '@/constants/Layout';
-import { withDefaultWeights } from '@/core/categories';
 import { isInTheRunning } from '@/core/ranking/rank';
 import {
   areDefaultWeights,
+  resetWeights,
   weightShares,
   weightsFromPriorities,
 } from '@/core/ranking/weights';
+import { useCategories } from '@/hooks/records/useCategories';
 import { useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import QuickRateSheet from '../QuickRateSheet';
@@ -27,6 +28,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
   const hasLargeText = useHasLargeText();
   const colleges = useRanking().colleges.filter(isInTheRunning);
   const { weights, canUndo, preview, change, apply, undo } = useWeightEditor();
+  const { byId } = useCategories();
   const [gaps, setGaps] = useState(null);
   const shares = weightShares(weights);
 
@@ -71,7 +73,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
           {weights.map(({ category, enabled, weight }) => (
             <WeightRow
               key={category}
-              category={category}
+              category={byId[category]}
               enabled={enabled}
               weight={weight}
               share={shares[category] ?? 0}
@@ -94,7 +96,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
               mode="outlined"
               compact
               disabled={areDefaultWeights(weights)}
-              onPress={() => apply(() => withDefaultWeights())}
+              onPress={() => apply(resetWeights)}
               style={styles.shortcut}
             >
               Reset to defaults

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Chip from '@/components/ui/controls/Chip';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
-import { CATEGORY_BY_ID } from '@/core/categories';
+import { UNSEEN } from '@/core/categories';
 import { spokenStars } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
@@ -30,17 +29,10 @@ function Anchors({ anchors, stars }) {
   );
 }
 
-/** One to five stars in a category, with what they mean. "Didn't see" gives null. */
-export default function StarPicker({ title, icon, category, stars, onChange }) {
-  const { anchors } = CATEGORY_BY_ID[category];
+/** One to five stars, with the `anchors` that say what they mean. Or UNSEEN. */
+export default function StarPicker({ title, icon, anchors, stars, onChange }) {
   const hasLargeText = useHasLargeText();
-  const [wasSkipped, setWasSkipped] = useState(false);
-  const isSkipped = stars === null || (wasSkipped && !stars);
-
-  function skip() {
-    setWasSkipped(true);
-    if (stars !== null) onChange(null);
-  }
+  const isUnseen = stars !== undefined && !stars;
 
   return (
     <View role="radiogroup" aria-label={title}>
@@ -55,8 +47,8 @@ export default function StarPicker({ title, icon, category, stars, onChange }) {
         <Chip
           role="radio"
           label="Didn’t see"
-          selected={isSkipped}
-          onPress={skip}
+          selected={isUnseen}
+          onPress={() => !isUnseen && onChange(UNSEEN)}
         />
       </View>
       <View style={styles.stars}>

@@ -16,7 +16,7 @@ function aboutEntry(id, visitId, { user, records }) {
   return { subject: id, parent: visitId, ...whose };
 }
 
-/** Takes `{id, visitId, kind, text?, tag?, category?, private?, createdAt?, photo?}`. */
+/** Takes `{id, visitId, kind, text?, tag?, category?, dealBreaker?, private?, createdAt?, photo?}`. */
 export function addEntry({ visitId, ...fields }, context) {
   const { user, at } = context;
   const entry = newEntry(fields, { visitId, author: user, at });
@@ -37,6 +37,7 @@ export function addEntry({ visitId, ...fields }, context) {
         tag,
         category,
         createdAt,
+        dealBreaker: entry.dealBreaker,
         private: entry.private,
       },
     },
