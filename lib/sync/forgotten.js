@@ -1,10 +1,11 @@
 // A server can accept an item and then be rolled back before the device has
 // pulled it. No cursor shows that, so a sent item is checked against the pull.
 import { changedFields } from '@/core/records';
+import { TYPES } from '@/core/recordTypes';
 import { editIdsOf, EDITS_REMEMBERED } from '@/core/textVersions';
 import { keyOf } from './overlay';
 
-const MOST_RESENDS = 2;
+const MOST_RESENDS = 4;
 
 function hasEdit(record, editId) {
   const editIds = editIdsOf(record);
@@ -29,7 +30,11 @@ export function isAnyForgotten(sent, confirmedOf) {
     const known = confirmedOf(change);
     // Deleting a visit leaves no trace of parts that never arrived.
     if (!known) return change.record === null && change.id !== item.subject;
-    if (item.creates) return true;
+    // A record that is handed back may rightly lose to the server's.
+    if (item.creates || item.first) return true;
+    if (!known.record && !TYPES[change.type].key) return true;
+    if (change.fields?.state === 'completed')
+      return hasValues(known.record, change);
     if (change.editId && known.record) {
       return hasEdit(known.record, change.editId);
     }

@@ -69,11 +69,16 @@ async function inHeldCategory(account, change) {
   return { ...change, record: null };
 }
 
+/** A copy dated by a clock that ran ahead ties with the row, so any later edit beats it. */
+function timeOfCopy({ updatedAt }, row) {
+  if (believed(updatedAt)) return editTime(updatedAt);
+  return (row && believed(row.updatedAt)) || new Date(0).toISOString();
+}
+
 /** Merges a record, or a deletion, that a device holds and the server lacks. */
 export async function recoverRecord(account, user, sent) {
   const change = await inHeldCategory(account, sent);
   const { type, id, record } = change;
-  const at = editTime(change.updatedAt);
   if (record && id !== idOf(type, record)) {
     throw invalid('That id is not this record’s.');
   }
@@ -87,6 +92,7 @@ export async function recoverRecord(account, user, sent) {
   }
 
   const row = await findOwnRow(account, change);
+  const at = timeOfCopy(change, row);
   if (!record) return recoverDeletion(account, row, change, at);
   if (row?.record) await account.takeCopy(row, record, at);
   else if (TYPES[type].key) await recoverKeyed(account, row, change, at);

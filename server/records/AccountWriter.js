@@ -131,7 +131,8 @@ export class AccountWriter {
       return this.#store(timed, record, row.seq);
     }
     requireRoomForVersions(row.type, record);
-    const updatedAt = at > believed(row.updatedAt) ? at : row.updatedAt;
+    const last = believed(row.updatedAt) || now();
+    const updatedAt = at > last ? at : last;
     return this.#store({ ...timed, updatedAt }, record);
   }
 
