@@ -137,6 +137,7 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     phones,
     ledger,
     isRevoked: revokeAt !== null,
+    hasWrongClock,
   });
 }
 

@@ -56,13 +56,15 @@ export function groupOutbox(items) {
   return groups;
 }
 
-/** Whether the item is about something that is gone, and that the device has deleted too. */
+/** Whether the item is about something that is gone, and that the device has deleted since. */
 const isMoot = (error, item, items) =>
   error.status === 404 &&
   (item.request.method === 'DELETE' ||
     items.some(
       (later) =>
-        later.request.method === 'DELETE' && concerns(item, later.subject)
+        later.id > item.id &&
+        later.request.method === 'DELETE' &&
+        concerns(item, later.subject)
     ));
 
 /** What a refused upload becomes. Null means that it stays pending. */

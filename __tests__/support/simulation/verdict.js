@@ -131,13 +131,15 @@ export async function checkOutcome({
   phones,
   ledger,
   isRevoked,
+  hasWrongClock,
 }) {
   const types = Object.keys(phones[0].records());
   const stored = await readRecords(server.app.db, student.id, types);
   checkFailures(phones, ledger);
   checkNothingLost(stored, phones, ledger);
   checkWords(stored, phones, ledger);
-  checkEdits(stored, ledger);
+  // With both faults, no time says which of two copies is the later.
+  if (!(hasWrongClock && ledger.wasRolledBack)) checkEdits(stored, ledger);
   await checkPhotos(server, student, stored);
 
   for (const phone of phones) {
