@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import DraftField from '@/components/shared/drafts/DraftField';
 import SetAside from '@/components/shared/drafts/SetAside';
+import DealBreakerSwitch from '@/components/shared/visit/DealBreakerSwitch';
 import { ENTRY_LOOKS, TEXT_LABELS } from '@/components/shared/visit/entryLooks';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -9,6 +10,7 @@ import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
 import { entryForm } from '@/core/schemas/visitForms';
+import { canBeDealBreaker } from '@/core/visits/dealBreakers';
 import { NOTE_TAGS } from '@/core/visits/entries';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useCategories } from '@/hooks/records/useCategories';
@@ -40,9 +42,9 @@ export default function EntrySheet({ entry, onClose }) {
   const form = useDraftForm(
     DRAFTS.entry(entry.id),
     entryForm(kind),
-    { text: entry.text ?? '', tag, category },
+    { text: entry.text ?? '', tag, category, dealBreaker: entry.dealBreaker },
     save,
-    ['tag', 'category']
+    ['tag', 'category', 'dealBreaker']
   );
 
   return (
@@ -66,6 +68,12 @@ export default function EntrySheet({ entry, onClose }) {
         name="tag"
         describe={labelIn(TAG_OPTIONS)}
       />
+      {canBeDealBreaker({ kind, tag: form.values.tag }) && (
+        <DealBreakerSwitch
+          value={form.values.dealBreaker}
+          onChange={(isOn) => form.setValue('dealBreaker', isOn)}
+        />
+      )}
       <View>
         <Text variant="labelMedium" aria-hidden>
           Category

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import DealBreakers from '@/components/shared/score/DealBreakers';
 import ScorePill from '@/components/shared/score/ScorePill';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -40,7 +41,12 @@ function ScoreDetails({ collegeId, onClose }) {
   }
 
   if (score === null)
-    return <NoScoreYet collegeId={collegeId} fit={fit} onLeave={leaveFor} />;
+    return (
+      <>
+        <DealBreakers collegeId={collegeId} />
+        <NoScoreYet collegeId={collegeId} fit={fit} onLeave={leaveFor} />
+      </>
+    );
 
   return (
     <>
@@ -55,12 +61,14 @@ function ScoreDetails({ collegeId, onClose }) {
           </Text>
         </View>
       </View>
+      <DealBreakers collegeId={collegeId} />
       <HeartAgainstScore row={row} />
       <PointsTable row={row} counted={counted} onLeave={leaveFor} />
       <MissingRatings row={row} counted={counted} />
       <Text variant="bodySmall" tone="muted">
         A category’s weight sets the most points it can give, and each star
-        earns a fifth of them. Prices and statistics never enter the score.
+        earns a fifth of them. Prices, statistics and deal-breakers never enter
+        the score.
       </Text>
     </>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import OtherVersions from '@/components/shared/drafts/OtherVersions';
+import FinishRating from '@/components/shared/visit/FinishRating';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -11,6 +12,7 @@ import { MAX_STARS } from '@/core/categories';
 import { questionText } from '@/core/visits/questions';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCategories } from '@/hooks/records/useCategories';
+import { useUnfinishedRating } from '@/hooks/records/useUnfinishedRating';
 import {
   useVisitAnswers,
   useVisitRatings,
@@ -44,6 +46,7 @@ export default function RecapReflection({ visit }) {
   const ratings = useVisitRatings(visit.id);
   const answers = useVisitAnswers(visit.id);
   const canEdit = useCanEdit();
+  const isUnfinished = useUnfinishedRating(visit) !== null;
   const reflect = () => router.push(`/reflect/${visit.id}`);
   const change = canEdit && (
     <Button mode="text" compact aria-label="Change ratings" onPress={reflect}>
@@ -58,6 +61,7 @@ export default function RecapReflection({ visit }) {
           {ratings.map((rating) => (
             <RatingRow key={rating.category} {...rating} />
           ))}
+          <FinishRating visit={visit} />
         </Section>
       ) : (
         <Card>
@@ -65,7 +69,8 @@ export default function RecapReflection({ visit }) {
           <Text variant="bodyMedium" tone="muted">
             This visit counts toward the Fit Score once it has stars.
           </Text>
-          {canEdit && (
+          <FinishRating visit={visit} />
+          {canEdit && !isUnfinished && (
             <Button compact icon="star" onPress={reflect}>
               Rate this visit
             </Button>

@@ -1,4 +1,5 @@
 import { averageStars } from '../ranking/tally.js';
+import { isDealBreaker } from '../visits/dealBreakers.js';
 import { entriesOf } from '../visits/digest.js';
 import { arrangeVisits } from '../visits/states.js';
 
@@ -28,7 +29,7 @@ export function compareRatings(
   return { categories, rated };
 }
 
-/** The visited ones of `columns`, each with `notes.pro` and `notes.con`, latest visit first. */
+/** The visited ones of `columns`, each with `notes.pro` and `notes.con`, deal-breakers and then the latest visit first. */
 export function compareNotes(columns, records) {
   const { begun } = arrangeVisits(Object.values(records.visit));
   return columns.flatMap((column) => {
@@ -37,6 +38,9 @@ export function compareNotes(columns, records) {
     const entries = visits.flatMap(({ id }) => entriesOf(records, id));
     const tagged = (wanted) =>
       entries.filter(({ kind, tag }) => kind === 'note' && tag === wanted);
-    return { ...column, notes: { pro: tagged('pro'), con: tagged('con') } };
+    const con = tagged('con').sort(
+      (a, b) => isDealBreaker(b) - isDealBreaker(a)
+    );
+    return { ...column, notes: { pro: tagged('pro'), con } };
   });
 }

@@ -1,7 +1,9 @@
 import { categoriesWith, UNSEEN } from '../categories.js';
+import { readDraft } from '../drafts.js';
 import { ascending } from '../order.js';
 import { visitPartId } from '../records.js';
 import { REFLECTION_QUESTIONS } from '../visits/questions.js';
+import { byStart } from '../visits/states.js';
 import { averageStars } from './tally.js';
 
 /** A visit's stars in a category: UNSEEN, or undefined if unanswered. */
@@ -41,6 +43,37 @@ export function reflectionEdits(saved, draft) {
     ratings: Object.fromEntries(ratings),
     answers: Object.fromEntries(answers),
   };
+}
+
+/** Whether a visit's stored draft holds anything that Save would change. */
+export function hasUnsavedDraft(records, visitId, stored) {
+  if (!stored) return false;
+  const saved = savedReflection(records, visitId);
+  const { ratings, answers } = reflectionEdits(saved, {
+    ratings: readDraft(saved.ratings, stored.ratings).edits,
+    answers: readDraft(saved.answers, stored.answers).edits,
+  });
+  return Object.keys({ ...ratings, ...answers }).length > 0;
+}
+
+/**
+ * The college's `others` visits that gave stars in a category, as `{visit, stars}`,
+ * and the `average` of `count` visits that counts if this one gives `stars`.
+ */
+export function starsAcrossVisits(records, visit, category, stars) {
+  const others = Object.values(records.visit)
+    .filter(
+      ({ id, collegeId, state }) =>
+        collegeId === visit.collegeId &&
+        state === 'completed' &&
+        id !== visit.id
+    )
+    .sort(byStart)
+    .map((it) => ({ visit: it, stars: savedStars(records, it.id, category) }))
+    .filter((it) => it.stars);
+  const given = [...others.map((it) => it.stars), stars].filter(Boolean);
+  const total = given.reduce((sum, each) => sum + each, 0);
+  return { others, count: given.length, average: total / given.length || null };
 }
 
 /** What the other colleges got in a category, best first. */

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { formatMoney } from '../format.js';
 import { INTEREST_BY_ID } from '../interest.js';
+import { dealBreakersText } from '../visits/dealBreakers.js';
 import { isPartlyRated, scoreRange } from './fitScore.js';
 import { categoryOf, PRICE } from './order.js';
 import { isScored } from './rank.js';
@@ -18,6 +19,9 @@ import {
 const STARTS_A_FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 // Without it, Excel reads "Mayagüez" in the computer's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
+
+const sharedDealBreakers = ({ college }) =>
+  college.dealBreakers.filter((note) => !note.private);
 
 function titleOf(order, weights) {
   if (order === PRICE)
@@ -39,6 +43,7 @@ export function rankingAsText({ listed, counted, weights, order }, priceOf) {
       category && spokenStars(averageStars(row.college, category)),
       row.tied && 'tied',
       isPartlyRated(row, counted) && coverageText(row, counted),
+      dealBreakersText(sharedDealBreakers(row)),
       Number.isFinite(price?.amount) &&
         `${price.label}: ${formatMoney(price.amount)} a year`,
     ]
@@ -63,6 +68,7 @@ export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
   const columns = weights.filter(
     (entry) => counted.includes(entry) || entry.category === order
   );
+  const hasDealBreakers = listed.some((row) => sharedDealBreakers(row).length);
   const fields = [
     order ? `Place (${orderText(order, weights)})` : 'Place',
     'College',
@@ -73,6 +79,7 @@ export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
     'Price per year',
     'Kind of price',
     ...columns.map(({ label, weight }) => `${label} (weight ${weight})`),
+    ...(hasDealBreakers ? ['Deal-breakers'] : []),
   ];
   const data = listed.map((row) => {
     const { college } = row;
@@ -91,6 +98,7 @@ export function rankingAsCsv({ listed, counted, weights, order }, priceOf) {
         const stars = averageStars(college, category);
         return stars && Number(stars.toFixed(4));
       }),
+      ...(hasDealBreakers ? [sharedDealBreakers(row).length] : []),
     ];
   });
   return (

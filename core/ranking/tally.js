@@ -1,4 +1,6 @@
 import { townsAmong } from '../namesakes.js';
+import { byCreation } from '../order.js';
+import { isDealBreaker } from '../visits/dealBreakers.js';
 import { byStart, hasBegun } from '../visits/states.js';
 
 const UNKNOWN = { name: 'Unknown college' };
@@ -8,7 +10,7 @@ const greatestDivisor = (a, b) => (b === 0n ? a : greatestDivisor(b, a % b));
 /**
  * Puts a college's average stars over one denominator, `scale`, so that scores
  * need only whole numbers. They are BigInts because the common multiple of
- * eleven visit counts can pass 2^53.
+ * sixteen visit counts can pass 2^53.
  */
 function putOnOneScale(college) {
   const categories = Object.values(college.stars);
@@ -34,11 +36,26 @@ function giveNames(colleges, summaryOf) {
   });
 }
 
+/** What stands beside a college's score, and never enters it. */
+function addRemarks(colleges, { visit, unseen, entry }) {
+  const collegeOf = ({ visitId }) =>
+    visit[visitId] && hasBegun(visit[visitId])
+      ? colleges.get(visit[visitId].collegeId)
+      : undefined;
+  for (const mark of Object.values(unseen)) collegeOf(mark)?.unseen.push(mark);
+  for (const note of Object.values(entry)
+    .filter(isDealBreaker)
+    .sort(byCreation))
+    collegeOf(note)?.dealBreakers.push(note);
+}
+
 /**
  * Every saved or visited college, with the stars of its completed visits summed
  * by category. Weights play no part, so one tally serves a whole slider drag.
+ * Each also has the `unseen` records and the `dealBreakers` of its visits.
  */
-export function tallyColleges({ listEntry, visit, rating }, summaryOf) {
+export function tallyColleges(records, summaryOf) {
+  const { listEntry, visit, rating } = records;
   const colleges = new Map();
   const collegeFor = (collegeId) => {
     if (!colleges.has(collegeId)) {
@@ -50,6 +67,8 @@ export function tallyColleges({ listEntry, visit, rating }, summaryOf) {
         completedVisits: [],
         stars: {},
         scale: 1n,
+        unseen: [],
+        dealBreakers: [],
       });
     }
     return colleges.get(collegeId);
@@ -80,6 +99,7 @@ export function tallyColleges({ listEntry, visit, rating }, summaryOf) {
     }
   }
 
+  addRemarks(colleges, records);
   const tallied = [...colleges.values()];
   tallied.forEach(putOnOneScale);
   giveNames(tallied, summaryOf);

@@ -1,3 +1,4 @@
+import { dealBreakersText } from '../visits/dealBreakers.js';
 import { countOf } from '../words.js';
 import { isPartlyRated } from './fitScore.js';
 import { PRICE } from './order.js';
@@ -57,15 +58,20 @@ export function spokenScore({ needsWeights, score }) {
   return score === null ? 'No Fit Score yet' : `Fit Score ${score}`;
 }
 
-/** A row's score, and how much of it is rated if not all is. The row may be missing. */
+/** A row's score, how much of it is rated if not all is, and any deal-breaker. The row may be missing. */
 export function spokenFit(row, counted) {
   const score = spokenScore({
     needsWeights: counted.length === 0,
     score: row?.score ?? null,
   });
-  return isPartlyRated(row, counted)
-    ? `${score}, ${coverageText(row, counted)}`
-    : score;
+  const dealBreakers = row && dealBreakersText(row.college.dealBreakers);
+  return [
+    score,
+    isPartlyRated(row, counted) && coverageText(row, counted),
+    dealBreakers && `has ${dealBreakers}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export const spokenStars = (stars) =>

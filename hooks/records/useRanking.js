@@ -1,6 +1,8 @@
+import { shallow } from 'zustand/shallow';
 import { categoriesWith, withDefaultWeights } from '@/core/categories';
 import { isInTheRunning, isScored, rankColleges } from '@/core/ranking/rank';
 import { tallyColleges } from '@/core/ranking/tally';
+import { isDealBreaker } from '@/core/visits/dealBreakers';
 import { useCatalogue } from '@/stores/catalogue';
 import { useRecords } from '@/stores/records';
 
@@ -15,8 +17,16 @@ function rememberLast(compute) {
   };
 }
 
-const tally = rememberLast((listEntry, visit, rating, byId) =>
-  tallyColleges({ listEntry, visit, rating }, (id) => byId[id])
+// Any other note leaves this as it was, so that taking notes tallies nothing again.
+let dealBreakers = [];
+const dealBreakersIn = rememberLast((entries) => {
+  const found = Object.values(entries).filter(isDealBreaker);
+  if (!shallow(found, dealBreakers)) dealBreakers = found;
+  return dealBreakers;
+});
+
+const tally = rememberLast((listEntry, visit, rating, unseen, entry, byId) =>
+  tallyColleges({ listEntry, visit, rating, unseen, entry }, (id) => byId[id])
 );
 
 const rank = rememberLast((colleges, savedWeights, ownCategories) => {
@@ -39,8 +49,12 @@ const rank = rememberLast((colleges, savedWeights, ownCategories) => {
   };
 });
 
-const rankingOf = ({ listEntry, visit, rating, weight, category }, byId) =>
-  rank(tally(listEntry, visit, rating, byId), weight, category);
+function rankingOf(records, byId) {
+  const { listEntry, visit, rating, unseen, weight, category } = records;
+  const entry = dealBreakersIn(records.entry);
+  const colleges = tally(listEntry, visit, rating, unseen, entry, byId);
+  return rank(colleges, weight, category);
+}
 
 /** The ranking as it stands, for code that runs outside a render. */
 export const currentRanking = () =>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DealBreakers from '@/components/shared/score/DealBreakers';
 import ScorePill from '@/components/shared/score/ScorePill';
 import Text from '@/components/ui/content/Text';
 import Row from '@/components/ui/controls/Row';
@@ -74,6 +75,9 @@ function Matchup({ contenders, rows, onChange }) {
       </View>
       {choosingSide === null ? (
         <>
+          {contenders.map(({ college: { collegeId, name } }) => (
+            <DealBreakers key={collegeId} collegeId={collegeId} title={name} />
+          ))}
           {reasons.length > 0 && (
             <Text variant="bodyMedium">
               {left.college.name}: {reasons.join('. ')}.

@@ -5,33 +5,37 @@ import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { scoreRange, unratedCategories } from '@/core/ranking/fitScore';
 import { ratingGaps } from '@/core/ranking/gaps';
-import { latestVisit } from '@/core/ranking/tally';
 import { labelIn } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useDraftedVisitId } from '@/hooks/records/useUnfinishedRating';
 
-function stepFor(row, counted, onRate) {
+const reflectOn = (visitId) => () => router.push(`/reflect/${visitId}`);
+
+function stepFor(row, counted, draftedId, onRate) {
+  if (draftedId) {
+    const onPress = reflectOn(draftedId);
+    return { status: 'Draft not saved', action: 'Finish rating', onPress };
+  }
   const { college } = row;
-  const visit = latestVisit(college);
-  const missing = unratedCategories(college, counted);
-  if (!visit || missing.length === 0) return null;
+  const gaps = ratingGaps([college], unratedCategories(college, counted));
+  if (gaps.length === 0) return null;
+  const [{ visitId, category }] = gaps;
   if (row.score === null) {
-    return {
-      status: 'Visited',
-      action: 'Rate your visit',
-      onPress: () => router.push(`/reflect/${visit.id}`),
-    };
+    const onPress = reflectOn(visitId);
+    return { status: 'Visited', action: 'Rate your visit', onPress };
   }
   const { low, high } = scoreRange(row, counted);
   return {
     status: `Could land ${low}–${high}`,
-    action: `Rate ${missing.length === 1 ? labelIn(counted, missing[0]) : `${missing.length} more`}`,
-    onPress: () => onRate(ratingGaps([college], missing)),
+    action: `Rate ${gaps.length === 1 ? labelIn(counted, category) : `${gaps.length} more`}`,
+    onPress: () => onRate(gaps),
   };
 }
 
 /** For a college that was visited and lacks stars, the button that gives them. */
 export default function RateStep({ row, counted, onRate, style }) {
-  const step = useCanEdit() && stepFor(row, counted, onRate);
+  const draftedId = useDraftedVisitId(row.college.completedVisits);
+  const step = useCanEdit() && stepFor(row, counted, draftedId, onRate);
   if (!step) return null;
   return (
     <View style={[styles.step, style]}>

@@ -14,6 +14,18 @@ export default function MissingRatings({ row, counted }) {
   const canEdit = useCanEdit();
   const [gaps, setGaps] = useState(null);
   const missing = unratedCategories(row.college, counted);
+  const open = ratingGaps([row.college], missing);
+  const isOpen = (id) => open.some(({ category }) => category === id);
+  const sentenceOn = (ids, ending) =>
+    ids.length > 0 &&
+    `${listInWords(ids.map((id) => labelIn(counted, id)))} ${ids.length === 1 ? 'is' : 'are'} left out${ending}.`;
+  const sentences = [
+    sentenceOn(missing.filter(isOpen), ' until rated'),
+    sentenceOn(
+      missing.filter((id) => !isOpen(id)),
+      ', as not seen on the visit'
+    ),
+  ];
   const { low, high } = scoreRange(row, counted);
 
   return (
@@ -24,15 +36,14 @@ export default function MissingRatings({ row, counted }) {
             Could still land from {low} to {high}
           </Text>
           <Text variant="bodyMedium" tone="muted">
-            {listInWords(missing.map((id) => labelIn(counted, id)))}{' '}
-            {missing.length === 1 ? 'is' : 'are'} left out until rated.
+            {sentences.filter(Boolean).join(' ')}
           </Text>
-          {canEdit && (
+          {canEdit && open.length > 0 && (
             <Button
               mode="outlined"
               compact
               icon="star-outline"
-              onPress={() => setGaps(ratingGaps([row.college], missing))}
+              onPress={() => setGaps(open)}
             >
               Rate what’s missing
             </Button>

@@ -1,7 +1,10 @@
+import { isDealBreaker } from '@/core/visits/dealBreakers';
+
 /** Each sort of writing has a word and an icon, so that color never stands alone. */
 export const ENTRY_LOOKS = {
   pro: { label: 'Pro', icon: 'thumb-up', tone: 'pro' },
   con: { label: 'Con', icon: 'thumb-down', tone: 'con' },
+  dealBreaker: { label: 'Deal-breaker', icon: 'report', tone: 'con' },
   neutral: { label: 'Neutral', icon: 'notes', tone: 'muted' },
   impression: { label: 'Impression', icon: 'format-quote', tone: 'primary' },
   photo: { label: 'Photo', icon: 'photo-camera', tone: 'muted' },
@@ -16,5 +19,8 @@ export const TEXT_LABELS = {
   photo: 'Caption',
 };
 
-export const lookOf = ({ kind, tag }) =>
-  ENTRY_LOOKS[kind === 'note' ? (tag ?? 'neutral') : kind];
+export function lookOf(entry) {
+  if (isDealBreaker(entry)) return ENTRY_LOOKS.dealBreaker;
+  const { kind, tag } = entry;
+  return ENTRY_LOOKS[kind === 'note' ? (tag ?? 'neutral') : kind];
+}
