@@ -55,10 +55,11 @@ function setStatusUnlessReady(status) {
 }
 
 const updates = createRetryLoop(async () => {
-  const api = workspace()?.api;
+  const { api, pull } = workspace() ?? {};
   if (!api) return;
   try {
-    await (await loadCatalogue()).refresh(api);
+    // The student's own records come first: a profile can be had from the server meanwhile.
+    await (await loadCatalogue()).refresh(api, pull);
   } catch (error) {
     setStatusUnlessReady('error');
     throw error;

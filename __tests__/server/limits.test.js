@@ -185,8 +185,10 @@ test('a proposal counts when accepted, against the student whatever the parent h
   const student = await freeUser();
   const parent = await server.signUp({ role: 'parent' });
   await linkFamily(parent, student);
-  const [first, second] = await times(2, () =>
-    succeeded(propose(parent, student))
+  const [first, second] = await Promise.all(
+    ['sample-01', 'sample-02'].map((collegeId) =>
+      succeeded(propose(parent, student, { collegeId }))
+    )
   );
   const answer = ({ id }, proposalState) =>
     student.patch(`/visits/${id}`, { proposalState });

@@ -15,6 +15,8 @@ import FirstPlace from './list/FirstPlace';
 import NothingToRank from './list/NothingToRank';
 import RankingRow from './list/RankingRow';
 import RankingTools from './list/RankingTools';
+import ListBalance from './needs/ListBalance';
+import VisitNext from './needs/VisitNext';
 import QuickRateSheet from './QuickRateSheet';
 import ScoreSheet from './ScoreSheet';
 import { useRankingView } from './useRankingView';
@@ -23,17 +25,19 @@ import { useRankingView } from './useRankingView';
 const STAY_PUT = { disabled: true };
 
 const keyOf = (item) => item.college?.collegeId ?? item.title;
-const typeOf = (item) => (item.college ? 'row' : 'heading');
+const typeOf = (item) => (item.college ? 'row' : item.title);
 
-const group = (title, rows) =>
-  rows.length > 0 ? [{ title, count: rows.length }, ...rows] : [];
+const group = (title, rows, suggestsVisit) =>
+  rows.length > 0
+    ? [{ title, count: rows.length, suggestsVisit }, ...rows]
+    : [];
 
 /** The rows with a place, then those without, and Not Interested last. */
 function itemsOf({ listed, ruledOut, order, weights }, showsRuledOut) {
   const placed = listed.filter(({ place }) => place !== null);
   return [
     ...placed,
-    ...group(unplacedText(order, weights), listed.slice(placed.length)),
+    ...group(unplacedText(order, weights), listed.slice(placed.length), !order),
     ...group('Not Interested', showsRuledOut ? ruledOut : []),
   ];
 }
@@ -86,11 +90,17 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
           row={item}
           counted={counted}
           order={order}
+          judged={view.judgedOf(item.college.collegeId)}
           onExplain={setExplainedId}
           onRate={setGaps}
         />
       ) : (
-        <GroupHeading {...item} style={styles.heading} />
+        <View style={styles.heading}>
+          <GroupHeading title={item.title} count={item.count} />
+          {item.suggestsVisit && (
+            <VisitNext view={view} onExplain={setExplainedId} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -136,8 +146,9 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
   // In large text the band would fill the first screen, so it follows the rows.
   const foot = (
     <View style={[styles.column, styles.foot]}>
-      {ruledOutToggle}
       {hasLargeText && firstPlace}
+      {rows.length > 0 && !holdsRows && <ListBalance rows={rows} />}
+      {ruledOutToggle}
     </View>
   );
 
@@ -172,7 +183,7 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
 const styles = StyleSheet.create({
   column: { ...READABLE_WIDTH, paddingHorizontal: SPACE.gutter },
   top: { gap: SPACE.tight, paddingTop: SPACE.tight },
-  heading: { marginTop: SPACE.wide },
+  heading: { gap: SPACE.gap, marginTop: SPACE.wide },
   foot: { gap: SPACE.gap, paddingVertical: SPACE.wide },
   toggle: { alignSelf: 'center' },
 });

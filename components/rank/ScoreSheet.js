@@ -17,6 +17,7 @@ import { useCanEdit } from '@/hooks/account/useUser';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useFitScore, useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import CollegeNeeds from './needs/CollegeNeeds';
 import MissingRatings from './score/MissingRatings';
 import NoScoreYet from './score/NoScoreYet';
 import PointsTable from './score/PointsTable';
@@ -44,6 +45,7 @@ function ScoreDetails({ collegeId, onClose }) {
     return (
       <>
         <DealBreakers collegeId={collegeId} />
+        <CollegeNeeds collegeId={collegeId} />
         <NoScoreYet collegeId={collegeId} fit={fit} onLeave={leaveFor} />
       </>
     );
@@ -65,10 +67,11 @@ function ScoreDetails({ collegeId, onClose }) {
       <HeartAgainstScore row={row} />
       <PointsTable row={row} counted={counted} onLeave={leaveFor} />
       <MissingRatings row={row} counted={counted} />
+      <CollegeNeeds collegeId={collegeId} />
       <Text variant="bodySmall" tone="muted">
         A category’s weight sets the most points it can give, and each star
-        earns a fifth of them. Prices, statistics and deal-breakers never enter
-        the score.
+        earns a fifth of them. Needs, prices, statistics and deal-breakers never
+        enter the score.
       </Text>
     </>
   );

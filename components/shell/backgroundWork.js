@@ -7,6 +7,7 @@ import { watchGroupKeys } from '@/lib/device/screen/groupKeys';
 import { useAccount } from '@/stores/account/account';
 import { watchRevocations } from '@/stores/account/revocations';
 import { watchServerConfig } from '@/stores/account/serverConfig';
+import { resumePhotos } from '@/stores/actions/photos';
 import { askForUploadTurns } from '@/stores/backgroundUploads';
 import { watchCatalogue } from '@/stores/catalogue';
 import {
@@ -26,9 +27,16 @@ import { stopAll, whenChanged } from '@/stores/whenChanged';
 const startVisitsFromNotifications = () =>
   Notifier.onOpen(({ collegeId }) => router.push(`/start/${collegeId}`));
 
+/** It ends by itself when the account is closed. */
+function finishSavingPhotos() {
+  resumePhotos();
+  return () => {};
+}
+
 const FOR_ANY_USER = [
   watchSync,
   askForUploadTurns,
+  finishSavingPhotos,
   watchCatalogue,
   watchPremium,
   watchLiveUpdates,

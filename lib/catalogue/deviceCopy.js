@@ -98,7 +98,8 @@ export async function openDeviceCopy(database, onChange) {
     return downloaded.shards;
   }
 
-  async function refresh(api) {
+  /** `beforeDetails` is awaited ahead of the large download. */
+  async function refresh(api, beforeDetails) {
     const latest = await fetchSummaries(api);
     const isNew = latest.version !== summaries?.version;
     if (!isNew && hasDetails()) return;
@@ -110,6 +111,7 @@ export async function openDeviceCopy(database, onChange) {
       await database.commit([entry('summaries', summaries)]);
     }
 
+    await beforeDetails?.();
     await store(readable(latest, await fetchDetails(api, latest.version)));
     downloaded = null;
     announce();

@@ -7,6 +7,7 @@ import Text from '@/components/ui/content/Text';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { INTEREST_BY_ID } from '@/core/interest';
+import { needsText } from '@/core/needs/needs';
 import { categoryOf } from '@/core/ranking/order';
 import { averageStars } from '@/core/ranking/tally';
 import { placeText, spokenFit, spokenStars } from '@/core/ranking/wording';
@@ -29,7 +30,14 @@ function Fact({ icon, tone = 'muted', children }) {
 }
 
 /** One college of the ranking: its name, a line of facts and its score. The rest is a tap away. */
-export default function RankingRow({ row, counted, order, onExplain, onRate }) {
+export default function RankingRow({
+  row,
+  counted,
+  order,
+  judged,
+  onExplain,
+  onRate,
+}) {
   const { colors } = useTheme();
   const scale = useTextScale();
   const isStacked = useHasLargeText();
@@ -38,12 +46,14 @@ export default function RankingRow({ row, counted, order, onExplain, onRate }) {
   const price = usePriceText(college.collegeId);
   const category = useCategories().byId[categoryOf(order)];
   const stars = category && averageStars(college, category.id);
+  const needs = judged.count > 0 && needsText(judged);
   const spoken = [
     place && placeText(row),
     college.name,
     spokenFit(row, counted),
     category && `${category.label} ${spokenStars(stars)}`,
     interest?.label,
+    needs,
     price,
   ];
 
@@ -61,6 +71,7 @@ export default function RankingRow({ row, counted, order, onExplain, onRate }) {
           <Text variant="titleSmall">{college.name}</Text>
           <View style={styles.facts}>
             {interest && <Fact icon={interest.icon}>{interest.label}</Fact>}
+            {needs && <Fact icon="checklist">{needs}</Fact>}
             {price && <Fact>{price}</Fact>}
           </View>
         </View>

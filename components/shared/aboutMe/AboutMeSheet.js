@@ -8,6 +8,7 @@ import { ShareSwitch, WhereItGoes } from './WhoSeesIt';
 const PARTS = {
   all: ['About me', ...Object.keys(QUESTIONS)],
   interests: ['What matters to me', 'majors', 'sport', 'zip'],
+  needs: ['What I need', 'majors', 'sport', 'zip', 'miles', 'budget', 'sizes'],
   majors: ['My majors', 'majors'],
   sport: ['My sport', 'sport'],
   home: ['My home', 'zip'],

@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
 import Button from '@/components/ui/controls/Button';
 import Notice from '@/components/ui/feedback/Notice';
 import { countOf } from '@/core/words';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { usePhotoBatches } from '@/hooks/records/usePhotoBatches';
 import { useRecord } from '@/hooks/records/useRecordsOf';
-import { dropPhotos, resumePhotos, retryPhotos } from '@/stores/actions/photos';
+import { dropPhotos, retryPhotos } from '@/stores/actions/photos';
 
 function BatchNotice({ batch, style }) {
   const { visitId, total, waiting, lost, isStalled } = batch;
@@ -48,12 +47,9 @@ function BatchNotice({ batch, style }) {
   );
 }
 
-/** How the saving of chosen photos stands. It takes up any that a closed app left. */
+/** How the saving of chosen photos stands. */
 export default function PhotoProgress({ style }) {
   const batches = usePhotoBatches();
-  useEffect(() => {
-    resumePhotos();
-  }, []);
   return batches.map((batch) => (
     <BatchNotice key={batch.id} batch={batch} style={style} />
   ));
