@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@expo',
   'standard-navigation',
   'color',
+  'double-metaphone',
   'kdbush',
   'supercluster',
   'uuid',

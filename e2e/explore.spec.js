@@ -43,6 +43,59 @@ test('a student searches offline, saves a college and opens it', async ({
   await expect(page).toHaveURL(/\/college\//);
 });
 
+test('a new student narrows to a major, a team and a distance, by chip or by typing', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await server.signUp());
+  const field = page.getByLabel('Search colleges');
+  await expect(rows(page).first()).toBeVisible();
+  await page.context().setOffline(true);
+
+  await field.fill('colleges near me');
+  await expect(shown(page, 'Where is home?')).toBeVisible();
+  await button(page, 'Remove Within 50 miles of home').click();
+  await expect(field).toHaveValue('');
+
+  await button(page, 'Major').click();
+  await page.getByLabel('Find a major').fill('bio');
+  await button(page, 'Biology').click();
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+  await button(page, 'Distance').click();
+  await page.getByLabel('Home ZIP code').fill('43210');
+  await button(page, 'Save').click();
+  await choose(page, 'radio', '250 miles');
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+  await button(page, 'Sport').click();
+  await button(page, 'Soccer').click();
+  await choose(page, 'radio', 'Women’s team');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+  await button(page, 'Sort by: Best match').click();
+  await choose(page, 'radio', 'Nearest');
+  await expect(rows(page)).toContainText([
+    /Alderbrook.*Columbus, OH · .*mile/,
+    /Brendan/,
+    /Wrenfield/,
+    /Juniper/,
+  ]);
+  const chosen = await rows(page).allTextContents();
+
+  await field.fill('wrenfeeled');
+  await expect(shown(page, 'Nothing matches exactly')).toBeVisible();
+  await field.fill('wrenfield maine');
+  await expect(shown(page, 'Your filters hide')).toBeVisible();
+
+  await field.fill('');
+  for (const chip of ['Biology', 'Women’s soccer', 'Within 250 miles of 43210'])
+    await button(page, `Remove ${chip}`).click();
+  await field.fill('womens soccer and biology within 250 miles of home');
+  await expect(rows(page)).toHaveText(chosen);
+  await expectAccessible(page);
+  await button(page, 'Remove Biology').click();
+  await expect(field).toHaveValue('womens soccer within 250 miles of home');
+});
+
 test('filters count, show as chips, sort and clear', async ({
   server,
   openDevice,

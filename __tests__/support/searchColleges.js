@@ -1,6 +1,8 @@
 import { openColumns, packColumns } from '../../core/catalogue/summaries.js';
+import { packMajorCodes } from '../../core/majors/offered.js';
 import { createFinder, indexWords } from '../../core/search/finder.js';
 import { prepareSearch } from '../../core/search/prepare.js';
+import { packTeamCodes } from '../../core/sports.js';
 
 const UNREPORTED = {
   city: 'Lakeview',
@@ -22,11 +24,25 @@ const UNREPORTED = {
   gradRate: null,
   netPrice: null,
   fields: [],
+  lat: null,
+  lon: null,
+  conferences: [],
   closed: false,
   aliases: [],
   website: null,
   applicants: null,
 };
+
+/** The summary fields of a college that gives a degree in each of these programs. */
+export const giving = (...cips) => ({
+  majorCodes: packMajorCodes(
+    {},
+    cips.map((cip) => ({ cip, award: 'bachelor' }))
+  ),
+});
+
+/** Likewise for rows of `athletics.teams`. */
+export const playing = (...teams) => ({ teamCodes: packTeamCodes(teams) });
 
 /** A finder over whole colleges, by way of the form in which a device keeps them. */
 export function storedFinder(colleges) {

@@ -5,6 +5,7 @@ import { TUITION_RATES } from '@/core/search/filters';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCatalogue } from '@/stores/catalogue';
 import ChoiceFilter from './ChoiceFilter';
+import QuestionFilter from './QuestionFilter';
 import RangeFilter from './RangeFilter';
 
 const inYear = (year) => (year ? ` in ${year}` : '');
@@ -20,6 +21,9 @@ function explainPrice({ incomeBracket, homeState }) {
 function explain(filterId, sources, aboutMe) {
   const admissions = inYear(sources?.admissions?.year);
   return {
+    major: 'Colleges where someone recently graduated in it.',
+    sport: 'Varsity teams only.',
+    miles: 'From home, in a straight line. The drive is longer.',
     size: 'The number of undergraduates.',
     netPrice: explainPrice(aboutMe),
     tuition: `A year’s tuition and fees${inYear(sources?.prices?.year)}, before aid.`,
@@ -30,7 +34,7 @@ function explain(filterId, sources, aboutMe) {
   }[filterId];
 }
 
-/** One choice or range filter. `onChange` takes the keys of `filters` to change. */
+/** One filter that is not a flag. `onChange` takes the keys of `filters` to change. */
 export default function FilterControl({ filter, filters, isAlone, onChange }) {
   const meta = useCatalogue((state) => state.meta);
   const [aboutMe] = useAboutMe();
@@ -51,13 +55,22 @@ export default function FilterControl({ filter, filters, isAlone, onChange }) {
           onChange={(tuitionRate) => onChange({ tuitionRate })}
         />
       )}
-      {filter.kind === 'range' ? (
+      {filter.kind === 'question' && (
+        <QuestionFilter
+          filter={filter}
+          filters={filters}
+          isAlone={isAlone}
+          onChange={onChange}
+        />
+      )}
+      {filter.kind === 'range' && (
         <RangeFilter
           filter={filter}
           range={rangeOf(filter, filters)}
           onChange={(range) => onChange(rangeChange(filter, range))}
         />
-      ) : (
+      )}
+      {filter.kind === 'choice' && (
         <ChoiceFilter
           filter={filter}
           chosen={filters[filter.id] ?? []}

@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
 import PricePrompt from '@/components/shared/aboutMe/PricePrompt';
 import CatalogueGate from '@/components/shared/college/CatalogueGate';
 import CountAndSort from '@/components/shared/college/CountAndSort';
@@ -10,8 +11,11 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { SORTS } from '@/core/search/sorts';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useToastRoom } from '@/stores/ui/messages';
+import ChosenChips from './ChosenChips';
 import FilterBar from './FilterBar';
+import FilterSheet from './FilterSheet';
 import NoMatches from './NoMatches';
+import SearchNotice from './SearchNotice';
 import UnreportedToggle from './UnreportedToggle';
 import { useCollegeSearch } from './useCollegeSearch';
 
@@ -20,7 +24,7 @@ const byPlace = (_, at) => String(at);
 // A browser counts the scroll back to the top as a drag, and would blur the field.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-function Results({ search, onClearText, onFile }) {
+function Results({ search, onChangeText, onAskHome, onFile }) {
   const { items, view } = search;
   const isBrowsing = search.q === '' && search.chosen.length === 0;
   const toastRoom = useToastRoom();
@@ -59,6 +63,8 @@ function Results({ search, onClearText, onFile }) {
       ListHeaderComponent={
         <>
           {isBrowsing && <PricePrompt style={styles.prompt} />}
+          <ChosenChips search={search} onChangeText={onChangeText} />
+          <SearchNotice search={search} onAskHome={onAskHome} />
           <CountAndSort
             count={search.total}
             sorts={SORTS}
@@ -69,24 +75,48 @@ function Results({ search, onClearText, onFile }) {
         </>
       }
       ListEmptyComponent={
-        <NoMatches search={search} onClearText={onClearText} />
+        <NoMatches
+          search={search}
+          onClearText={() => onChangeText('')}
+          onAskHome={onAskHome}
+        />
       }
     />
   );
 }
 
-function Matches({ q, onClearText }) {
+function Matches({ q, onChangeText }) {
   const search = useCollegeSearch(q);
   const canEdit = useCanEdit();
   const [filing, setFiling] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const [homeSheet, setHomeSheet] = useState(null);
+
+  function openFilters(only) {
+    if (only?.id !== 'miles' || search.view.aboutMe.zip) setSheet({ only });
+    else setHomeSheet({ onSaved: ({ zip }) => zip && setSheet({ only }) });
+  }
 
   return (
     <CatalogueGate>
-      <FilterBar search={search} />
+      <FilterBar chosen={search.chosen} onOpen={openFilters} />
       <Results
         search={search}
-        onClearText={onClearText}
+        onChangeText={onChangeText}
+        onAskHome={() => setHomeSheet({})}
         onFile={canEdit ? setFiling : undefined}
+      />
+      <FilterSheet
+        visible={sheet !== null}
+        only={sheet?.only}
+        search={search}
+        onClose={() => setSheet(null)}
+      />
+      <AboutMeSheet
+        part="home"
+        visible={homeSheet !== null}
+        onSaved={homeSheet?.onSaved}
+        onClose={() => setHomeSheet(null)}
       />
       <FilingSheet college={filing} onClose={() => setFiling(null)} />
     </CatalogueGate>
@@ -101,7 +131,7 @@ export default function SearchScreen() {
   return (
     <View style={styles.screen}>
       <SearchField value={text} onChangeText={setText} style={styles.field} />
-      <Matches q={q} onClearText={() => setText('')} />
+      <Matches q={q} onChangeText={setText} />
     </View>
   );
 }

@@ -11,15 +11,19 @@ const NO_FILTERS = {};
 /** Explore's filters and order, and the colleges that they leave of those matching `q`. */
 export function useCollegeSearch(q) {
   const finder = useCatalogue((state) => state.finder);
+  const meta = useCatalogue((state) => state.meta);
   const { priceFor, aboutMe } = useFamilyPrice();
   const [sort, setSort] = useState('best');
   const [filters, setFilters] = useKeptState(KEPT.filters, NO_FILTERS);
 
   const found = useMemo(
-    () => finder.find({ q, filters, sort, priceFor }),
-    [finder, q, filters, sort, priceFor]
+    () => finder.find({ q, filters, sort, priceFor, aboutMe }),
+    [finder, q, filters, sort, priceFor, aboutMe]
   );
-  const chosen = useMemo(() => chosenFilters(filters), [filters]);
+  const chosen = useMemo(
+    () => chosenFilters(filters, { meta, aboutMe }),
+    [filters, meta, aboutMe]
+  );
   const figureId = figureOfInterest(sort, chosen);
   const { tuitionRate } = filters;
   const view = useMemo(
@@ -29,9 +33,11 @@ export function useCollegeSearch(q) {
 
   function changeFilters(change) {
     const next = { ...filters, ...change };
-    setFilters(
-      chosenFilters(next).length > 0 ? next : { tuitionRate: next.tuitionRate }
-    );
+    // Including the unreported ends with the last filter.
+    const isCleared =
+      chosenFilters(next, { aboutMe }).length === 0 &&
+      !change.includeUnreported;
+    setFilters(isCleared ? { ...next, includeUnreported: undefined } : next);
   }
 
   return {
@@ -44,6 +50,7 @@ export function useCollegeSearch(q) {
     changeFilters,
     clearFilters: () => setFilters(undefined),
     view,
-    hiddenByFilters: found.total === 0 ? finder.find({ q, limit: 0 }).total : 0,
+    hiddenByFilters:
+      found.total === 0 ? finder.find({ q, aboutMe, limit: 0 }).total : 0,
   };
 }

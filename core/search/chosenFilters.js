@@ -1,3 +1,6 @@
+import { majorById } from '../majors/majors.js';
+import { teamInWords } from '../profile/aboutMe.js';
+import { countOf } from '../words.js';
 import { FILTERS, TUITION_RATES } from './filters.js';
 import { describeRange } from './ranges.js';
 
@@ -45,12 +48,37 @@ function flagMade({ id, label }, filters) {
   return filters[id] ? [{ key: id, label, removal: { [id]: undefined } }] : [];
 }
 
-const MADE = { choice: choicesMade, range: rangeMade, flag: flagMade };
+const ANSWER_LABELS = {
+  major: ({ major }, { meta }) => majorById(major, meta)?.label ?? major,
+  sport: teamInWords,
+  miles: ({ miles }, { aboutMe }) =>
+    aboutMe?.zip && `Within ${countOf(miles, 'mile')} of ${aboutMe.zip}`,
+};
 
-/** Each thing chosen, in words, with the change to `filters` that removes it. */
-export const chosenFilters = (filters) =>
+/** The change to `filters` that turns a filter off. */
+export function removalOf({ id, keys = [id], minKey, maxKey }) {
+  const all = minKey ? [minKey, maxKey] : keys;
+  return Object.fromEntries(all.map((key) => [key, undefined]));
+}
+
+function questionMade(filter, filters, context) {
+  const { id } = filter;
+  const label =
+    filters[id] !== undefined && ANSWER_LABELS[id](filters, context);
+  return label ? [{ key: id, label, removal: removalOf(filter) }] : [];
+}
+
+const MADE = {
+  choice: choicesMade,
+  range: rangeMade,
+  flag: flagMade,
+  question: questionMade,
+};
+
+/** Each thing chosen, in words, with the change to `filters` that removes it. `context` is `{meta, aboutMe}`. */
+export const chosenFilters = (filters, context = {}) =>
   FILTERS.flatMap((filter) =>
-    MADE[filter.kind](filter, filters).map((chosen) => ({
+    MADE[filter.kind](filter, filters, context).map((chosen) => ({
       ...chosen,
       filterId: filter.id,
     }))

@@ -1,19 +1,19 @@
+import { DIVISIONS, FAITHS } from '../catalogue/affiliations.js';
 import { FIELDS_OF_STUDY } from '../catalogue/fieldsOfStudy.js';
+import { majorById, majorOfCip } from '../majors/majors.js';
+import { givesMajor } from '../majors/offered.js';
 import { restsOnFew } from '../profile/fewPeople.js';
+import { homeOf } from '../profile/home.js';
+import { SIZE_BANDS, sizeBand } from '../sizeBands.js';
+import { hasTeam } from '../sports.js';
 import { US_STATES } from '../usStates.js';
+import { isWithin } from './distance.js';
 
 const options = (labels) =>
   Object.entries(labels).map(([id, label]) => ({ id, label }));
 
 /** A graduate school's 0 undergraduates don't make it a small college. */
 export const sizeOf = ({ size }) => size || null;
-
-function sizeBand(college) {
-  const size = sizeOf(college);
-  if (size === null) return null;
-  if (size < 2000) return 'small';
-  return size <= 15000 ? 'medium' : 'large';
-}
 
 /** Which of a college's two tuitions the filter and the sort look at. */
 export const TUITION_RATES = options({
@@ -53,15 +53,44 @@ const range = (id, label, scale, read) => ({
   maxKey: `${id}Max`,
 });
 
+/** `testOf(filters, view)` gives a college's answer: true, false, or null for unknown. */
+const question = (id, label, testOf, keys = [id]) => ({
+  kind: 'question',
+  id,
+  label,
+  testOf,
+  keys,
+});
+
+function givesChosenMajor(filters) {
+  const major = (filters.isCipStart ? majorOfCip : majorById)(filters.major);
+  return major && ((college) => givesMajor(college, major));
+}
+
+const hasChosenTeam =
+  ({ sport, team = null }) =>
+  (college) =>
+    hasTeam(college, { sport, team });
+
+// The filter waits while there is no home to measure from.
+function isNearHome({ miles }, { aboutMe }) {
+  const home = homeOf(aboutMe);
+  return home && ((college) => isWithin(miles, home, college));
+}
+
 const DOLLARS = { unit: 'dollars' };
 const RATE = { unit: 'rate', lowest: 0, highest: 1 };
 
 /**
  * Every filter. The sheet, the chips and the API's query are all built from
  * this list. In a `filters` object a choice is an array of option ids, a flag
- * is a boolean, and a range is two numbers, such as `satMin` and `satMax`.
+ * is a boolean, and a range is two numbers, such as `satMin` and `satMax`. A
+ * question is one value: a major's id, a sport's with its `team`, or `miles`.
  */
 export const FILTERS = [
+  question('major', 'Major', givesChosenMajor),
+  question('sport', 'Sport', hasChosenTeam, ['sport', 'team']),
+  question('miles', 'Distance', isNearHome),
   choice('state', 'State', US_STATES),
   choice(
     'level',
@@ -82,16 +111,7 @@ export const FILTERS = [
       private_forprofit: 'For-profit',
     })
   ),
-  choice(
-    'size',
-    'Size',
-    options({
-      small: 'Small (under 2,000)',
-      medium: 'Medium (2,000–15,000)',
-      large: 'Large (over 15,000)',
-    }),
-    sizeBand
-  ),
+  choice('size', 'Size', SIZE_BANDS, sizeBand),
   choice(
     'setting',
     'Setting',
@@ -125,6 +145,8 @@ export const FILTERS = [
     (college) => college.actMid
   ),
   range('gradRate', 'Graduation rate', RATE, (college) => college.gradRate),
+  choice('division', 'Division', DIVISIONS),
+  choice('faith', 'Religious affiliation', FAITHS),
   flag('hbcu', 'Historically Black (HBCU)'),
   flag('hsi', 'Hispanic-serving (HSI)'),
   flag('womens', 'Women’s college'),
@@ -152,34 +174,49 @@ function testFor(filter, filters) {
       : wanted.includes(value);
 }
 
-const isReportedBy = (colleges, filter, view) =>
-  colleges.some((college) => (filter.read(college, view) ?? null) !== null);
+const isReportedBy = (colleges, filter) =>
+  colleges.some((college) => (filter.read(college) ?? null) !== null);
+
+/** A function from a college to true, false or null, or nothing if the filter isn't set. */
+function answerFor(filter, filters, view, colleges) {
+  if (filter.kind === 'question')
+    return filters[filter.id] !== undefined && filter.testOf(filters, view);
+  const passes = testFor(filter, filters);
+  if (!passes) return null;
+  // Where others say that they are HBCUs, one that doesn't say so is not one.
+  const unsaid =
+    filter.kind === 'flag' && isReportedBy(colleges, filter) ? false : null;
+  return (college) => {
+    const value = filter.read(college, view) ?? unsaid;
+    return value === null ? null : passes(value);
+  };
+}
 
 /** The filters in force whose figure no open college has, as when a release drops it. */
 export function filtersWithoutData(colleges, filters, view) {
   const open = colleges.filter(({ closed }) => !closed);
-  return FILTERS.filter(
-    (filter) => testFor(filter, filters) && !isReportedBy(open, filter, view)
-  );
+  return FILTERS.filter((filter) => {
+    const answer = answerFor(filter, filters, view, open);
+    return answer && open.every((college) => answer(college) === null);
+  });
 }
 
 /**
- * The colleges that pass, and how many more would but for a figure that they
- * don't report, or that rests on few people. `includeUnreported` lists those too.
+ * The `items` that pass, and how many more would but for a figure that they don't
+ * report, or that rests on few people; those that are `unsure` count among these.
+ * `includeUnreported` lists them too.
  */
-export function applyFilters(colleges, filters, view) {
+export function applyFilters({ items: colleges, unsure }, filters, view) {
   let items = colleges;
-  const silent = new Set();
+  const silent = new Set(unsure);
   for (const filter of FILTERS) {
-    const passes = testFor(filter, filters);
-    if (!passes) continue;
-    // Where others say that they are HBCUs, one that doesn't say so is not one.
-    const unsaid =
-      filter.kind === 'flag' && isReportedBy(colleges, filter) ? false : null;
+    const answer = answerFor(filter, filters, view, colleges);
+    if (!answer) continue;
     items = items.filter((college) => {
-      const value = filter.read(college, view) ?? unsaid;
-      if (value !== null && !passes(value)) return false;
-      if (value === null || restsOnFew(college, filter.id)) silent.add(college);
+      const passes = answer(college);
+      if (passes === false) return false;
+      if (passes === null || restsOnFew(college, filter.id))
+        silent.add(college);
       return true;
     });
   }

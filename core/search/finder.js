@@ -1,3 +1,4 @@
+import { withinReachFirst } from './distance.js';
 import { applyFilters } from './filters.js';
 import { createMatcher } from './matcher.js';
 import { sortColleges } from './sorts.js';
@@ -16,25 +17,40 @@ export function createFinder(summaries, wordIndex) {
 
   return {
     /**
-     * `priceFor(college)` replaces the average net price, for a family that
-     * knows its own. Without `limit`, every match is returned.
+     * `priceFor(college)` replaces the average net price, for a family that knows
+     * its own, and `aboutMe` gives home's `zip` or `homeState`. Without `limit`, every match is returned.
+     * `terms` are what the text was read as, each `{label, without}` with the text
+     * that is left without it. `hidden` is the college named, if filters drop it.
      */
     find({
       q = '',
       filters = {},
       sort = 'best',
       priceFor,
+      aboutMe = {},
       offset = 0,
       limit = Infinity,
     } = {}) {
-      const view = { tuitionRate: filters.tuitionRate, priceFor };
-      const matches =
-        q.trim() === '' ? open : (match ??= createMatcher(open, wordIndex))(q);
-      const { items, unreported } = applyFilters(matches, filters, view);
+      const view = { tuitionRate: filters.tuitionRate, priceFor, aboutMe };
+      const matched =
+        q.trim() === ''
+          ? { items: withinReachFirst(open, aboutMe) }
+          : (match ??= createMatcher(open, wordIndex))(q, aboutMe);
+      const { items, unreported } = applyFilters(matched, filters, view);
+
+      const { named, terms = [], notice = null, needsHome = false } = matched;
+      const leading = named && items[0] === named ? [named] : [];
+      const sorted = leading.concat(
+        sortColleges(items.slice(leading.length), sort, view)
+      );
       return {
-        items: sortColleges(items, sort, view).slice(offset, offset + limit),
+        items: sorted.slice(offset, offset + limit),
         total: items.length,
         unreported,
+        terms,
+        notice,
+        needsHome,
+        hidden: named && leading.length === 0 ? named : null,
       };
     },
   };

@@ -1,122 +1,118 @@
-import { ofKindsAt } from './kindAtPlace.js';
-import { splitKinds } from './kinds.js';
-import { createPlaceFinder } from './places.js';
-import { looserReadings } from './readings.js';
-import { createScorer, describeCollege } from './score.js';
-import { wholeNameMark } from './searchKey.js';
+// Decides whether a query names a college, a place, or describes what is wanted.
+import { createLists } from './lists.js';
+import { collegesIn, createNameSearch, isConvincing } from './names.js';
+import { respellings } from './readings.js';
+import { createDescriptionReader } from './terms/description.js';
+import { siteWords, withoutAddress } from './webAddress.js';
 import { openWordIndex } from './wordIndex.js';
-import { queryWords } from './words.js';
+import { MAX_QUERY_LENGTH, queryWords, typedWords } from './words.js';
 
-// Rows come best known first, so matches past these keep that order unscored.
-const SCORED_MATCHES = 120;
-// A match this good is taken as meant, and no typo is looked for.
-const CONVINCING_SCORE = 3;
+const RESPELLINGS_TRIED = 6;
+// A query that names a college in these ways means no other.
+const SURE_NAMINGS = [
+  'nickname',
+  'exactName',
+  'site',
+  'shortName',
+  'beforePlace',
+];
+const NEAREST = 'Nothing matches exactly. These are the nearest.';
 
-const NEAR = /\bnear\b/i;
-
-const bestFirst = (a, b) => b.score - a.score || a.row - b.row;
-const rowsOf = (scored) => scored.map(({ row }) => row);
-const unique = (items) => [...new Set(items)];
-
-/** Returns a function from typed text to the matching colleges, best first. */
+const describes = ({ terms, place }) => terms.length > 0 || Boolean(place);
+const leftOut = (words) => `Searched without “${words.join(' ')}”.`;
+const namedIn = ({ scored: [first] }) =>
+  SURE_NAMINGS.includes(first?.namedBy) ? first.college : null;
+const byName = (matches, notice) => ({
+  items: collegesIn(matches),
+  named: namedIn(matches),
+  notice,
+});
+/**
+ * Returns a function from typed text and About me to `{items}`, best first, and
+ * where they apply the college `named`, the `terms` read, those that are `unsure`
+ * to fit them, a `notice` and `needsHome`.
+ */
 export function createMatcher(colleges, wordIndex) {
-  const allRows = [...colleges.keys()];
-  // Filled as rows are looked at, since reading a summary's key may mean parsing it.
-  const keys = new Array(colleges.length);
   const index = openWordIndex(wordIndex);
-  let findPlace;
-  const described = new Array(keys.length);
+  const names = createNameSearch(colleges, index);
+  const descriptions = createDescriptionReader(colleges, names.holding);
+  const { listing, placeAlone, namedAndDescribed, whollyDescribed } =
+    createLists(colleges, names, descriptions.findPlace);
 
-  function rowsMatching(words) {
-    let rows = allRows;
-    for (const word of words) {
-      const likely = index.rowsStartingLike(word);
-      if (likely?.length < rows.length) rows = likely;
-    }
-    for (const word of words) {
-      const start = ` ${word}`;
-      rows = rows.filter((row) =>
-        (keys[row] ??= colleges[row].search).includes(start)
-      );
-    }
-    return rows;
-  }
-
-  function read(words, cost = 0) {
-    const rows = rowsMatching(words);
-    const leading = rows.slice(0, SCORED_MATCHES);
-    const rest = rows.slice(SCORED_MATCHES);
-    if (words.length > 1) {
-      // "Texas College" is small, and hundreds of others match both its words.
-      const mark = wholeNameMark(words.join(' '));
-      const at = rest.findIndex((row) => keys[row].includes(mark));
-      if (at >= 0) leading.push(...rest.splice(at, 1));
-    }
-    const scoreOf = createScorer(words, { guessed: cost > 0 });
-    const scored = leading.map((row) => {
-      described[row] ??= describeCollege(keys[row]);
-      const { score, named, begun } = scoreOf(described[row]);
-      return { row, named, begun, score: score - cost };
-    });
-    return { scored: scored.sort(bestFirst), rest };
-  }
-
-  const atRows = (rows) => rows.map((row) => colleges[row]);
-
-  /** For "community college seattle" or "colleges near austin". */
-  function ofKindAtPlace(words, saysNear) {
-    const { kinds, rest } = splitKinds(words);
-    if (kinds.length === 0 && !saysNear) return null;
-    findPlace ??= createPlaceFinder((typed) => atRows(rowsMatching(typed)));
-    const place = findPlace(rest);
-    const found = place ? ofKindsAt(place, kinds, colleges) : [];
-    return found.length > 0 ? { ...place, found, saysNear } : null;
-  }
-
-  /** Matches by name, around the colleges of a kind at a place if some were asked for. */
-  function listed({ scored, rest }, atPlace) {
-    const byName = atRows(rowsOf(scored).concat(rest));
-    if (!atPlace) return byName;
-    // "Ohio Business" starts a name, and half a place may be half a name.
-    const names = scored.filter(
-      ({ named, begun }) =>
-        atPlace.isUnfinished || ((named || begun) && !atPlace.saysNear)
+  function describedWithTypo(words, doubtful, aboutMe) {
+    const tried = respellings(words, index, doubtful).slice(
+      0,
+      RESPELLINGS_TRIED
     );
-    return unique([...atRows(rowsOf(names)), ...atPlace.found, ...byName]);
+    for (const respelled of tried) {
+      const description = descriptions.read(respelled, aboutMe);
+      const { rest, place } = description;
+      if (!describes(description) || rest.length > 0 || place?.isUnfinished)
+        continue;
+      const matches = names.matching(queryWords(respelled.join(' ')));
+      return whollyDescribed(description, respelled, matches);
+    }
+    return null;
   }
 
-  function ranked(words, saysNear) {
-    const asTyped = read(words);
-    const [first] = asTyped.scored;
-    const atPlace = ofKindAtPlace(words, saysNear);
+  /** For when no name has every word, however it is spelled. */
+  function lastResort(description, words, nameWords) {
+    const { rest, isExplicit } = description;
+    const isPartly = describes(description) && rest.length > 0;
+    const asName = isPartly ? queryWords(rest.join(' ')) : nameWords;
+    const whole = isPartly && names.matching(asName);
+    const some = whole.scored?.length > 0 ? whole : names.matchingSome(asName);
+    const [first] = some.scored;
     if (
-      atPlace ||
-      first?.named ||
-      first?.score >= CONVINCING_SCORE ||
-      asTyped.rest.length > 0
+      isPartly &&
+      !(isExplicit ? namedIn(some) : first?.namedBy || first?.begun)
     )
-      return listed(asTyped, atPlace);
-
-    const readings = looserReadings(words, index, { foundNothing: !first });
-    // A guess is listed only where it beats everything that matches as typed.
-    const guesses = readings.map((reading) =>
-      read(reading.words, reading.cost)
-    );
-    const better = guesses
-      .flatMap((guess) => guess.scored)
-      .filter(({ score }) => !first || score > first.score);
-    const scored = better.sort(bestFirst).concat(asTyped.scored);
-    if (first) return unique(atRows(rowsOf(scored)));
-
-    const respelled = readings
-      .map((reading) => ofKindAtPlace(reading.words, saysNear))
-      .find((found) => found && !found.isUnfinished);
-    const rest = guesses.flatMap((guess) => guess.rest);
-    return unique(listed({ scored, rest }, respelled));
+      return { ...listing(description, words), notice: leftOut(rest) };
+    const dropped = nameWords.filter((word) => !first?.words.includes(word));
+    return byName(some, first && leftOut(dropped));
   }
 
-  return (text) => {
-    const words = queryWords(text);
-    return words.length === 0 ? [] : ranked(words, NEAR.test(text));
+  function match(text, aboutMe) {
+    const words = typedWords(text);
+    const nameWords = queryWords(text);
+    if (nameWords.length === 0) return { items: [] };
+    const matches = names.matching(nameWords);
+    const [first] = matches.scored;
+
+    const alone = placeAlone(words, matches);
+    if (alone) return alone;
+
+    const description = descriptions.read(words, aboutMe);
+    const isDescribed = describes(description);
+    const isWhole = isDescribed && description.rest.length === 0;
+    const whole = isWhole && whollyDescribed(description, words, matches);
+    if (whole) return whole;
+    if (first?.begun || isConvincing(first))
+      return byName(names.corrected(nameWords, matches));
+
+    if (isDescribed && !isWhole) {
+      const { found } = namedAndDescribed(description.rest, description, words);
+      if (found) return found;
+    }
+    const respelled =
+      !first && !isWhole && describedWithTypo(words, description.rest, aboutMe);
+    if (respelled) return respelled;
+
+    // "Soccer" is in no name, and is no typo.
+    const isNoName = description.terms.some(
+      ({ spots }) => !index.hasPrefix(words[spots[0]])
+    );
+    const corrected = isNoName ? matches : names.corrected(nameWords, matches);
+    if (corrected.scored.length > 0)
+      return byName(corrected, first ? undefined : NEAREST);
+    return lastResort(description, words, nameWords);
+  }
+
+  return (typed, aboutMe) => {
+    const text = typed.slice(0, MAX_QUERY_LENGTH);
+    const site = siteWords(text);
+    const atSite = site.length > 0 ? names.atSite(site) : [];
+    if (atSite.length > 0) return { items: atSite, named: atSite[0] };
+    return match(withoutAddress(text), aboutMe);
   };
 }

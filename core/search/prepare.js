@@ -1,9 +1,10 @@
 import { ascending } from '../order.js';
 import { STATE_NAMES } from '../usStates.js';
-import { mainFieldsOf } from './kinds.js';
 import { NICKNAMES } from './nicknames.js';
 import { foldText } from './normalize.js';
+import { FORMER_NAMES, SCHOOLS_WITHIN } from './otherNames.js';
 import { packSearchKey } from './searchKey.js';
+import { siteWords } from './webAddress.js';
 import { nameWords, phrase, queryWords } from './words.js';
 
 const BROWSE_LEVELS = ['four_year', 'two_year', 'graduate', 'certificate'];
@@ -12,16 +13,32 @@ const LONGEST_ALIAS = 6;
 const initials = (words) => words.map((word) => word[0]).join('');
 const withoutMainCampus = (name) => name.replace(/\W+main campus$/i, '');
 // A query's last word is read differently: "Wash U" is not yet "wash university".
+// And "U of M" is typed as one word too.
 const asTyped = (text) => [
-  ...new Set([phrase(text), queryWords(text).join(' ')]),
+  phrase(text),
+  queryWords(text).join(' '),
+  ...(/^\w of \w$/.test(text) ? [foldText(text).replaceAll(' ', '')] : []),
 ];
 
-const NICKNAMES_BY_NAME = new Map(
-  Object.entries(NICKNAMES).map(([name, nicknames]) => [
+/** "Dixie State University" and "Dixie State". */
+const withShortForm = (text) => [
+  phrase(text),
+  phrase(text.replace(/ (University|College)$/, '')),
+];
+
+const byName = (lists, formsOf) =>
+  Object.entries(lists).map(([name, list]) => [
     foldText(name),
-    nicknames.split(', ').flatMap(asTyped),
-  ])
-);
+    [...new Set(list.split(', ').flatMap(formsOf))],
+  ]);
+
+const NICKNAMES_BY_NAME = new Map(byName(NICKNAMES, asTyped));
+const SCHOOLS_BY_NAME = new Map(byName(SCHOOLS_WITHIN, phrase));
+const FORMER_BY_NAME = new Map(byName(FORMER_NAMES, phrase));
+const FORMER_SHORT_BY_NAME = new Map(byName(FORMER_NAMES, withShortForm));
+
+const listedFor = ({ name }, ...maps) =>
+  maps.flatMap((map) => map.get(foldText(name)) ?? []);
 
 /** Where a count lies between 100 and 100,000, from 0 to 1. */
 const magnitude = (count) =>
@@ -37,11 +54,6 @@ function fameOf({ applicants, size, gradRate, acceptanceRate, level }) {
     0.25 * standing * Math.sqrt(reach) +
     (level === 'four_year' ? 0.1 : 0)
   );
-}
-
-/** "uconn" from "https://www.uconn.edu/". */
-function siteName(website) {
-  return website?.toLowerCase().match(/([a-z0-9]+)\.edu\b/)?.[1];
 }
 
 /** "UNC Asheville" and "UNC": a system's initials, with and without the campus. */
@@ -66,6 +78,8 @@ const SHORT_FORMS = [
   [/^(.+) agricultural mechanical university$/, '$1 am'],
   [/^(.+) (?:institute technology|technological university)$/, '$1 tech'],
   [/^(.+) community college$/, '$1 cc'],
+  [/^state university new york (.+)/, 'suny $1'],
+  [/^suny college (.+)/, 'suny $1'],
 ];
 
 const shortForms = (name) =>
@@ -80,7 +94,7 @@ function aliasesOf(college, name) {
       .map(nameWords)
       .filter((alias) => alias.length <= LONGEST_ALIAS)
       .map((alias) => alias.join(' ')),
-    siteName(college.website),
+    ...listedFor(college, SCHOOLS_BY_NAME, FORMER_SHORT_BY_NAME),
     words.length > 1 && initials(words),
     ...campusForms(name, college.city ?? ''),
     // Left out of the name, yet matched while they are being typed.
@@ -99,9 +113,8 @@ function searchKeyOf(college, fame) {
   const name = withoutMainCampus(college.name);
   return packSearchKey({
     fame,
-    mainFields: mainFieldsOf(college),
     name: phrase(name),
-    nicknames: NICKNAMES_BY_NAME.get(foldText(college.name)) ?? [],
+    nicknames: listedFor(college, NICKNAMES_BY_NAME, FORMER_BY_NAME),
     aliases: aliasesOf(college, name),
     place: [
       phrase(college.city ?? ''),
@@ -111,6 +124,7 @@ function searchKeyOf(college, fame) {
     ]
       .join(' ')
       .trim(),
+    site: siteWords(college.website ?? '').join(' '),
   });
 }
 

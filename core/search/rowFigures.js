@@ -2,6 +2,7 @@ import { outlivedSample } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
 import { familyPrice, netPriceResidency } from '../profile/familyPrice.js';
 import { fewInWords } from '../profile/fewPeople.js';
+import { milesFromHome, milesInWords } from '../profile/home.js';
 import { isPaidByService } from '../profile/identity.js';
 import { commaList } from '../profile/phrases.js';
 import { tuitionLabel } from './chosenFilters.js';
@@ -85,10 +86,17 @@ export const goneLabel = (college, meta) =>
 export const cityAndState = ({ city, state }) =>
   [city, state].filter(Boolean).join(', ');
 
-/** "Northfield, MN · Private nonprofit". Four-year goes without saying. */
-export const placeAndKind = (college) =>
+function distanceText(college, aboutMe) {
+  const miles = milesFromHome(college, aboutMe);
+  // The spaces don't break, so that the number stays with its unit.
+  return miles !== null && milesInWords(miles).replaceAll(' ', '\u00a0');
+}
+
+/** "Northfield, MN · 40 miles · Private nonprofit". Four-year goes without saying. */
+export const placeAndKind = (college, aboutMe = {}) =>
   [
     cityAndState(college),
+    distanceText(college, aboutMe),
     optionLabel('type', college),
     college.level !== 'four_year' && optionLabel('level', college),
   ]

@@ -6,6 +6,7 @@ const POINTS = {
   nickname: 3,
   exactName: 1.5,
   systemName: 1.3,
+  site: 1.25,
   reorderedName: 0.8,
   shortName: 0.7,
   alias: 0.7,
@@ -29,31 +30,40 @@ function formsOf(words) {
 }
 
 export function describeCollege(key) {
-  const { fame, name, nicknames, aliases, place } = unpackSearchKey(key);
+  const { fame, name, nicknames, aliases, place, site } = unpackSearchKey(key);
   return {
     ...formsOf(name.split(' ')),
     fame,
     nicknames,
     aliases,
+    site,
     inName: ` ${name} `,
     inPlace: ` ${place} `,
-    inOtherNames: ` ${nicknames.join(' ')} ${aliases.join(' ')} `,
+    inOtherNames: ` ${nicknames.join(' ')} ${aliases.join(' ')} ${site} `,
   };
 }
 
-function wholeQueryPoints(college, query, nicknamePoints) {
-  if (college.nicknames.includes(query.phrase)) return nicknamePoints;
-  if (college.phrase === query.phrase) return POINTS.exactName;
+/** How the whole query names a college, as a key of POINTS, or null. */
+function namingOf(college, query, cuts) {
+  if (college.nicknames.includes(query.phrase)) return 'nickname';
+  if (college.phrase === query.phrase) return 'exactName';
+  if (namedWithPlace(college, cuts)) return 'beforePlace';
   const isAlias = college.aliases.includes(query.phrase);
   if (
     isAlias &&
     college.phrase.startsWith(`${query.phrase} `) &&
     query.words.length > 1
   )
-    return POINTS.systemName;
-  if (college.reordered === query.reordered) return POINTS.reorderedName;
-  if (college.short === query.short) return POINTS.shortName;
-  return isAlias ? POINTS.alias : 0;
+    return 'systemName';
+  if (college.reordered === query.reordered) return 'reorderedName';
+  if (college.short === query.short) return 'shortName';
+  // A word of its name is no more its own for being its address too.
+  if (
+    college.site === query.phrase &&
+    !college.inName.includes(` ${query.phrase} `)
+  )
+    return 'site';
+  return isAlias || college.site === query.phrase ? 'alias' : null;
 }
 
 /** For "trinity hartford ct": the college's own name, then where it is. */
@@ -84,8 +94,8 @@ function wordFit(college, { start, whole }) {
 }
 
 /**
- * Scores colleges that are known to match every word. `named` says that the
- * query is one of the college's names, `begun` that its name starts that way,
+ * Scores colleges that are known to match every word. `namedBy` says which of
+ * the college's names the query is, `begun` that its name starts that way,
  * and `guessed` that we respelled the query.
  */
 export function createScorer(words, { guessed }) {
@@ -103,10 +113,9 @@ export function createScorer(words, { guessed }) {
       fit += wordFit(college, term);
       if (college.inName.includes(term.start)) inName += 1;
     }
-    const naming = Math.max(
-      wholeQueryPoints(college, query, nicknamePoints),
-      namedWithPlace(college, cuts) ? POINTS.beforePlace : 0
-    );
+    const namedBy = namingOf(college, query, cuts);
+    const naming =
+      namedBy === 'nickname' ? nicknamePoints : (POINTS[namedBy] ?? 0);
     const begun = college.phrase.startsWith(query.phrase);
     const score =
       POINTS.fame * college.fame +
@@ -114,6 +123,6 @@ export function createScorer(words, { guessed }) {
       (begun ? POINTS.nameStart : 0) +
       (POINTS.wordMatch * fit) / terms.length +
       POINTS.nameCovered * Math.min(1, inName / college.words.length);
-    return { score, named: naming > 0, begun };
+    return { score, namedBy, begun };
   };
 }

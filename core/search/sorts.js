@@ -1,5 +1,7 @@
 import { ascending } from '../order.js';
 import { restsOnFew } from '../profile/fewPeople.js';
+import { homeOf } from '../profile/home.js';
+import { milesFrom } from './distance.js';
 import { acceptanceOf, priceOf, sizeOf, tuitionOf } from './filters.js';
 
 /**
@@ -8,6 +10,11 @@ import { acceptanceOf, priceOf, sizeOf, tuitionOf } from './filters.js';
  */
 export const SORTS = [
   { id: 'best', label: 'Best match' },
+  {
+    id: 'nearest',
+    label: 'Nearest',
+    read: (college, { aboutMe }) => milesFrom(homeOf(aboutMe), college),
+  },
   { id: 'name', label: 'Name', read: (college) => college.name.toLowerCase() },
   { id: 'netPrice', label: 'Lowest net price', read: priceOf },
   { id: 'tuition', label: 'Lowest tuition', read: tuitionOf },

@@ -23,7 +23,7 @@ export function packWordIndex(keys) {
   const words = new Set();
   const rowsByStart = new Map();
   keys.forEach((key, row) => {
-    // The first part is the fame and fields, not a word.
+    // The first part is the fame, not a word.
     for (const word of key.split(' ').slice(1)) {
       if (word.length > 1) words.add(word);
       if (word.length < START_LENGTH) continue;
@@ -57,9 +57,16 @@ export function openWordIndex({ vocabulary, starts }) {
     return words;
   }
 
+  const byStart = new Map();
+
   return {
     hasWord: (word) => vocabulary.includes(` ${word} `),
     hasPrefix: (prefix) => vocabulary.includes(` ${prefix}`),
+
+    wordsStarting(start) {
+      if (!byStart.has(start)) byStart.set(start, wordsHolding(` ${start}`));
+      return byStart.get(start);
+    },
 
     /** The rows, in order, with a word that starts as `typed` does. Null if it is too short to tell. */
     rowsStartingLike(typed) {

@@ -12,6 +12,7 @@ const SPELLED_OUT = new Map([
   ['ft', 'fort'],
   ['u', 'university'],
   ['univ', 'university'],
+  ['uni', 'university'],
 ]);
 
 /** Words that people leave out of a name, or swap for one another. */
@@ -41,12 +42,14 @@ export function nameWords(name) {
 
 export const phrase = (text) => nameWords(text).join(' ');
 
+/** Every word of a query, folded. */
+export const typedWords = (query) =>
+  foldWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
+
 /** As nameWords, but the last word may be unfinished ("Ohio St"). */
 export function queryWords(query) {
   const typed = foldWords(
-    query
-      .slice(0, MAX_QUERY_LENGTH)
-      .replace(/\b(main campus|near me)\b|\.edu\b/gi, ' ')
+    query.slice(0, MAX_QUERY_LENGTH).replace(/\bmain campus\b/gi, ' ')
   );
   const words = typed.filter((word) => !QUERY_FILLERS.has(word));
   if (typed.at(-1) === 'in') words.push('in'); // Indiana, or Institute

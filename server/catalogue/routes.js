@@ -49,7 +49,11 @@ export default async function catalogueRoutes(app) {
     async (request) => {
       const { finder } = await app.catalogue.current();
       const found = finder.find(toFindRequest(request.query));
-      return { ...found, items: found.items.map(plainSummary) };
+      return {
+        ...found,
+        items: found.items.map(plainSummary),
+        hidden: found.hidden && plainSummary(found.hidden),
+      };
     }
   );
 

@@ -5,8 +5,14 @@ import {
   collegesQuery,
   toFindRequest,
 } from '../../../core/schemas/colleges.js';
+import { chosenFilters } from '../../../core/search/chosenFilters.js';
 import { filtersWithoutData } from '../../../core/search/filters.js';
-import { finderOf, namesFound } from '../../support/searchColleges.js';
+import {
+  finderOf,
+  giving,
+  namesFound,
+  playing,
+} from '../../support/searchColleges.js';
 
 const finder = finderOf([
   {
@@ -23,6 +29,12 @@ const finder = finderOf([
     netPrice: 15000,
     gradRate: 0.9,
     fields: ['14', '52'],
+    lat: 34.07,
+    lon: -118.44,
+    division: 'd1',
+    faith: 'none',
+    ...giving('14.1901', '51.2001'),
+    ...playing({ sport: 'Soccer', men: 20, women: 20 }),
   },
   {
     name: 'Birch',
@@ -41,6 +53,12 @@ const finder = finderOf([
     netPrice: -1200,
     gradRate: 0.5,
     fields: ['52'],
+    lat: 33.75,
+    lon: -84.41,
+    division: 'd3',
+    faith: 'catholic',
+    ...giving('51.3801'),
+    ...playing({ sport: 'Soccer', women: 20 }),
   },
   {
     name: 'Cedar',
@@ -68,6 +86,19 @@ const CASES = [
   [{ hbcu: 'true', womens: '1', includeUnreported: 'true' }, 'Birch'],
   [{ hbcu: 'false' }, 'Alder Cedar Dogwood'],
   [{ field: '14' }, 'Alder'],
+  [{ major: '51' }, 'Alder Birch'],
+  [{ major: '51.38' }, 'Birch'],
+  [{ major: ' Nursing ' }, 'Birch'],
+  [{ major: '51.38', includeUnreported: 'true' }, 'Birch Cedar Dogwood'],
+  [{ sport: 'soccer' }, 'Alder Birch'],
+  [{ sport: 'soccer', team: 'men' }, 'Alder'],
+  [{ division: 'd3,naia', faith: 'catholic' }, 'Birch'],
+  // Nashville is 213 miles from Birch.
+  [{ zip: '37203', miles: '220' }, 'Birch'],
+  [{ zip: '37203-1234', miles: '200' }, ''],
+  [{ zip: '37203' }, 'Birch Alder Cedar Dogwood'],
+  [{ zip: '80202', sort: 'nearest' }, 'Alder Birch Cedar Dogwood'],
+  [{ zip: '10001', sort: 'nearest' }, 'Birch Alder Cedar Dogwood'],
   [{ tuitionMax: '30000' }, 'Alder Birch'],
   [{ tuitionMax: '30000', tuitionRate: 'out_of_state' }, 'Birch'],
   [{ satMin: '1200', satMax: '1200', actMin: '25' }, 'Birch'],
@@ -128,11 +159,39 @@ test('a bad parameter is refused by name', () => {
     sort: 'fame',
     page: '0',
     pageSize: '5000',
+    major: '5138',
+    sport: 'quidditch',
+    team: 'women',
+    zip: '00000',
+    miles: '-5',
   };
   for (const [name, value] of Object.entries(BAD)) {
     const { error } = collegesQuery.safeParse({ [name]: value });
     assert.match(error.issues[0].message, new RegExp(`^${name} must`));
   }
+});
+
+test('a distance is refused without a ZIP code, and on a device waits for one', () => {
+  for (const query of [{ miles: '50' }, { sort: 'nearest' }])
+    assert.match(
+      collegesQuery.safeParse(query).error.issues[0].message,
+      /must come with a zip/
+    );
+  const filters = { miles: 50 };
+  assert.equal(finder.find({ filters, aboutMe: {} }).total, 4);
+  assert.deepEqual(chosenFilters(filters, { aboutMe: {} }), []);
+});
+
+test('filters that release 0.1.0 stored still apply, and show as chips', () => {
+  const filters = {
+    state: ['CA', 'GA'],
+    field: ['52'],
+    satMin: 1100,
+    hbcu: true,
+    tuitionRate: 'out_of_state',
+  };
+  assert.deepEqual(namesFound(finder, { filters }), ['Birch']);
+  assert.equal(chosenFilters(filters).length, 5);
 });
 
 test('a rate from under 30 people follows the rest, and passes a filter only when asked', () => {

@@ -42,6 +42,8 @@ const FIRST_FOR = {
     'tallow st',
     'tallow st university',
     'state tallow',
+    'tallow state admissions office',
+    'xyzzy tallow state',
   ],
   'Marrow Institute of Technology': ['MIT', 'M.I.T.', 'marrow tech'],
   'Harbor College': ['harbor college', 'college of harbor'],
@@ -51,9 +53,22 @@ const FIRST_FOR = {
     'Juniper, Rock Bend IL',
     'juniper illinois',
   ],
-  'University of North Quill at Ashby': ['unq ashby', 'unqa', 'northquill'],
+  'University of North Quill at Ashby': [
+    'unq ashby',
+    'unqa',
+    'northquill',
+    'n quill',
+  ],
   'Veldt Military Academy': ['East Point'],
-  'University of Kestrel': ['ukes', 'ukes.edu', 'university fo kestrel'],
+  'University of Kestrel': [
+    'ukes',
+    'ukes.edu',
+    'university fo kestrel',
+    'https://apply.ukes.edu/visit?from=harbor',
+    'kestrell',
+    'questrul',
+  ],
+  'Smithfield College': ['smythfeeld', 'www.smithfield.com'],
   'DeLorme University': ['de lorme', 'delorme college'],
 };
 
@@ -109,6 +124,36 @@ test('a small college wins its exact name among hundreds of matches', () => {
   const crowded = finderOf([...crowd, { name: 'Ohio College', size: 200 }]);
   const { items, total } = crowded.find({ q: 'ohio college' });
   assert.deepEqual([items[0].name, total], ['Ohio College', 401]);
+});
+
+test('a guess says that it is one', () => {
+  const notice = (q) => finder.find({ q }).notice;
+  assert.equal(notice('kestrel'), null);
+  assert.match(notice('kestrul'), /^Nothing matches exactly/);
+  assert.equal(notice('kestrel xyzzy'), 'Searched without “xyzzy”.');
+});
+
+test('one unknown word never loses a college', () => {
+  const stray = fc.stringMatching(/^zq[a-z]{1,8}$/);
+  const named = fc.constantFrom(...COLLEGES.filter(({ closed }) => !closed));
+  fc.assert(
+    fc.property(named, stray, fc.boolean(), ({ name }, word, isFirst) => {
+      const q = isFirst ? `${word} ${name}` : `${name} ${word}`;
+      assert.equal(search(q)[0], name);
+    }),
+    SEEDED
+  );
+});
+
+test('the college named stays first in any order, or is said to be hidden', () => {
+  const q = 'harbor university';
+  assert.equal(
+    namesFound(finder, { q, sort: 'smallest' })[0],
+    'Harbor University'
+  );
+  const { hidden } = finder.find({ q, filters: { size: ['small'] } });
+  assert.equal(hidden.name, 'Harbor University');
+  assert.equal(finder.find({ q }).hidden, null);
 });
 
 test('nonsense and closed colleges match nothing', () => {

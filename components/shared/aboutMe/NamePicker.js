@@ -44,7 +44,7 @@ export default function NamePicker({
 
   return (
     <View style={styles.picker}>
-      <Text variant="labelMedium">{label}</Text>
+      {label && <Text variant="labelMedium">{label}</Text>}
       {chosen.length > 0 && (
         <View style={styles.chips}>
           {chosen.map(({ id, label: name }) => (

@@ -7,6 +7,7 @@ import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { savedFirst } from '@/core/list';
 import { cityAndState } from '@/core/search/rowFigures';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { useCatalogue } from '@/stores/catalogue';
 import { useRecords } from '@/stores/records';
@@ -18,11 +19,12 @@ const MOST_SHOWN = 60;
 function Choices({ except, onPick }) {
   const finder = useCatalogue((state) => state.finder);
   const entries = useRecords((state) => state.records.listEntry);
+  const [aboutMe] = useAboutMe();
   const [text, setText] = useState('');
   const hasLargeText = useHasLargeText();
   const q = useDeferredValue(text);
   const colleges = savedFirst(
-    finder.find({ q }).items,
+    finder.find({ q, aboutMe }).items,
     entries,
     MOST_SHOWN
   ).filter(({ id }) => q || !except.includes(id));

@@ -20,7 +20,7 @@ export default function SearchField({ value, onChangeText, ...props }) {
       hideLabel
       icon="search"
       placeholder={
-        hasLargeText ? 'Name or place' : 'Name, nickname, city or state'
+        hasLargeText ? 'Name or place' : 'Name, place, major or sport'
       }
       value={value}
       onChangeText={onChangeText}
