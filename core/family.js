@@ -38,7 +38,11 @@ export const asProposal = (visit, parent) => ({
   proposedBy: parent.id,
   proposedByName: parent.displayName,
   proposalState: 'pending',
-  proposal: { plannedDate: visit.plannedDate, notes: visit.notes },
+  proposal: {
+    plannedDate: visit.plannedDate,
+    plannedTime: visit.plannedTime,
+    notes: visit.notes,
+  },
 });
 
 /** A whole recommendation record, from the fields given when it is created. */

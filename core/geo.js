@@ -36,3 +36,20 @@ export function nearestCampuses(
   }
   return found.sort((a, b) => a.meters - b.meters).slice(0, limit);
 }
+
+/** The point nearest to `place` on the line between two others, which may be one of those. */
+export function nearestOnLine(place, from, to) {
+  // Over a day's drive, the earth is as good as flat.
+  const squeeze = Math.cos(radians(place.lat));
+  const east = ({ lon }) => (lon - from.lon) * squeeze;
+  const north = ({ lat }) => lat - from.lat;
+  const share =
+    (east(place) * east(to) + north(place) * north(to)) /
+    (east(to) ** 2 + north(to) ** 2);
+  if (!(share > 0)) return from;
+  if (share >= 1) return to;
+  return {
+    lat: from.lat + share * (to.lat - from.lat),
+    lon: from.lon + share * (to.lon - from.lon),
+  };
+}

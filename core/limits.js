@@ -1,5 +1,5 @@
 import { isInventedId } from './catalogue/college.js';
-import { VISIT_PART_TYPES } from './records.js';
+import { hasParts } from './visits/moves.js';
 import { hasBegun, isPlanned } from './visits/states.js';
 import { countOf } from './words.js';
 
@@ -111,16 +111,20 @@ export function chargeOfVisit(visit, { hasRealColleges } = {}) {
 export const chargeOfContact = ({ id, hasCard }) =>
   hasCard ? { limit: 'cardScan', id } : null;
 
-/** A deleted visit stays counted, unless it was started by mistake and is empty. */
-export function afterDeleting(ledger, visit, records) {
-  const hasParts = VISIT_PART_TYPES.some((type) =>
-    Object.values(records[type]).some(({ visitId }) => visitId === visit.id)
-  );
+function withoutLog(ledger, visit) {
   const { visitLog } = ledger.counted;
-  if (hasParts || visit.notes || !visitLog.includes(visit.id)) return ledger;
+  if (!visitLog.includes(visit.id)) return ledger;
   const others = visitLog.filter((id) => id !== visit.id);
   return withCounted(ledger, 'visitLog', others);
 }
+
+/** A deleted visit stays counted, unless it was started by mistake and is empty. */
+export const afterDeleting = (ledger, visit, records) =>
+  visit.notes || hasParts(records, visit) ? ledger : withoutLog(ledger, visit);
+
+/** A start that was undone held nothing, and is given back. Its plan stays counted. */
+export const afterUndoneStart = (ledger, visit) =>
+  visit.undone && !hasBegun(visit) ? withoutLog(ledger, visit) : ledger;
 
 /** Keeps a device's ledger in step as its records go from `before` to `after`. */
 export function followRecords(ledger, before, after, catalogue = {}) {
@@ -136,7 +140,10 @@ export function followRecords(ledger, before, after, catalogue = {}) {
     ...Object.values(after.contact).map(chargeOfContact),
   ]
     .filter(Boolean)
-    .reduce(withUse, withoutVisits(refunded, free));
+    .reduce(
+      withUse,
+      withoutVisits(visits.reduce(afterUndoneStart, refunded), free)
+    );
 }
 
 /** A ledger as the API shows it, with a total for each limit. */

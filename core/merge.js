@@ -56,7 +56,7 @@ const BOOKKEEPING = ['updatedAt', 'otherVersions', 'editIds'];
 
 /** Takes in a device's whole copy of the record, last edited at `at`. */
 export function mergeCopy(type, state, copy, at) {
-  const { settles = {}, texts = [], photo, author } = TYPES[type];
+  const { settles, texts = [], photo, author } = TYPES[type];
   const apart = [...NEVER_EDITED, ...BOOKKEEPING, ...texts, photo, author];
   const fields = Object.fromEntries(
     Object.entries(copy).filter(([field]) => !apart.includes(field))
@@ -64,11 +64,7 @@ export function mergeCopy(type, state, copy, at) {
   const stored = state.record;
   let { record, times } = mergeEdit(type, state, fields, { at });
 
-  for (const [field, settle] of Object.entries(settles)) {
-    const [later, earlier] =
-      record[field] === stored[field] ? [stored, copy] : [copy, stored];
-    record = { ...record, [field]: settle(later[field], earlier[field]) };
-  }
+  if (settles) record = settles(record, stored, copy);
   for (const field of texts) {
     const isLater = at >= (times[field] ?? '');
     if (isLater) times = { ...times, [field]: at };

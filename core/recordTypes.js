@@ -10,8 +10,8 @@
  *   photo      the field that holds its photo's media key
  *   author     the field that names who wrote it, where a parent can
  *   texts      typed fields, which keep both sides of a conflict
- *   settles    for fields that never move back, the value to keep from two
- *              copies, `(later, earlier)`. In any other the later edit wins.
+ *   settles    the record to keep from two copies, `(merged, stored, copy)`,
+ *              where it is not just `merged`, in which each later edit won
  *   audience   given a record, which linked parents read it: EVERY_PARENT, one
  *              parent's id, or null. Without it, none does.
  *   whileShared  true if parents read it only while the SHARE_SWITCH is on
@@ -23,6 +23,7 @@ import { aboutMeFields } from './schemas/aboutMe.js';
 import { displayName, role } from './schemas/accounts.js';
 import {
   calendarDate,
+  clockTime,
   collegeId,
   instant,
   mediaKey,
@@ -37,7 +38,8 @@ import {
   questionId,
 } from './schemas/ranking.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
-import { furthestState, isAdopted, VISIT_STATES } from './visits/states.js';
+import { settleCopies } from './visits/settleCopies.js';
+import { isAdopted, VISIT_STATES } from './visits/states.js';
 
 export const EVERY_PARENT = '*';
 
@@ -76,26 +78,28 @@ export const TYPES = {
       collegeId,
       state: z.enum(VISIT_STATES),
       plannedDate: calendarDate.nullable(),
+      plannedTime: clockTime.nullish(),
       notes: words(),
       startedAt: instant.nullable(),
       endedAt: instant.nullable(),
+      undone: z
+        .object({ startedAt: instant, endedAt: instant.nullable() })
+        .nullish(),
       proposedBy: uuid.nullable(),
       proposedByName: displayName.nullish(),
       proposal: z
-        .object({ plannedDate: calendarDate.nullable(), notes: words() })
+        .object({
+          plannedDate: calendarDate.nullable(),
+          plannedTime: clockTime.nullish(),
+          notes: words(),
+        })
         .nullish(),
       proposalState: z.enum(['none', 'pending', 'accepted', 'declined']),
       createdAt: instant,
     }),
     author: 'proposedBy',
     texts: ['notes'],
-    settles: {
-      state: furthestState,
-      startedAt: (later, earlier) => later ?? earlier,
-      endedAt: (later, earlier) => later ?? earlier,
-      proposalState: (later, earlier) =>
-        later === 'pending' ? earlier : later,
-    },
+    settles: settleCopies,
     audience: (visit) => (isAdopted(visit) ? EVERY_PARENT : visit.proposedBy),
   },
   entry: {

@@ -26,6 +26,7 @@ export const proposalAsSent = (visit) => ({
   ...common(visit),
   kind: 'proposal',
   plannedDate: asProposed(visit).plannedDate,
+  plannedTime: asProposed(visit).plannedTime ?? null,
   note: asProposed(visit).notes,
   outcome: outcomeOf(visit),
 });
@@ -57,6 +58,6 @@ export const awaitsAnswer = ({ outcome, syncState }) =>
 /** Whether `next` says only what `earlier`, which is still unanswered, does. */
 export const repeats = (next, earlier) =>
   awaitsAnswer(earlier) &&
-  ['collegeId', 'plannedDate', 'note'].every(
+  ['collegeId', 'plannedDate', 'plannedTime', 'note'].every(
     (field) => next[field] === earlier[field]
   );

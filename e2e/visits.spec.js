@@ -306,7 +306,7 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
   await button(page, 'Back').click();
   await tab(page, 'Planned').click();
   await page.getByRole('button', { name: /Mar 14, 2099/ }).click();
-  await button(page, 'Edit date and notes').click();
+  await button(page, 'Edit plan').click();
   await field(page, 'Date').fill('2099-03-15');
   await button(page, 'Save plan').click();
   await button(page, 'Cancel this visit').click();

@@ -150,7 +150,7 @@ test('so are the notes of a plan that starts while they are being edited', async
   keep(DRAFTS.plan(id), { notes: 'Lot B' });
   expect(stranded()).toEqual([]);
   await startVisit('sample-02', id);
-  expect(stranded()).toEqual([['Lot B', 'Its plan was started or canceled.']]);
+  expect(stranded()).toEqual([['Lot B', 'Its plan was started.']]);
 });
 
 test('deleting a visit here takes its drafts and waiting photos with it', async () => {

@@ -3,8 +3,9 @@ import SuggestionCard from '@/components/family/SuggestionCard';
 import Tag from '@/components/ui/content/Tag';
 import Button from '@/components/ui/controls/Button';
 import { awaitsAnswer } from '@/core/suggestions';
-import { dayText } from '@/core/visits/times';
+import { planDateText, zoneIn } from '@/core/visits/times';
 import { withdrawSuggestion } from '@/stores/actions/family';
+import { useCatalogue } from '@/stores/catalogue';
 import ShortList from './ShortList';
 
 const OUTCOMES = {
@@ -21,15 +22,16 @@ const UNSENT = {
   failed: { label: 'Not sent', icon: 'error-outline', tone: 'error' },
 };
 
-function describe({ kind, plannedDate }) {
-  if (kind === 'recommendation') return 'Recommendation';
-  return plannedDate
-    ? `Proposed visit on ${dayText(plannedDate)}`
+function describe(sent, zone) {
+  if (sent.kind === 'recommendation') return 'Recommendation';
+  return sent.plannedDate
+    ? `Proposed visit on ${planDateText(sent, zone)}`
     : 'Proposed visit';
 }
 
 /** What this parent has proposed and recommended, and what came of it. */
 export default function SentSuggestions({ link, suggestions }) {
+  const collegeById = useCatalogue((state) => state.byId);
   if (suggestions.length === 0) return null;
   return (
     <ShortList title="Your suggestions" items={suggestions}>
@@ -37,7 +39,7 @@ export default function SentSuggestions({ link, suggestions }) {
         <SuggestionCard
           key={sent.id}
           collegeId={sent.collegeId}
-          detail={describe(sent)}
+          detail={describe(sent, zoneIn(collegeById, sent))}
           note={sent.note}
         >
           <Tag

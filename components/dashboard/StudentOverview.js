@@ -2,13 +2,15 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RankingList from '@/components/rank/RankingList';
 import PricePrompt from '@/components/shared/aboutMe/PricePrompt';
-import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
 import VisitCard from '@/components/shared/visit/VisitCard';
 import ErrorState from '@/components/ui/feedback/ErrorState';
 import LoadingState from '@/components/ui/feedback/LoadingState';
 import ButtonRow from '@/components/ui/layout/ButtonRow';
 import Page from '@/components/ui/layout/Page';
 import Section from '@/components/ui/layout/Section';
+import CalendarButton from '@/components/visits/trip/CalendarButton';
+import Stop from '@/components/visits/trip/Stop';
+import { useStops } from '@/components/visits/trip/useStops';
 import { SPACE } from '@/constants/Layout';
 import { awaitsAnswer } from '@/core/suggestions';
 import { arrangeVisits } from '@/core/visits/states';
@@ -30,7 +32,8 @@ export default function StudentOverview({ link, children }) {
   const { isLoaded, failure } = useFollowed();
   const isOnline = useConnection((state) => state.isOnline);
   const live = useLiveVisit();
-  const { planned, begun } = arrangeVisits(useRecordsOf('visit'));
+  const stops = useStops();
+  const { begun } = arrangeVisits(useRecordsOf('visit'));
   const suggestions = useSuggestions(link);
   const hasProposed = suggestions.some(
     (sent) => sent.kind === 'proposal' && awaitsAnswer(sent)
@@ -65,14 +68,15 @@ export default function StudentOverview({ link, children }) {
       </ButtonRow>
       <ShortList
         title="Planned visits"
-        items={planned}
+        action={<CalendarButton stops={stops} />}
+        items={stops}
         empty={
           hasProposed
             ? `Your proposal is waiting for ${studentName}’s answer.`
             : 'Nothing is planned. You can propose a visit.'
         }
       >
-        {(visit) => <PlannedVisitCard key={visit.id} visit={visit} />}
+        {(stop) => <Stop key={stop.plan.id} stop={stop} />}
       </ShortList>
       <ShortList
         title="Recent visits"

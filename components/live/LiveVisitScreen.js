@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Screen from '@/components/frame/Screen';
 import PlanNotes from '@/components/shared/visit/PlanNotes';
+import UndoStart from '@/components/shared/visit/UndoStart';
 import EmptyState from '@/components/ui/feedback/EmptyState';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useCanEdit } from '@/hooks/account/useUser';
@@ -50,7 +51,12 @@ export default function LiveVisitScreen({ visit }) {
             message="Tap a place below, then Pro or Con. Or write a note, or take a photo. It all saves without signal."
           />
         }
-        footer={<PlanNotes visit={visit} />}
+        footer={
+          <>
+            <UndoStart visit={visit} />
+            <PlanNotes visit={visit} />
+          </>
+        }
       />
       <Composer visit={visit} onAdded={showNewest} />
     </Screen>

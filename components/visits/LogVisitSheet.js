@@ -9,10 +9,12 @@ import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { pastVisitForm } from '@/core/schemas/visitForms';
+import { findPlanAround } from '@/core/visits/states';
 import { dayOf, lengthText, MINUTE_MS } from '@/core/visits/times';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useForm } from '@/hooks/forms/useForm';
+import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useNow } from '@/hooks/screen/useNow';
 import { addPhotos } from '@/stores/actions/photos';
 import { logPastVisit } from '@/stores/actions/visits';
@@ -25,15 +27,17 @@ const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
   label: lengthText(minutes * MINUTE_MS),
 }));
 
-/** Logs a visit that already happened, with photos from the library, and opens its recap. */
-export default function LogVisitSheet({ collegeId, onClose }) {
+/** Logs a visit that already happened, perhaps a `plan`, with photos from the library, and opens its recap. */
+export default function LogVisitSheet({ collegeId, plan, onClose }) {
   const name = useCollegeName(collegeId);
   const zone = useCampusZone(collegeId);
   const now = useNow(MINUTE_MS);
+  const firstDay = plan?.plannedDate ?? '';
+  const visits = useRecordsOf('visit');
   const [uris, setUris] = useState([]);
 
   async function save(times) {
-    const visitId = await logPastVisit(collegeId, times);
+    const visitId = await logPastVisit(collegeId, times, plan?.id);
     if (!visitId) return;
     onClose();
     openVisit(visitId);
@@ -42,13 +46,13 @@ export default function LogVisitSheet({ collegeId, onClose }) {
 
   const form = useForm(
     pastVisitForm(currentTime, zone),
-    { day: '', time: '10:00', minutes: 120 },
+    { day: firstDay, time: plan?.plannedTime ?? '10:00', minutes: 120 },
     save
   );
 
   async function close() {
     const agreed =
-      (uris.length === 0 && !form.values.day) ||
+      (uris.length === 0 && form.values.day === firstDay) ||
       (await askToConfirm({
         title: 'Discard this visit?',
         message: 'It hasn’t been saved.',
@@ -70,6 +74,11 @@ export default function LogVisitSheet({ collegeId, onClose }) {
       <DateField label="Date" max={dayOf(now, zone)} {...form.field('day')} />
       <DateField label="Arrived at" mode="time" {...form.field('time')} />
       <CampusClockNote zone={zone} day={form.values.day} now={now} />
+      {(plan || findPlanAround(visits, collegeId, form.values.day, 0)) && (
+        <Text variant="bodyMedium" tone="muted">
+          Your plan becomes this visit, and keeps its notes.
+        </Text>
+      )}
       <View>
         <Text variant="labelMedium" aria-hidden>
           Stayed about

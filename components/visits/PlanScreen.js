@@ -1,18 +1,27 @@
 import { useState } from 'react';
+import CollegeContacts from '@/components/contacts/CollegeContacts';
 import ProposalAnswers from '@/components/family/ProposalAnswers';
 import Screen from '@/components/frame/Screen';
+import { openVisit } from '@/components/shared/visit/openVisit';
 import PlanNotes from '@/components/shared/visit/PlanNotes';
 import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
 import Button from '@/components/ui/controls/Button';
+import IconButton from '@/components/ui/controls/IconButton';
 import Row from '@/components/ui/controls/Row';
 import ButtonRow from '@/components/ui/layout/ButtonRow';
 import Page from '@/components/ui/layout/Page';
 import { isOpenProposal } from '@/core/family';
-import { isPlanned } from '@/core/visits/states';
-import { MINUTE_MS, planDayText } from '@/core/visits/times';
+import { isAdopted, isPlanned } from '@/core/visits/states';
+import { dayOf, MINUTE_MS, planDayText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useNow } from '@/hooks/screen/useNow';
-import { cancelPlan, editVisit, startVisit } from '@/stores/actions/visits';
+import { addToCalendar } from '@/stores/actions/calendar';
+import { cancelPlan, savePlan, startVisit } from '@/stores/actions/visits';
+import { requestAllowance } from '@/stores/premium/allowance';
+import LogVisitSheet from './LogVisitSheet';
+import PlanArrival from './PlanArrival';
+import PlanQuestions from './PlanQuestions';
 import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
 
@@ -21,57 +30,102 @@ function titleOf(visit) {
   return isPlanned(visit) ? 'Planned visit' : 'Proposed visit';
 }
 
-/** A visit that has not begun. */
+/** A visit that has not begun, with what is needed on arriving. */
 export default function PlanScreen({ visit }) {
+  const { id, collegeId, plannedDate } = visit;
   const now = useNow(MINUTE_MS);
+  const zone = useCampusZone(collegeId);
   const canEdit = useCanEdit();
   const isOpenToChange = canEdit && isPlanned(visit);
-  const [isEditing, setIsEditing] = useState(false);
+  const canReschedule =
+    canEdit && visit.state === 'cancelled' && isAdopted(visit);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+
+  async function start() {
+    // Another visit may be running on this campus already.
+    const liveId = await startVisit(collegeId, id);
+    if (liveId && liveId !== id) openVisit(liveId);
+  }
+
+  const edit = isOpenToChange && (
+    <IconButton
+      icon="edit"
+      label="Edit plan"
+      onPress={() => setSheet('plan')}
+    />
+  );
 
   return (
-    <Screen title={titleOf(visit)}>
+    <Screen title={titleOf(visit)} actions={edit}>
       <Page>
-        <VisitHeading visit={visit} when={planDayText(visit, now)} />
-        <PlanNotes visit={visit} />
+        <VisitHeading visit={visit} when={planDayText(visit, now, zone)} />
         {canEdit && isOpenProposal(visit) && (
           <ButtonRow>
             <ProposalAnswers visit={visit} />
           </ButtonRow>
         )}
         {isOpenToChange && (
-          <Button
-            icon="play-arrow"
-            onPress={() => startVisit(visit.collegeId, visit.id)}
-          >
+          <Button icon="play-arrow" onPress={start}>
             Start Live Visit
           </Button>
         )}
+        {isOpenToChange && plannedDate < dayOf(now, zone) && (
+          <Button
+            mode="outlined"
+            icon="history"
+            onPress={() => requestAllowance('visitLog') && setSheet('log')}
+          >
+            Log it as a past visit
+          </Button>
+        )}
+        {canReschedule && (
+          <Button icon="event" onPress={() => setSheet('plan')}>
+            Reschedule
+          </Button>
+        )}
+        <PlanNotes visit={visit} />
+        {isPlanned(visit) && (
+          <>
+            <PlanArrival collegeId={collegeId} />
+            <PlanQuestions collegeId={collegeId} />
+            <CollegeContacts collegeId={collegeId} />
+          </>
+        )}
         <VisitLinks visit={visit}>
+          {isPlanned(visit) && plannedDate && (
+            <Row
+              icon="calendar-month"
+              title="Add to calendar"
+              trailing={null}
+              onPress={() => addToCalendar([visit])}
+            />
+          )}
           {isOpenToChange && (
-            <>
-              <Row
-                icon="edit"
-                title="Edit date and notes"
-                onPress={() => setIsEditing(true)}
-              />
-              <Row
-                icon="event-busy"
-                title="Cancel this visit"
-                trailing={null}
-                onPress={() => cancelPlan(visit)}
-              />
-            </>
+            <Row
+              icon="event-busy"
+              title="Cancel this visit"
+              trailing={null}
+              onPress={() => cancelPlan(visit)}
+            />
           )}
         </VisitLinks>
       </Page>
       <PlanVisitSheet
-        visible={isEditing}
-        title="Edit plan"
-        collegeId={visit.collegeId}
+        visible={sheet === 'plan'}
+        title={canReschedule ? 'Reschedule' : 'Edit plan'}
+        collegeId={collegeId}
         plan={visit}
-        onSave={(values) => editVisit(visit, values)}
-        onClose={() => setIsEditing(false)}
+        onSave={(values) => savePlan(visit, values)}
+        onClose={closeSheet}
       />
+      {sheet === 'log' && (
+        <LogVisitSheet
+          collegeId={collegeId}
+          plan={visit}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

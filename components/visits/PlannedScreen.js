@@ -15,20 +15,25 @@ import { SPACE } from '@/constants/Layout';
 import { arrangeVisits } from '@/core/visits/states';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { requestAllowance } from '@/stores/premium/allowance';
+import CalendarButton from './trip/CalendarButton';
+import NearRoute from './trip/NearRoute';
+import Stop from './trip/Stop';
+import { useStops } from './trip/useStops';
 
 const FIRST_CARDS = 8;
 
-const cardsOf = (visits) =>
-  visits.map((visit) => <PlannedVisitCard key={visit.id} visit={visit} />);
+const scheduleOf = (stops) =>
+  stops.map((stop) => <Stop key={stop.plan.id} stop={stop} />);
 
 export default function PlannedScreen() {
-  const { planned, cancelled } = arrangeVisits(useRecordsOf('visit'));
+  const stops = useStops();
+  const { cancelled } = arrangeVisits(useRecordsOf('visit'));
   const [pickingTo, setPickingTo] = useState(null);
-  const [planningId, setPlanningId] = useState(null);
+  const [planning, setPlanning] = useState(null);
 
   function pick({ id }) {
     setPickingTo(null);
-    if (pickingTo === 'plan') setPlanningId(id);
+    if (pickingTo === 'plan') setPlanning({ collegeId: id });
     else openLiveVisit(id);
   }
 
@@ -53,21 +58,33 @@ export default function PlannedScreen() {
       </View>
       <UsesLeft limit="visitLog" />
       <Proposals />
-      {planned.length > 0 && (
-        <Section title="Your plans">
-          {cardsOf(planned.slice(0, FIRST_CARDS))}
-          <BelowTheFold>{cardsOf(planned.slice(FIRST_CARDS))}</BelowTheFold>
+      {stops.length > 0 && (
+        <Section title="Your plans" action={<CalendarButton stops={stops} />}>
+          {scheduleOf(stops.slice(0, FIRST_CARDS))}
+          <BelowTheFold>
+            {scheduleOf(stops.slice(FIRST_CARDS))}
+            <NearRoute
+              stops={stops}
+              onPlan={(collegeId, day) =>
+                requestAllowance('visitPlan') && setPlanning({ collegeId, day })
+              }
+            />
+          </BelowTheFold>
         </Section>
       )}
-      {planned.length === 0 && (
+      {stops.length === 0 && (
         <EmptyState
           icon="event"
           title="No visits planned"
-          message="Plan one with a date and notes. If you’re on campus now, start a visit."
+          message="Plan a few, and they line up by day with the miles between them. If you’re on campus now, start a visit."
         />
       )}
       {cancelled.length > 0 && (
-        <Section title="Canceled">{cardsOf(cancelled)}</Section>
+        <Section title="Canceled">
+          {cancelled.map((visit) => (
+            <PlannedVisitCard key={visit.id} visit={visit} />
+          ))}
+        </Section>
       )}
       <CollegePicker
         visible={pickingTo !== null}
@@ -76,10 +93,11 @@ export default function PlannedScreen() {
         onClose={() => setPickingTo(null)}
       />
       <PlanVisitSheet
-        key={planningId}
-        visible={planningId !== null}
-        collegeId={planningId}
-        onClose={() => setPlanningId(null)}
+        key={planning?.collegeId}
+        visible={planning !== null}
+        collegeId={planning?.collegeId}
+        suggestedDay={planning?.day}
+        onClose={() => setPlanning(null)}
       />
     </Page>
   );

@@ -4,8 +4,9 @@ import { openLiveVisit } from '@/components/shared/visit/openVisit';
 import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
 import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
-import { dayText } from '@/core/visits/times';
+import { planDateText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useLiveVisit } from '@/hooks/records/useLiveVisit';
 import { planVisit } from '@/stores/actions/visits';
 import { requestAllowance } from '@/stores/premium/allowance';
@@ -14,13 +15,14 @@ import { showToast } from '@/stores/ui/messages';
 /** A profile's Start Live Visit and Plan Visit. A parent gets neither. */
 export default function VisitButtons({ collegeId }) {
   const canEdit = useCanEdit();
+  const zone = useCampusZone(collegeId);
   const isHere = useLiveVisit()?.collegeId === collegeId;
   const [isPlanning, setIsPlanning] = useState(false);
   if (!canEdit) return null;
 
   async function plan(values) {
     const visitId = await planVisit(collegeId, values);
-    if (visitId) showToast(`Planned for ${dayText(values.plannedDate)}`);
+    if (visitId) showToast(`Planned for ${planDateText(values, zone)}`);
     return visitId;
   }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { goBack } from '@/components/frame/goBack';
 import { openProfile } from '@/components/shared/college/openProfile';
+import UndoStart from '@/components/shared/visit/UndoStart';
 import Row from '@/components/ui/controls/Row';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { deleteVisit } from '@/stores/actions/visits';
@@ -10,6 +11,7 @@ export default function VisitLinks({ visit, children }) {
   const canEdit = useCanEdit();
   return (
     <View>
+      <UndoStart visit={visit} />
       <Row
         icon="school"
         title="College profile"

@@ -45,6 +45,11 @@ export const calendarDate = z.iso.date({
   error: 'A date must be a real day, written like 2027-03-14.',
 });
 
+export const clockTime = z.iso.time({
+  precision: -1,
+  error: 'A time must be on the 24-hour clock, written like 14:30.',
+});
+
 const EMAIL_ERROR = 'Enter an email address like name@example.com.';
 export const email = z
   .string({ error: EMAIL_ERROR })

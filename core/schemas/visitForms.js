@@ -18,6 +18,7 @@ const day = z.iso
   .date({ error: missingOrUnread('date', '3/14/2027'), abort: true })
   .refine((value) => value >= EARLIEST_DAY, 'Check the year.');
 const time = z.iso.time({
+  precision: -1,
   error: missingOrUnread('time', '2:30 PM'),
   abort: true,
 });
@@ -34,6 +35,11 @@ export const planForm = (today, savedDay) =>
       (value) => value >= today || value === savedDay,
       'Choose today or a later date.'
     ),
+    plannedTime: z
+      .string()
+      .trim()
+      .transform((typed) => typed || null)
+      .pipe(time.nullable()),
     notes: text('Notes', { max: MAX_NOTE_LENGTH }).transform((n) => n || null),
   });
 

@@ -9,6 +9,7 @@ import {
 import { VISIT_STATES } from '../visits/states.js';
 import {
   calendarDate,
+  clockTime,
   collegeId,
   edit,
   instant,
@@ -22,6 +23,7 @@ import { category } from './ranking.js';
 
 const visitDetails = {
   plannedDate: calendarDate.nullish(),
+  plannedTime: clockTime.nullish(),
   notes: text('Notes', { max: MAX_NOTE_LENGTH }).nullish(),
   startedAt: instant.nullish(),
   endedAt: instant.nullish(),
@@ -45,6 +47,8 @@ export const visitEdit = textEdit(
       'pending',
     ]).optional(),
     wasPlanned: z.boolean().optional(),
+    // With the state 'planned', the start that is being undone.
+    undoneStartedAt: instant.optional(),
     ...visitDetails,
   },
   textFieldsOf('visit')

@@ -1,34 +1,7 @@
 import { ascending } from '../order.js';
+import { daysBetween } from '../timeZones.js';
 
 export const VISIT_STATES = ['planned', 'live', 'completed', 'cancelled'];
-
-const NEXT_STATES = {
-  planned: ['live', 'cancelled'],
-  live: ['completed'],
-  completed: [],
-  cancelled: [],
-};
-
-/**
- * Judges a request to move a visit to `state`: 'move', 'done' where it has been
- * there already, or 'refuse'. `wasPlanned` says that the device still saw a
- * plan when it started: a visit that took place outranks its cancellation.
- */
-export function judgeMove(visit, state, { wasPlanned = false } = {}) {
-  if (visit.state === state) return 'done';
-  if (visit.state === 'completed' && state === 'live' && wasPlanned) {
-    return 'done';
-  }
-  if (visit.state === 'cancelled' && state === 'live' && wasPlanned) {
-    return 'move';
-  }
-  return NEXT_STATES[visit.state].includes(state) ? 'move' : 'refuse';
-}
-
-const PROGRESS = ['planned', 'cancelled', 'live', 'completed'];
-
-export const furthestState = (a, b) =>
-  PROGRESS.indexOf(a) > PROGRESS.indexOf(b) ? a : b;
 
 export const hasBegun = ({ state }) =>
   state === 'live' || state === 'completed';
@@ -53,6 +26,7 @@ export function findLiveVisit(visits) {
 
 const byPlannedDate = (a, b) =>
   ascending(a.plannedDate ?? '~', b.plannedDate ?? '~') ||
+  ascending(a.plannedTime ?? '~', b.plannedTime ?? '~') ||
   ascending(a.id, b.id);
 
 /** Plans, soonest first, and visits that have begun, latest first. Proposals are in none. */
@@ -70,6 +44,18 @@ export function findPlannedVisit(visits, collegeId) {
     .sort(byPlannedDate)[0];
 }
 
+const daysFrom = (day, { plannedDate }) =>
+  Math.abs(daysBetween(day, plannedDate));
+
+/** The plan that a visit on `day` fulfils: the college's nearest, if it is within `leeway` days. */
+export const findPlanAround = (visits, collegeId, day, leeway) =>
+  visits
+    .filter((visit) => visit.collegeId === collegeId && isPlanned(visit))
+    .filter((plan) => plan.plannedDate && daysFrom(day, plan) <= leeway)
+    .sort(
+      (a, b) => daysFrom(day, a) - daysFrom(day, b) || byPlannedDate(a, b)
+    )[0];
+
 /** A whole visit record, from the fields given when it is created. */
 export function newVisit(fields, { studentId, at }) {
   const startedAt = hasBegun(fields) ? (fields.startedAt ?? at) : null;
@@ -79,6 +65,7 @@ export function newVisit(fields, { studentId, at }) {
     collegeId: fields.collegeId,
     state: fields.state,
     plannedDate: fields.plannedDate ?? null,
+    plannedTime: fields.plannedTime ?? null,
     notes: fields.notes ?? null,
     startedAt,
     endedAt:

@@ -18,6 +18,10 @@ const AROUND_VISIT_MS = 12 * HOUR_MS;
 
 export { dayOf, instantOf, timeOfDay } from '../timeZones.js';
 
+/** The zone of a visit's campus, or undefined while it is unknown. */
+export const zoneIn = (collegeById, { collegeId }) =>
+  collegeById[collegeId]?.timeZone ?? undefined;
+
 // By hours from UTC in winter. Phones cannot be asked for a zone's name.
 const US_ZONES = {
   [-4]: 'Atlantic',

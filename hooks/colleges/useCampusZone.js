@@ -1,5 +1,6 @@
-import { useCollege } from './useCollege';
+import { zoneIn } from '@/core/visits/times';
+import { useCatalogue } from '@/stores/catalogue';
 
 /** The zone of a college's clocks. Undefined, which means the device's, while it is unknown. */
 export const useCampusZone = (collegeId) =>
-  useCollege(collegeId)?.timeZone ?? undefined;
+  useCatalogue(({ byId }) => zoneIn(byId, { collegeId }));

@@ -7,7 +7,11 @@ import { chargeForContact, chargeForVisit } from '../limits/charges.js';
 import { attachMedia } from '../media/attachments.js';
 import { deleteRecord } from '../records/deleteRecord.js';
 import { wasRewound } from '../records/history.js';
-import { keepOneLive } from '../visits/lifecycle.js';
+import { keepOneLive } from '../visits/oneLive.js';
+import {
+  resumeIfUndone,
+  withoutUnsafeUndoing,
+} from '../visits/undoneStarts.js';
 
 const CHARGES = { visit: chargeForVisit, contact: chargeForContact };
 
@@ -94,12 +98,24 @@ export async function recoverRecord(account, user, sent) {
   const row = await findOwnRow(account, change);
   const at = timeOfCopy(change, row);
   if (!record) return recoverDeletion(account, row, change, at);
-  if (row?.record) await account.takeCopy(row, record, at);
+  if (row?.record)
+    await account.takeCopy(
+      row,
+      await withoutUnsafeUndoing(account, row, record),
+      at
+    );
   else if (TYPES[type].key) await recoverKeyed(account, row, change, at);
   else if (!row) await recoverCreation(account, user, change, at);
   else return;
 
+  const kept = (await account.find(type, id))?.record;
+  if (!kept) return;
   // Only the operator's restore, which no device can claim, waives the free limits.
-  if (!user.restoredAt) await CHARGES[type]?.(account, record);
-  if (record.state === 'live') await keepOneLive(account);
+  const isFree = Boolean(user.restoredAt);
+  if (!isFree) await CHARGES[type]?.(account, kept);
+  if (kept.state === 'live') await keepOneLive(account);
+  if (kept.visitId) {
+    const visit = await account.find('visit', kept.visitId);
+    await resumeIfUndone(account, visit, { isFree });
+  }
 }

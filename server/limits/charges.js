@@ -1,6 +1,7 @@
 // A refusal thrown here rolls back the write that it is part of.
 import {
   afterDeleting,
+  afterUndoneStart,
   chargeOfContact,
   chargeOfVisit,
   describeLimit,
@@ -30,11 +31,20 @@ async function charge(account, use) {
   }
 }
 
+async function refund(account, giveBack) {
+  const ledger = await readLedger(account.db, account.owner.id);
+  const after = giveBack(ledger);
+  if (after !== ledger) await storeLedger(account, after);
+}
+
 /** Call these with the record as written. Each counts it once at most. */
 export async function chargeForVisit(account, visit) {
   const hasRealColleges =
     isAtInventedCollege(visit) && (await isImported(account.db));
   await charge(account, chargeOfVisit(visit, { hasRealColleges }));
+  if (visit.undone) {
+    await refund(account, (ledger) => afterUndoneStart(ledger, visit));
+  }
 }
 
 export const chargeForContact = (account, contact) =>
@@ -42,9 +52,9 @@ export const chargeForContact = (account, contact) =>
 
 export async function refundIfEmpty(account, visitRow, partRows) {
   if (!visitRow.record) return;
-  const ledger = await readLedger(account.db, account.owner.id);
-  const after = afterDeleting(ledger, visitRow.record, indexRecords(partRows));
-  if (after !== ledger) await storeLedger(account, after);
+  await refund(account, (ledger) =>
+    afterDeleting(ledger, visitRow.record, indexRecords(partRows))
+  );
 }
 
 /**

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { deletion, uuid } from '../../core/schemas/fields.js';
 import { entryCreation, entryEdit } from '../../core/schemas/visits.js';
 import { entryTextProblem, newEntry } from '../../core/visits/entries.js';
-import { hasBegun } from '../../core/visits/states.js';
 import {
   requireEntryAuthor,
   requireEntryRemover,
@@ -11,11 +10,12 @@ import {
 import { requireRoomForRecord } from '../capacity.js';
 import { withHeldCategory } from '../categories/references.js';
 import { isFarAhead, now, splitEdit } from '../clock.js';
-import { invalid, notFound, notPossible } from '../errors.js';
+import { invalid, notFound } from '../errors.js';
 import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { deleteRecord } from '../records/deleteRecord.js';
 import { existing } from '../records/read.js';
+import { requireBegun } from './undoneStarts.js';
 import { writeVisit } from './writeVisit.js';
 
 const entryParams = z.object({ id: uuid, entryId: uuid });
@@ -29,9 +29,7 @@ async function addEntry(account, user, visitRow, fields) {
     author: user,
     at,
   });
-  if (!hasBegun(existing(visitRow).record)) {
-    throw notPossible('This visit has not started.');
-  }
+  await requireBegun(account, user, visitRow, 'This visit has not started.');
   if (isFarAhead(entry.createdAt)) entry.createdAt = at;
   if (entry.mediaKey) {
     await attachMedia(account, user, entry.mediaKey, 'entry', entry.id);

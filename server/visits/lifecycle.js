@@ -1,30 +1,12 @@
-import {
-  byStart,
-  hasBegun,
-  judgeMove,
-  newVisit,
-} from '../../core/visits/states.js';
+import { judgeAdvance } from '../../core/visits/moves.js';
+import { hasBegun, isAdopted, newVisit } from '../../core/visits/states.js';
 import { editTime, isFarAhead, now, splitEdit } from '../clock.js';
 import { invalid, notPossible } from '../errors.js';
 import { answerProposal, requireAccepted } from '../family/proposals.js';
 import { chargeForVisit } from '../limits/charges.js';
 import { requireUnusedId } from '../records/clientIds.js';
-import { findRows } from '../records/read.js';
-
-/** Two offline devices can each start a visit: the earlier ends where the later began. */
-export async function keepOneLive(account) {
-  const visits = await findRows(account.db, {
-    ownerId: account.owner.id,
-    type: 'visit',
-  });
-  const live = visits
-    .filter(({ record }) => record.state === 'live')
-    .sort((a, b) => byStart(a.record, b.record));
-  for (const [index, later] of live.slice(1).entries()) {
-    const endedAt = later.record.startedAt;
-    await account.overrule(live[index], { state: 'completed', endedAt });
-  }
-}
+import { keepOneLive } from './oneLive.js';
+import { resumeIfUndone, undoStart } from './undoneStarts.js';
 
 function requireEndAfterStart({ startedAt, endedAt }) {
   if (endedAt && endedAt < startedAt) {
@@ -65,19 +47,47 @@ export async function createVisit(account, user, fields) {
   );
 }
 
-async function moveVisit(account, row, { state, wasPlanned, ...times }, at) {
-  const visit = row.record;
-  const verdict = judgeMove(visit, state, { wasPlanned });
-  if (verdict === 'refuse') {
-    throw notPossible(`A ${visit.state} visit can’t become ${state}.`);
-  }
-  if (verdict === 'done') return row;
-  if (state === 'live') requireAccepted(visit);
+const refusal = (visit, state) =>
+  notPossible(`A ${visit.state} visit can’t become ${state}.`);
 
-  const moved = { state };
-  if (state === 'live') moved.startedAt = times.startedAt ?? at;
-  if (state === 'completed') moved.endedAt = latest(at, visit.startedAt);
+/** Starts or ends a visit. A plan is ended outright when its visit is logged afterwards. */
+async function advance(account, row, changes, at) {
+  const { state, startedAt, endedAt } = changes;
+  const visit = row.record;
+  const verdict = judgeAdvance(visit, changes);
+  if (verdict === 'refuse') throw refusal(visit, state);
+  if (verdict === 'done') return;
+  requireAccepted(visit);
+
+  const moved = { state, startedAt: visit.startedAt ?? startedAt ?? at };
+  if (state === 'completed') {
+    moved.endedAt = latest(endedAt ?? at, moved.startedAt);
+  }
   await account.overrule(row, moved);
+}
+
+/** Cancels or reschedules a plan. Between devices, the later of the two wins. */
+async function setPlanState(account, row, state, at) {
+  const visit = row.record;
+  // A withdrawn proposal comes back only by being accepted.
+  const isWithdrawn = visit.state === 'cancelled' && !isAdopted(visit);
+  if (hasBegun(visit) || (isWithdrawn && state === 'planned')) {
+    throw refusal(visit, state);
+  }
+  await account.edit(row, { state }, { at });
+}
+
+async function moveVisit(account, row, changes, at) {
+  const { state, wasPlanned, undoneStartedAt } = changes;
+  if (state === 'planned' && undoneStartedAt) {
+    await undoStart(account, row, undoneStartedAt);
+  } else if (!hasBegun(changes)) {
+    await setPlanState(account, row, state, at);
+  } else {
+    const isEnding = state === 'completed' && !wasPlanned;
+    const current = isEnding ? await resumeIfUndone(account, row) : row;
+    await advance(account, current, changes, at);
+  }
   return account.find('visit', row.id);
 }
 
@@ -98,11 +108,12 @@ async function takeEnding(account, row, endedAt, at) {
 
 export async function editVisit(account, original, changes) {
   const { edit } = splitEdit(changes);
-  const { state, plannedDate, notes, startedAt, endedAt } = changes;
+  const { state, plannedDate, plannedTime, notes, startedAt, endedAt } =
+    changes;
   let row = await answerProposal(account, original, changes.proposalState);
   if (state) row = await moveVisit(account, row, changes, edit.at);
 
-  const fields = { plannedDate, notes };
+  const fields = { plannedDate, plannedTime, notes };
   // Where two devices both start one plan, the earlier start stands.
   const isLaterStart = state === 'live' && startedAt >= row.record.startedAt;
   if (startedAt && hasBegun(row.record) && !isLaterStart) {

@@ -6,12 +6,11 @@ import {
 } from '../../core/records.js';
 import { uuid } from '../../core/schemas/fields.js';
 import { ratingsEdit, reflectionsEdit } from '../../core/schemas/ranking.js';
-import { hasBegun } from '../../core/visits/states.js';
 import { requireOwner } from '../access.js';
 import { setInCategories, unknownCategory } from '../categories/references.js';
 import { editTime, splitEdit } from '../clock.js';
-import { notPossible } from '../errors.js';
-import { existing, findRows } from '../records/read.js';
+import { findRows } from '../records/read.js';
+import { requireBegun } from './undoneStarts.js';
 import { writeVisit } from './writeVisit.js';
 
 const params = z.object({ id: uuid });
@@ -25,11 +24,9 @@ const answerChanges = (visitId, { answers, base = {} }) =>
 
 export default async function reflectRoutes(app) {
   const writeParts = ({ user, params: { id } }, work) =>
-    writeVisit(app, user, id, (account, row) => {
+    writeVisit(app, user, id, async (account, row) => {
       requireOwner(user, row);
-      if (!hasBegun(existing(row).record)) {
-        throw notPossible('This visit has not taken place.');
-      }
+      await requireBegun(account, user, row, 'This visit has not taken place.');
       return work(account, id);
     });
 

@@ -67,7 +67,8 @@ export default async function visitRoutes(app) {
     '/visits/:id',
     {
       schema: {
-        summary: 'Edit, start, end or cancel a visit, or withdraw a proposal',
+        summary:
+          'Edit, start, end, cancel or reschedule a visit, undo its start, or withdraw a proposal',
         params,
         body: visitEdit,
       },

@@ -3,6 +3,7 @@ import { DRAFTS } from '@/constants/StoredKeys';
 import { textsOf } from '@/core/drafts';
 import { entriesOf } from '@/core/visits/digest';
 import { REFLECTION_QUESTIONS } from '@/core/visits/questions';
+import { hasBegun } from '@/core/visits/states';
 import { keep, useRecords, workspace } from '@/stores/records';
 import { showToast } from '@/stores/ui/messages';
 import { unsavedWords } from './composer';
@@ -22,8 +23,7 @@ const KINDS = [
     keyOf: DRAFTS.plan,
     type: 'visit',
     wordsOf: (draft) => textsOf(draft, ['notes']),
-    closedBy: ({ state }) =>
-      state !== 'planned' && 'Its plan was started or canceled.',
+    closedBy: (visit) => hasBegun(visit) && 'Its plan was started.',
   },
   {
     keyOf: DRAFTS.entry,

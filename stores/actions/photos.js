@@ -1,10 +1,14 @@
 // Shrinking a picture takes far longer than copying it. So chosen pictures are
 // first listed and copied as they are, and a closed app goes on from the copies.
 import { DRAFTS } from '@/constants/StoredKeys';
+import { takenOnVisit } from '@/core/visits/photoTimes';
+import { zoneIn } from '@/core/visits/times';
 import { countOf } from '@/core/words';
 import { newId } from '@/lib/device/newId';
 import { compressPhoto } from '@/lib/device/photos/compressPhoto';
+import { timeTagsOf } from '@/lib/device/photos/photoLibrary';
 import { discardPicture } from '@/lib/device/storage/temporaryFiles';
+import { useCatalogue } from '@/stores/catalogue';
 import { currentTime, keep, useRecords, workspace } from '@/stores/records';
 import { showToast } from '@/stores/ui/messages';
 import { addEntry } from './entries';
@@ -14,9 +18,9 @@ const batchOf = (id) => useRecords.getState().kept[DRAFTS.photos(id)];
 const isAdded = (id) => id in useRecords.getState().records.entry;
 
 /**
- * The unfinished batches, as `{id, visitId, at, total, waiting, lost, isStalled}`.
- * `waiting` lists the ids that their photos will have, and `lost` counts those
- * that the app closed too soon to copy.
+ * The unfinished batches, as `{id, visitId, at, total, waiting, takenAt, lost, isStalled}`.
+ * `waiting` lists the ids that their photos will have, `takenAt` holds their times by
+ * id, and `lost` counts those that the app closed too soon to copy.
  */
 export const selectPhotoBatches = ({ kept }) =>
   Object.keys(kept)
@@ -34,7 +38,7 @@ async function addOne(batch, id, uri, isWanted) {
   const photo = uri && (await compressPhoto(uri).catch(() => null));
   if (!isWanted()) return 'unsaved';
   if (!photo) return uri ? 'unreadable' : 'lost';
-  const fields = { id, kind: 'photo', photo };
+  const fields = { id, kind: 'photo', photo, createdAt: batch.takenAt?.[id] };
   return (await addEntry(batch.visitId, fields)) ? 'added' : 'unsaved';
 }
 
@@ -74,6 +78,12 @@ async function finish(batch, opened, uris = {}) {
   return added;
 }
 
+function timeTaken(visitId, uri) {
+  const visit = useRecords.getState().records.visit[visitId];
+  const zone = visit && zoneIn(useCatalogue.getState().byId, visit);
+  return visit && takenOnVisit(timeTagsOf(uri), visit, zone, currentTime());
+}
+
 const resumed = new WeakSet();
 
 /** Adds the pictures in order. Resolves to the ids of those that were saved. */
@@ -88,6 +98,9 @@ export async function addPhotos(visitId, uris) {
     at,
     total: uris.length,
     waiting,
+    takenAt: Object.fromEntries(
+      waiting.map((id, index) => [id, timeTaken(visitId, uris[index])])
+    ),
     lost: 0,
   };
   store(batch);

@@ -2,13 +2,22 @@
 import { changedFields } from '@/core/records';
 import { entriesOf } from '@/core/visits/digest';
 import { isOverlong, unaskedEnd } from '@/core/visits/lateEnd';
-import { findLiveVisit, findPlannedVisit } from '@/core/visits/states';
+import { canUndoStart } from '@/core/visits/moves';
+import {
+  findLiveVisit,
+  findPlanAround,
+  hasBegun,
+  isAdopted,
+} from '@/core/visits/states';
+import { dayOf, zoneIn } from '@/core/visits/times';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
+import { useAccount } from '@/stores/account/account';
 import { useCatalogue } from '@/stores/catalogue';
 import { requestAllowance } from '@/stores/premium/allowance';
+import { selectIsPremium } from '@/stores/premium/billing';
 import { currentTime, useRecords, write } from '@/stores/records';
-import { askToConfirm } from '@/stores/ui/messages';
+import { askToConfirm, showToast } from '@/stores/ui/messages';
 import { saveLeftovers } from './composer';
 import { draftsOfVisit } from './drafts';
 
@@ -17,6 +26,9 @@ const visits = () => Object.values(records().visit);
 
 const nameOf = (collegeId) =>
   useCatalogue.getState().byId[collegeId]?.name ?? 'this college';
+
+const zoneOf = (collegeId) =>
+  zoneIn(useCatalogue.getState().byId, { collegeId });
 
 /** Resolves to the new visit's id, or null. */
 async function create(fields) {
@@ -47,9 +59,17 @@ async function offerToSwitch(live, collegeId) {
   return agreed && endVisit(live);
 }
 
+// A tour that slips a day, or an arrival the evening before, is still that plan.
+const START_LEEWAY_DAYS = 1;
+
+function planAround(collegeId, instant, leeway) {
+  const day = dayOf(instant, zoneOf(collegeId));
+  return findPlanAround(visits(), collegeId, day, leeway);
+}
+
 /**
  * Resolves to the id of the live visit at this college, or null if none began.
- * It takes over the plan `planId`, or else the college's earliest.
+ * It takes over the plan `planId`, or else one for about today.
  */
 export async function startVisit(collegeId, planId) {
   const live = findLiveVisit(visits());
@@ -57,21 +77,48 @@ export async function startVisit(collegeId, planId) {
   if (!requestAllowance('visitLog')) return null;
   if (live && !(await offerToSwitch(live, collegeId))) return null;
 
-  const id = planId ?? findPlannedVisit(visits(), collegeId)?.id;
+  const id =
+    planId ?? planAround(collegeId, currentTime(), START_LEEWAY_DAYS)?.id;
   if (!id) return create({ collegeId, state: 'live' });
   return (await write(operations.startPlannedVisit, { id })) ? id : null;
 }
 
-/** Resolves to the plan's id, or null. */
-export async function planVisit(collegeId, { plannedDate, notes }) {
-  if (!requestAllowance('visitPlan')) return null;
-  return create({ collegeId, state: 'planned', plannedDate, notes });
+/** Makes an empty visit the plan that it was. */
+export async function undoStart({ id }) {
+  const isUndone =
+    requestAllowance('visitPlan', { id }) &&
+    (await write(operations.undoStart, { id }));
+  if (isUndone) showToast('The start is undone. This visit is planned again.');
+  return isUndone;
 }
 
-/** Resolves to the visit's id, or null. */
-export async function logPastVisit(collegeId, { startedAt, endedAt }) {
+/** Takes `{plannedDate, plannedTime, notes}`. Resolves to the plan's id, or null. */
+export async function planVisit(collegeId, plan) {
+  if (!requestAllowance('visitPlan')) return null;
+  return create({ ...plan, collegeId, state: 'planned' });
+}
+
+/** Edits a plan, and brings it back if it was canceled. */
+export async function savePlan(plan, fields) {
+  // A plan from release 0.1.0 has no such field.
+  const saved = { plannedTime: null, ...plan };
+  if (plan.state !== 'cancelled') return editVisit(saved, fields);
+  const { id } = plan;
+  return (
+    requestAllowance('visitPlan', { id }) &&
+    write(operations.rescheduleVisit, { id, ...changedFields(saved, fields) })
+  );
+}
+
+/** Takes over the plan `planId`, or else one for that day. Resolves to the visit's id, or null. */
+export async function logPastVisit(collegeId, { startedAt, endedAt }, planId) {
   if (!requestAllowance('visitLog')) return null;
-  return create({ collegeId, state: 'completed', startedAt, endedAt });
+  const times = { startedAt, endedAt };
+  const id = planId ?? planAround(collegeId, startedAt, 0)?.id;
+  if (!id) return create({ collegeId, state: 'completed', ...times });
+  return (await write(operations.logPlannedVisit, { id, ...times }))
+    ? id
+    : null;
 }
 
 export async function editVisit(visit, fields) {
@@ -79,10 +126,13 @@ export async function editVisit(visit, fields) {
   return !changed || write(operations.editVisit, { id: visit.id, ...changed });
 }
 
+const unlessPremium = (sentence) =>
+  selectIsPremium(useAccount.getState()) ? '' : ` ${sentence}`;
+
 export async function cancelPlan({ id, collegeId }) {
   const agreed = await askToConfirm({
     title: 'Cancel this visit?',
-    message: `Your plan for ${nameOf(collegeId)} moves to Canceled, with its notes.`,
+    message: `Your plan for ${nameOf(collegeId)} moves to Canceled, with its notes, and can be rescheduled.${unlessPremium('It still counts as your one free planned visit.')}`,
     confirmLabel: 'Cancel visit',
     cancelLabel: 'Keep the plan',
     destructive: true,
@@ -90,11 +140,23 @@ export async function cancelPlan({ id, collegeId }) {
   return agreed && write(operations.cancelVisit, { id });
 }
 
+function deletionAdvice(visit) {
+  if (canUndoStart(records(), visit))
+    return ' Its plan goes too. To keep that, undo the start instead.';
+  const isPlan = !hasBegun(visit) && isAdopted(visit);
+  return isPlan
+    ? unlessPremium(
+        'It still counts as your one free planned visit, so consider changing its date instead.'
+      )
+    : '';
+}
+
 /** Calls `beforeDeleting` once the user agrees, so that its screen can leave first. */
-export async function deleteVisit({ id, collegeId }, beforeDeleting) {
+export async function deleteVisit(visit, beforeDeleting) {
+  const { id, collegeId } = visit;
   const agreed = await askToConfirm({
     title: 'Delete this visit?',
-    message: `This visit to ${nameOf(collegeId)} goes for good, with any notes, photos and ratings in it.`,
+    message: `This visit to ${nameOf(collegeId)} goes for good, with any notes, photos and ratings in it.${deletionAdvice(visit)}`,
     confirmLabel: 'Delete visit',
     destructive: true,
   });

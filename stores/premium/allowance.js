@@ -23,10 +23,14 @@ export const selectTodaysLedger = (state) =>
  * Whether the user may go ahead, answered at once and offline too. If not, the
  * upgrade sheet opens. A profile view or comparison is counted here; visits and
  * scans are counted when their record is written, so asking first costs nothing.
+ * Give the `id` of a record that may have been counted already.
  */
-export function requestAllowance(limit, { collegeId } = {}) {
+export function requestAllowance(limit, { collegeId, id } = {}) {
   const ledger = selectTodaysLedger(useRecords.getState());
-  const use = { limit, id: limit === 'profileView' ? collegeId : newId() };
+  const use = {
+    limit,
+    id: limit === 'profileView' ? collegeId : (id ?? newId()),
+  };
   const verdict = judgeUse(ledger, use, selectIsPremium(useAccount.getState()));
 
   if (verdict === 'refuse') offerUpgrade(limit);

@@ -151,14 +151,24 @@ test('the suggested end is never before the start or in the future', () => {
 test('a plan needs a day to come, but may keep the one it has', () => {
   const form = planForm('2027-03-01', '2027-02-20');
   const dateProblem = (plannedDate) =>
-    problems(form, { plannedDate, notes: '' }).plannedDate;
+    problems(form, { plannedDate, plannedTime: '', notes: '' }).plannedDate;
   assert.equal(dateProblem(''), 'Choose a date.');
   assert.equal(dateProblem('0027-03-05'), 'Check the year.');
   assert.equal(dateProblem('2027-02-28'), 'Choose today or a later date.');
-  assert.deepEqual(form.parse({ plannedDate: '2027-02-20', notes: '  ' }), {
-    plannedDate: '2027-02-20',
-    notes: null,
-  });
+  assert.deepEqual(
+    form.parse({ plannedDate: '2027-02-20', plannedTime: ' ', notes: '  ' }),
+    {
+      plannedDate: '2027-02-20',
+      plannedTime: null,
+      notes: null,
+    }
+  );
+  const unread = {
+    plannedDate: '2027-03-05',
+    plannedTime: 'noonish',
+    notes: '',
+  };
+  assert.match(problems(form, unread).plannedTime, /isn’t a time/);
 });
 
 test('a past visit is in local time, and ends no later than now', () => {

@@ -1,4 +1,5 @@
 // What people do in the simulation. Each move writes through a phone, and notes it in the ledger.
+import { canUndoStart } from '../../../core/visits/moves.js';
 import { deleteEntry } from '../../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../../lib/sync/operations/list.js';
 import { rateVisit, setWeights } from '../../../lib/sync/operations/ranking.js';
@@ -6,8 +7,12 @@ import {
   cancelVisit,
   deleteVisit,
   endVisit,
+  logPlannedVisit,
+  rescheduleVisit,
   startPlannedVisit,
+  undoStart,
 } from '../../../lib/sync/operations/visits.js';
+import { minutesAgo } from '../visits.js';
 import { writeNote, writePhoto, writeVisit } from '../writes.js';
 import {
   deleteWords,
@@ -20,6 +25,7 @@ import {
 export const newLedger = () => ({
   visits: new Set(),
   ended: new Set(),
+  undone: new Set(),
   // Entry id to `{visitId, phone}`.
   entries: new Map(),
   deleted: new Set(),
@@ -59,9 +65,21 @@ const BEGUN = ['live', 'completed'];
 
 async function beginVisit({ phone, ledger, pick }) {
   ledger.visits.add(
-    await writeVisit(phone, { state: pick(['live', 'live', 'planned']) })
+    await writeVisit(phone, {
+      state: pick(['live', 'planned']),
+      plannedDate: '2027-03-14',
+    })
   );
 }
+
+const undoEmptyStart = onOne(
+  'visit',
+  (visit, { phone }) => canUndoStart(phone.records(), visit),
+  async ({ phone, ledger }, { id }) => {
+    await phone.write(undoStart, { id });
+    ledger.undone.add(id);
+  }
+);
 
 export const STUDENT_MOVES = [
   beginVisit,
@@ -75,6 +93,16 @@ export const STUDENT_MOVES = [
     phone.write(startPlannedVisit, { id })
   ),
   onVisit(['planned'], ({ phone }, { id }) => phone.write(cancelVisit, { id })),
+  onVisit(['cancelled'], ({ phone }, { id }) =>
+    phone.write(rescheduleVisit, { id, plannedTime: '14:30' })
+  ),
+  undoEmptyStart,
+  onVisit(['planned'], async ({ phone, ledger, chance }, { id }) => {
+    if (chance(0.5)) return;
+    const times = { startedAt: minutesAgo(180), endedAt: minutesAgo(60) };
+    await phone.write(logPlannedVisit, { id, ...times });
+    ledger.ended.add(id);
+  }),
   onVisit(['live'], async ({ phone, ledger }, { id }) => {
     await phone.write(endVisit, { id });
     ledger.ended.add(id);

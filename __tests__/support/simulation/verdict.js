@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { hasParts } from '../../../core/visits/moves.js';
+import { hasBegun } from '../../../core/visits/states.js';
 import { readRecords } from '../../../server/records/read.js';
 import { wordsIn } from './typing.js';
 
 /**
- * A student's item may fail only if its subject is gone, it cancels a visit that
- * began, or it is about a photo to hand back that only the other phone had.
+ * A student's item may fail only if its subject is gone, it makes a plan of a
+ * visit that is in use, or it is about a photo to hand back that only the other phone had.
  */
 function checkFailures(phones, { deleted }) {
   for (const phone of phones) {
@@ -22,7 +24,8 @@ function checkFailures(phones, { deleted }) {
       const isExpected =
         deleted.has(subject) ||
         deleted.has(parent) ||
-        request.body?.state === 'cancelled' ||
+        (request.method === 'PATCH' &&
+          ['cancelled', 'planned'].includes(request.body.state)) ||
         lacksPhoto(subject);
       assert.ok(
         isExpected,
@@ -63,13 +66,25 @@ const hasFailedOn = (phone, id) =>
   phone.outbox().failed.some(({ subject }) => subject === id);
 
 function checkNothingLost(stored, phones, ledger) {
-  const { visits, ended, entries, deleted } = ledger;
+  const { visits, ended, undone, entries, deleted } = ledger;
   // A deletion is refused, and says so, if it would take words that it had not seen.
   const isRefused = (id) => phones.some((phone) => hasFailedOn(phone, id));
   for (const id of Object.keys(stored.visit)) {
     assert.ok(visits.has(id), 'no visit is doubled');
     assert.ok(!deleted.has(id) || isRefused(id), 'no visit comes back');
-    if (ended.has(id)) assert.equal(stored.visit[id].state, 'completed');
+    const visit = stored.visit[id];
+    if (ended.has(id) && !undone.has(id))
+      assert.equal(visit.state, 'completed');
+    assert.equal(
+      Boolean(visit.startedAt),
+      hasBegun(visit),
+      'a start has a time'
+    );
+    assert.equal(Boolean(visit.endedAt), visit.state === 'completed');
+    assert.ok(
+      hasBegun(visit) || !hasParts(stored, visit),
+      'no plan hides a note'
+    );
   }
   for (const id of visits) {
     assert.ok(stored.visit[id] || deleted.has(id), 'no visit is lost');

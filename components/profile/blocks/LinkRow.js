@@ -1,17 +1,10 @@
-import { Linking } from 'react-native';
 import { openProfile } from '@/components/shared/college/openProfile';
-import Icon from '@/components/ui/content/Icon';
+import OutsideLink from '@/components/shared/college/OutsideLink';
 import Row from '@/components/ui/controls/Row';
 import { useCollege } from '@/hooks/colleges/useCollege';
-import { showToast } from '@/stores/ui/messages';
-
-const leaveFor = (url) =>
-  Linking.openURL(url).catch(() =>
-    showToast('No app on this device can open that.')
-  );
 
 /** Leads to a `url` outside the app, or to another college. */
-export default function LinkRow({ label, url, collegeId, ...props }) {
+export default function LinkRow({ label, collegeId, ...props }) {
   const college = useCollege(collegeId);
   if (collegeId)
     return (
@@ -22,13 +15,5 @@ export default function LinkRow({ label, url, collegeId, ...props }) {
         {...props}
       />
     );
-  return (
-    <Row
-      role="link"
-      title={label}
-      trailing={<Icon name="open-in-new" size={18} />}
-      onPress={() => leaveFor(url)}
-      {...props}
-    />
-  );
+  return <OutsideLink label={label} {...props} />;
 }

@@ -7,19 +7,27 @@ import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
+import { calendarDate, clockTime } from '@/core/schemas/fields';
 import { planForm } from '@/core/schemas/visitForms';
-import { dayOf, dayText, MINUTE_MS } from '@/core/visits/times';
+import { clockFaceText, dayOf, dayText, MINUTE_MS } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useHasOpened } from '@/hooks/screen/useHasOpened';
 import { useNow } from '@/hooks/screen/useNow';
 import { planVisit } from '@/stores/actions/visits';
+import CampusClockNote from './CampusClockNote';
+
+/** A draft can hold text that was never read as a day or a time. */
+const unlessUnread = (schema, describe) => (value) =>
+  schema.safeParse(value).success ? describe(value) : value;
 
 function PlanForm({
   visible,
   collegeId,
   plan,
+  suggestedDay = '',
   draftKey = DRAFTS.plan(plan?.id ?? collegeId),
   title = 'Plan a visit',
   saveLabel = 'Save plan',
@@ -28,7 +36,9 @@ function PlanForm({
 }) {
   const name = useCollegeName(collegeId);
   const canEdit = useCanEdit();
-  const today = dayOf(useNow(MINUTE_MS));
+  const zone = useCampusZone(collegeId);
+  const now = useNow(MINUTE_MS);
+  const today = dayOf(now, zone);
 
   async function save(values) {
     const isSaved = await onSave(values);
@@ -38,10 +48,14 @@ function PlanForm({
 
   const form = useDraftForm(
     draftKey,
-    planForm(today, plan?.plannedDate),
-    { plannedDate: plan?.plannedDate ?? '', notes: plan?.notes ?? '' },
+    planForm(today, plan?.state === 'planned' ? plan.plannedDate : null),
+    {
+      plannedDate: plan?.plannedDate ?? suggestedDay,
+      plannedTime: plan?.plannedTime ?? '',
+      notes: plan?.notes ?? '',
+    },
     save,
-    ['plannedDate']
+    ['plannedDate', 'plannedTime']
   );
 
   return (
@@ -56,13 +70,24 @@ function PlanForm({
       <SetAside
         versions={form.setAside}
         name="plannedDate"
-        describe={dayText}
+        describe={unlessUnread(calendarDate, dayText)}
       />
+      <DateField
+        label="Time (optional)"
+        mode="time"
+        {...form.field('plannedTime')}
+      />
+      <SetAside
+        versions={form.setAside}
+        name="plannedTime"
+        describe={unlessUnread(clockTime, clockFaceText)}
+      />
+      <CampusClockNote zone={zone} day={form.values.plannedDate} now={now} />
       <DraftField
         form={form}
         name="notes"
         label="Notes"
-        placeholder="Tour time, where to park, who to meet"
+        placeholder="Where to park, who to meet, a link"
         multiline
       />
       {!plan && canEdit && <UsesLeft limit="visitPlan" />}
@@ -76,9 +101,9 @@ function PlanForm({
 }
 
 /**
- * Asks for a date and notes, and plans a visit. To edit a `plan` or propose
- * one instead, give `onSave({plannedDate, notes})`, which resolves to whether
- * it saved.
+ * Asks for a date, a time and notes, and plans a visit. To edit a `plan` or
+ * propose one instead, give `onSave({plannedDate, plannedTime, notes})`, which
+ * resolves to whether it saved.
  */
 export default function PlanVisitSheet(props) {
   return useHasOpened(props.visible) ? <PlanForm {...props} /> : null;

@@ -4,43 +4,76 @@ import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import Tappable from '@/components/ui/controls/Tappable';
 import Card from '@/components/ui/layout/Card';
-import { SPACE } from '@/constants/Layout';
+import { RADIUS, SPACE } from '@/constants/Layout';
 import { isPlanned } from '@/core/visits/states';
-import { dayOf, MINUTE_MS, planDayText } from '@/core/visits/times';
+import {
+  dayOf,
+  MINUTE_MS,
+  planDayText,
+  planTimeText,
+} from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
+import { useCollege } from '@/hooks/colleges/useCollege';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useNow } from '@/hooks/screen/useNow';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { openLiveVisit, openVisit } from './openVisit';
 
-/** A plan, standing or canceled. On its day the student can start it from here. */
-export default function PlannedVisitCard({ visit, showsCollege = true }) {
+function Fact({ icon, tone, children }) {
+  return (
+    <View style={styles.fact}>
+      {!useHasLargeText() && <Icon name={icon} size={16} tone={tone} />}
+      <Text variant="bodyMedium" tone={tone} style={styles.factText}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * A plan, standing or canceled. `isUnderItsDay` leaves the date to a heading.
+ * On its day the student can start it from here.
+ */
+export default function PlannedVisitCard({
+  visit,
+  showsCollege = true,
+  isUnderItsDay = false,
+}) {
   const name = useCollegeName(visit.collegeId);
+  const college = useCollege(visit.collegeId);
+  const zone = useCampusZone(visit.collegeId);
   const now = useNow(MINUTE_MS);
   const canEdit = useCanEdit();
-  const hasLargeText = useHasLargeText();
-  const isToday = isPlanned(visit) && visit.plannedDate === dayOf(now);
-  const when = planDayText(visit, now);
+  const isToday = isPlanned(visit) && visit.plannedDate === dayOf(now, zone);
+  const when = isUnderItsDay
+    ? (planTimeText(visit, zone) ?? 'No time set')
+    : planDayText(visit, now, zone);
 
   return (
-    <Card style={styles.card}>
+    <Card testID="plan" style={styles.card}>
       <Tappable onPress={() => openVisit(visit.id)} style={styles.plan}>
-        {!hasLargeText && (
-          <Icon
-            name={isPlanned(visit) ? 'event' : 'event-busy'}
-            size={24}
-            tone={isPlanned(visit) ? 'primary' : 'muted'}
-          />
-        )}
         <View style={styles.words}>
-          <Text variant="titleSmall">{showsCollege ? name : when}</Text>
           {showsCollege && (
-            <Text variant="bodyMedium" tone={isToday ? 'primary' : 'muted'}>
-              {when}
-            </Text>
+            <View style={styles.facts}>
+              <Fact
+                icon={isPlanned(visit) ? 'schedule' : 'event-busy'}
+                tone={
+                  isPlanned(visit) && visit.plannedTime ? 'primary' : 'muted'
+                }
+              >
+                {when}
+              </Fact>
+              {isUnderItsDay && college && (
+                <Fact icon="place" tone="muted">
+                  {`${college.city}, ${college.state}`}
+                </Fact>
+              )}
+            </View>
           )}
+          <Text variant="titleSmall">{showsCollege ? name : when}</Text>
           {visit.notes ? (
-            <Text variant="bodyMedium" numberOfLines={2}>
+            <Text variant="bodyMedium" tone="muted" numberOfLines={2}>
               {visit.notes}
             </Text>
           ) : null}
@@ -62,13 +95,21 @@ export default function PlannedVisitCard({ visit, showsCollege = true }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
+  card: { gap: 0, padding: 0, borderRadius: RADIUS.dense },
   plan: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.wide,
-    padding: SPACE.gutter,
+    gap: SPACE.gap,
+    padding: SPACE.wide,
   },
   words: { flex: 1, gap: 2 },
-  start: { margin: SPACE.gutter, marginTop: 0 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.wide },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+  },
+  factText: { flexShrink: 1 },
+  start: { margin: SPACE.wide, marginTop: 0 },
 });

@@ -15,14 +15,19 @@ function settingInWords(college) {
   return `The campus is in ${place}, ${article} ${locale.toLowerCase()}.`;
 }
 
-function addressLink({ name, city, state, campus: { address, zip } }) {
+export function addressOf({ city, state, campus: { address, zip } }) {
   const town = [city, [state, zip].filter(Boolean).join(' ')];
-  const label = [address, ...town].filter(Boolean).join(', ');
+  return [address, ...town].filter(Boolean).join(', ');
+}
+
+function addressLink(college) {
+  const place = `${college.name}, ${addressOf(college)}`;
   return {
-    label,
+    label: addressOf(college),
     detail: 'Open in maps',
     icon: 'place',
-    url: `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(`${name}, ${label}`)}`,
+    place,
+    url: `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(place)}`,
   };
 }
 
@@ -32,6 +37,18 @@ const phoneLink = ({ campus: { phone } }) => ({
   icon: 'call',
   url: phone && `tel:+1${phone}`,
 });
+
+/** What a visitor needs on arriving. The federal files give no admissions office's own number. */
+export function arrivalLinks(college) {
+  const { url } = college.admissions;
+  return [
+    addressLink(college),
+    url
+      ? webLink('Admissions office', url)
+      : webLink('Website', college.website),
+    { ...phoneLink(college), detail: 'Main number: ask for admissions' },
+  ].filter((link) => link.url);
+}
 
 export function campus({ college, read }) {
   const religion = read('campus.religion');

@@ -1,4 +1,10 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { readTimeTags } from './timeTags';
+
+const tagsByUri = new Map();
+
+/** The EXIF tags that say when a picture from the library was taken. A camera's has none. */
+export const timeTagsOf = (uri) => tagsByUri.get(uri);
 
 /**
  * Opens the system's picker, which needs no permission. Resolves to the uris
@@ -9,6 +15,10 @@ export async function pickPhotos({ multiple = false } = {}) {
     mediaTypes: ['images'],
     allowsMultipleSelection: multiple,
     orderedSelection: true,
+    exif: true,
   });
+  for (const asset of assets ?? []) {
+    tagsByUri.set(asset.uri, await readTimeTags(asset));
+  }
   return assets?.map(({ uri }) => uri) ?? [];
 }

@@ -6,7 +6,7 @@ import {
 import { newVisit } from '@/core/visits/states';
 import { visitPatch } from './visits';
 
-/** Takes `{id, studentId, collegeId, plannedDate, notes}`. */
+/** Takes `{id, studentId, collegeId, plannedDate, plannedTime, notes}`. */
 export function proposeVisit(fields, { user, at }) {
   const { id, studentId, collegeId, notes } = fields;
   const body = { ...fields, state: 'planned', updatedAt: at };

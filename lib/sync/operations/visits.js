@@ -1,4 +1,5 @@
 import { VISIT_PART_TYPES } from '@/core/records';
+import { afterUndoing } from '@/core/visits/moves';
 import { newVisit } from '@/core/visits/states';
 import { deletion, recordEdit } from './texts';
 
@@ -8,11 +9,11 @@ const LABEL_BY_STATE = {
   completed: 'Past visit',
 };
 
-/** Takes `{id, collegeId, state, plannedDate?, notes?, startedAt?, endedAt?}`. */
+/** Takes `{id, collegeId, state, plannedDate?, plannedTime?, notes?, startedAt?, endedAt?}`. */
 export function createVisit(fields, { user, at }) {
   const visit = newVisit(fields, { studentId: user.id, at });
-  const { id, collegeId, state, plannedDate, notes, startedAt, endedAt } =
-    visit;
+  const { id, collegeId, state, notes } = visit;
+  const { plannedDate, plannedTime, startedAt, endedAt } = visit;
   return {
     label: LABEL_BY_STATE[state],
     text: notes,
@@ -27,6 +28,7 @@ export function createVisit(fields, { user, at }) {
         collegeId,
         state,
         plannedDate,
+        plannedTime,
         notes,
         startedAt,
         endedAt,
@@ -66,6 +68,25 @@ export const startPlannedVisit = ({ id, startedAt }, context) =>
     { wasPlanned: true }
   );
 
+/** Makes a plan the visit that took place between these times. */
+export const logPlannedVisit = ({ id, startedAt, endedAt }, context) =>
+  visitPatch(
+    'Past visit',
+    id,
+    { state: 'completed', startedAt, endedAt },
+    context,
+    { wasPlanned: true }
+  );
+
+export function undoStart({ id }, context) {
+  const visit = context.records.visit[id];
+  const extra = { undoneStartedAt: visit.startedAt };
+  return {
+    ...visitPatch('Undone start', id, { state: 'planned' }, context, extra),
+    changes: [{ type: 'visit', id, fields: afterUndoing(visit) }],
+  };
+}
+
 export function endVisit({ id, endedAt }, context) {
   const { startedAt } = context.records.visit[id];
   const end = endedAt ?? context.at;
@@ -78,6 +99,10 @@ export function endVisit({ id, endedAt }, context) {
 
 export const cancelVisit = ({ id }, context) =>
   visitPatch('Cancelled visit', id, { state: 'cancelled' }, context);
+
+/** Brings a canceled plan back, with whichever of its fields changed. */
+export const rescheduleVisit = ({ id, ...fields }, context) =>
+  visitPatch('Rescheduled visit', id, { ...fields, state: 'planned' }, context);
 
 export function deleteVisit({ id }, context) {
   const { records } = context;
