@@ -279,9 +279,10 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
   await writeNote(page, 'I remember the rain', 'Con');
   await expect(feedEntries(page)).toHaveCount(2);
   await expectSynced(page);
+  // Ten in the morning in Ohio, wherever the device is.
   expect(await onServer(student, visitInView(page))).toMatchObject({
-    startedAt: '2024-10-05T10:00:00.000Z',
-    endedAt: '2024-10-05T12:00:00.000Z',
+    startedAt: '2024-10-05T14:00:00.000Z',
+    endedAt: '2024-10-05T16:00:00.000Z',
     entries: [{ kind: 'photo' }, { tag: 'con' }],
   });
 
@@ -299,8 +300,8 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
   ).toBeVisible();
   await expectSynced(page);
   expect(await onServer(student, visitInView(page))).toMatchObject({
-    startedAt: '2024-10-04T10:00:00.000Z',
-    endedAt: '2024-10-04T13:30:00.000Z',
+    startedAt: '2024-10-04T14:00:00.000Z',
+    endedAt: '2024-10-04T17:30:00.000Z',
   });
 
   await button(page, 'Back').click();
