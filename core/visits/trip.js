@@ -24,6 +24,7 @@ export const NEAR_ROUTE_MILES = 25;
 
 // Plans further apart than this are on different trips.
 const LONGEST_BREAK_DAYS = 2;
+const AT_A_STOP_MILES = 5;
 const DRIVE_STEP_MS = 5 * MINUTE_MS;
 
 const milesBetween = (from, to) => metersBetween(from, to) / METERS_PER_MILE;
@@ -92,7 +93,9 @@ function nearestPart(college, stops) {
     if (!leg) return atStop;
     const point = nearestOnLine(college, leg.from, to);
     const miles = milesBetween(college, point);
-    const isBetween = point !== leg.from && point !== to;
+    const isBetween = [leg.from, to].every(
+      (end) => milesBetween(point, end) > AT_A_STOP_MILES
+    );
     return isBetween ? [atStop, { miles, day, to, from: leg.from }] : atStop;
   });
   return parts.sort((a, b) => a.miles - b.miles)[0];
