@@ -14,7 +14,7 @@ const EXPECTED = {
   'Smith College': ['Wellesley', 'Mount Holyoke'],
   'Rose-Hulman Institute of Technology': ['Worcester Polytechnic', 'Kettering'],
   'Rhode Island School of Design': [
-    'Pratt',
+    'The Cooper Union',
     'California Institute of the Arts',
   ],
   'The Juilliard School': ['Manhattan School of Music'],

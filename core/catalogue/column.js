@@ -5,13 +5,14 @@
  * [values]          as they are
  * {gaps, rest}      a character for each value: `.` null, `-` absent, `+` in `rest`
  * {lengths, items}  lists, end to end
- * {keys}            objects, as a column for each key
+ * {count, keys}     objects, as a column for each key
  * {kinds, picks}    each distinct value once, and which of them each value is
  * {joined}          texts, with no quotes to escape when the JSON is itself quoted
  */
 const SEPARATOR = '^';
 
 const isText = (value) => typeof value === 'string';
+const isPresent = (value) => value !== null && value !== undefined;
 const isObject = (value) => value?.constructor === Object;
 const gapMark = (value) =>
   value === null ? '.' : value === undefined ? '-' : '+';
@@ -32,20 +33,23 @@ function packScalars(values) {
 }
 
 export function packColumn(values) {
-  const rest = values.filter((value) => gapMark(value) === '+');
-  if (rest.length < values.length)
-    return { gaps: values.map(gapMark).join(''), rest: packColumn(rest) };
+  if (!values.every(isPresent)) {
+    const rest = packColumn(values.filter(isPresent));
+    return { gaps: values.map(gapMark).join(''), rest };
+  }
   if (values.length === 0) return values;
   if (values.every(Array.isArray)) {
     return {
       lengths: values.map(({ length }) => length),
-      items: packColumn(values.flat()),
+      items: packColumn([].concat(...values)),
     };
   }
   if (!values.every(isObject)) return packScalars(values);
   const names = new Set();
-  for (const value of values) for (const name in value) names.add(name);
+  for (const value of values)
+    for (const name in value) if (value[name] !== undefined) names.add(name);
   return {
+    count: values.length,
     keys: Object.fromEntries(
       [...names].map((name) => [
         name,
@@ -78,8 +82,9 @@ function readLists({ lengths, items }, from, to) {
   return wanted.map((length) => all.slice(next, (next += length)));
 }
 
-function readObjects({ keys }, from, to) {
-  const objects = Array.from({ length: to - from }, () => ({}));
+function readObjects({ count, keys }, from, to) {
+  const length = Math.min(to, count) - from;
+  const objects = Array.from({ length }, () => ({}));
   for (const name in keys) {
     readColumn(keys[name], from, to).forEach((value, at) => {
       if (value !== undefined) objects[at][name] = value;

@@ -31,7 +31,10 @@ function detailsOf(college) {
     DETAIL_FIELDS.map((field) => [field, college[field]])
   );
   // The titles are in `meta`, once each.
-  const majors = college.academics?.majors?.map(({ title, ...rest }) => rest);
+  const majors = college.academics?.majors?.map((major) => ({
+    ...major,
+    title: undefined,
+  }));
   return { ...details, academics: { ...details.academics, majors } };
 }
 

@@ -1,10 +1,11 @@
-import { affiliationsOf } from '../../core/catalogue/blank.js';
+import { affiliationsOf, BLANK_COLLEGE } from '../../core/catalogue/blank.js';
 import { packMajorCodes } from '../../core/majors/offered.js';
 import { packTeamCodes } from '../../core/sports.js';
 import { readCollege } from './figures/college.js';
 import { surveyFields, titlesInUse } from './figures/majors.js';
 import { findSharedAidIds } from './figures/place.js';
 import { similarMedians } from './medians.js';
+import { compact } from './memory.js';
 import { addPeers } from './peers/peers.js';
 import { describeSources } from './provenance.js';
 import { identifyFieldRelease, identifyRelease } from './releases.js';
@@ -27,10 +28,12 @@ export function tallyOpen(colleges) {
   return { count: open.length, medians: similarMedians(open) };
 }
 
+const ROOMY_COLLEGE = compact(BLANK_COLLEGE);
+
 /** With the summary fields by which filters answer for its details. */
 function withFilterFields(college, rows) {
   const { academics, athletics } = college;
-  return Object.assign(college, affiliationsOf(college), {
+  return Object.assign({ ...ROOMY_COLLEGE }, college, affiliationsOf(college), {
     majorCodes: rows.majors ? packMajorCodes(college, academics.majors) : null,
     teamCodes: rows.teams ? packTeamCodes(athletics.teams) : null,
   });
@@ -52,12 +55,9 @@ export function assembleCatalogue(tables) {
     sharedFields,
     cipTitles,
   };
-  const colleges = withTimeZones(
-    joined.map((rows) =>
-      withFilterFields(readCollege({ ...rows, ...context }), rows)
-    )
+  const colleges = joined.map((rows) =>
+    withFilterFields(readCollege({ ...rows, ...context }), rows)
   );
-  addPeers(colleges);
   return {
     meta: {
       sample: false,
@@ -70,4 +70,10 @@ export function assembleCatalogue(tables) {
     colleges,
     release: context.release,
   };
+}
+
+/** Adds what needs no table, so that the tables' memory can be free by then. */
+export function finishCatalogue(catalogue) {
+  addPeers(withTimeZones(catalogue.colleges));
+  return catalogue;
 }

@@ -1,5 +1,5 @@
 import { isFourYear } from '../../core/catalogue/college.js';
-import { assembleCatalogue } from './assemble.js';
+import { assembleCatalogue, finishCatalogue } from './assemble.js';
 import { checkCompleteness } from './completeness.js';
 import { isListedAsActive } from './figures/college.js';
 import { readTables } from './files/read.js';
@@ -53,12 +53,7 @@ function describeRelease({ isKnown, label }, file) {
       ];
 }
 
-/**
- * Reads the federal files in a folder, or the one file named, into `{meta, colleges,
- * notes, scorecardFile, missing, listedAsActive}`. `missing` is the kinds of file
- * that weren't there. Throws a CatalogueError for a bad file.
- */
-export async function buildCatalogue(location) {
+async function readCatalogue(location) {
   const { tables, notes } = await readTables(location);
   checkCompleteness(tables);
   const { meta, colleges, release } = assembleCatalogue(tables);
@@ -82,3 +77,11 @@ export async function buildCatalogue(location) {
     ),
   };
 }
+
+/**
+ * Reads the federal files in a folder, or the one file named, into `{meta, colleges,
+ * notes, scorecardFile, missing, listedAsActive}`. `missing` is the kinds of file
+ * that weren't there. Throws a CatalogueError for a bad file.
+ */
+export const buildCatalogue = (location) =>
+  readCatalogue(location).then(finishCatalogue);

@@ -31,8 +31,9 @@ export async function packEdition({ meta, colleges }) {
   const { shards, ...summarized } = packCopy(colleges);
 
   const hash = createHash('sha256');
-  for (const part of [meta, ...Object.values(summarized), ...shards])
+  for (const part of [meta, ...Object.values(summarized)])
     hash.update(JSON.stringify(part));
+  for (const shard of shards) hash.update(shard);
   const version = hash.digest('hex').slice(0, 20);
 
   const [summaries, details] = await Promise.all([
@@ -42,12 +43,18 @@ export async function packEdition({ meta, colleges }) {
   return { version, summaries, details };
 }
 
+// A gzip file ends with its unpacked size. One buffer of it spares a second copy.
+const inOnePiece = (gzip) => ({
+  chunkSize: Buffer.from(gzip.subarray(-4)).readUInt32LE() + 64,
+});
+
 /** The edition, with what is needed to search it and to read its colleges. */
 export async function openEdition({ version, summaries, details }) {
   const { format, meta, columns, wordIndex } = JSON.parse(
     await decompress(summaries)
   );
-  const readShards = () => JSON.parse(gunzipSync(details)).shards;
+  const readShards = () =>
+    JSON.parse(gunzipSync(details, inOnePiece(details))).shards;
   const eachCollege = () => unpackCopy({ columns, meta }, readShards());
   const allColleges = () => [...eachCollege()];
   if (format !== COPY_FORMAT) {

@@ -7,6 +7,7 @@ import { formatNumber } from '../../core/format.js';
 import { CatalogueError } from './CatalogueError.js';
 import { downloadMissing, PINNED_FILES, setAside } from './downloads.js';
 import { findFiles } from './files/find.js';
+import { collectingOften } from './memory.js';
 import { readOrigin, storeCatalogue } from './store.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -100,10 +101,8 @@ export async function importCatalogue(
     const fingerprint = await fingerprintOf(folder);
     if (fingerprint === options.unlessFingerprint) return;
     try {
-      return await importFolder(
-        db,
-        { configured, folder, fingerprint },
-        options
+      return await collectingOften(() =>
+        importFolder(db, { configured, folder, fingerprint }, options)
       );
     } catch (error) {
       if (!isDownloaded) throw error;

@@ -4,6 +4,7 @@ import {
   similarityKey,
 } from '../../core/catalogue/college.js';
 import { restsOnFew } from '../../core/profile/fewPeople.js';
+import { compact } from './memory.js';
 
 // A median of fewer says nothing about what is usual.
 const FEWEST_REPORTING = 5;
@@ -44,7 +45,7 @@ const COMPARED_FIGURES = [
 ];
 
 function median(values) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = values.sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   const value = (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
   return values.every(Number.isInteger) && value > 1
@@ -72,7 +73,10 @@ export function mediansOf(members) {
     path,
     medianOf(members.map((values) => values[at])),
   ]).filter(([, found]) => found);
-  return { count: members.length, figures: Object.fromEntries(figures) };
+  return compact({
+    count: members.length,
+    figures: Object.fromEntries(figures),
+  });
 }
 
 /** The medians of each group of similar colleges. */

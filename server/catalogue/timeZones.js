@@ -19,11 +19,11 @@ function zoneOfNeighbor({ state, campus }, placed) {
 /** Sets each college's `timeZone`, and gives the colleges back. */
 export function withTimeZones(colleges) {
   const { find, setCache } = require('geo-tz');
+  // Its own cache would keep every boundary that it reads, some 40 MB.
+  setCache({ store: { get() {}, set() {} } });
   const placed = colleges.filter(hasCoordinates);
   for (const college of placed)
     [college.timeZone] = find(college.lat, college.lon);
-  // Lets go of the boundaries that it has read.
-  setCache({});
   for (const college of colleges.filter((one) => !hasCoordinates(one)))
     college.timeZone = zoneOfNeighbor(college, placed);
   return colleges;

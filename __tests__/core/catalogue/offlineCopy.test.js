@@ -5,6 +5,7 @@ import {
   BLANK_COLLEGE,
   inCurrentShape,
 } from '../../../core/catalogue/blank.js';
+import { packColumn, readColumn } from '../../../core/catalogue/column.js';
 import {
   packDetails,
   shardOf,
@@ -60,4 +61,30 @@ test('ids spread evenly over the shards', () => {
     counts.set(shard, (counts.get(shard) ?? 0) + 1);
   }
   assert.ok(Math.max(...counts.values()) < 100);
+});
+
+test('any run of any values comes back from its packed column', () => {
+  const { value } = fc.letrec((tie) => ({
+    value: fc.oneof(
+      { maxDepth: 3 },
+      fc.constantFrom(null, true, false, 0, -1.5, '', 'a', 'a^b', '“é”'),
+      fc.array(tie('value'), { maxLength: 4 }),
+      fc.record({ a: tie('value'), gaps: tie('value') }, { requiredKeys: [] })
+    ),
+  }));
+  const asJson = (given) => JSON.parse(JSON.stringify(given));
+  // Drawn from a few, so that they often share a shape.
+  const values = fc
+    .array(value, { minLength: 1, maxLength: 3 })
+    .chain((few) => fc.array(fc.constantFrom(...few)))
+    .map(asJson);
+  fc.assert(
+    fc.property(values, fc.nat(12), fc.nat(12), (given, from, length) =>
+      assert.deepEqual(
+        readColumn(asJson(packColumn(given)), from, from + length),
+        given.slice(from, from + length)
+      )
+    ),
+    { seed: 1, numRuns: 1000 }
+  );
 });

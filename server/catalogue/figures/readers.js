@@ -1,11 +1,11 @@
 // Ways to combine readers: functions from one college's rows to a value.
+import { compact } from '../memory.js';
 
 /** A reader for a whole object, from an object of readers. */
 export function group(readers) {
   const entries = Object.entries(readers);
-  // V8 lays out a copy of a parsed object far more tightly than one built key by key.
-  const blank = JSON.parse(
-    JSON.stringify(readers, (key, value) => (key ? null : value))
+  const blank = compact(
+    Object.fromEntries(entries.map(([key]) => [key, null]))
   );
   return (rows) => {
     const values = { ...blank };

@@ -4,9 +4,8 @@ import { DecodeStream } from 'encoding-sniffer';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 
-// A workbook is read whole. EADA's institution file is under 2 MB, and the
-// per-sport file that comes with it, which we don't use, is five times that.
-const LARGEST_WORKBOOK_BYTES = 5e6;
+// A workbook is read whole. EADA's largest, by sport, is under 10 MB.
+const LARGEST_WORKBOOK_BYTES = 15e6;
 
 const isWorkbook = ({ name }) => /\.xlsx$/i.test(name);
 

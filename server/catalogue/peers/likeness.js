@@ -4,7 +4,6 @@
  * since outcomes are what peers are then compared on.
  */
 import { isFourYear } from '../../../core/catalogue/college.js';
-import { FIELDS_OF_STUDY } from '../../../core/catalogue/fieldsOfStudy.js';
 import { restsOnFew } from '../../../core/profile/fewPeople.js';
 
 const STEPS = {
@@ -17,20 +16,27 @@ const STEPS = {
   graduateShare: 0.18,
   // The Hellinger distance between the shares of degrees by field.
   majors: 0.13,
+  // At an art school or an engineering institute, the field matters most.
+  specialty: 0.07,
+  // Part-time students tell a college for working adults from one to live at.
+  partTime: 0.12,
 };
 
 // Above this, a rate says more about how applications are counted than who gets in.
 const ADMITS_NEARLY_ALL = 0.85;
 // In steps. A college that doesn't report what this one does is seldom its peer.
 const UNREPORTED_GAP = 3;
-const UNREPORTED_SCORE_GAP = 1.5;
+const UNREPORTED_SCORE_GAP = 2;
+const CIP_FAMILIES = 100;
+const SPECIALTY_SHARE = 0.5;
+const TERRITORIES = ['PR', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH', 'PW'];
 // Past this a gap counts less than its square, so that one trait can't decide alone.
 const WIDE_GAP = 2.5;
 // Added to tuition, so that $5,000 and $8,000 are not as far apart as $50,000 and $80,000.
 const LIVING_COSTS = 12_000;
 
 /** What it costs to differ in each of these. */
-const COSTS = { mission: 6, online: 6, faith: 1, pricing: 4, state: 1 };
+const COSTS = { mission: 10, online: 6, faith: 1, pricing: 4, state: 1 };
 
 /** Within these, a peer is said to be close. */
 const CLOSE = { size: 1.5, price: 1.2, admitting: 0.5, sat: 80, majors: 0.36 };
@@ -45,8 +51,10 @@ export function traitsOf(college) {
   const rate = college.openAdmission ? 1 : reported(college, 'acceptanceRate');
   const tuition = college.programPrice ?? college.tuitionOut ?? NaN;
   const graduates = demographics.graduateStudents ?? 0;
-  const shareOf = ({ id }) =>
-    academics.fieldShares.find((field) => field.id === id)?.share ?? 0;
+  const families = academics.fieldShares.map(({ id }) => Number(id));
+  const rootShares = new Float32Array(CIP_FAMILIES);
+  for (const { id, share } of academics.fieldShares)
+    rootShares[Number(id)] = Math.sqrt(share);
   return {
     size: Math.log(size),
     tuition: Math.log(tuition),
@@ -54,11 +62,19 @@ export function traitsOf(college) {
     admitting: logOdds(Math.min(rate || NaN, ADMITS_NEARLY_ALL)),
     sat: reported(college, 'satMid') ?? NaN,
     graduateShare: graduates / (graduates + size),
-    majors:
-      academics.fieldShares.length > 0
-        ? Float32Array.from(FIELDS_OF_STUDY.map(shareOf), Math.sqrt)
-        : null,
-    mission: [college.hbcu, college.womens, college.serviceAcademy]
+    partTime: demographics.partTime ?? NaN,
+    majorsStep:
+      academics.fieldShares[0]?.share >= SPECIALTY_SHARE
+        ? STEPS.specialty
+        : STEPS.majors,
+    families,
+    rootShares,
+    mission: [
+      college.hbcu,
+      college.womens,
+      college.serviceAcademy,
+      TERRITORIES.includes(college.state),
+    ]
       .map(Boolean)
       .join(),
     online: Boolean(academics.onlineOnly),
@@ -70,11 +86,11 @@ export function traitsOf(college) {
   };
 }
 
+/** From 0 to 1. A college that reports no degrees has none in common. */
 function majorsApart(a, b) {
-  if (!a.majors || !b.majors) return NaN;
   let overlap = 0;
-  for (let at = 0; at < a.majors.length; at += 1)
-    overlap += a.majors[at] * b.majors[at];
+  for (const family of a.families)
+    overlap += a.rootShares[family] * b.rootShares[family];
   return Math.sqrt(Math.max(0, 1 - overlap));
 }
 
@@ -100,14 +116,14 @@ export function distance(a, b, limit) {
     admitting * (Number.isNaN(a.sat - b.sat) ? 1.5 : 1) +
     gapCost(a.sat, b.sat, STEPS.sat, UNREPORTED_SCORE_GAP) +
     gapCost(a.graduateShare, b.graduateShare, STEPS.graduateShare) +
+    gapCost(a.partTime, b.partTime, STEPS.partTime) +
     (a.mission === b.mission ? 0 : COSTS.mission) +
     (a.online === b.online ? 0 : COSTS.online) +
     (a.faith === b.faith ? 0 : COSTS.faith) +
     (a.pricing === b.pricing ? 0 : COSTS.pricing) +
     (a.state === b.state ? 0 : COSTS.state * (a.isLocal ? 2 : 0.5));
-  return partial >= limit
-    ? Infinity
-    : partial + gapCost(a.majors ? 0 : NaN, majorsApart(a, b), STEPS.majors);
+  if (partial >= limit) return Infinity;
+  return partial + costOf(majorsApart(a, b) / a.majorsStep);
 }
 
 /** Which of size, selectivity, price and majors are known to be close. */
