@@ -5,7 +5,7 @@
  * [values]          as they are
  * {gaps, rest}      a character for each value: `.` null, `-` absent, `+` in `rest`
  * {lengths, items}  lists, end to end
- * {count, keys}     objects, as a column for each key
+ * {keys}            objects, as a column for each key
  * {kinds, picks}    each distinct value once, and which of them each value is
  * {joined}          texts, with no quotes to escape when the JSON is itself quoted
  */
@@ -49,7 +49,6 @@ export function packColumn(values) {
   for (const value of values)
     for (const name in value) if (value[name] !== undefined) names.add(name);
   return {
-    count: values.length,
     keys: Object.fromEntries(
       [...names].map((name) => [
         name,
@@ -82,9 +81,8 @@ function readLists({ lengths, items }, from, to) {
   return wanted.map((length) => all.slice(next, (next += length)));
 }
 
-function readObjects({ count, keys }, from, to) {
-  const length = Math.min(to, count) - from;
-  const objects = Array.from({ length }, () => ({}));
+function readObjects({ keys }, from, to) {
+  const objects = Array.from({ length: to - from }, () => ({}));
   for (const name in keys) {
     readColumn(keys[name], from, to).forEach((value, at) => {
       if (value !== undefined) objects[at][name] = value;

@@ -4,8 +4,9 @@ import { hasCoordinates } from '../../core/geo.js';
 // Most starts look up no zone, so the boundaries load on demand.
 const require = createRequire(import.meta.url);
 
-// Its one college has no coordinates, and no neighbor to go by.
-const LONE_ZONES = { MH: 'Pacific/Majuro' };
+// Where a college with no coordinates may have no neighbor: the Marshall Islands'
+// only college, and the sample's online one.
+const LONE_ZONES = { AZ: 'America/Phoenix', MH: 'Pacific/Majuro' };
 
 /** That of the college in its state whose ZIP code is closest. */
 function zoneOfNeighbor({ state, campus }, placed) {

@@ -79,12 +79,15 @@ test('any run of any values comes back from its packed column', () => {
     .chain((few) => fc.array(fc.constantFrom(...few)))
     .map(asJson);
   fc.assert(
-    fc.property(values, fc.nat(12), fc.nat(12), (given, from, length) =>
+    fc.property(values, fc.nat(), fc.nat(), (given, ...ends) => {
+      const [from, to] = ends
+        .map((end) => end % (given.length + 1))
+        .sort((a, b) => a - b);
       assert.deepEqual(
-        readColumn(asJson(packColumn(given)), from, from + length),
-        given.slice(from, from + length)
-      )
-    ),
+        readColumn(asJson(packColumn(given)), from, to),
+        given.slice(from, to)
+      );
+    }),
     { seed: 1, numRuns: 1000 }
   );
 });
