@@ -43,6 +43,13 @@ test('a student searches offline, saves a college and opens it', async ({
   await expect(page).toHaveURL(/\/college\//);
 });
 
+const NEAREST_FIRST = [
+  /Alderbrook.*Columbus, OH · .*mile/,
+  /Brendan/,
+  /Wrenfield/,
+  /Juniper/,
+];
+
 test('a new student narrows to a major, a team and a distance, by chip or by typing', async ({
   server,
   openDevice,
@@ -73,13 +80,7 @@ test('a new student narrows to a major, a team and a distance, by chip or by typ
   await page.getByRole('button', { name: /^Show \d/ }).click();
   await button(page, 'Sort by: Best match').click();
   await choose(page, 'radio', 'Nearest');
-  await expect(rows(page)).toContainText([
-    /Alderbrook.*Columbus, OH · .*mile/,
-    /Brendan/,
-    /Wrenfield/,
-    /Juniper/,
-  ]);
-  const chosen = await rows(page).allTextContents();
+  await expect(rows(page)).toHaveText(NEAREST_FIRST);
 
   await field.fill('wrenfeeled');
   await expect(shown(page, 'Nothing matches exactly')).toBeVisible();
@@ -90,7 +91,7 @@ test('a new student narrows to a major, a team and a distance, by chip or by typ
   for (const chip of ['Biology', 'Women’s soccer', 'Within 250 miles of 43210'])
     await button(page, `Remove ${chip}`).click();
   await field.fill('womens soccer and biology within 250 miles of home');
-  await expect(rows(page)).toHaveText(chosen);
+  await expect(rows(page)).toHaveText(NEAREST_FIRST);
   await expectAccessible(page);
   await button(page, 'Remove Biology').click();
   await expect(field).toHaveValue('womens soccer within 250 miles of home');
@@ -128,7 +129,9 @@ test('filters count, show as chips, sort and clear', async ({
   await expect(rows(page).last()).toContainText('Not reportedmedian SAT');
 
   await page.getByLabel('Search colleges').fill('quillon');
-  await expect(shown(page, 'Your filters hide 1 match')).toBeVisible();
+  await expect(
+    shown(page, 'Your filters hide Quillon Institute')
+  ).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(rows(page)).toContainText(['Quillon Institute of Technology']);
 });

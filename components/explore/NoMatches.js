@@ -5,7 +5,8 @@ import { filtersWithoutData } from '@/core/search/filters';
 import { countOf } from '@/core/words';
 import { useCatalogue } from '@/stores/catalogue';
 
-function advice({ q, terms, hiddenByFilters }) {
+function advice({ q, terms, hidden, hiddenByFilters }) {
+  if (hidden) return `Your filters hide ${hidden.name}.`;
   if (q.trim() === '') return 'Try fewer filters, or a wider range.';
   if (hiddenByFilters > 0)
     return `Your filters hide ${countOf(hiddenByFilters, 'match', 'matches')} for this search.`;

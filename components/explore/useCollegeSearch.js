@@ -26,9 +26,10 @@ export function useCollegeSearch(q) {
   );
   const figureId = figureOfInterest(sort, chosen);
   const { tuitionRate } = filters;
+  const mayNameAPlace = found.terms.length > 0;
   const view = useMemo(
-    () => ({ figureId, tuitionRate, priceFor, aboutMe }),
-    [figureId, tuitionRate, priceFor, aboutMe]
+    () => ({ figureId, tuitionRate, priceFor, aboutMe, mayNameAPlace }),
+    [figureId, tuitionRate, priceFor, aboutMe, mayNameAPlace]
   );
 
   function changeFilters(change) {

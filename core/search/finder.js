@@ -39,6 +39,7 @@ export function createFinder(summaries, wordIndex) {
       const { items, unreported } = applyFilters(matched, filters, view);
 
       const { named, terms = [], notice = null, needsHome = false } = matched;
+      const meant = named ?? matched.likeliest;
       const leading = named && items[0] === named ? [named] : [];
       const sorted = leading.concat(
         sortColleges(items.slice(leading.length), sort, view)
@@ -50,7 +51,7 @@ export function createFinder(summaries, wordIndex) {
         terms,
         notice,
         needsHome,
-        hidden: named && leading.length === 0 ? named : null,
+        hidden: meant && items[0] !== meant ? meant : null,
       };
     },
   };

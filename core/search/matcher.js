@@ -22,14 +22,17 @@ const describes = ({ terms, place }) => terms.length > 0 || Boolean(place);
 const leftOut = (words) => `Searched without “${words.join(' ')}”.`;
 const namedIn = ({ scored: [first] }) =>
   SURE_NAMINGS.includes(first?.namedBy) ? first.college : null;
+const likeliestIn = ({ scored }) =>
+  scored.length === 1 || isConvincing(scored[0]) ? scored[0].college : null;
 const byName = (matches, notice) => ({
   items: collegesIn(matches),
   named: namedIn(matches),
+  likeliest: likeliestIn(matches),
   notice,
 });
 /**
  * Returns a function from typed text and About me to `{items}`, best first, and
- * where they apply the college `named`, the `terms` read, those that are `unsure`
+ * where they apply the college surely `named` or `likeliest` meant, the `terms` read, those that are `unsure`
  * to fit them, a `notice` and `needsHome`.
  */
 export function createMatcher(colleges, wordIndex) {

@@ -86,17 +86,19 @@ export const goneLabel = (college, meta) =>
 export const cityAndState = ({ city, state }) =>
   [city, state].filter(Boolean).join(', ');
 
-function distanceText(college, aboutMe) {
+function distanceText(college, { aboutMe = {}, mayNameAPlace }) {
   const miles = milesFromHome(college, aboutMe);
+  if (miles === null) return null;
   // The spaces don't break, so that the number stays with its unit.
-  return miles !== null && milesInWords(miles).replaceAll(' ', '\u00a0');
+  const text = milesInWords(miles).replaceAll(' ', '\u00a0');
+  return mayNameAPlace ? `${text} from home` : text;
 }
 
 /** "Northfield, MN · 40 miles · Private nonprofit". Four-year goes without saying. */
-export const placeAndKind = (college, aboutMe = {}) =>
+export const placeAndKind = (college, view = {}) =>
   [
     cityAndState(college),
-    distanceText(college, aboutMe),
+    distanceText(college, view),
     optionLabel('type', college),
     college.level !== 'four_year' && optionLabel('level', college),
   ]

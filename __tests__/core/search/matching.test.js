@@ -154,6 +154,8 @@ test('the college named stays first in any order, or is said to be hidden', () =
   const { hidden } = finder.find({ q, filters: { size: ['small'] } });
   assert.equal(hidden.name, 'Harbor University');
   assert.equal(finder.find({ q }).hidden, null);
+  const begun = finder.find({ q: 'marro', filters: { size: ['large'] } });
+  assert.equal(begun.hidden.name, 'Marrow Institute of Technology');
 });
 
 test('nonsense and closed colleges match nothing', () => {

@@ -51,7 +51,7 @@ export default function ResultRow({ college, view, isFirstAnswer, onFile }) {
           <Text variant="titleSmall">{college.name}</Text>
           <View style={styles.line}>
             <Text variant="bodyMedium" tone="muted" style={styles.place}>
-              {placeAndKind(college, view.aboutMe)}
+              {placeAndKind(college, view)}
             </Text>
             {status && <InterestTag status={status} />}
           </View>
