@@ -18,7 +18,7 @@ const MAY_IMPORT = {
 const ROOMS = [
   'shell',
   ...['settings', 'account', 'profile', 'dashboard', 'explore', 'map', 'list'],
-  ...['compare', 'rank', 'reflect', 'visits', 'live', 'contacts', 'family'],
+  ...['compare', 'reflect', 'rank', 'visits', 'live', 'contacts', 'family'],
   'frame',
   ...[
     'score',

@@ -7,13 +7,14 @@ import { deleteEntry, editEntry } from '../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../lib/sync/operations/list.js';
 import {
   answerQuestions,
+  deleteCategory,
   rateVisit,
   setWeights,
 } from '../../lib/sync/operations/ranking.js';
 import { propose, recommend } from './family.js';
 import { photoBytes } from './server.js';
 import { addNote, COLLEGE_ID, succeeded } from './visits.js';
-import { writeNote, writePhoto, writeVisit } from './writes.js';
+import { writeCategory, writeNote, writePhoto, writeVisit } from './writes.js';
 
 /** Fills the server and the phone alike. Resolves to the id of a running visit. */
 export async function fillAccount({ phone, student, parent }) {
@@ -30,16 +31,30 @@ export async function fillAccount({ phone, student, parent }) {
   await writePhoto(phone, visitId);
   const regretted = await writeNote(phone, visitId, 'Deleted again');
   await phone.write(deleteEntry, { id: regretted, visitId });
+  const band = await writeCategory(phone, 'Marching band');
+  await phone.write(editEntry, {
+    id,
+    visitId,
+    category: band,
+    tag: 'con',
+    dealBreaker: true,
+  });
+  await phone.write(deleteCategory, {
+    id: await writeCategory(phone, 'Deleted again'),
+  });
   await phone.write(rateVisit, {
     visitId,
-    ratings: { academics: 4, dining: 2 },
+    ratings: { academics: 4, dining: 2, housing: null, [band]: 5 },
   });
   await phone.write(answerQuestions, {
     visitId,
     answers: { worry: 'The cold' },
   });
   await phone.write(setWeights, {
-    weights: [{ category: 'academics', enabled: true, weight: 10 }],
+    weights: [
+      { category: 'academics', enabled: true, weight: 10 },
+      { category: band, enabled: false, weight: 7 },
+    ],
   });
   await phone.write(fileCollege, { collegeId: COLLEGE_ID, status: 'love' });
   await phone.write(addContact, {
@@ -71,6 +86,11 @@ export async function queueOffline(phone, visitId) {
   await phone.write(answerQuestions, { visitId, answers: { worry: 'Far' } });
   await phone.write(setWeights, {
     weights: [{ category: 'housing', enabled: false, weight: 5 }],
+  });
+  const surfing = await writeCategory(phone, 'Surfing');
+  await phone.write(rateVisit, {
+    visitId,
+    ratings: { [surfing]: 3, dining: null },
   });
   await phone.app.database.commit([
     {

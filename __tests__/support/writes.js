@@ -1,6 +1,7 @@
 // What a student does on a phone from device.js. Each resolves to the new record's id.
 import { randomUUID } from 'node:crypto';
 import { addEntry } from '../../lib/sync/operations/entries.js';
+import { nameCategory } from '../../lib/sync/operations/ranking.js';
 import { createVisit } from '../../lib/sync/operations/visits.js';
 import { photoBytes } from './server.js';
 import { COLLEGE_ID } from './visits.js';
@@ -29,3 +30,6 @@ export const writePhoto = (phone, visitId) =>
     kind: 'photo',
     photo: { full: bytes, thumbnail: bytes },
   });
+
+export const writeCategory = (phone, label) =>
+  create(phone, nameCategory, { label });

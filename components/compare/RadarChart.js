@@ -6,33 +6,13 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
-import { pointOnAxis, traceStars } from '@/core/compare/radar';
+import { layOutRadar, traceStars } from '@/core/compare/radar';
 import { listInWords } from '@/core/words';
 import { useTextScale } from '@/hooks/screen/useTextScale';
 import CollegeLabel from './CollegeLabel';
 import { useSeries } from './useSeries';
 
-const LARGEST_RADIUS = 140;
-const SMALLEST_NAMED_RADIUS = 72;
 const RINGS = Array.from({ length: MAX_STARS }, (_, at) => at + 1);
-const LABEL_GAP = SPACE.gap;
-const ICON_BOX = { width: 28, height: 28 };
-
-/** Axes are named where there is room. Otherwise they have the table's icons. */
-function layOut(width, textScale) {
-  const nameBox = { width: 70 * textScale, height: 34 * textScale };
-  const radiusBeside = (box) =>
-    Math.min(LARGEST_RADIUS, width / 2 - box.width - LABEL_GAP);
-  const hasNames = radiusBeside(nameBox) >= SMALLEST_NAMED_RADIUS;
-  const box = hasNames ? nameBox : ICON_BOX;
-  const radius = radiusBeside(box);
-  return {
-    hasNames,
-    box,
-    radius,
-    height: 2 * (radius + box.height + LABEL_GAP),
-  };
-}
 
 function Grid({ axisCount, radius }) {
   const { colors } = useTheme();
@@ -69,21 +49,28 @@ function Trace({ column, radius }) {
   );
 }
 
+/** What the icons on the axes stand for, clockwise from the top. */
+function IconKey({ categories }) {
+  return (
+    <View style={styles.key}>
+      {categories.map(({ id, label, icon }) => (
+        <View key={id} style={styles.keyItem}>
+          <Icon name={icon} size={16} />
+          <Text variant="labelSmall" tone="muted" style={styles.shrinking}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function Plot({ categories, rated, width }) {
-  const { hasNames, box, radius, height } = layOut(width, useTextScale());
-  const reach = (side) => radius + LABEL_GAP + side / 2;
-  function placeOf(axis) {
-    const { x, y } = pointOnAxis(axis, categories.length, 1);
-    // A label slides wholly to one side as soon as its axis leans that way.
-    const lean = Math.max(-1, Math.min(1, 2.2 * x));
-    return {
-      left:
-        (width - box.width) / 2 +
-        x * (radius + LABEL_GAP) +
-        (lean * box.width) / 2,
-      top: (height - box.height) / 2 + y * reach(box.height),
-    };
-  }
+  const { hasNames, radius, height, boxes } = layOutRadar(
+    categories.map(({ label }) => label),
+    width,
+    useTextScale()
+  );
 
   return (
     <View aria-hidden>
@@ -98,7 +85,7 @@ function Plot({ categories, rated, width }) {
         ))}
       </Svg>
       {categories.map(({ id, label, icon }, axis) => (
-        <View key={id} style={[styles.axis, box, placeOf(axis)]}>
+        <View key={id} style={[styles.axis, boxes[axis]]}>
           {hasNames ? (
             <Text variant="labelSmall" tone="muted" style={styles.centered}>
               {label}
@@ -108,6 +95,7 @@ function Plot({ categories, rated, width }) {
           )}
         </View>
       ))}
+      {!hasNames && <IconKey categories={categories} />}
     </View>
   );
 }
@@ -153,5 +141,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.wide,
+    rowGap: SPACE.tight,
+    marginVertical: SPACE.gap,
+  },
+  keyItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    maxWidth: '100%',
+  },
+  shrinking: { flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

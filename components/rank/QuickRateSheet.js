@@ -7,11 +7,14 @@ import Sheet from '@/components/ui/overlays/Sheet';
 import { SPACE } from '@/constants/Layout';
 import { savedStars } from '@/core/ranking/reflection';
 import { visitPartId } from '@/core/records';
+import { useCollegeDetails } from '@/hooks/colleges/useCollege';
 import { useCategories } from '@/hooks/records/useCategories';
 import { saveRatings } from '@/stores/actions/ranking';
 import { useRecords } from '@/stores/records';
+import CategoryFacts from './score/CategoryFacts';
 
-function Gap({ gap: { visitId, category }, title, anchors }) {
+function Gap({ gap: { collegeId, visitId, category }, title, anchors }) {
+  const { college } = useCollegeDetails(collegeId);
   const stars = useRecords(({ records }) =>
     savedStars(records, visitId, category)
   );
@@ -23,6 +26,7 @@ function Gap({ gap: { visitId, category }, title, anchors }) {
         stars={stars}
         onChange={(to) => saveRatings(visitId, { [category]: to || null })}
       />
+      {college && <CategoryFacts college={college} category={category} />}
       <VisitNotes visitId={visitId} category={category} />
     </View>
   );
@@ -49,7 +53,7 @@ export default function QuickRateSheet({ gaps, onClose }) {
       footer={<Button onPress={onClose}>Done</Button>}
     >
       <Text variant="bodyMedium" tone="muted">
-        Stars are saved with your latest visit. Skip what you didn’t see.
+        Stars are saved with your latest visit. You can skip any.
       </Text>
       {shown.map((gap) => (
         <Gap

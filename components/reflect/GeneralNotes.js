@@ -8,7 +8,7 @@ import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 
 /** What was captured under no category, folded away until it is wanted. */
-export default function GeneralNotes({ visitId }) {
+export default function GeneralNotes({ visitId, onFile }) {
   const { length } = useCategoryEntries(visitId, null);
   const [isOpen, setIsOpen] = useState(false);
   if (length === 0) return null;
@@ -21,7 +21,9 @@ export default function GeneralNotes({ visitId }) {
         trailing={<Icon name={isOpen ? 'expand-less' : 'expand-more'} />}
         onPress={() => setIsOpen(!isOpen)}
       />
-      {isOpen && <VisitNotes visitId={visitId} category={null} />}
+      {isOpen && (
+        <VisitNotes visitId={visitId} category={null} onFile={onFile} />
+      )}
     </Card>
   );
 }

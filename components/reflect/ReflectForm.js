@@ -10,23 +10,36 @@ import Page from '@/components/ui/layout/Page';
 import Section from '@/components/ui/layout/Section';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
+import { dealBreakersText } from '@/core/visits/dealBreakers';
 import { dayText } from '@/core/visits/times';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { currentFit, useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { askToConfirm, showToast } from '@/stores/ui/messages';
-import CategoryRating from './CategoryRating';
-import GeneralNotes from './GeneralNotes';
 import Questions from './Questions';
+import Ratings from './Ratings';
 import { useReflection } from './useReflection';
 
 function savedMessage(fit) {
   if (fit.needsWeights) return 'Saved. Set weights in Rank to get a Fit Score.';
   if (fit.score === null)
     return 'Saved. Add stars any time to get a Fit Score.';
-  const standing = standingText(fit);
-  return `Saved. Fit Score ${fit.score}${standing ? ` · ${standing}` : ''}`;
+  const dealBreakers = dealBreakersText(fit.row.college.dealBreakers);
+  return [
+    `Saved. Fit Score ${fit.score}`,
+    standingText(fit),
+    dealBreakers && `has ${dealBreakers}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "4 of 7 rated, 1 not seen", from each category's stars. */
+function progressText(stars) {
+  const rated = stars.filter(Boolean).length;
+  const unseen = stars.filter((each) => each !== undefined).length - rated;
+  return `${rated} of ${stars.length} rated${unseen ? `, ${unseen} not seen` : ''}`;
 }
 
 export default function ReflectForm({ visit }) {
@@ -38,12 +51,8 @@ export default function ReflectForm({ visit }) {
   const [isSaving, setIsSaving] = useState(false);
   const hasLargeText = useHasLargeText();
   const page = useRef(null);
-  const { weights, categoryById } = useRanking();
-  const categories = weights
-    .filter(({ enabled }) => enabled)
-    .map(({ category }) => categoryById[category]);
+  const asked = useRanking().weights.filter(({ enabled }) => enabled);
   const { ratings, answers } = reflection;
-  const ratedCount = categories.filter(({ id }) => ratings.values[id]).length;
 
   async function save() {
     if (!reflection.isValid) {
@@ -99,20 +108,7 @@ export default function ReflectForm({ visit }) {
               “In your own words”.
             </Notice>
           )}
-          <GeneralNotes visitId={visit.id} />
-          {categories.length === 0 && (
-            <Notice>
-              Every category is turned off. Turn some on in Rank to give stars.
-            </Notice>
-          )}
-          {categories.map((category) => (
-            <CategoryRating
-              key={category.id}
-              visit={visit}
-              category={category}
-              ratings={ratings}
-            />
-          ))}
+          <Ratings visit={visit} ratings={ratings} />
         </View>
         <Section title="In your own words">
           <Text variant="bodyMedium" tone="muted">
@@ -124,7 +120,9 @@ export default function ReflectForm({ visit }) {
       <Dock style={[styles.foot, { borderColor: colors.outlineVariant }]}>
         <View style={styles.footRow}>
           <Text variant="bodyMedium" tone="muted" style={styles.half}>
-            {ratedCount} of {categories.length} rated
+            {progressText(
+              asked.map(({ category }) => ratings.values[category])
+            )}
           </Text>
           <Button busy={isSaving} onPress={save} style={styles.half}>
             Save

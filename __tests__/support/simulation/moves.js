@@ -14,6 +14,7 @@ import {
 } from '../../../lib/sync/operations/visits.js';
 import { minutesAgo } from '../visits.js';
 import { writeNote, writePhoto, writeVisit } from '../writes.js';
+import { CATEGORY_MOVES, pickCategory } from './categories.js';
 import {
   deleteWords,
   onOne,
@@ -26,6 +27,7 @@ export const newLedger = () => ({
   visits: new Set(),
   ended: new Set(),
   undone: new Set(),
+  categories: new Set(),
   // Entry id to `{visitId, phone}`.
   entries: new Map(),
   deleted: new Set(),
@@ -89,6 +91,7 @@ export const STUDENT_MOVES = [
   editOwnEntry,
   editOwnEntry,
   ...TYPING_MOVES,
+  ...CATEGORY_MOVES,
   onVisit(['planned'], ({ phone }, { id }) =>
     phone.write(startPlannedVisit, { id })
   ),
@@ -115,21 +118,16 @@ export const STUDENT_MOVES = [
     deleteWords(turn, deleteEntry, { id, visitId })
   ),
   onVisit(BEGUN, async (turn, { id: visitId }) => {
-    const [category, stars] = [
-      turn.pick(['dining', 'housing']),
-      turn.pick([null, 1, 3, 5]),
-    ];
+    const [category, stars] = [pickCategory(turn), turn.pick([null, 1, 3, 5])];
     await turn.phone.write(rateVisit, {
       visitId,
-      ratings: { [category]: stars },
+      ratings: { facilities: 4, [category]: stars },
     });
+    noteValue(turn, `rating/${visitId}:facilities/stars`, 4);
     noteValue(turn, `rating/${visitId}:${category}/stars`, stars);
   }),
   async (turn) => {
-    const [category, weight] = [
-      turn.pick(['dining', 'housing']),
-      turn.pick([0, 4, 10]),
-    ];
+    const [category, weight] = [pickCategory(turn), turn.pick([0, 4, 10])];
     await turn.phone.write(setWeights, {
       weights: [{ category, enabled: true, weight }],
     });

@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import { hasParts } from '../../../core/visits/moves.js';
 import { hasBegun } from '../../../core/visits/states.js';
 import { readRecords } from '../../../server/records/read.js';
+import { checkCategories, isRefusedForCategory } from './categories.js';
 import { wordsIn } from './typing.js';
 
 /**
  * A student's item may fail only if its subject is gone, it makes a plan of a
- * visit that is in use, or it is about a photo to hand back that only the other phone had.
+ * visit that is in use, its category found no room, or it is about a photo to
+ * hand back that only the other phone had.
  */
-function checkFailures(phones, { deleted }) {
+function checkFailures(stored, phones, ledger) {
+  const { deleted } = ledger;
   for (const phone of phones) {
     const { pending, held, failed } = phone.outbox();
     assert.deepEqual([...pending, ...held], [], 'every queue drains');
@@ -26,6 +29,7 @@ function checkFailures(phones, { deleted }) {
         deleted.has(parent) ||
         (request.method === 'PATCH' &&
           ['cancelled', 'planned'].includes(request.body.state)) ||
+        isRefusedForCategory({ request, reason }, stored, ledger) ||
         lacksPhoto(subject);
       assert.ok(
         isExpected,
@@ -112,10 +116,12 @@ function checkNothingLost(stored, phones, ledger) {
 }
 
 /** Between phones either may win, but never an edit that its own phone replaced. */
-function checkEdits(stored, { lastValues, deleted }) {
+function checkEdits(stored, { lastValues, deleted, categories }) {
   for (const [key, byPhone] of lastValues) {
     const [type, id, field] = key.split('/');
     if (deleted.has(id.split(':')[0])) continue;
+    const category = id.split(':').at(-1);
+    if (categories.has(category) && !stored.category[category]) continue;
     if ([...byPhone.keys()].some((phone) => hasFailedOn(phone, id))) continue;
     const value = stored[type][id]?.[field] ?? null;
     assert.ok([...byPhone.values()].includes(value), `${key} is ${value}`);
@@ -150,7 +156,8 @@ export async function checkOutcome({
 }) {
   const types = Object.keys(phones[0].records());
   const stored = await readRecords(server.app.db, student.id, types);
-  checkFailures(phones, ledger);
+  checkFailures(stored, phones, ledger);
+  checkCategories(stored, phones, ledger);
   checkNothingLost(stored, phones, ledger);
   checkWords(stored, phones, ledger);
   // With both faults, no time says which of two copies is the later.

@@ -8,6 +8,7 @@ import { SPACE } from '@/constants/Layout';
 import { MAX_WEIGHT } from '@/core/categories';
 import { ratingGaps } from '@/core/ranking/gaps';
 import { countOf } from '@/core/words';
+import { useRecord } from '@/hooks/records/useRecordsOf';
 import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import WeightSlider from './WeightSlider';
 
@@ -29,8 +30,32 @@ function UnratedOffer({ colleges, category, label, onRate }) {
   );
 }
 
+/** For an own category: the way to rename or delete it, and whether the server has refused it. */
+function OwnTools({ category, onEdit }) {
+  const isRefused = useRecord('category', category.id)?.syncState === 'failed';
+  return (
+    <>
+      {isRefused && (
+        <Text variant="bodySmall" tone="error">
+          Only on this device. The sync list says why.
+        </Text>
+      )}
+      <Button
+        mode="text"
+        compact
+        icon="edit"
+        aria-label={`Rename or delete ${category.label}`}
+        onPress={() => onEdit({ category })}
+        style={styles.offer}
+      >
+        Rename or delete
+      </Button>
+    </>
+  );
+}
+
 export default function WeightRow({
-  category: { id: category, label, icon, covers },
+  category: described,
   enabled,
   weight,
   share,
@@ -38,7 +63,9 @@ export default function WeightRow({
   onPreview,
   onChange,
   onRate,
+  onEdit,
 }) {
+  const { id: category, label, icon, covers, isOwn } = described;
   const { colors } = useTheme();
   const minWidth = 38 * useTextScale();
   const hasLargeText = useHasLargeText();
@@ -93,6 +120,7 @@ export default function WeightRow({
           />
         </>
       )}
+      {isOwn && <OwnTools category={described} onEdit={onEdit} />}
     </View>
   );
 }

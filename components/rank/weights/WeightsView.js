@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import IconButton from '@/components/ui/controls/IconButton';
+import Row from '@/components/ui/controls/Row';
 import { SPACE } from '@/constants/Layout';
+import { ratingGaps } from '@/core/ranking/gaps';
 import { isInTheRunning } from '@/core/ranking/rank';
 import {
   areDefaultWeights,
@@ -16,6 +18,7 @@ import { useCategories } from '@/hooks/records/useCategories';
 import { useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import QuickRateSheet from '../QuickRateSheet';
+import CategorySheet from './CategorySheet';
 import LiveRanking from './LiveRanking';
 import { panelLook, takeFocus } from './panel';
 import PrioritiesSheet from './PrioritiesSheet';
@@ -30,11 +33,19 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
   const { weights, canUndo, preview, change, apply, undo } = useWeightEditor();
   const { byId } = useCategories();
   const [gaps, setGaps] = useState(null);
+  // Null while closed; `{}` adds a category, and `{category}` edits one.
+  const [naming, setNaming] = useState(null);
+  const list = useRef(null);
   const shares = weightShares(weights);
 
   function pick(priorities) {
     onPickingChange(false);
     apply((before) => weightsFromPriorities(before, priorities));
+  }
+
+  function offerToRate(category) {
+    list.current.scrollToEnd();
+    setGaps(ratingGaps(colleges, [category]));
   }
 
   return (
@@ -55,6 +66,11 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
             )}
           </View>
           <IconButton
+            icon="playlist-add"
+            label="Add category"
+            onPress={() => setNaming({})}
+          />
+          <IconButton
             icon="undo"
             repeats
             label="Undo"
@@ -69,7 +85,7 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
             Done
           </Button>
         </View>
-        <ScrollView contentContainerStyle={styles.rows}>
+        <ScrollView ref={list} contentContainerStyle={styles.rows}>
           {weights.map(({ category, enabled, weight }) => (
             <WeightRow
               key={category}
@@ -81,8 +97,20 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
               onPreview={preview}
               onChange={change}
               onRate={setGaps}
+              onEdit={setNaming}
             />
           ))}
+          <Row
+            icon="add"
+            title="Add your own category"
+            detail={
+              hasLargeText
+                ? null
+                : 'A program, a team, anything that matters to you'
+            }
+            trailing={null}
+            onPress={() => setNaming({})}
+          />
           <View style={styles.shortcuts}>
             <Button
               mode="tonal"
@@ -109,6 +137,13 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
         onPick={pick}
         onClose={() => onPickingChange(false)}
       />
+      {naming && (
+        <CategorySheet
+          {...naming}
+          onAdded={offerToRate}
+          onClose={() => setNaming(null)}
+        />
+      )}
       <QuickRateSheet gaps={gaps} onClose={() => setGaps(null)} />
     </View>
   );
