@@ -51,11 +51,12 @@ function Trace({ column, radius }) {
 
 /** What the icons on the axes stand for, clockwise from the top. */
 function IconKey({ categories }) {
+  const size = 16 * useTextScale();
   return (
     <View style={styles.key}>
       {categories.map(({ id, label, icon }) => (
         <View key={id} style={styles.keyItem}>
-          <Icon name={icon} size={16} />
+          <Icon name={icon} size={size} />
           <Text variant="labelSmall" tone="muted" style={styles.shrinking}>
             {label}
           </Text>

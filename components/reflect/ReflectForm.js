@@ -36,10 +36,10 @@ function savedMessage(fit) {
 }
 
 /** "4 of 7 rated, 1 not seen", from each category's stars. */
-function progressText(stars) {
+function progressText(stars, isBrief) {
   const rated = stars.filter(Boolean).length;
   const unseen = stars.filter((each) => each !== undefined).length - rated;
-  return `${rated} of ${stars.length} rated${unseen ? `, ${unseen} not seen` : ''}`;
+  return `${rated} of ${stars.length} rated${unseen && !isBrief ? `, ${unseen} not seen` : ''}`;
 }
 
 export default function ReflectForm({ visit }) {
