@@ -46,8 +46,10 @@ export const DRAFTS = {
   contact: (contactId) => `contact:${contactId}`,
   entry: (entryId) => `entry:${entryId}`,
   newContact: (collegeId) => `newContact:${collegeId}`,
+  newQuestion: (collegeId) => `newQuestion:${collegeId}`,
   photos: (batchId) => `photos:${batchId}`,
   plan: (planOrCollegeId) => `plan:${planOrCollegeId}`,
+  question: (questionId) => `question:${questionId}`,
   reflection: (visitId) => `reflection:${visitId}`,
   suggestion: (kind, studentId, collegeId) =>
     `${kind}:${studentId}:${collegeId}`,

@@ -26,7 +26,8 @@ export function mergeEdit(type, state, fields, { at, base = {}, editId }) {
     const isLater = at >= (times[field] ?? '');
     if (isLater) times[field] = at;
     if (!textFieldsOf(type).includes(field)) {
-      if (isLater) record = { ...record, [field]: value };
+      const hides = value && field === TYPES[type].hiddenBy;
+      if (isLater || hides) record = { ...record, [field]: value };
     } else if (isLater || base[field] !== undefined) {
       const from = base[field] === undefined ? record[field] : base[field];
       record = withTextEdit(record, field, { value, base: from, isLater });
@@ -71,6 +72,8 @@ export function mergeCopy(type, state, copy, at) {
     const versions = survivingVersions(stored, copy, field, isLater);
     record = withVersions(record, field, versions);
   }
+  const { hiddenBy } = TYPES[type];
+  if (stored[hiddenBy]) record = { ...record, [hiddenBy]: true };
   if (!hasEditsOf(stored, copy)) {
     record = withEditIds(record, editIdsOf(copy));
   }

@@ -14,6 +14,8 @@
  *              where it is not just `merged`, in which each later edit won
  *   audience   given a record, which linked parents read it: EVERY_PARENT, one
  *              parent's id, or null. Without it, none does.
+ *   hiddenBy   the flag that hides it. Setting that wins however late it arrives,
+ *              and only a later edit clears it, never another copy.
  *   whileShared  true if parents read it only while the SHARE_SWITCH is on
  */
 import { z } from 'zod';
@@ -37,6 +39,7 @@ import {
   listEdit,
   questionId,
 } from './schemas/ranking.js';
+import { PLACE_NAMES } from './visits/campusPlaces.js';
 import { ENTRY_KINDS, MAX_NOTE_LENGTH, NOTE_TAGS } from './visits/entries.js';
 import { settleCopies } from './visits/settleCopies.js';
 import { isAdopted, VISIT_STATES } from './visits/states.js';
@@ -116,6 +119,9 @@ export const TYPES = {
       dealBreaker: z.boolean().optional(),
       mediaKey: mediaKey.nullish(),
       private: z.boolean().optional(),
+      place: z.enum(PLACE_NAMES).nullish(),
+      answerTo: uuid.optional(),
+      asked: words(),
       createdAt: instant,
     }),
     partOf: 'visit',
@@ -123,6 +129,21 @@ export const TYPES = {
     author: 'authorId',
     texts: ['text'],
     audience: (entry) => (entry.private ? null : EVERY_PARENT),
+    hiddenBy: 'private',
+  },
+  noteSettings: {
+    fields: () => ({ startsPrivate: z.boolean() }),
+    key: [],
+    blank: { startsPrivate: false },
+  },
+  question: {
+    fields: () => ({
+      id: uuid,
+      collegeId: collegeId.nullable(),
+      text: words(),
+      createdAt: instant,
+    }),
+    texts: ['text'],
   },
   rating: {
     fields: () => ({

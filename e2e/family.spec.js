@@ -60,7 +60,7 @@ test('Acceptance 5: Invite code, then a proposal and a recommendation', async ({
     shown(student, 'Pat Guardian wants to follow you')
   ).toBeVisible();
   await expect(
-    shown(student, /reflection answers and your contacts/)
+    shown(student, /reflection answers, your contacts/)
   ).toBeVisible();
   await expectAccessible(student);
   await button(student, 'Approve').click();

@@ -19,11 +19,13 @@ import liveRoutes from './live/routes.js';
 import { acceptSockets } from './live/sockets.js';
 import mediaRoutes from './media/routes.js';
 import { describeApi } from './openapi.js';
+import questionRoutes from './questions/routes.js';
 import rankingRoutes from './ranking/routes.js';
 import { limitRates } from './rateLimits.js';
 import syncRoutes from './records/routes.js';
 import { startUpkeep } from './upkeep.js';
 import entryRoutes from './visits/entryRoutes.js';
+import noteSettingsRoutes from './visits/noteSettingsRoutes.js';
 import reflectRoutes from './visits/reflectRoutes.js';
 import visitRoutes from './visits/routes.js';
 import webRoutes from './web/routes.js';
@@ -42,6 +44,8 @@ const FEATURES = [
   listRoutes,
   liveRoutes,
   mediaRoutes,
+  noteSettingsRoutes,
+  questionRoutes,
   rankingRoutes,
   oauthRoutes,
   recommendationRoutes,

@@ -20,6 +20,11 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useLocalSearchParams: () => ({}),
 }));
+jest.mock('@/components/frame/Header', () => () => null);
+jest.mock('@/hooks/family/useLinks', () => ({
+  useLinks: () => ({ isLoaded: true, active: [] }),
+  useChosenLink: () => undefined,
+}));
 jest.mock('@/components/frame/StatusStrips', () => () => null);
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),

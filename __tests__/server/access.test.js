@@ -77,6 +77,9 @@ async function buildScene() {
     photo: await addPhoto(student, visit),
     category: await addCategory(student, 'shared-words'),
     contact: await succeeded(student.post('/contacts', card)),
+    question: await succeeded(
+      student.post('/questions', { id: randomUUID(), text: 'private-words' })
+    ),
     recommendation: await succeeded(recommend(linked, student)),
   };
 }

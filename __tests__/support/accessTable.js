@@ -39,6 +39,7 @@ const request = (body) => (actor, scene, route) => {
     'categories/:id': scene.category.id,
     'contacts/:id': scene.contact.id,
     'recommendations/:id': scene.recommendation.id,
+    'questions/:id': scene.question.id,
     'media/:key': scene.photo.mediaKey,
   };
   const path = pattern.replace(
@@ -85,6 +86,8 @@ export const ACCESS_TABLE = [
     withId({ collegeId: COLLEGE_ID, state: 'completed' }),
   ],
   ['POST /contacts', STUDENTS, withId({ collegeId: COLLEGE_ID, name: 'Desk' })],
+  ['POST /questions', STUDENTS, withId({ text: 'Why?' })],
+  ['PATCH /note-settings', STUDENTS, request({ startsPrivate: true })],
   ['POST /invites', STUDENTS],
   ['GET /invites', STUDENTS],
   [
@@ -126,6 +129,7 @@ export const ACCESS_TABLE = [
   ['PATCH /visits/:id/entries/:entryId', STUDENT, request({ text: 'Changed' })],
   ['PUT /categories/:id', STUDENT, request({ label: 'Changed' })],
   ['PATCH /contacts/:id', STUDENT, request({ title: 'Changed' })],
+  ['PATCH /questions/:id', STUDENT, request({ text: 'Changed' })],
   ['PATCH /recommendations/:id', STUDENT, request({ state: 'saved' })],
 
   [
@@ -155,6 +159,7 @@ export const DESTRUCTIVE_TABLE = [
   ['DELETE /visits/:id', STUDENT],
   ['DELETE /categories/:id', STUDENT],
   ['DELETE /contacts/:id', STUDENT],
+  ['DELETE /questions/:id', STUDENT],
   ['DELETE /recommendations/:id', ['linked']],
   [
     'PATCH /links/:id',

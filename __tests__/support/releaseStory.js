@@ -3,7 +3,11 @@
 import { randomUUID } from 'node:crypto';
 import { DRAFTS, IN_ACCOUNT } from '../../constants/StoredKeys.js';
 import { addContact } from '../../lib/sync/operations/contacts.js';
-import { deleteEntry, editEntry } from '../../lib/sync/operations/entries.js';
+import {
+  deleteEntry,
+  editEntry,
+  setNoteSettings,
+} from '../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../lib/sync/operations/list.js';
 import {
   answerQuestions,
@@ -14,7 +18,13 @@ import {
 import { propose, recommend } from './family.js';
 import { photoBytes } from './server.js';
 import { addNote, COLLEGE_ID, succeeded } from './visits.js';
-import { writeCategory, writeNote, writePhoto, writeVisit } from './writes.js';
+import {
+  writeCategory,
+  writeNote,
+  writePhoto,
+  writeQuestion,
+  writeVisit,
+} from './writes.js';
 
 /** Fills the server and the phone alike. Resolves to the id of a running visit. */
 export async function fillAccount({ phone, student, parent }) {
@@ -28,7 +38,12 @@ export async function fillAccount({ phone, student, parent }) {
     const base = { text: 'Café’s “great” 🎓' };
     await phone.write(editEntry, { id, visitId, text, base, private: true });
   }
-  await writePhoto(phone, visitId);
+  const photoId = await writePhoto(phone, visitId);
+  await phone.write(editEntry, { id: photoId, visitId, place: 'Dorm' });
+  const answerTo = await writeQuestion(phone, 'Is there a choir?');
+  await writeNote(phone, visitId, 'Two', { answerTo, private: true });
+  await writeNote(phone, visitId, 'Most do', { asked: 'Who lives on campus?' });
+  await phone.write(setNoteSettings, { startsPrivate: true });
   const regretted = await writeNote(phone, visitId, 'Deleted again');
   await phone.write(deleteEntry, { id: regretted, visitId });
   const band = await writeCategory(phone, 'Marching band');
@@ -81,6 +96,8 @@ export async function queueOffline(phone, visitId) {
   const id = await writeNote(phone, visitId, 'Written');
   await phone.write(editEntry, { id, visitId, text: 'Written offline' });
   await writePhoto(phone, visitId);
+  await phone.write(editEntry, { id, visitId, private: true });
+  await writeQuestion(phone, 'Asked offline?', COLLEGE_ID);
   const regretted = await writeNote(phone, visitId, 'Deleted offline');
   await phone.write(deleteEntry, { id: regretted, visitId });
   await phone.write(answerQuestions, { visitId, answers: { worry: 'Far' } });
@@ -96,7 +113,7 @@ export async function queueOffline(phone, visitId) {
     {
       collection: IN_ACCOUNT.kept,
       key: DRAFTS.composer(visitId),
-      value: { mode: 'note', note: 'Half typed' },
+      value: { mode: 'note', note: 'Half typed', isNotePrivate: true },
     },
   ]);
   return phone.app.replica.items().map(({ label }) => label);

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { newContact } from '../../core/contacts.js';
 import { asProposal, newRecommendation } from '../../core/family.js';
+import { newQuestion } from '../../core/visits/asking.js';
 import { newEntry } from '../../core/visits/entries.js';
 import { newVisit } from '../../core/visits/states.js';
 import { COLLEGE_ID as collegeId } from './visits.js';
@@ -52,6 +53,13 @@ export function sampleRows({ student, parent, visit: { id: visitId } }) {
     ['visit', proposal('declined'), 'a declined proposal', ['first']],
     ['entry', entry({ text: 'for everyone' }), 'for everyone', BOTH],
     ['entry', entry({ text: 'only me', private: true }), 'only me', []],
+    [
+      'question',
+      newQuestion(made({ text: 'my question' }), { at }),
+      'my question',
+      [],
+    ],
+    ['noteSettings', { startsPrivate: true }, 'startsPrivate', []],
     ['rating', { visitId, category: 'housing', stars: 2 }, '"stars":2', BOTH],
     [
       'unseen',

@@ -1,6 +1,7 @@
 // What a student does on a phone from device.js. Each resolves to the new record's id.
 import { randomUUID } from 'node:crypto';
 import { addEntry } from '../../lib/sync/operations/entries.js';
+import { addQuestion } from '../../lib/sync/operations/questions.js';
 import { nameCategory } from '../../lib/sync/operations/ranking.js';
 import { createVisit } from '../../lib/sync/operations/visits.js';
 import { photoBytes } from './server.js';
@@ -21,8 +22,11 @@ export const writeVisit = (phone, fields) =>
     ...fields,
   });
 
-export const writeNote = (phone, visitId, text) =>
-  create(phone, addEntry, { visitId, kind: 'note', text });
+export const writeNote = (phone, visitId, text, fields) =>
+  create(phone, addEntry, { visitId, kind: 'note', text, ...fields });
+
+export const writeQuestion = (phone, text, collegeId) =>
+  create(phone, addQuestion, { text, collegeId });
 
 export const writePhoto = (phone, visitId) =>
   create(phone, addEntry, {

@@ -15,6 +15,7 @@ import {
   PARENT_MOVES,
   STUDENT_MOVES,
 } from '../support/simulation/moves.js';
+import { overheard } from '../support/simulation/privacy.js';
 import { createServerFaults } from '../support/simulation/serverFaults.js';
 import { checkOutcome } from '../support/simulation/verdict.js';
 
@@ -62,6 +63,8 @@ const badNetwork =
     return reply;
   };
 
+const goodNetwork = (request, send) => send();
+
 const MISHAPS = [
   ({ phone }) => (phone.isOnline = !phone.isOnline),
   ({ phone }) => (phone.isOnline = true),
@@ -76,12 +79,14 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
   const [student, parent] = [await account('student'), await account('parent')];
   const link = await linkFamily(parent, student);
   const phones = [];
+  const ledger = newLedger();
   const faults = createServerFaults(server, student, phones);
   for (const owner of [student, student, parent]) {
     const phone = await createPhone(server.url, await owner.signIn());
     phone.app.following.follow(owner === parent ? student.id : null);
     const number = phones.push(Object.assign(phone, { owner }));
     phone.network = faults.through(badNetwork(dice(-seed * 3 - number)));
+    if (owner === parent) phone.network = overheard(ledger, phone.network);
     context.after(phone.kill);
   }
 
@@ -91,7 +96,6 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     if (phone.owner === parent) phone.app.following.follow(student.id);
   }
 
-  const ledger = newLedger();
   const revokeAt = luck.chance(0.4) ? luck.pick([30, 45, 60]) : null;
   const copyAt = luck.chance(0.4) ? luck.pick([5, 20, 35]) : NaN;
   const rollBackAt = copyAt + luck.pick([10, 20, 30]);
@@ -125,7 +129,8 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     }
     Object.assign(phone, {
       isOnline: true,
-      network: (request, send) => send(),
+      network:
+        phone.owner === parent ? overheard(ledger, goodNetwork) : goodNetwork,
     });
     await phone.settle();
     if (phone.isSignedOut) await reopen(phone);
@@ -144,11 +149,15 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
 const seeds = Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index);
 const hasWrongClock = (seed) => seed % 5 === 0;
 
-describe('nothing is lost, doubled or brought back', { concurrency: 4 }, () => {
-  for (const seed of seeds.filter((each) => !hasWrongClock(each))) {
-    test(`seed ${seed}`, (context) => simulate(seed, context));
+describe(
+  'nothing is lost, doubled, brought back or leaked',
+  { concurrency: 4 },
+  () => {
+    for (const seed of seeds.filter((each) => !hasWrongClock(each))) {
+      test(`seed ${seed}`, (context) => simulate(seed, context));
+    }
   }
-});
+);
 
 // One at a time, since the process has one clock.
 describe('nor while the server’s clock runs fast and is corrected', () => {

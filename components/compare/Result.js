@@ -4,7 +4,9 @@ import { columnsOf } from '@/core/compare/names';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useFollowed } from '@/hooks/family/useFollowing';
 import { useChosenLink } from '@/hooks/family/useLinks';
+import Answers from './Answers';
 import FitScores from './FitScores';
+import PlacePhotos from './PlacePhotos';
 import ProsAndCons from './ProsAndCons';
 import Ratings from './Ratings';
 import Statistics from './Statistics';
@@ -44,6 +46,8 @@ export default function Result({ colleges }) {
         <BelowTheFold>
           <Ratings columns={columns} whose={whose} />
           <ProsAndCons columns={columns} />
+          <Answers columns={columns} />
+          <PlacePhotos columns={columns} />
         </BelowTheFold>
       )}
     </>

@@ -6,6 +6,7 @@ import InviteSection from './InviteSection';
 import LinkedParent from './LinkedParent';
 import LinkRequest from './LinkRequest';
 import LinksPlaceholder from './LinksPlaceholder';
+import NotesDefaultSwitch from './NotesDefaultSwitch';
 import Recommendations from './Recommendations';
 import WhatParentsSee from './WhatParentsSee';
 
@@ -26,6 +27,9 @@ export default function FamilyScreen() {
           </Section>
         )}
         {isLoaded ? <InviteSection /> : <LinksPlaceholder />}
+        <Section title="Your notes">
+          <NotesDefaultSwitch />
+        </Section>
         {pending.length === 0 && (
           <Section title="What a parent sees">
             <WhatParentsSee />

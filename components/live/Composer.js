@@ -1,24 +1,29 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import CameraCapture from '@/components/shared/camera/CameraCapture';
-import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
 import Dock from '@/components/ui/layout/Dock';
-import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
+import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { useCanEdit } from '@/hooks/account/useUser';
 import { confirmSaved } from '@/lib/device/screen/confirmSaved';
 import {
   changeDraft,
-  choosePlace,
+  choosePrivate,
   draftProblem,
   selectDraft,
+  selectIsPrivate,
 } from '@/stores/actions/composer';
+import { beginAnswer } from '@/stores/actions/questions';
 import { useRecords } from '@/stores/records';
 import ComposerActions from './ComposerActions';
 import ComposerField from './ComposerField';
-import PlaceChips from './PlaceChips';
+import ComposerPrompt from './ComposerPrompt';
+import OnlyMeButton from './OnlyMeButton';
+import ReasonChips from './ReasonChips';
 import { usePhotoCapture } from './usePhotoCapture';
+import WhoWillSee from './WhoWillSee';
 
 /** Acts once on a link's `?compose=photo|note`, as sent by the lock screen. */
 function useComposeLink(actions) {
@@ -35,17 +40,26 @@ function useComposeLink(actions) {
 
 /**
  * Three rows at the foot of a visit, above the keyboard: places, the field with
- * the camera, and the buttons that save. They keep their places in every mode.
+ * the camera, and the buttons that save. They keep their places in every mode,
+ * so whatever comes and goes is above them.
  */
 export default function Composer({ visit, onAdded }) {
   const { colors } = useTheme();
   const draft = useRecords((state) => selectDraft(state, visit.id));
+  const isPrivate = useRecords((state) => selectIsPrivate(state, draft));
+  const canHide = useCanEdit();
+  const [lastSaved, setLastSaved] = useState(null);
+  const isIdle =
+    draft.mode === 'note' && !draft.place && !draft.note && !draft.question;
   const field = useRef(null);
   const problem = draftProblem(draft);
   const change = (fields) => changeDraft(visit.id, fields);
 
   async function onSave(saving, words) {
-    if (!(await saving)) return;
+    setLastSaved(null);
+    const saved = await saving;
+    if (!saved) return;
+    setLastSaved(saved);
     confirmSaved(words);
     onAdded();
   }
@@ -56,15 +70,17 @@ export default function Composer({ visit, onAdded }) {
     requestAnimationFrame(() => field.current?.focus());
   }
 
+  async function answer(question) {
+    await beginAnswer(visit, question);
+    begin({});
+  }
+
   const photos = usePhotoCapture(visit.id, onSave);
   useComposeLink({
     photo: () => photos.setIsCameraOpen(true),
     note: () => begin(draft.caption ? {} : { mode: 'note' }),
   });
 
-  const prompt = photos.isSavingOne
-    ? 'Saving photo…'
-    : draft.mode === 'impression' && 'Your impression';
   const look = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
@@ -76,17 +92,21 @@ export default function Composer({ visit, onAdded }) {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.rows}
       >
-        {prompt ? (
-          <View role="status" style={styles.prompt}>
-            <Text variant="labelMedium">{prompt}</Text>
-          </View>
-        ) : (
-          <PlaceChips
-            value={draft.mode === 'note' ? draft.place : null}
-            onChange={(place) => choosePlace(visit.id, place)}
-          />
-        )}
+        {isIdle && <ReasonChips noteId={lastSaved} />}
+        <WhoWillSee isPrivate={isPrivate} isPhoto={draft.mode === 'caption'} />
+        <ComposerPrompt
+          visitId={visit.id}
+          draft={draft}
+          isSavingPhoto={photos.isSavingOne}
+        />
         <View style={styles.writing}>
+          {canHide && (
+            <OnlyMeButton
+              label="Only me"
+              isOn={isPrivate}
+              onChange={(isOn) => choosePrivate(visit.id, isOn)}
+            />
+          )}
           <ComposerField
             ref={field}
             draft={draft}
@@ -109,6 +129,7 @@ export default function Composer({ visit, onAdded }) {
             canSave={!problem}
             onSave={onSave}
             onBegin={begin}
+            onAsk={answer}
             onPickPhotos={photos.openLibrary}
           />
         </View>
@@ -131,7 +152,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.tight,
     paddingBottom: SPACE.gap,
   },
-  prompt: { minHeight: TARGET, justifyContent: 'center' },
   writing: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import {
   saveNote,
 } from '@/stores/actions/composer';
 import DockButton from './DockButton';
+import PhotoPlaceButton from './PhotoPlaceButton';
 import QuestionsButton from './QuestionsButton';
 
 const TAGS = [
@@ -15,7 +16,7 @@ const TAGS = [
   { tag: 'pro', fill: 'pro' },
 ];
 
-function WaysToBegin({ visit, onBegin, onPickPhotos }) {
+function WaysToBegin({ visit, onBegin, onAsk, onPickPhotos }) {
   return (
     <View style={styles.row}>
       <DockButton
@@ -25,12 +26,7 @@ function WaysToBegin({ visit, onBegin, onPickPhotos }) {
         onPress={() => onBegin({ mode: 'impression' })}
       />
       {visit.state === 'live' && (
-        <QuestionsButton
-          visit={visit}
-          onAsk={({ text, category }) =>
-            onBegin({ note: `${text} `, category })
-          }
-        />
+        <QuestionsButton visit={visit} onAsk={onAsk} />
       )}
       <DockButton
         icon="photo-library"
@@ -49,19 +45,21 @@ export default function ComposerActions({
   draft,
   canSave,
   onSave,
-  onBegin,
-  onPickPhotos,
+  ...ways
 }) {
   const { id } = visit;
 
   if (draft.mode === 'caption') {
     return (
-      <DockButton
-        label={draft.caption.trim() ? 'Save caption' : 'No caption'}
-        fill={draft.caption.trim() ? 'primary' : undefined}
-        disabled={!canSave}
-        onPress={() => saveCaption(id)}
-      />
+      <>
+        <PhotoPlaceButton photoId={draft.photoId} />
+        <DockButton
+          label={draft.caption.trim() ? 'Save caption' : 'No caption'}
+          fill={draft.caption.trim() ? 'primary' : undefined}
+          disabled={!canSave}
+          onPress={() => saveCaption(id)}
+        />
+      </>
     );
   }
 
@@ -84,7 +82,7 @@ export default function ComposerActions({
     );
   }
 
-  if (draft.place || draft.note.trim()) {
+  if (draft.place || draft.question || draft.note.trim()) {
     return TAGS.map(({ tag, fill }) => (
       <DockButton
         key={tag}
@@ -98,9 +96,7 @@ export default function ComposerActions({
     ));
   }
 
-  return (
-    <WaysToBegin visit={visit} onBegin={onBegin} onPickPhotos={onPickPhotos} />
-  );
+  return <WaysToBegin visit={visit} {...ways} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ const LINE_HEIGHT = 20;
 
 const WORDING = {
   note: { label: 'Note', placeholder: 'Write a note' },
+  answer: { label: 'Note', placeholder: 'Their answer' },
   impression: { label: 'Impression', placeholder: 'How does it feel?' },
   caption: { label: 'Caption', placeholder: 'Add a caption' },
 };
@@ -16,7 +17,8 @@ export default function ComposerField({ draft, ...props }) {
   const isLarge = useHasLargeText();
   const lines = isLarge ? 2 : 4;
   const maxHeight = lines * LINE_HEIGHT * useTextScale() + 2 * SPACE.wide;
-  const { label, placeholder } = WORDING[draft.mode];
+  const isAnswer = draft.mode === 'note' && draft.question;
+  const { label, placeholder } = WORDING[isAnswer ? 'answer' : draft.mode];
 
   return (
     <TextField

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import OtherVersions from '@/components/shared/drafts/OtherVersions';
-import { lookOf } from '@/components/shared/visit/entryLooks';
+import { ENTRY_LOOKS, lookOf } from '@/components/shared/visit/entryLooks';
 import { useAuthorTone } from '@/components/shared/visit/useAuthorTone';
-import Icon from '@/components/ui/content/Icon';
 import Photo from '@/components/ui/content/Photo';
 import Text from '@/components/ui/content/Text';
 import IconButton from '@/components/ui/controls/IconButton';
@@ -16,25 +15,18 @@ import { useCanEdit, useUser } from '@/hooks/account/useUser';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCategories } from '@/hooks/records/useCategories';
 import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
-import { deleteEntry } from '@/stores/actions/entries';
+import { useQuestionOf } from '@/hooks/records/useVisitParts';
+import { deleteEntry, setPrivate } from '@/stores/actions/entries';
 import { useRecords } from '@/stores/records';
 import AuthorBadge from './AuthorBadge';
+import FoundMark from './FoundMark';
+import Mark from './Mark';
+import OnlyMeButton from './OnlyMeButton';
 
 const SYNC_LOOKS = {
   pending: { icon: 'cloud-upload', label: 'Waiting to sync', tone: 'muted' },
   failed: { icon: 'sync-problem', label: 'Could not sync', tone: 'error' },
 };
-
-function Mark({ icon, tone, label, variant }) {
-  return (
-    <View style={styles.mark}>
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant={variant} tone={tone} style={styles.markLabel}>
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 function SyncMark({ state }) {
   const showsWait = useIsWaitWorthShowing(state === 'pending');
@@ -58,7 +50,14 @@ function EntryAction({ entry, onEdit }) {
   );
 }
 
-export default function EntryCard({ entry, visit, onEdit, onView }) {
+/** With `hasReaders`, a parent may be reading, so the student's own entries have a lock. */
+export default function EntryCard({
+  entry,
+  visit,
+  hasReaders,
+  onEdit,
+  onView,
+}) {
   const { colors } = useTheme();
   const { kind, text, category, syncState, authorRole } = entry;
   const tone = useAuthorTone(entry);
@@ -66,7 +65,11 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
   const hasDraft = useRecords(({ kept }) =>
     Boolean(kept[DRAFTS.entry(entry.id)])
   );
+  const question = useQuestionOf(entry);
+  const hasLock =
+    useCanEdit() && authorRole === 'student' && (hasReaders || entry.private);
   const details = [
+    entry.place,
     useCategories().byId[category]?.label,
     entryTimeText(entry, visit, zone),
   ];
@@ -80,6 +83,11 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
         <AuthorBadge entry={entry} tone={tone} />
         <View style={styles.marks}>
           <Mark variant="labelMedium" {...lookOf(entry)} />
+          {entry.private && (
+            <Text variant="labelMedium" tone="primary">
+              {ENTRY_LOOKS.private.label}
+            </Text>
+          )}
           {authorRole === 'parent' && (
             <Text aria-hidden variant="labelMedium" tone={tone}>
               {entry.authorName}
@@ -89,7 +97,17 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <EntryAction entry={entry} onEdit={onEdit} />
+        <View style={styles.actions}>
+          {hasLock && (
+            <OnlyMeButton
+              label={`Only me: this ${kind}`}
+              size={20}
+              isOn={Boolean(entry.private)}
+              onChange={(isOn) => setPrivate(entry, isOn)}
+            />
+          )}
+          <EntryAction entry={entry} onEdit={onEdit} />
+        </View>
       </View>
       <View style={styles.body}>
         {kind === 'photo' && (
@@ -100,6 +118,11 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
               style={styles.photo}
             />
           </Tappable>
+        )}
+        {question && (
+          <Text variant="bodyMedium" tone="muted">
+            {question}
+          </Text>
         )}
         {text ? (
           <Text selectable style={kind === 'impression' && styles.impression}>
@@ -117,6 +140,7 @@ export default function EntryCard({ entry, visit, onEdit, onView }) {
         <OtherVersions type="entry" record={entry} />
         {syncState in SYNC_LOOKS && <SyncMark state={syncState} />}
       </View>
+      <FoundMark id={entry.id} />
     </Card>
   );
 }
@@ -137,14 +161,8 @@ const styles = StyleSheet.create({
     columnGap: SPACE.gap,
     paddingVertical: SPACE.tight,
   },
-  mark: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.tight,
-  },
+  actions: { flexDirection: 'row' },
   margin: { width: SPACE.tight },
-  markLabel: { flexShrink: 1 },
   body: { gap: 6, paddingRight: SPACE.wide, paddingBottom: SPACE.wide },
   photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.dense },
   impression: { fontStyle: 'italic' },

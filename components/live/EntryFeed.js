@@ -6,13 +6,16 @@ import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isPhoto } from '@/core/visits/digest';
 import EntryCard from './EntryCard';
 import EntrySheet from './EntrySheet';
+import { Found } from './FoundMark';
+import { useFoundWriting } from './useFoundWriting';
+import { useReaders } from './useReaders';
 
 const keyOf = ({ id }) => id;
 const kindOf = ({ kind }) => kind;
 // Otherwise a new entry would arrive above the top of the view, unseen.
 const STAY_PUT = { disabled: true };
 
-/** A visit's `entries` in the order given, with their editor and the photo viewer. */
+/** A visit's `entries` in the order given, with their editor and the photo viewer. `?entry=` opens it at that writing. */
 export default function EntryFeed({
   listRef,
   visit,
@@ -20,11 +23,12 @@ export default function EntryFeed({
   header,
   empty,
   footer,
-  onLoad,
   onScroll,
 }) {
   const [editedId, setEditedId] = useState(null);
   const [viewedId, setViewedId] = useState(null);
+  const hasReaders = Boolean(useReaders());
+  const { found, frameRef, onLoad } = useFoundWriting(listRef, entries);
   const edited = editedId && entries.find(({ id }) => id === editedId);
 
   const renderEntry = ({ item }) => (
@@ -32,6 +36,7 @@ export default function EntryFeed({
       <EntryCard
         entry={item}
         visit={visit}
+        hasReaders={hasReaders}
         onEdit={setEditedId}
         onView={setViewedId}
       />
@@ -39,22 +44,24 @@ export default function EntryFeed({
   );
 
   return (
-    <View testID="feed" style={styles.feed}>
-      <LongList
-        ref={listRef}
-        data={entries}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderEntry}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        onLoad={onLoad}
-        onScroll={onScroll}
-        ListHeaderComponent={<View style={styles.column}>{header}</View>}
-        ListEmptyComponent={empty}
-        ListFooterComponent={<View style={styles.row}>{footer}</View>}
-      />
+    <View ref={frameRef} collapsable={false} testID="feed" style={styles.feed}>
+      <Found value={found}>
+        <LongList
+          ref={listRef}
+          data={entries}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={renderEntry}
+          maintainVisibleContentPosition={STAY_PUT}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          onLoad={onLoad}
+          onScroll={onScroll}
+          ListHeaderComponent={<View style={styles.column}>{header}</View>}
+          ListEmptyComponent={empty}
+          ListFooterComponent={<View style={styles.row}>{footer}</View>}
+        />
+      </Found>
       {edited && (
         <EntrySheet entry={edited} onClose={() => setEditedId(null)} />
       )}

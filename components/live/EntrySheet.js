@@ -2,37 +2,72 @@ import { View } from 'react-native';
 import DraftField from '@/components/shared/drafts/DraftField';
 import SetAside from '@/components/shared/drafts/SetAside';
 import DealBreakerSwitch from '@/components/shared/visit/DealBreakerSwitch';
-import { ENTRY_LOOKS, TEXT_LABELS } from '@/components/shared/visit/entryLooks';
+import {
+  ENTRY_LOOKS,
+  PLACE_OPTIONS,
+  TEXT_LABELS,
+} from '@/components/shared/visit/entryLooks';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
+import SwitchRow from '@/components/ui/controls/SwitchRow';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { DRAFTS } from '@/constants/StoredKeys';
 import { entryForm } from '@/core/schemas/visitForms';
+import { placed } from '@/core/visits/campusPlaces';
 import { canBeDealBreaker } from '@/core/visits/dealBreakers';
 import { NOTE_TAGS } from '@/core/visits/entries';
+import { useCanEdit } from '@/hooks/account/useUser';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useCategories } from '@/hooks/records/useCategories';
-import { deleteEntry, editEntry } from '@/stores/actions/entries';
+import { deleteEntry, editEntry, setPrivate } from '@/stores/actions/entries';
 
 const TAG_OPTIONS = NOTE_TAGS.map((id) => ({ id, ...ENTRY_LOOKS[id] }));
 
 const labelIn = (options) => (chosen) =>
   options.find(({ id }) => id === chosen)?.label;
 
+/** One of the form's choices, and what its draft set aside. One that has since been deleted shows as none. */
+function Choice({ form, name, label, options }) {
+  const chosen = options.find(({ id }) => id === form.values[name]);
+  return (
+    <>
+      <View>
+        <Text variant="labelMedium" aria-hidden>
+          {label}
+        </Text>
+        <ChipGroup
+          label={label}
+          options={options}
+          value={chosen?.id ?? null}
+          onChange={(id) => form.setValue(name, id)}
+        />
+      </View>
+      <SetAside
+        versions={form.setAside}
+        name={name}
+        describe={labelIn(options)}
+      />
+    </>
+  );
+}
+
 /** Edits or deletes one's own entry. */
 export default function EntrySheet({ entry, onClose }) {
   const { kind, tag, category } = entry;
+  const place = entry.place ?? null;
+  const canHide = useCanEdit();
   const categories = useCategories();
   const categoryOptions = [
     { id: null, label: 'None' },
     ...categories.all.map(({ id, label }) => ({ id, label })),
   ];
 
-  async function save(values) {
+  async function save({ place: chosen, ...values }) {
     const isSaved = await editEntry(entry, {
       ...values,
+      ...(chosen !== place && placed({ ...values, place }, chosen)),
       text: values.text || null,
     });
     if (isSaved) onClose();
@@ -42,9 +77,15 @@ export default function EntrySheet({ entry, onClose }) {
   const form = useDraftForm(
     DRAFTS.entry(entry.id),
     entryForm(kind),
-    { text: entry.text ?? '', tag, category, dealBreaker: entry.dealBreaker },
+    {
+      text: entry.text ?? '',
+      tag,
+      category,
+      place,
+      dealBreaker: entry.dealBreaker,
+    },
     save,
-    ['tag', 'category', 'dealBreaker']
+    ['tag', 'category', 'place', 'dealBreaker']
   );
 
   return (
@@ -74,21 +115,28 @@ export default function EntrySheet({ entry, onClose }) {
           onChange={(isOn) => form.setValue('dealBreaker', isOn)}
         />
       )}
-      <View>
-        <Text variant="labelMedium" aria-hidden>
-          Category
-        </Text>
-        <ChipGroup
-          label="Category"
-          options={categoryOptions}
-          value={categories.byId[form.values.category]?.id ?? null}
-          onChange={(id) => form.setValue('category', id)}
+      {/* It acts at once, so that closing the sheet can't leave an entry showing. */}
+      {canHide && (
+        <SwitchRow
+          title="Only me"
+          detail="Keeps it from parents, and out of what you share."
+          value={Boolean(entry.private)}
+          onChange={(isOn) => setPrivate(entry, isOn)}
         />
-      </View>
-      <SetAside
-        versions={form.setAside}
+      )}
+      {kind === 'photo' && (
+        <Choice
+          form={form}
+          name="place"
+          label="Place"
+          options={PLACE_OPTIONS}
+        />
+      )}
+      <Choice
+        form={form}
         name="category"
-        describe={labelIn(categoryOptions)}
+        label="Category"
+        options={categoryOptions}
       />
       {form.hasDraft && (
         <Button mode="text" icon="undo" onPress={form.discardDraft}>

@@ -13,7 +13,9 @@ import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import Composer from './Composer';
 import EntryFeed from './EntryFeed';
 import { finishVisit } from './finishVisit';
+import FoundMark from './FoundMark';
 import NewEntriesButton from './NewEntriesButton';
+import PlanNotesButton from './PlanNotesButton';
 import TimerRow from './TimerRow';
 import { useHeldEntries } from './useHeldEntries';
 
@@ -35,7 +37,12 @@ export default function LiveVisitScreen({ visit }) {
   );
 
   return (
-    <Screen name={`Live Visit: ${name}`} title={name} showsLiveVisit={false}>
+    <Screen
+      name={`Live Visit: ${name}`}
+      title={name}
+      showsLiveVisit={false}
+      actions={<PlanNotesButton visit={visit} />}
+    >
       {!isCramped && <View style={styles.pinned}>{timer}</View>}
       <NewEntriesButton count={heldCount} onPress={showNewest} />
       <EntryFeed
@@ -54,7 +61,10 @@ export default function LiveVisitScreen({ visit }) {
         footer={
           <>
             <UndoStart visit={visit} />
-            <PlanNotes visit={visit} />
+            <View>
+              <PlanNotes visit={visit} />
+              <FoundMark id={visit.id} />
+            </View>
           </>
         }
       />

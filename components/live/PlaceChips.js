@@ -1,20 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '@/components/ui/controls/Chip';
-import { SPACE } from '@/constants/Layout';
 import { PLACES } from '@/core/visits/campusPlaces';
+import ChipStrip from './ChipStrip';
 
 /** The first of the two taps that make a note. A second tap on a place clears it. */
 export default function PlaceChips({ value, onChange }) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Place"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip role="radiogroup" aria-label="Place">
       {PLACES.map(({ name, icon }) => (
         <Chip
           key={name}
@@ -25,11 +16,6 @@ export default function PlaceChips({ value, onChange }) {
           onPress={() => onChange(name === value ? null : name)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginHorizontal: -SPACE.wide },
-  chips: { gap: SPACE.gap, paddingHorizontal: SPACE.wide },
-});

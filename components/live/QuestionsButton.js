@@ -1,46 +1,34 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import QuestionList from '@/components/shared/visit/QuestionList';
 import Text from '@/components/ui/content/Text';
-import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { useCollegeDetails } from '@/hooks/colleges/useCollege';
-import { useQuestionsAbout } from '@/hooks/colleges/useTourQuestions';
-import { useVisitEntries } from '@/hooks/records/useVisitParts';
+import { useQuestionsAt } from '@/hooks/colleges/useQuestionsAt';
 import DockButton from './DockButton';
 
-function QuestionRows({ visit, onAsk }) {
-  const { status, college } = useCollegeDetails(visit.collegeId);
-  const questions = useQuestionsAbout(college);
-  const entries = useVisitEntries(visit.id);
-  if (status === 'loading') return null;
+function adviceFor(status, questions) {
   if (status === 'error') {
-    return (
-      <Text>
-        Questions appear once this college’s details are on this device.
-      </Text>
-    );
+    return 'Suggested questions appear once this college’s details are on this device.';
   }
-  if (questions.length === 0)
-    return <Text>We have no questions to suggest for this college.</Text>;
-  const rows = questions.map((question) => {
-    const isAsked = entries.some(({ text }) => text?.startsWith(question.text));
-    return (
-      <Row
-        key={question.id}
-        icon={isAsked ? 'check-circle' : 'help-outline'}
-        trailing={null}
-        title={question.text}
-        detail={isAsked ? 'Asked' : question.reason}
-        onPress={() => onAsk(question)}
-      />
-    );
-  });
+  return questions.length > 0 || status === 'loading'
+    ? 'Tap a question to note the answer.'
+    : 'We have no questions to suggest for this college.';
+}
+
+function Questions({ visit: { id, collegeId }, onAsk }) {
+  const { status, college } = useCollegeDetails(collegeId);
+  const questions = useQuestionsAt(collegeId, college);
   return (
     <>
       <Text variant="bodyMedium" tone="muted">
-        Tap a question to note the answer.
+        {adviceFor(status, questions)}
       </Text>
-      <View>{rows}</View>
+      <QuestionList
+        collegeId={collegeId}
+        questions={questions}
+        visitId={id}
+        onAsk={onAsk}
+      />
     </>
   );
 }
@@ -68,7 +56,7 @@ export default function QuestionsButton({ visit, onAsk }) {
         title="Ask on the tour"
         onClose={() => setIsOpen(false)}
       >
-        <QuestionRows visit={visit} onAsk={ask} />
+        <Questions visit={visit} onAsk={ask} />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import CollegeQuestions from '@/components/shared/visit/CollegeQuestions';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import BelowTheFold from '@/components/ui/layout/BelowTheFold';
@@ -10,7 +11,6 @@ import { useCatalogue } from '@/stores/catalogue';
 import Block from './blocks/Block';
 import PersonalOverview from './PersonalOverview';
 import SectionDigest from './SectionDigest';
-import TourQuestions from './TourQuestions';
 
 const FIRST_BLOCKS = 2;
 
@@ -36,7 +36,7 @@ function OverviewRest({ college, meta, aboutMe, onOpen }) {
   return (
     <View style={styles.personal}>
       <PersonalOverview college={college} />
-      <TourQuestions college={college} />
+      <CollegeQuestions collegeId={college.id} />
       <SectionDigest
         entries={digestOf(college, meta, aboutMe)}
         onOpen={onOpen}

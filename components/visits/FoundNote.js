@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { lookOf } from '@/components/shared/visit/entryLooks';
+import { ENTRY_LOOKS, lookOf } from '@/components/shared/visit/entryLooks';
 import Text from '@/components/ui/content/Text';
 import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
@@ -42,6 +42,7 @@ export default function FoundNote({ found, query }) {
         <Text variant="labelMedium" tone={tone}>
           {label}
         </Text>
+        {found.private && ` · ${ENTRY_LOOKS.private.label}`}
         {day ? ` · ${dayText(day, zone)}` : ''}
       </Text>
     </Card>

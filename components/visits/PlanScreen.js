@@ -2,6 +2,7 @@ import { useState } from 'react';
 import CollegeContacts from '@/components/contacts/CollegeContacts';
 import ProposalAnswers from '@/components/family/ProposalAnswers';
 import Screen from '@/components/frame/Screen';
+import CollegeQuestions from '@/components/shared/visit/CollegeQuestions';
 import { openVisit } from '@/components/shared/visit/openVisit';
 import PlanNotes from '@/components/shared/visit/PlanNotes';
 import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
@@ -21,7 +22,6 @@ import { cancelPlan, savePlan, startVisit } from '@/stores/actions/visits';
 import { requestAllowance } from '@/stores/premium/allowance';
 import LogVisitSheet from './LogVisitSheet';
 import PlanArrival from './PlanArrival';
-import PlanQuestions from './PlanQuestions';
 import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
 
@@ -88,7 +88,7 @@ export default function PlanScreen({ visit }) {
         {isPlanned(visit) && (
           <>
             <PlanArrival collegeId={collegeId} />
-            <PlanQuestions collegeId={collegeId} />
+            <CollegeQuestions collegeId={collegeId} />
             <CollegeContacts collegeId={collegeId} />
           </>
         )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import FoundMark from '@/components/live/FoundMark';
 import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import FinishRating from '@/components/shared/visit/FinishRating';
 import Icon from '@/components/ui/content/Icon';
@@ -9,6 +10,7 @@ import Card from '@/components/ui/layout/Card';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { MAX_STARS } from '@/core/categories';
+import { visitPartId } from '@/core/records';
 import { questionText } from '@/core/visits/questions';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCategories } from '@/hooks/records/useCategories';
@@ -86,6 +88,10 @@ export default function RecapReflection({ visit }) {
               </Text>
               <Text selectable>{record.answer}</Text>
               <OtherVersions type="reflection" record={record} />
+              <FoundMark
+                id={visitPartId(visit.id, record.questionId)}
+                outset={SPACE.gap}
+              />
             </View>
           ))}
         </Section>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Screen from '@/components/frame/Screen';
 import Composer from '@/components/live/Composer';
 import EntryFeed from '@/components/live/EntryFeed';
+import FoundMark from '@/components/live/FoundMark';
 import PlanNotes from '@/components/shared/visit/PlanNotes';
 import Photo from '@/components/ui/content/Photo';
 import Text from '@/components/ui/content/Text';
@@ -29,9 +30,9 @@ import VisitHeading from './VisitHeading';
 import VisitLinks from './VisitLinks';
 import VisitTimesSheet from './VisitTimesSheet';
 
-/** A past visit to reread, add to and share. `?entry=` opens it at that entry. */
+/** A past visit to reread, add to and share. */
 export default function RecapScreen({ visit }) {
-  const { entry: wantedId, compose } = useLocalSearchParams();
+  const { compose } = useLocalSearchParams();
   const entries = useVisitEntries(visit.id);
   const canEdit = useCanEdit();
   const zone = useCampusZone(visit.collegeId);
@@ -45,11 +46,6 @@ export default function RecapScreen({ visit }) {
   const [isSharing, setIsSharing] = useState(false);
   const feed = useRef(null);
   const cover = entries.find(isPhoto);
-
-  function showWanted() {
-    const index = entries.findIndex(({ id }) => id === wantedId);
-    if (index >= 0) feed.current?.scrollToIndex({ index, viewPosition: 0.3 });
-  }
 
   async function finishAdding() {
     if (await saveLeftovers(visit.id)) setIsAdding(false);
@@ -90,7 +86,12 @@ export default function RecapScreen({ visit }) {
         </Notice>
       )}
       <RecapReflection visit={visit} />
-      <PlanNotes visit={visit} />
+      {visit.notes ? (
+        <View>
+          <PlanNotes visit={visit} />
+          <FoundMark id={visit.id} />
+        </View>
+      ) : null}
       <Section title="Notes and photos" action={addButton} style={styles.last}>
         <Text variant="bodyMedium" tone="muted">
           {contentsText(entries) || 'Nothing was captured on this visit.'}
@@ -119,7 +120,6 @@ export default function RecapScreen({ visit }) {
         entries={entries}
         header={header}
         footer={<VisitLinks visit={visit} />}
-        onLoad={showWanted}
       />
       {isAdding && (
         <Composer visit={visit} onAdded={() => feed.current?.scrollToEnd()} />

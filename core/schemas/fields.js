@@ -91,10 +91,11 @@ export const textEdit = (shape, typedFields) =>
     editId: editId.optional(),
   });
 
-/** The body of a deletion, which may list the records and edits that were `seen`. */
-export const deletion = z
-  .object({ seen: z.array(z.string().max(80)).optional() })
-  .nullish();
+/** The ids of the records and text edits that a device showed. */
+export const marksSeen = z.array(z.string().max(80)).optional();
+
+/** The body of a deletion. */
+export const deletion = z.object({ seen: marksSeen }).nullish();
 
 /** The first problem with each field, for a form to show beside it. */
 export function problemsByField(error) {

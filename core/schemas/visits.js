@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { textFieldsOf } from '../records.js';
+import { PLACE_NAMES } from '../visits/campusPlaces.js';
 import {
   ENTRY_KINDS,
   entryTextProblem,
@@ -13,6 +14,7 @@ import {
   collegeId,
   edit,
   instant,
+  marksSeen,
   mediaKey,
   oneOf,
   text,
@@ -62,6 +64,7 @@ const entryContent = {
     .boolean({ error: '“dealBreaker” must be true or false.' })
     .optional(),
   private: z.boolean({ error: '“private” must be true or false.' }).optional(),
+  place: oneOf('A place', PLACE_NAMES).nullish(),
 };
 
 export const entryCreation = z
@@ -69,6 +72,8 @@ export const entryCreation = z
     id: uuid,
     kind: oneOf('An entry’s kind', ENTRY_KINDS),
     ...entryContent,
+    answerTo: uuid.nullish(),
+    asked: text('A question', { max: MAX_NOTE_LENGTH }).nullish(),
     mediaKey: mediaKey.nullish(),
     createdAt: instant.optional(),
   })
@@ -83,4 +88,7 @@ export const entryCreation = z
     }
   });
 
-export const entryEdit = textEdit(entryContent, textFieldsOf('entry'));
+export const entryEdit = textEdit(
+  { ...entryContent, seen: marksSeen },
+  textFieldsOf('entry')
+);

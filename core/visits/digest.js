@@ -4,6 +4,7 @@ import { visitPartId } from '../records.js';
 import { countOf } from '../words.js';
 import { isBarePlace } from './campusPlaces.js';
 import { REFLECTION_QUESTIONS } from './questions.js';
+import { arrangeVisits } from './states.js';
 
 const MIDDLE_STARS = 3;
 
@@ -28,6 +29,12 @@ export function entriesOf({ entry: entriesById }, visitId) {
   return groupings.get(entriesById).get(visitId) ?? [];
 }
 
+/** The entries of every visit to a college, the latest visit's first. */
+export const entriesAt = (records, collegeId) =>
+  arrangeVisits(Object.values(records.visit))
+    .begun.filter((visit) => visit.collegeId === collegeId)
+    .flatMap(({ id }) => entriesOf(records, id));
+
 /** A visit's rating records, in the order of the categories. */
 export const ratingsOf = (records, visitId) =>
   categoriesWith(records.category)
@@ -41,9 +48,9 @@ export const answersOf = (records, visitId) =>
   ).filter(Boolean);
 
 /**
- * The best pro or the worst con. The student's own words come first, then
- * notes that say more than a place's name, then the category that they rated
- * highest (or lowest), then the fullest note.
+ * The best pro or the worst con. Notes that say more than a place's name come
+ * first, then the student's own words, then the category that they rated highest
+ * (or lowest), then the fullest note.
  */
 export function strongestNote(entries, ratings, tag) {
   const direction = tag === 'pro' ? 1 : -1;
@@ -52,8 +59,8 @@ export function strongestNote(entries, ratings, tag) {
     MIDDLE_STARS;
   const isOwn = (note) => note.authorRole === 'student';
   const outranks = (a, b) =>
-    isOwn(a) - isOwn(b) ||
     isBarePlace(b.text) - isBarePlace(a.text) ||
+    isOwn(a) - isOwn(b) ||
     direction * (starsFor(a) - starsFor(b)) ||
     a.text.length - b.text.length;
 
@@ -63,6 +70,23 @@ export function strongestNote(entries, ratings, tag) {
       (best, note) => (best && outranks(note, best) <= 0 ? best : note),
       null
     );
+}
+
+const saysMore = ({ text }) => text && !isBarePlace(text);
+
+/**
+ * What stands for a visit on its card: the best pro and the worst con. A bare
+ * place does only if nothing fuller was written, even an impression or a caption.
+ */
+export function headlines(entries, ratings) {
+  const strongest = ['pro', 'con'].flatMap(
+    (tag) => strongestNote(entries, ratings, tag) ?? []
+  );
+  if (strongest.some(saysMore)) return strongest.filter(saysMore);
+  const [fullest] = entries
+    .filter(saysMore)
+    .sort((a, b) => b.text.length - a.text.length);
+  return fullest ? [fullest] : strongest;
 }
 
 export const isPhoto = ({ kind }) => kind === 'photo';

@@ -23,6 +23,9 @@ export function newEntry(fields, { visitId, author, at }) {
     mediaKey: fields.mediaKey ?? null,
     ...(fields.dealBreaker && { dealBreaker: true }),
     ...(fields.private && { private: true }),
+    ...(fields.place && { place: fields.place }),
+    ...(fields.answerTo && { answerTo: fields.answerTo }),
+    ...(fields.asked && { asked: fields.asked }),
     createdAt: fields.createdAt ?? at,
   };
 }

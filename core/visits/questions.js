@@ -1,3 +1,6 @@
+/** The question whose answer comes back under Ask on a revisit. */
+export const STILL_TO_LEARN = 'still_to_learn';
+
 /** Asked after a visit. Answers are stored under these ids, so ids never change. */
 export const REFLECTION_QUESTIONS = [
   {
@@ -10,7 +13,7 @@ export const REFLECTION_QUESTIONS = [
   },
   { id: 'best_moment', text: 'Which moment will you remember in a month?' },
   { id: 'worry', text: 'What worried you, even a little?' },
-  { id: 'still_to_learn', text: 'What do you still need to find out?' },
+  { id: STILL_TO_LEARN, text: 'What do you still need to find out?' },
 ];
 
 export const questionText = (questionId) =>

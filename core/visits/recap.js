@@ -1,4 +1,5 @@
 import { categoriesWith, MAX_STARS } from '../categories.js';
+import { questionOf } from './asking.js';
 import { answersOf, entriesOf, ratingsOf } from './digest.js';
 import { questionText } from './questions.js';
 import { fullWhenText } from './times.js';
@@ -26,6 +27,12 @@ const listed = (title, lines) =>
  * when it is chosen.
  */
 const PARTS = [
+  {
+    id: 'onlyMe',
+    label: '“Only me” notes and captions',
+    isPrivate: true,
+    holds: { entries: (entry) => entry.private },
+  },
   {
     id: 'own',
     label: 'Your notes and captions',
@@ -62,12 +69,12 @@ function contentsOf(records, visit, partIds) {
   };
 }
 
-/** The parts that have anything in them, as `{id, label, isPrivate}`. */
+/** The parts that have anything in them, as `{id, label, isPrivate}`, the private ones last. */
 export const recapParts = (records, visit) =>
   PARTS.filter(
     ({ id }) =>
       Object.values(contentsOf(records, visit, [id])).flat().length > 0
-  );
+  ).sort((a, b) => Boolean(a.isPrivate) - Boolean(b.isPrivate));
 
 export const PUBLIC_PART_IDS = PARTS.filter(({ isPrivate }) => !isPrivate).map(
   ({ id }) => id
@@ -81,8 +88,15 @@ export function recapAsText(
   partIds = PUBLIC_PART_IDS
 ) {
   const { entries, ratings, answers } = contentsOf(records, visit, partIds);
-  const credited = ({ text, authorId, authorName }) =>
-    authorId === visit.studentId ? text : `${text} (${authorName})`;
+  const credited = (entry) =>
+    [
+      // The student's own questions are private, even where an answer is not.
+      entry.private ? questionOf(records, entry) : entry.asked,
+      entry.text,
+      entry.authorId !== visit.studentId && `(${entry.authorName})`,
+    ]
+      .filter(Boolean)
+      .join(' ');
   const rated = ({ category, stars }) =>
     `${categoriesWith(records.category).byId[category].label}: ${stars} of ${MAX_STARS}`;
 

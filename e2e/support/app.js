@@ -16,6 +16,8 @@ const byRole = (role) => (scope, name) =>
 
 export const button = byRole('button');
 export const tab = byRole('tab');
+export const checkbox = byRole('checkbox');
+export const radio = byRole('radio');
 
 /** Covered screens stay in the page, so text is looked for among the visible. */
 export const shown = (scope, text, options) =>

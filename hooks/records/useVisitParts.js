@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { questionOf } from '@/core/visits/asking';
 import { answersOf, entriesOf, ratingsOf } from '@/core/visits/digest';
 import { useRecords } from '@/stores/records';
 
@@ -8,3 +9,7 @@ const useParts = (partsOf, visitId) =>
 export const useVisitEntries = (visitId) => useParts(entriesOf, visitId);
 export const useVisitRatings = (visitId) => useParts(ratingsOf, visitId);
 export const useVisitAnswers = (visitId) => useParts(answersOf, visitId);
+
+/** The words of the question that an entry answers, if this device may know them. */
+export const useQuestionOf = (entry) =>
+  useRecords(({ records }) => questionOf(records, entry));

@@ -37,12 +37,24 @@ function* withWaiting(items, isStuck) {
 
 const isHeld = (item) => item.status === 'held';
 
-export function nextToSend(items, isResting) {
-  const isStuck = (item) => isHeld(item) || isResting(item);
+function firstFree(items, isStuck) {
   for (const [item, waits] of withWaiting(items, isStuck)) {
     if (!waits) return item;
   }
   return undefined;
+}
+
+/** In order, except that hiding something waits only for what it depends on. */
+export const nextToSend = (items, isResting) =>
+  firstFree(items, (item) => isHeld(item) || !item.hides) ??
+  firstFree(items, (item) => isHeld(item) || isResting(item));
+
+/** What was hidden while it waited goes up private, so that it is never shown first. */
+export function bodyToSend({ id, subject, request }, items) {
+  const isHiddenSince = items.some(
+    (later) => later.hides && later.subject === subject && later.id > id
+  );
+  return { ...request.body, ...(isHiddenSince && { private: true }) };
 }
 
 /** The items that a person sees. Only `pending` ones count in the badge. */

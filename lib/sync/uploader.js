@@ -1,5 +1,6 @@
 import { ApiError } from '@/lib/api/ApiError';
 import {
+  bodyToSend,
   nextToSend,
   PHOTO_ATTEMPTS_BEFORE_PASSING,
   outcomeOfRefusal,
@@ -22,12 +23,12 @@ export function createUploader({
     return mediaKey;
   }
 
-  const call = ({ request: { method, path, body }, photoField }, mediaKey) =>
-    api.send({
-      method,
-      url: path,
-      data: photoField ? { ...body, [photoField]: mediaKey } : (body ?? {}),
-    });
+  function call(item, mediaKey) {
+    const { request, photoField } = item;
+    const data = bodyToSend(item, replica.items());
+    if (photoField) data[photoField] = mediaKey;
+    return api.send({ method: request.method, url: request.path, data });
+  }
 
   async function send(item) {
     if (!item.photoField) return call(item);

@@ -5,6 +5,7 @@ import { categoriesWith } from '../../core/categories.js';
 import { describeAboutMe } from '../../core/profile/aboutMe.js';
 import { indexRecords, photoKeyOf, RECORD_TYPES } from '../../core/records.js';
 import { clockText } from '../../core/timeZones.js';
+import { questionOf } from '../../core/visits/asking.js';
 import { questionText } from '../../core/visits/questions.js';
 import { mayFollow, rowsSeenBy } from '../access.js';
 import { listEveryLink } from '../family/links.js';
@@ -53,7 +54,9 @@ function inWords({ type, record }, records, colleges) {
     collegeName: college?.name,
     campusTime: onCampusClock(record, college),
     categoryName: categoriesWith(records.category).byId[record.category]?.label,
-    question: record.questionId && questionText(record.questionId),
+    question: record.questionId
+      ? questionText(record.questionId)
+      : questionOf(records, record),
     summary: type === 'aboutMe' ? describeAboutMe(record) : undefined,
     photo: key ? photoPath(key) : undefined,
   };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { newContact } from '../../core/contacts.js';
 import { contactCreation, contactEdit } from '../../core/schemas/contacts.js';
 import { deletion, uuid } from '../../core/schemas/fields.js';
-import { findVisibleRow, requireRole } from '../access.js';
+import { requireRole } from '../access.js';
 import { now, splitEdit } from '../clock.js';
 import { chargeForContact } from '../limits/charges.js';
 import { attachMedia } from '../media/attachments.js';
@@ -10,6 +10,7 @@ import { requireUnusedId } from '../records/clientIds.js';
 import { deleteRecord } from '../records/deleteRecord.js';
 import { existing } from '../records/read.js';
 import { writeAccount } from '../records/writeAccount.js';
+import { writeOwnRecord } from '../records/writeOwnRecord.js';
 
 const params = z.object({ id: uuid });
 
@@ -31,12 +32,6 @@ async function addContact(account, user, fields) {
 }
 
 export default async function contactRoutes(app) {
-  // Contacts are private, so one that the caller can see is their own.
-  const writeContact = ({ user, params: { id } }, work) =>
-    writeAccount(app, user.id, async (account) =>
-      work(account, await findVisibleRow(account.db, user, 'contact', id))
-    );
-
   app.post(
     '/contacts',
     {
@@ -59,7 +54,7 @@ export default async function contactRoutes(app) {
     '/contacts/:id',
     { schema: { summary: 'Edit a contact', params, body: contactEdit } },
     (request) =>
-      writeContact(request, (account, row) => {
+      writeOwnRecord(app, 'contact', request, (account, row) => {
         const { fields, edit } = splitEdit(request.body);
         return account.edit(existing(row), fields, edit);
       })
@@ -75,7 +70,7 @@ export default async function contactRoutes(app) {
       },
     },
     async (request, reply) => {
-      await writeContact(request, (account, row) =>
+      await writeOwnRecord(app, 'contact', request, (account, row) =>
         deleteRecord(account, row, request.body?.seen)
       );
       return reply.code(204).send();

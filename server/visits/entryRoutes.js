@@ -15,6 +15,7 @@ import { attachMedia } from '../media/attachments.js';
 import { requireUnusedId } from '../records/clientIds.js';
 import { deleteRecord } from '../records/deleteRecord.js';
 import { existing } from '../records/read.js';
+import { requireSeenToShare } from './sharing.js';
 import { requireBegun } from './undoneStarts.js';
 import { writeVisit } from './writeVisit.js';
 
@@ -86,10 +87,12 @@ export default async function entryRoutes(app) {
     },
     (request) =>
       writeEntry(request, async (account, row) => {
-        const { fields, edit } = splitEdit(request.body);
+        const { seen, ...body } = request.body;
+        const { fields, edit } = splitEdit(body);
         requireEntryAuthor(request.user, row);
         requireMayHide(request.user, fields);
         const { kind } = existing(row).record;
+        if (seen && fields.private === false) requireSeenToShare(row, seen);
         if (fields.text !== undefined) {
           const problem = entryTextProblem(kind, fields.text);
           if (problem) throw invalid(problem);

@@ -31,6 +31,11 @@ const KINDS = [
     wordsOf: (draft) => textsOf(draft, ['text']),
   },
   {
+    keyOf: DRAFTS.question,
+    type: 'question',
+    wordsOf: (draft) => textsOf(draft, ['text']),
+  },
+  {
     keyOf: DRAFTS.contact,
     type: 'contact',
     wordsOf: (draft) => textsOf(draft, ['name', 'title', 'email', 'phone']),

@@ -1,5 +1,6 @@
 import { DRAFTS } from '@/constants/StoredKeys';
 import { changedFields } from '@/core/records';
+import { SOLE_ID } from '@/core/recordTypes';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/entries';
 import { keep, write } from '@/stores/records';
@@ -16,6 +17,28 @@ export async function editEntry(entry, fields) {
   const { id, visitId } = entry;
   return !changed || write(operations.editEntry, { id, visitId, ...changed });
 }
+
+/** Hiding takes one tap. Showing asks first, since it cannot be taken back once read. */
+export async function setPrivate(entry, isPrivate) {
+  const agreed =
+    isPrivate ||
+    (await askToConfirm({
+      title: `Let parents see this ${entry.kind}?`,
+      message: entry.answerTo
+        ? 'Linked parents will see your answer, but not your question.'
+        : 'Linked parents will see it right away.',
+      confirmLabel: 'Let them see it',
+      cancelLabel: 'Keep it private',
+    }));
+  return agreed && editEntry(entry, { private: isPrivate });
+}
+
+/** The student's default. A parent's device never has it. */
+export const selectStartsPrivate = ({ records }) =>
+  Boolean(records.noteSettings[SOLE_ID]?.startsPrivate);
+
+export const setStartsPrivate = (startsPrivate) =>
+  write(operations.setNoteSettings, { startsPrivate });
 
 export async function deleteEntry({ id, visitId, kind }) {
   const agreed = await askToConfirm({

@@ -11,7 +11,7 @@ import { discardPicture } from '@/lib/device/storage/temporaryFiles';
 import { useCatalogue } from '@/stores/catalogue';
 import { currentTime, keep, useRecords, workspace } from '@/stores/records';
 import { showToast } from '@/stores/ui/messages';
-import { addEntry } from './entries';
+import { addEntry, selectStartsPrivate } from './entries';
 
 const copyName = (id) => `${id}.chosen.jpg`;
 const batchOf = (id) => useRecords.getState().kept[DRAFTS.photos(id)];
@@ -38,7 +38,13 @@ async function addOne(batch, id, uri, isWanted) {
   const photo = uri && (await compressPhoto(uri).catch(() => null));
   if (!isWanted()) return 'unsaved';
   if (!photo) return uri ? 'unreadable' : 'lost';
-  const fields = { id, kind: 'photo', photo, createdAt: batch.takenAt?.[id] };
+  const fields = {
+    ...batch.fields,
+    id,
+    kind: 'photo',
+    photo,
+    createdAt: batch.takenAt?.[id],
+  };
   return (await addEntry(batch.visitId, fields)) ? 'added' : 'unsaved';
 }
 
@@ -86,8 +92,8 @@ function timeTaken(visitId, uri) {
 
 const resumed = new WeakSet();
 
-/** Adds the pictures in order. Resolves to the ids of those that were saved. */
-export async function addPhotos(visitId, uris) {
+/** Adds the pictures in order, each with these entry `fields`. Resolves to the ids of those that were saved. */
+export async function addPhotos(visitId, uris, fields) {
   resumePhotos();
   const opened = workspace();
   const waiting = uris.map(() => newId());
@@ -102,6 +108,7 @@ export async function addPhotos(visitId, uris) {
       waiting.map((id, index) => [id, timeTaken(visitId, uris[index])])
     ),
     lost: 0,
+    fields: { private: selectStartsPrivate(useRecords.getState()), ...fields },
   };
   store(batch);
   // With no room for a copy, the smaller photo may still fit.

@@ -2,6 +2,7 @@
 import { bothTexts } from '@/core/drafts';
 import { editContact } from '@/lib/sync/operations/contacts';
 import { editEntry } from '@/lib/sync/operations/entries';
+import { editQuestion } from '@/lib/sync/operations/questions';
 import { answerQuestions } from '@/lib/sync/operations/ranking';
 import { editVisit } from '@/lib/sync/operations/visits';
 import { write } from '@/stores/records';
@@ -12,6 +13,7 @@ const EDITS = {
     write(editEntry, { id, visitId, ...fields }),
   visit: ({ id }, fields) => write(editVisit, { id, ...fields }),
   contact: ({ id }, fields) => write(editContact, { id, ...fields }),
+  question: ({ id }, fields) => write(editQuestion, { id, ...fields }),
   reflection: ({ visitId, questionId }, { answer, base }) =>
     write(answerQuestions, {
       visitId,

@@ -6,7 +6,7 @@ import {
   indexRecords,
   ratingChanges,
 } from '../../../core/records.js';
-import { strongestNote } from '../../../core/visits/digest.js';
+import { headlines, strongestNote } from '../../../core/visits/digest.js';
 import { newEntry } from '../../../core/visits/entries.js';
 import { excerptOf, searchNotes } from '../../../core/visits/noteSearch.js';
 import { recapAsText, recapParts } from '../../../core/visits/recap.js';
@@ -18,7 +18,7 @@ const STUDENT = { id: 's', displayName: 'Test Student', role: 'student' };
 const PARENT = { id: 'p', displayName: 'Test Parent', role: 'parent' };
 const COLLEGES = {
   1: { name: 'Wrenfield College' },
-  2: { name: 'Cedar Tech' },
+  2: { name: 'Providence Conservatory' },
 };
 
 const visitOn = (id, collegeId, day, fields) => ({
@@ -92,6 +92,64 @@ test('a college’s name narrows a search, and never outranks a note that says i
   assert.equal(textsFor('college')[0], 'Dorms feel like a real college');
 });
 
+test('a tag finds notes with that tag, and no name or word that it begins', () => {
+  const records = recordsWith([
+    note('Good band', { visit: LATE, tag: 'pro' }),
+    note('A dull professor', { visit: LATE, tag: 'con' }),
+    note('All concrete', { visit: LATE }),
+    note('Elsewhere', { tag: 'pro' }),
+  ]);
+  for (const query of ['providence pro', 'PROS prov']) {
+    assert.deepEqual(textsFor(query, records), ['Good band'], query);
+  }
+  assert.deepEqual(textsFor('cons', records), ['A dull professor']);
+  assert.deepEqual(textsFor('prof', records), ['A dull professor']);
+});
+
+test('punctuation inside a word or number makes no difference, in the note or the query', () => {
+  for (const spellings of [
+    ['Wi-Fi', 'wifi', 'Wi‑Fi'],
+    ['$5,000', '5000'],
+    ['A/C', 'AC'],
+    ['co-ed', 'coed'],
+    ['Ph.D.', 'PhD'],
+  ]) {
+    for (const written of spellings) {
+      const text = `It has ${written} there`;
+      for (const query of spellings) {
+        assert.deepEqual(
+          textsFor(query, recordsWith([note(text)])),
+          [text],
+          query
+        );
+        const marked = excerptOf(text, query).filter(({ isMatch }) => isMatch);
+        assert.deepEqual(marked, [{ text: written, isMatch: true }]);
+      }
+    }
+  }
+});
+
+const WITH_ANSWERS = {
+  ...recordsWith([
+    note('Two', { answerTo: 'choir', private: true }),
+    note('Only one', { answerTo: 'choir' }),
+    note('Professors', { asked: 'Who teaches?' }),
+    note('Dad is a lot', { kind: 'impression', private: true }),
+    note(null, { kind: 'photo', place: 'Stadium' }),
+  ]),
+  question: { choir: { id: 'choir', text: 'Is there a choir?' } },
+};
+
+test('an answer is found by its question, and a photo by its place', () => {
+  assert.deepEqual(textsFor('choir two', WITH_ANSWERS), [
+    'Is there a choir? Two',
+  ]);
+  assert.deepEqual(textsFor('teaches', WITH_ANSWERS), [
+    'Who teaches? Professors',
+  ]);
+  assert.deepEqual(textsFor('stadium', WITH_ANSWERS), ['Stadium']);
+});
+
 test('any word of a note finds it, and shows in its excerpt', () => {
   const word = fc.stringMatching(/^[A-Za-zéñ]{2,9}$/);
   const words = fc.array(word, { minLength: 1, maxLength: 60, size: 'max' });
@@ -128,6 +186,22 @@ test('the best pro and worst con follow the student’s words and stars', () => 
   assert.equal(strongestNote([note('Neutral')], ratings, 'pro'), null);
 });
 
+test('a bare place headlines a visit only when nothing fuller was written', () => {
+  const bare = [note('Dorm', { tag: 'con' }), note('quad.', { tag: 'pro' })];
+  const beside = (...others) =>
+    headlines([...bare, ...others], []).map(({ text }) => text);
+  assert.deepEqual(beside(note(null, { kind: 'photo' })), ['quad.', 'Dorm']);
+  assert.deepEqual(beside(note('Mold', { tag: 'con', author: PARENT })), [
+    'Mold',
+  ]);
+  assert.deepEqual(beside(note('Dorm: clean', { tag: 'pro' })), [
+    'Dorm: clean',
+  ]);
+  assert.deepEqual(beside(note('Hm'), note('Home', { kind: 'impression' })), [
+    'Home',
+  ]);
+});
+
 const WRENFIELD = { name: 'Wrenfield College' };
 
 test('a recap as text holds one visit, and credits a parent’s words', () => {
@@ -158,6 +232,16 @@ test('a recap holds private answers only once they are chosen, and no part that 
   );
   const unanswered = { ...RECORDS, reflection: {} };
   assert.ok(!recapParts(unanswered, EARLY).some((part) => part.isPrivate));
+});
+
+test('a recap holds “Only me” notes, and the student’s own questions, only once they are chosen', () => {
+  const usual = recapAsText(WITH_ANSWERS, EARLY, WRENFIELD);
+  assert.match(usual, /• Only one\n• Who teaches\? Professors/);
+  assert.doesNotMatch(usual, /choir|Two|Dad/);
+  assert.match(
+    recapAsText(WITH_ANSWERS, EARLY, WRENFIELD, ['onlyMe']),
+    /Impressions\n• Dad is a lot\n\nOther notes\n• Is there a choir\? Two$/
+  );
 });
 
 test('initials come from the first and last names, however they are typed', () => {

@@ -15,6 +15,7 @@ import {
 import { minutesAgo } from '../visits.js';
 import { writeNote, writePhoto, writeVisit } from '../writes.js';
 import { CATEGORY_MOVES, pickCategory } from './categories.js';
+import { PRIVATE_MOVES } from './privacy.js';
 import {
   deleteWords,
   onOne,
@@ -38,6 +39,9 @@ export const newLedger = () => ({
   dropped: new Set(),
   // Each phone's open draft.
   drafts: new Map(),
+  // Words that no parent may be sent, and any that one was.
+  secrets: new Set(),
+  leaks: [],
   wasRolledBack: false,
 });
 
@@ -92,6 +96,7 @@ export const STUDENT_MOVES = [
   editOwnEntry,
   ...TYPING_MOVES,
   ...CATEGORY_MOVES,
+  ...PRIVATE_MOVES,
   onVisit(['planned'], ({ phone }, { id }) =>
     phone.write(startPlannedVisit, { id })
   ),

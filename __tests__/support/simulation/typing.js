@@ -9,6 +9,7 @@ import {
   editContact,
 } from '../../../lib/sync/operations/contacts.js';
 import { editEntry } from '../../../lib/sync/operations/entries.js';
+import { editQuestion } from '../../../lib/sync/operations/questions.js';
 import { answerQuestions } from '../../../lib/sync/operations/ranking.js';
 import { editVisit } from '../../../lib/sync/operations/visits.js';
 import { concerns } from '../../../lib/sync/outboxRules.js';
@@ -49,6 +50,10 @@ const SAVES = {
     editContact,
     { id, name, base: { name: from } },
   ],
+  question: ({ id }, text, from) => [
+    editQuestion,
+    { id, text, base: { text: from } },
+  ],
   reflection: ({ visitId }, worry, from) => [
     answerQuestions,
     { visitId, answers: { worry }, base: { worry: from } },
@@ -59,7 +64,14 @@ const SAVES = {
 function save(turn, place, base) {
   const isRewrite = turn.chance(0.3) || base.length > 60;
   if (isRewrite) drop(turn, base);
-  const text = `${isRewrite ? '' : base} ${typeWord(turn, place)}`.trim();
+  const word = typeWord(turn, place);
+  const text = `${isRewrite ? '' : base} ${word}`.trim();
+  const shown = turn.phone.records()[place.type][place.id];
+  const isShared =
+    place.type === 'visit' || (place.type === 'entry' && !shown.private);
+  // An old draft saved into a shared entry shares its words too.
+  if (isShared) wordsIn(text).forEach((it) => turn.ledger.secrets.delete(it));
+  else turn.ledger.secrets.add(word);
   return turn.phone.write(...SAVES[place.type](place, text, base));
 }
 

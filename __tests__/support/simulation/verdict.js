@@ -3,6 +3,7 @@ import { hasParts } from '../../../core/visits/moves.js';
 import { hasBegun } from '../../../core/visits/states.js';
 import { readRecords } from '../../../server/records/read.js';
 import { checkCategories, isRefusedForCategory } from './categories.js';
+import { checkSecrets } from './privacy.js';
 import { wordsIn } from './typing.js';
 
 /**
@@ -25,6 +26,8 @@ function checkFailures(stored, phones, ledger) {
       );
     for (const { subject, parent, request, reason } of failed) {
       const isExpected =
+        // Sharing is refused if the words have changed.
+        request.body?.private === false ||
         deleted.has(subject) ||
         deleted.has(parent) ||
         (request.method === 'PATCH' &&
@@ -160,6 +163,7 @@ export async function checkOutcome({
   checkCategories(stored, phones, ledger);
   checkNothingLost(stored, phones, ledger);
   checkWords(stored, phones, ledger);
+  checkSecrets(ledger);
   // With both faults, no time says which of two copies is the later.
   if (!(hasWrongClock && ledger.wasRolledBack)) checkEdits(stored, ledger);
   await checkPhotos(server, student, stored);
@@ -169,11 +173,16 @@ export async function checkOutcome({
       await phone.app.outbox.discard(item);
     const isParent = phone.user.role === 'parent';
     for (const type of types) {
-      const isHidden =
-        isParent && (isRevoked || ['reflection', 'contact'].includes(type));
+      const isHidden = (record) =>
+        isParent &&
+        (isRevoked ||
+          record.private ||
+          ['reflection', 'contact', 'question'].includes(type));
       assert.deepEqual(
         phone.records()[type],
-        isHidden ? {} : stored[type],
+        Object.fromEntries(
+          Object.entries(stored[type]).filter(([, it]) => !isHidden(it))
+        ),
         `devices agree on ${type}`
       );
     }

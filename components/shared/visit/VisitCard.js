@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Icon from '@/components/ui/content/Icon';
 import Photo from '@/components/ui/content/Photo';
 import Tag from '@/components/ui/content/Tag';
 import Text from '@/components/ui/content/Text';
 import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
-import { contentsText, isPhoto, strongestNote } from '@/core/visits/digest';
+import { contentsText, headlines, isPhoto } from '@/core/visits/digest';
 import { whenText } from '@/core/visits/times';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
@@ -13,23 +12,8 @@ import {
   useVisitEntries,
   useVisitRatings,
 } from '@/hooks/records/useVisitParts';
-import { lookOf } from './entryLooks';
+import NoteLine from './NoteLine';
 import { openVisit } from './openVisit';
-
-function Highlight({ note }) {
-  const { icon, tone, label } = lookOf(note);
-  return (
-    <View style={styles.highlight}>
-      <Icon name={icon} size={16} tone={tone} style={styles.icon} />
-      <Text variant="bodyMedium" numberOfLines={2} style={styles.note}>
-        <Text variant="labelMedium" tone={tone}>
-          {label}
-        </Text>
-        {` · ${note.text}`}
-      </Text>
-    </View>
-  );
-}
 
 function Standing({ visit, ratings }) {
   if (visit.state === 'live') {
@@ -50,9 +34,6 @@ export default function VisitCard({ visit, showsCollege = true }) {
   const entries = useVisitEntries(visit.id);
   const ratings = useVisitRatings(visit.id);
   const cover = entries.find(isPhoto);
-  const highlights = ['pro', 'con']
-    .map((tag) => strongestNote(entries, ratings, tag))
-    .filter(Boolean);
 
   return (
     <Card onPress={() => openVisit(visit.id)} style={styles.card}>
@@ -68,8 +49,8 @@ export default function VisitCard({ visit, showsCollege = true }) {
             </Text>
           )}
         </View>
-        {highlights.map((note) => (
-          <Highlight key={note.id} note={note} />
+        {headlines(entries, ratings).map((note) => (
+          <NoteLine key={note.id} entry={note} numberOfLines={2} />
         ))}
         <View style={styles.foot}>
           <Standing visit={visit} ratings={ratings} />
@@ -86,9 +67,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   cover: { width: '100%', aspectRatio: 5 / 2 },
   body: { gap: SPACE.gap, padding: SPACE.gutter },
-  highlight: { flexDirection: 'row', gap: SPACE.gap },
-  icon: { marginTop: 2 },
-  note: { flex: 1 },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',

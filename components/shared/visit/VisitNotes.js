@@ -59,7 +59,7 @@ export default function VisitNotes({ visitId, category, onFile }) {
               >
                 <Photo
                   record={photo}
-                  label={photo.text ?? 'Photo from the visit'}
+                  label={photo.text ?? photo.place ?? 'Photo from the visit'}
                   style={styles.photo}
                 />
               </Tappable>

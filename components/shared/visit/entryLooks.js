@@ -1,3 +1,4 @@
+import { PLACES } from '@/core/visits/campusPlaces';
 import { isDealBreaker } from '@/core/visits/dealBreakers';
 
 /** Each sort of writing has a word and an icon, so that color never stands alone. */
@@ -10,7 +11,14 @@ export const ENTRY_LOOKS = {
   photo: { label: 'Photo', icon: 'photo-camera', tone: 'muted' },
   reflection: { label: 'Reflection', icon: 'lightbulb', tone: 'muted' },
   plan: { label: 'Plan', icon: 'event', tone: 'muted' },
+  private: { label: 'Only me', icon: 'lock', tone: 'primary' },
 };
+
+/** What a photo can be of, for a ChipGroup. */
+export const PLACE_OPTIONS = [
+  { id: null, label: 'No place' },
+  ...PLACES.map(({ name, icon }) => ({ id: name, label: name, icon })),
+];
 
 /** What the text of each kind of entry is called. */
 export const TEXT_LABELS = {
