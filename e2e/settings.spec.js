@@ -27,6 +27,8 @@ test('Settings: name, theme, Premium, export and deletion', async ({
 
   await row(page, 'Test Student').click();
   await nameField(page).fill(' Zoë ');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(row(page, 'Zoë')).toBeVisible();
   await page.getByRole('radio', { name: 'Dark' }).click();

@@ -37,11 +37,9 @@ export default function AccountSection({ user }) {
         />
         <SignOutRow />
       </View>
-      <NameSheet
-        visible={sheet === 'name'}
-        displayName={user.displayName}
-        onClose={close}
-      />
+      {sheet === 'name' && (
+        <NameSheet displayName={user.displayName} onClose={close} />
+      )}
       <AboutMeSheet visible={sheet === 'aboutMe'} onClose={close} />
     </Section>
   );

@@ -19,7 +19,7 @@ import { useNow } from '@/hooks/screen/useNow';
 import { addPhotos } from '@/stores/actions/photos';
 import { logPastVisit } from '@/stores/actions/visits';
 import { currentTime } from '@/stores/records';
-import { askToConfirm } from '@/stores/ui/messages';
+import { askingToDiscard } from '@/stores/ui/messages';
 import ChosenPhotos from './ChosenPhotos';
 
 const LENGTHS = [30, 60, 120, 180, 240, 480].map((minutes) => ({
@@ -32,7 +32,6 @@ export default function LogVisitSheet({ collegeId, plan, onClose }) {
   const name = useCollegeName(collegeId);
   const zone = useCampusZone(collegeId);
   const now = useNow(MINUTE_MS);
-  const firstDay = plan?.plannedDate ?? '';
   const visits = useRecordsOf('visit');
   const [uris, setUris] = useState([]);
 
@@ -46,28 +45,23 @@ export default function LogVisitSheet({ collegeId, plan, onClose }) {
 
   const form = useForm(
     pastVisitForm(currentTime, zone),
-    { day: firstDay, time: plan?.plannedTime ?? '10:00', minutes: 120 },
+    {
+      day: plan?.plannedDate ?? '',
+      time: plan?.plannedTime ?? '10:00',
+      minutes: 120,
+    },
     save
   );
-
-  async function close() {
-    const agreed =
-      (uris.length === 0 && form.values.day === firstDay) ||
-      (await askToConfirm({
-        title: 'Discard this visit?',
-        message: 'It hasn’t been saved.',
-        confirmLabel: 'Discard visit',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (agreed) onClose();
-  }
 
   return (
     <Sheet
       visible
       title="Log a past visit"
-      onClose={close}
+      onClose={askingToDiscard(
+        'visit',
+        form.isChanged || uris.length > 0,
+        onClose
+      )}
       footer={<SubmitButton form={form}>Save visit</SubmitButton>}
     >
       <Text variant="titleSmall">{name}</Text>

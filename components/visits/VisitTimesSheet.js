@@ -9,6 +9,7 @@ import { useForm } from '@/hooks/forms/useForm';
 import { useNow } from '@/hooks/screen/useNow';
 import { editVisit } from '@/stores/actions/visits';
 import { currentTime } from '@/stores/records';
+import { askingToDiscard } from '@/stores/ui/messages';
 
 /** Corrects when a completed visit began and ended. */
 export default function VisitTimesSheet({ visit, onClose }) {
@@ -32,7 +33,7 @@ export default function VisitTimesSheet({ visit, onClose }) {
     <Sheet
       visible
       title="Date and times"
-      onClose={onClose}
+      onClose={askingToDiscard('change', form.isChanged, onClose)}
       footer={<SubmitButton form={form}>Save times</SubmitButton>}
     >
       <CampusClockNote zone={zone} day={startDay} now={now} />

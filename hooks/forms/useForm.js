@@ -6,10 +6,14 @@ import { problemsByField } from '@/core/schemas/fields';
  * props, and `failure` is the message of whatever `onSubmit` threw.
  */
 export function useForm(schema, initialValues, onSubmit) {
-  const [values, setValues] = useState(initialValues);
+  const [firstValues] = useState(initialValues);
+  const [values, setValues] = useState(firstValues);
   const store = (name, value) =>
     setValues((before) => ({ ...before, [name]: value }));
-  return useFormOn(schema, values, store, onSubmit);
+  const isChanged = Object.keys(values).some(
+    (name) => values[name] !== firstValues[name]
+  );
+  return { ...useFormOn(schema, values, store, onSubmit), isChanged };
 }
 
 /** The same, on values that the caller holds and `store(name, value)` changes. */

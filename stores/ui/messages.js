@@ -67,6 +67,20 @@ export function askToConfirm(question) {
   });
 }
 
+/** For a form that keeps no draft: the way to `close` it, which asks first if it `isChanged`. */
+export const askingToDiscard = (what, isChanged, close) => async () => {
+  const agreed =
+    !isChanged ||
+    (await askToConfirm({
+      title: `Discard this ${what}?`,
+      message: 'It hasn’t been saved.',
+      confirmLabel: `Discard ${what}`,
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    }));
+  if (agreed) close();
+};
+
 export function clearMessages() {
   useMessages.getState().question?.answer(false);
   hideToast();
