@@ -8,6 +8,7 @@ export const usePreferences = create(() => ({
   theme: 'system',
   lastTab: null,
   hasSignedIn: false,
+  hasListedCopies: false,
   wasPasswordReset: false,
   nearbyPrompts: false,
   notifications: false,

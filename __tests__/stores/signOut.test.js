@@ -134,3 +134,31 @@ test('a phone that the server signs out erases what is synced, and keeps its out
   ]);
   await require('@/stores/records').closeRecords();
 });
+
+test('a copy that release 0.1.0 left at sign-out is found, and erased', async () => {
+  await addNote(student, await addVisit(student, { state: 'completed' }));
+  await signedIn();
+  setOnline(true);
+  const { closeRecords, workspace } = require('@/stores/records');
+  await workspace().sync();
+  // All that it did.
+  await closeRecords();
+  await keychain.deleteItemAsync('token');
+  const device = await require('@/lib/deviceDatabase').deviceDatabase();
+  await device.commit([{ collection: 'account', key: 'user' }]);
+
+  await launch({ isOnline: true });
+  const copies = require('@/stores/account/leftCopies');
+  const names = [];
+  copies.useLeftCopies.subscribe((state) =>
+    names.push(state.copies[0]?.displayName)
+  );
+  const stop = copies.watchLeftCopies();
+  await eventually(() => expect(names).toContain(student.user.displayName));
+  await eventually(() => expect(names.at(-1)).toBeUndefined());
+  stop();
+  const { openStorage } = require('@/stores/records');
+  const { database } = await openStorage(student.id);
+  expect(await database.readAll('records')).toEqual({});
+  await database.close();
+});

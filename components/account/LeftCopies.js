@@ -14,13 +14,22 @@ const appleStep = ({ appleGrantRemains }) =>
     : '';
 
 function whatHappened(copy) {
-  const { standing, displayName: name, wasChosen, isEmpty } = copy;
+  const {
+    standing,
+    displayName: name,
+    wasChosen,
+    isEmpty,
+    isFromOldRelease,
+  } = copy;
   const ifHeld = (sentence) => (isEmpty ? '' : ` ${sentence}`);
   if (standing === 'deleted') {
     return `${name}’s account was deleted.${ifHeld('This device still holds a copy of it.')}${appleStep(copy)}`;
   }
   if (standing === 'unknown') {
     return `The server no longer has ${name}’s account, as happens when it is restored from an older backup.${ifHeld('Create an account here, and you can add the notes on this device to it.')}`;
+  }
+  if (isFromOldRelease) {
+    return `${name} signed out here, and left notes that are kept for their next sign-in.`;
   }
   if (wasChosen) {
     return `This device is keeping what ${name} had not uploaded, for their next sign-in here.`;

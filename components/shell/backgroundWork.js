@@ -5,6 +5,7 @@ import { showOnLockScreen } from '@/lib/device/presence/liveActivity';
 import { Notifier } from '@/lib/device/presence/Notifier';
 import { watchGroupKeys } from '@/lib/device/screen/groupKeys';
 import { useAccount } from '@/stores/account/account';
+import { watchLeftCopies } from '@/stores/account/leftCopies';
 import { watchRevocations } from '@/stores/account/revocations';
 import { watchServerConfig } from '@/stores/account/serverConfig';
 import { resumePhotos } from '@/stores/actions/photos';
@@ -40,6 +41,7 @@ const FOR_ANY_USER = [
   watchCatalogue,
   watchPremium,
   watchLiveUpdates,
+  watchLeftCopies,
 ];
 const FOR_A_ROLE = {
   student: [mirrorCampuses, mirrorLiveVisit, startVisitsFromNotifications],

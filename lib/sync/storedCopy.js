@@ -59,6 +59,18 @@ export async function isCopyEmpty(storage) {
   return Object.keys(records).length + items.length + drafts.length === 0;
 }
 
+/** Whose an unlabeled copy is, as far as it tells. Only a student's device has a cursor. */
+export async function readOwner(storage, id) {
+  const { records, sync } = await readCopy(storage);
+  const written = Object.values(records).find(
+    ({ record }) => record?.authorId === id
+  );
+  return {
+    role: sync.cursor ? 'student' : 'parent',
+    displayName: written?.record.authorName ?? 'Someone',
+  };
+}
+
 const fromAnotherAccount = ({ request, ...item }) => ({
   ...item,
   label: 'Added from an earlier account',

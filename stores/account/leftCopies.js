@@ -1,7 +1,8 @@
 // Accounts that are signed out but still have something on this device.
 import { create } from 'zustand';
-import { IN_ACCOUNT, ON_DEVICE } from '@/constants/StoredKeys';
+import { DATABASES, IN_ACCOUNT, ON_DEVICE } from '@/constants/StoredKeys';
 import { publicApi } from '@/lib/api/publicApi';
+import { listDatabases } from '@/lib/device/storage/database';
 import { deviceDatabase } from '@/lib/deviceDatabase';
 import { inTurns } from '@/lib/inTurns';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
@@ -10,14 +11,16 @@ import {
   eraseCopy,
   eraseSynced,
   isCopyEmpty,
+  readOwner,
 } from '@/lib/sync/storedCopy';
 import { onReconnect } from '@/stores/connection';
+import { setPreference, usePreferences } from '@/stores/preferences';
 import { openStorage, useRecords, workspace } from '@/stores/records';
 import { askToConfirm, reportUnsaved, showToast } from '@/stores/ui/messages';
 import { stopAll } from '@/stores/whenChanged';
 
 /**
- * A copy is `{id, role, displayName, wasChosen, standing?, isEmpty?}`. `standing` is the
+ * A copy is `{id, role, displayName, wasChosen, standing?, isEmpty?, isFromOldRelease?}`. `standing` is the
  * server's last word on its account. `deletion` is that on one just deleted here.
  */
 export const useLeftCopies = create(() => ({ copies: [], deletion: null }));
@@ -57,6 +60,30 @@ export async function leaveCopy({ id, role, displayName }, keeps, closing) {
   await inTurn(() => Promise.all([noteCopy(id, copy), closing]));
   if (copy.wasChosen) await withCopy(copy, andClose(eraseSynced));
 }
+
+async function listCopy(id, storage) {
+  if (await isCopyEmpty(storage)) return;
+  const owner = await readOwner(storage, id);
+  await noteCopy(id, { id, ...owner, isFromOldRelease: true });
+}
+
+/** Release 0.1.0 left an account whole at sign-out, and no note of it. Resolves to true the one time that it looks. */
+const listOldCopies = () =>
+  inTurn(async () => {
+    if (usePreferences.getState().hasListedCopies) return false;
+    const database = await deviceDatabase();
+    const names = await listDatabases();
+    const user = await database.read(ON_DEVICE.account, 'user');
+    const known = [user, ...(await loadCopies())].map((it) => it?.id);
+    const prefix = DATABASES.account('');
+    for (const name of names.filter((it) => it.startsWith(prefix))) {
+      const id = name.slice(prefix.length);
+      if (known.includes(id)) continue;
+      await andClose((storage) => listCopy(id, storage))(await openStorage(id));
+    }
+    await setPreference('hasListedCopies', true);
+    return true;
+  });
 
 /** For an account that is signing in. Notes on copies that hold nothing go too. */
 export function reclaimCopy({ id }) {
@@ -101,16 +128,22 @@ async function checkCopy(copy) {
     andClose(async (storage) => {
       if (hasAll) await eraseSynced(storage);
       const isEmpty = await isCopyEmpty(storage);
-      await noteCopy(copy.id, { ...copy, ...outcome, isEmpty });
+      // Whoever signed out of their own accord needs no explanation.
+      const isSettled = isEmpty && copy.isFromOldRelease;
+      const checked = { ...copy, ...outcome, isEmpty };
+      await noteCopy(copy.id, isSettled ? undefined : checked);
     })
   );
 }
 
 async function checkCopies() {
-  for (const copy of await inTurn(loadCopies)) await checkCopy(copy);
+  for (const copy of await inTurn(loadCopies)) {
+    if (copy.id !== workspace()?.user.id) await checkCopy(copy);
+  }
+  if (await listOldCopies()) await checkCopies();
 }
 
-/** For a screen that shows the copies. Runs until the function that it returns is called. */
+/** Keeps the copies' standing current. Runs until the function that it returns is called. */
 export function watchLeftCopies() {
   const checking = createRetryLoop(checkCopies);
   checking.run();

@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { disk } from './disk';
 
+// Read when used, since a test may move the disk.
+export const defaultDatabaseDirectory = { toString: () => disk.root };
+
 export async function openDatabaseAsync(name) {
   const sqlite = new Database(join(disk.root, name));
   return {

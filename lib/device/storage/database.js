@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Directory } from 'expo-file-system';
+import {
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 import { inTurns } from '@/lib/inTurns';
 
 const SET_UP = `
@@ -14,6 +19,12 @@ const SET_UP = `
 
 // Far below SQLite's limit on a statement's parameters.
 const ROWS_A_STATEMENT = 500;
+
+/** Call it once a database has been opened, which makes the folder. */
+export const listDatabases = async () =>
+  new Directory(`file://${defaultDatabaseDirectory}`)
+    .list()
+    .flatMap(({ name }) => name.match(/^(.+)\.sqlite$/)?.[1] ?? []);
 
 /**
  * JSON values by collection and key. `commit` takes `{collection, key, value}`

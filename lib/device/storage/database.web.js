@@ -10,6 +10,9 @@ async function apply(store, { collection, key, value, onlyIf }) {
   return true;
 }
 
+export const listDatabases = async () =>
+  (await indexedDB.databases()).map(({ name }) => name);
+
 /**
  * The IndexedDB twin of database.js. It can hold Blobs as well, and every tab
  * shares it: a write with `onlyIf(stored)` gives way to what another tab has
