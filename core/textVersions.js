@@ -58,5 +58,9 @@ export const withEditIds = (record, added) => ({
 export const hasEditsOf = (record, other) =>
   editIdsOf(other).every((id) => editIdsOf(record).includes(id));
 
+/** What a tombstone lists: its `earlier` edits, and those of the record that it replaces. */
+export const editsErasedWith = (record, earlier) =>
+  editIdsOf(withEditIds({ editIds: earlier }, editIdsOf(record)));
+
 /** Stands for a record's words without quoting them: its id, and each edit's. */
 export const marksOfWords = (id, record) => [id, ...editIdsOf(record)];

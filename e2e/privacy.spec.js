@@ -141,7 +141,7 @@ test('the notes of an account that a restore lost move into a new one', async ({
   openDevice,
 }) => {
   const { student, visit, page } = await studentWithNotes(server, openDevice);
-  // All that restoring an older backup does to this account.
+  // As a restore leaves it. __tests__/sync/restore.test.js runs the real one.
   await server.app.db
     .deleteFrom('users')
     .where('id', '=', student.id)

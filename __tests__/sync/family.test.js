@@ -4,9 +4,17 @@ import { after, test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
 import WebSocket from 'ws';
 import { startLiveUpdates } from '../../lib/live/liveUpdates.js';
-import { proposeVisit } from '../../lib/sync/operations/family.js';
+import {
+  answerRecommendation,
+  proposeVisit,
+} from '../../lib/sync/operations/family.js';
 import { createPhone } from '../support/device.js';
-import { followStudents, setLink, startFamily } from '../support/family.js';
+import {
+  followStudents,
+  recommend,
+  setLink,
+  startFamily,
+} from '../support/family.js';
 import { startServer } from '../support/server.js';
 import {
   addNote,
@@ -199,4 +207,35 @@ test('a queued proposal shows only under its own student', async (t) => {
   assert.deepEqual(visitIds(), [id]);
   following.keepOnly([]);
   assert.deepEqual(visitIds(), []);
+});
+
+for (const [state, saved] of [
+  ['saved', [COLLEGE_ID]],
+  ['dismissed', []],
+]) {
+  test(`a recommendation ${state} offline, and withdrawn meanwhile, syncs`, async (t) => {
+    const { student, parent } = await startFamily(server);
+    await recommend(parent, student);
+    const phone = await createPhone(server.url, student);
+    t.after(phone.kill);
+    const [id] = Object.keys(phone.records().recommendation);
+    phone.isOnline = false;
+    await phone.write(answerRecommendation, { id, state });
+    await parent.delete(`/recommendations/${id}`);
+    phone.isOnline = true;
+    await phone.settle();
+    assert.deepEqual(phone.app.replica.items(), []);
+    assert.deepEqual(Object.keys(phone.records().listEntry), saved);
+  });
+}
+
+test('a parent who has signed out other devices still reads on from a cursor', async () => {
+  const { student, parent } = await startFamily(server);
+  await parent.post('/auth/logout-others');
+  const feed = `/students/${student.id}/changes`;
+  const { cursor } = (await parent.get(feed)).body;
+  assert.equal(
+    (await parent.get(`${feed}?cursor=${cursor}`)).body.reset,
+    false
+  );
 });

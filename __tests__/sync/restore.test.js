@@ -12,6 +12,7 @@ import {
   setWeights,
 } from '../../lib/sync/operations/ranking.js';
 import { deleteVisit, endVisit } from '../../lib/sync/operations/visits.js';
+import { adoptCopy } from '../../lib/sync/storedCopy.js';
 import { createPhone } from '../support/device.js';
 import { linkFamily, propose, recommend, setLink } from '../support/family.js';
 import { createInstallation } from '../support/installation.js';
@@ -100,6 +101,15 @@ before(async () => {
   ).body;
 
   await runCli(original.settings, 'backup', backup);
+
+  story.newcomer = await createPhone(server.url, await signUpAt(server.url));
+  const firstVisit = await writeVisit(story.newcomer);
+  await writeNote(story.newcomer, firstVisit, 'Signed up since');
+  await writePhoto(story.newcomer, firstVisit);
+  await story.newcomer.settle();
+  story.newcomer.isOnline = false;
+  await writeNote(story.newcomer, firstVisit, 'Never sent');
+  story.newcomer.kill();
 
   story.parentPhone = await createPhone(server.url, parent);
   story.parentPhone.isOnline = false;
@@ -228,4 +238,29 @@ test('the restored installation backs up too, and is never overwritten', async (
     runCli(target.settings, 'restore', backup),
     /already has accounts/
   );
+});
+
+test('an account made since the backup is unknown, and its notes move into a new one', async (t) => {
+  const { newcomer: lost, server } = story;
+  const student = await signUpAt(server.url);
+  const accountId = lost.user.id;
+  const { body } = await student.post('/auth/standing', { accountId });
+  assert.equal(body.standing, 'unknown');
+
+  const phone = await createPhone(server.url, student);
+  t.after(phone.kill);
+  const names = async () => [...lost.files.keys()];
+  const files = { names, uri: async (name) => lost.files.get(name) };
+  await adoptCopy({ database: lost.app.database, files }, accountId, {
+    ...phone.app,
+    user: phone.user,
+    files: { copyIn: async (name, bytes) => phone.files.set(name, bytes) },
+  });
+  await phone.settle();
+  assert.deepEqual(phone.app.replica.items(), []);
+  const [visitId] = Object.keys(lost.records().visit);
+  const { entries } = (await student.get(`/visits/${visitId}`)).body;
+  const [first, photo, last] = entries;
+  assert.deepEqual([first.text, last.text], ['Signed up since', 'Never sent']);
+  assert.equal((await student.get(`/media/${photo.mediaKey}`)).status, 200);
 });

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { cp } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { versionsOf } from '../../core/textVersions.js';
-import { editEntry } from '../../lib/sync/operations/entries.js';
+import { deleteEntry, editEntry } from '../../lib/sync/operations/entries.js';
 import { createPhone } from '../support/device.js';
 import { linkFamily, setLink } from '../support/family.js';
 import { createInstallation } from '../support/installation.js';
@@ -29,6 +29,9 @@ async function begin(url) {
   return { student, phone, visitId, noteId };
 }
 
+const signIn = (url, { credentials }) =>
+  succeeded(clientFor(url).post('/auth/login', credentials));
+
 async function writeFive({ phone, visitId }) {
   for (const text of numbered('Lost', 5)) await writeNote(phone, visitId, text);
   await phone.settle();
@@ -36,17 +39,36 @@ async function writeFive({ phone, visitId }) {
 
 before(async () => {
   const first = await spawnServer(original.settings);
-  for (const name of ['same', 'passed', 'unpulled', 'untouched']) {
+  for (const name of [
+    'same',
+    'passed',
+    'unpulled',
+    'untouched',
+    'unlinked',
+    'signedOut',
+    'deleted',
+  ]) {
     stories[name] = await begin(first.url);
   }
-  const { same, passed, unpulled } = stories;
+  const { same, passed, unpulled, unlinked, signedOut, deleted } = stories;
   passed.parent = await signUpAt(first.url, 'parent');
   const link = await linkFamily(passed.parent, passed.student);
+  unlinked.parent = await signUpAt(first.url, 'parent');
+  const ended = await linkFamily(unlinked.parent, unlinked.student);
+  signedOut.mislaid = await signIn(first.url, signedOut.student);
+  deleted.otherId = await writeNote(deleted.phone, deleted.visitId, 'Other');
+  await deleted.phone.settle();
   await cp(original.settings.DATA_DIR, copy.settings.DATA_DIR, {
     recursive: true,
   });
 
   await writeFive(same);
+  await setLink(unlinked.student, ended, 'revoked');
+  await signedOut.student.post('/auth/logout-others');
+  for (const id of [deleted.noteId, deleted.otherId]) {
+    await deleted.phone.write(deleteEntry, { id, visitId: deleted.visitId });
+  }
+  for (const { phone } of [unlinked, signedOut, deleted]) await phone.settle();
   await setLink(passed.student, link, 'revoked');
   const { noteId: id, visitId } = passed;
   await passed.phone.write(editEntry, { id, visitId, text: 'Before, then' });
@@ -60,7 +82,10 @@ before(async () => {
   await first.stop();
   server = await spawnServer(copy.settings);
   for (const story of Object.values(stories)) {
-    story.student = clientFor(server.url, story.student.token);
+    story.student = {
+      ...story.student,
+      ...clientFor(server.url, story.student.token),
+    };
     story.phone.serverUrl = server.url;
     story.phone.network = (request, send) => send();
   }
@@ -101,6 +126,15 @@ test('also once the counter has passed the cursor, and a revoked parent stays ou
   for (const text of numbered('New', 8)) {
     await addNote(student, { id: visitId }, { text });
   }
+  const standing = await student.post('/auth/standing', {
+    accountId: phone.user.id,
+    cursor: phone.app.replica.cursor(),
+  });
+  assert.equal(
+    standing.body.hasAll,
+    false,
+    'a signed-out phone keeps its copy'
+  );
   const edit = { text: 'Before, or', base: { text: 'Before' } };
   await student.patch(`/visits/${visitId}/entries/${noteId}`, edit);
   await phone.restart();
@@ -131,4 +165,38 @@ test('a cursor that the copy does hold stays good, even once its record has chan
     student.get(`/sync?cursor=${phone.app.replica.cursor()}`)
   );
   assert.deepEqual([reset, changes.length], [false, 1]);
+});
+
+test('a revocation is noticed as lost even when no record was', async () => {
+  const { parent, phone, visitId } = stories.unlinked;
+  await phone.restart();
+  assert.deepEqual(await settled(stories.unlinked), ['Before']);
+  const asParent = clientFor(server.url, parent.token);
+  assert.equal((await asParent.get(`/visits/${visitId}`)).status, 403);
+});
+
+test('a device that was signed out is signed out again, and a later one is not', async () => {
+  const { student, phone, mislaid } = stories.signedOut;
+  const later = await signIn(server.url, student);
+  const statusOf = async ({ token }) =>
+    (await clientFor(server.url, token).get('/me')).status;
+  assert.equal(await statusOf(mislaid), 200);
+  await phone.restart();
+  assert.deepEqual(await settled(stories.signedOut), ['Before']);
+  assert.deepEqual(
+    [await statusOf(mislaid), await statusOf(later)],
+    [401, 200]
+  );
+});
+
+test('a deletion that is handed back takes no words that it had not met', async () => {
+  const { student, phone, visitId, noteId } = stories.deleted;
+  const edit = { text: 'Before, and since', base: { text: 'Before' } };
+  await student.patch(`/visits/${visitId}/entries/${noteId}`, edit);
+  await phone.restart();
+  await phone.settle();
+  const [refused] = phone.outbox().failed;
+  assert.match(refused.reason, /written in it on another device/);
+  await phone.app.outbox.discard(refused);
+  assert.deepEqual(await settled(stories.deleted), ['Before, and since']);
 });

@@ -106,7 +106,7 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     if (number === revokeAt) await setLink(student, link, 'revoked');
     if (number === copyAt) await faults.takeCopy();
     if (number === rollBackAt) {
-      await faults.rollBack();
+      ledger.unpulled = await faults.rollBack();
       ledger.wasRolledBack = true;
     }
     if (shiftClock && number % 25 === 0)

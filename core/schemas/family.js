@@ -28,4 +28,5 @@ export const recommendationCreation = recommendationNote.extend({
 
 export const recommendationEdit = edit({
   state: oneOf('A recommendation’s state', ['saved', 'dismissed', 'new']),
+  collegeId: collegeId.optional(),
 });

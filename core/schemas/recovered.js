@@ -34,6 +34,7 @@ export const recoveredChange = z.discriminatedUnion(
       id: z.string().regex(/^[\w:-]{1,80}$/),
       updatedAt: instant,
       record: recordOf(description).nullable(),
+      erasedEdits: z.array(editId).max(EDITS_REMEMBERED).optional(),
       mediaKey: mediaKey.optional(),
       fromAnotherAccount: z.boolean().optional(),
     })

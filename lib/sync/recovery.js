@@ -4,7 +4,8 @@ import { keyOf } from './overlay';
 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
-function recoveryItem({ type, id, updatedAt, record }, isOnServer) {
+function recoveryItem(change, isOnServer) {
+  const { type, id, updatedAt, record, erasedEdits } = change;
   const needsPhoto = !isOnServer && photoKeyOf({ type, record });
   return {
     label: 'Sent again after a server restore',
@@ -19,10 +20,16 @@ function recoveryItem({ type, id, updatedAt, record }, isOnServer) {
     request: {
       method: 'POST',
       path: '/sync/recovered',
-      body: { type, id, updatedAt, record },
+      body: { type, id, updatedAt, record, erasedEdits },
     },
     changes: [{ type, id, record }],
   };
+}
+
+/** Sorts deletions first, a visit's after its parts'. Then records, a visit before its parts. */
+function placeOf({ type, record }) {
+  const step = RECORD_TYPES.indexOf(type) + 1;
+  return record ? 500 + step : 500 - step;
 }
 
 /**
@@ -36,9 +43,7 @@ export function recoveryItems(confirmed, onServer, { at, newId }) {
   return confirmed.flatMap((own) => {
     const theirs = serverByKey.get(keyOf(own));
     if (theirs && !differ(own.record, theirs.record)) return [];
-    // The type's place goes into the id, so that a visit is sent before its parts.
-    const place = String(RECORD_TYPES.indexOf(own.type)).padStart(2, '0');
-    const id = `${at}/${place}/${newId()}`;
+    const id = `${at}/${placeOf(own)}/${newId()}`;
     return {
       ...recoveryItem(own, Boolean(theirs)),
       id,

@@ -2,6 +2,7 @@ import { createBatches } from '../batches.js';
 import { fromNow, HOUR_MS, now } from '../clock.js';
 import { prepared } from '../db/prepared.js';
 import { unauthorized } from '../errors.js';
+import { noteWithdrawal } from '../records/withdrawals.js';
 import { digest, newToken } from './secrets.js';
 import { describeUser } from './users.js';
 
@@ -31,10 +32,15 @@ export async function startSession(db, user) {
   return { token, user: describeUser(user) };
 }
 
-/** Ends a user's sign-ins but for the caller's own, if `user` is a caller. Resolves to how many. */
-export async function endOtherSessions(db, { id, tokenHash = '' }) {
+/**
+ * Ends a user's sign-ins but for the caller's own, if `user` is a caller. With
+ * `asOf`, does again what was done then. Resolves to how many.
+ */
+export async function endOtherSessions(db, { id, tokenHash = '' }, asOf) {
+  await noteWithdrawal(db, id, 'signInsEndedAt', asOf);
   const ended = await deleteSessionsOf(db, id)
     .where('tokenHash', '!=', tokenHash)
+    .$if(Boolean(asOf), (query) => query.where('createdAt', '<=', asOf))
     .returning('usedAt')
     .execute();
   return ended.filter(({ usedAt }) => usedAt >= expiredBefore()).length;

@@ -1,5 +1,6 @@
 import { idOf } from '../../core/records.js';
 import { TYPES } from '../../core/recordTypes.js';
+import { hasEditsOf, marksOfWords } from '../../core/textVersions.js';
 import { standingOf } from '../categories/references.js';
 import { believed, editTime } from '../clock.js';
 import { forbidden, invalid, notFound } from '../errors.js';
@@ -36,17 +37,34 @@ async function recoverCreation(account, user, change, at) {
   await account.takeCopy(await account.find(type, id), record, at);
 }
 
-async function recoverDeletion(account, row, { type, id }, at) {
+/** Whether the record holds words that a deletion did not. One by release 0.1.0 cannot say. */
+const outlives = (record, { erasedEdits }) =>
+  Boolean(erasedEdits) && !hasEditsOf({ editIds: erasedEdits }, record);
+
+async function recoverDeletion(account, row, deletion, at) {
+  const { type, id, erasedEdits } = deletion;
   // The tombstone stops a phone that missed the deletion from bringing it back.
-  if (!row || TYPES[type].key) return account.set(type, id, null, { at });
-  return deleteRecord(account, row);
+  if (!row) return account.createErased(deletion, at);
+  const { key } = TYPES[type];
+  if (key && !erasedEdits) return account.set(type, id, null, { at });
+  if (key && outlives(row.record, deletion)) return undefined;
+  const seen = erasedEdits && marksOfWords(id, { editIds: erasedEdits });
+  return deleteRecord(account, { ...row, erasedEdits }, seen);
 }
 
-/** A keyed record comes back unless it was removed later. Any other stays deleted. */
+/** Words that a deletion never met are refused, and so stay readable on their device. */
+function refuseUnseenWords({ type, record }, row, tombstone) {
+  if (!record || !TYPES[type].texts || !tombstone.erasedEdits) return;
+  if (!row || outlives(record, row)) throw notFound(tombstone.type);
+}
+
+/** A keyed record comes back unless a later removal had met its words. Any other stays deleted. */
 async function recoverKeyed(account, row, { type, id, record }, at) {
-  if (row && at < believed(row.updatedAt)) return;
+  const isTyped = row && outlives(record, row);
+  if (row && !isTyped && at < believed(row.updatedAt)) return;
   const fields = { visitId: record.visitId };
-  await account.set(type, id, fields, { at, blank: record });
+  const base = isTyped ? {} : undefined;
+  await account.set(type, id, fields, { at, base, blank: record });
   await account.takeCopy(await account.find(type, id), record, at);
 }
 
@@ -89,13 +107,13 @@ export async function recoverRecord(account, user, sent) {
   if ((record?.studentId ?? record?.userId ?? user.id) !== user.id) {
     throw forbidden();
   }
+  const row = await findOwnRow(account, change);
   if (record?.visitId) {
     const visit = await account.find('visit', record.visitId);
     if (!visit) throw notFound('visit');
-    if (!visit.record) return;
+    if (!visit.record) return refuseUnseenWords(change, row, visit);
   }
 
-  const row = await findOwnRow(account, change);
   const at = timeOfCopy(change, row);
   if (!record) return recoverDeletion(account, row, change, at);
   if (row?.record)
@@ -106,7 +124,7 @@ export async function recoverRecord(account, user, sent) {
     );
   else if (TYPES[type].key) await recoverKeyed(account, row, change, at);
   else if (!row) await recoverCreation(account, user, change, at);
-  else return;
+  else return refuseUnseenWords(change, row, row);
 
   const kept = (await account.find(type, id))?.record;
   if (!kept) return;

@@ -4,6 +4,7 @@ import { requireLinkMember, requireRole } from '../access.js';
 import { now } from '../clock.js';
 import { prepared } from '../db/prepared.js';
 import { notFound, notPossible } from '../errors.js';
+import { noteWithdrawal } from '../records/withdrawals.js';
 import { lockAccount, writeAccount } from '../records/writeAccount.js';
 import { requireUsableInvite, spendInvite } from './invites.js';
 
@@ -117,6 +118,9 @@ export async function moveLink(app, user, id, state) {
       throw notPossible('This link has ended. Make a new code to link again.');
     }
     if (state === 'active') requireRoomForStudent(await listLinks(db, parent));
+    if (isActiveLink(link)) {
+      await noteWithdrawal(db, link.studentId, 'linkEndedAt');
+    }
     await db.updateTable('links').set({ state }).where('id', '=', id).execute();
     return findLink(db, id);
   });

@@ -20,16 +20,26 @@ import { writeForStudent } from './writeForStudent.js';
 const TYPE = 'recommendation';
 const idParams = z.object({ id: uuid });
 
+async function saveCollege(account, collegeId, at) {
+  const current = await account.find('listEntry', collegeId);
+  const saved = { studentId: account.owner.id, collegeId };
+  const listEntry = listEntryOnSaving(saved, current?.record);
+  await account.set('listEntry', collegeId, listEntry, { at });
+}
+
 async function answer(account, row, { state, updatedAt }) {
   const at = editTime(updatedAt);
   const answered = await account.edit(row, { state }, { at });
   if (answered.state === 'saved' && row.record.state !== 'saved') {
-    const { collegeId } = answered;
-    const current = await account.find('listEntry', collegeId);
-    const listEntry = listEntryOnSaving(answered, current?.record);
-    await account.set('listEntry', collegeId, listEntry, { at });
+    await saveCollege(account, answered.collegeId, at);
   }
   return answered;
+}
+
+/** The student answered before hearing of it. The college is still theirs to save. */
+async function answerWithdrawn(account, { state, collegeId, updatedAt }) {
+  if (state !== 'saved') return;
+  await saveCollege(account, collegeId, editTime(updatedAt));
 }
 
 export default async function recommendationRoutes(app) {
@@ -63,12 +73,16 @@ export default async function recommendationRoutes(app) {
         body: recommendationEdit,
       },
     },
-    ({ user, params, body }) => {
+    async ({ user, params, body }, reply) => {
       requireRole(user, 'student');
-      return writeAccount(app, user.id, async (account) => {
+      if (body.collegeId) await app.catalogue.requireCollege(body.collegeId);
+      const answered = await writeAccount(app, user.id, async (account) => {
         const row = await findVisibleRow(account.db, user, TYPE, params.id);
-        return answer(account, existing(row), body);
+        return !row.record && body.collegeId
+          ? answerWithdrawn(account, body)
+          : answer(account, existing(row), body);
       });
+      return answered ?? reply.code(204).send();
     }
   );
 

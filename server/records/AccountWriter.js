@@ -8,6 +8,7 @@ import {
 } from '../../core/records.js';
 import { EVERY_PARENT, SHARE_SWITCH, TYPES } from '../../core/recordTypes.js';
 import {
+  editsErasedWith,
   MAX_OTHER_VERSIONS,
   otherVersionsOf,
   withEditIds,
@@ -112,6 +113,11 @@ export class AccountWriter {
     return this.#store({ ...start, fieldTimes: JSON.stringify(times) }, record);
   }
 
+  /** Stores the tombstone of a record that this server never had. */
+  createErased({ type, id, erasedEdits }, at) {
+    return this.#store({ type, id, erasedEdits, updatedAt: at }, null);
+  }
+
   /** Sets fields that the server itself decides, whenever they were edited. */
   overrule(row, fields) {
     const record = { ...row.record, ...fields };
@@ -150,7 +156,13 @@ export class AccountWriter {
 
     this.#cache.forget(row);
     if (row.record && !record) requestErasure(this);
-    storeRow(this.db, { ...row, ownerId, record, everShownTo }, seq);
+    const last = content ?? row.record;
+    const erasedEdits =
+      !record && last && TYPES[type].texts
+        ? editsErasedWith(last, row.erasedEdits)
+        : row.erasedEdits;
+    const stored = { ...row, ownerId, record, everShownTo, erasedEdits };
+    storeRow(this.db, stored, seq);
     if (isSwitch && isSharing !== isSwitchedOn(row.record)) {
       await this.#announceSwitched();
     }

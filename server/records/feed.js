@@ -1,23 +1,23 @@
 import { z } from 'zod';
 import { rowsSeenBy } from '../access.js';
+import { endOtherSessions } from '../auth/sessions.js';
 import {
+  CURSOR,
   cursorAt,
   hasHappened,
   noteRollback,
   parseCursor,
-  wasRewound,
+  wasDealtWith,
 } from './history.js';
-import { asChange, readRowsAfter } from './read.js';
+import { asChange, asOwnChange, readRowsAfter } from './read.js';
+import { isForgotten } from './withdrawals.js';
 
 const PAGE_SIZE = 1000;
 
 export const feedQuery = z.object({
   cursor: z
     .string()
-    .regex(
-      /^([\w-]{1,40}\.\d{1,9}(\.\w{8})?)?$/,
-      'That cursor did not come from here.'
-    )
+    .regex(CURSOR, 'That cursor did not come from here.')
     .optional(),
 });
 
@@ -33,7 +33,12 @@ async function resume(services, user, owner, cursor) {
   }
   const isThisEpoch = from.epoch === syncEpoch;
   // Only the student's own word is taken for it.
-  const isNews = user.id === owner.id && (isThisEpoch || !wasRewound(owner));
+  const isOwn = user.id === owner.id;
+  if (isOwn && isForgotten(owner, from, 'signInsEndedAt')) {
+    await endOtherSessions(services.db, user, from.signInsEndedAt);
+    services.events.publish(user.id);
+  }
+  const isNews = isOwn && (isThisEpoch || !wasDealtWith(owner, from));
   return {
     epoch: isNews ? await noteRollback(services, owner) : syncEpoch,
     from: START,
@@ -47,9 +52,11 @@ export async function readFeed(services, user, owner, cursor) {
   const { epoch, from, reset } = await resume(services, user, owner, cursor);
   const page = { after: from.seq, limit: PAGE_SIZE };
   const rows = await readRowsAfter(db, owner.id, page);
+  const isOwn = user.id === owner.id;
+  const seen = await rowsSeenBy(db, user, rows);
   return {
-    changes: (await rowsSeenBy(db, user, rows)).map(asChange),
-    cursor: cursorAt(epoch, rows.at(-1) ?? from),
+    changes: seen.map(isOwn ? asOwnChange : asChange),
+    cursor: cursorAt(epoch, rows.at(-1) ?? from, isOwn ? owner : {}),
     more: rows.length === PAGE_SIZE,
     reset,
   };

@@ -4,8 +4,12 @@ import { prepared } from '../db/prepared.js';
 import { notFound } from '../errors.js';
 
 /** A stored row, with its content parsed into `record` (null once deleted). */
-export function parseRow({ content, ...row }) {
-  return { ...row, record: content === null ? null : JSON.parse(content) };
+export function parseRow({ content, erasedEdits, ...row }) {
+  return {
+    ...row,
+    record: content === null ? null : JSON.parse(content),
+    erasedEdits: erasedEdits && JSON.parse(erasedEdits),
+  };
 }
 
 /** The row, unless it is a tombstone. */
@@ -20,6 +24,12 @@ export const asChange = ({ type, id, seq, updatedAt, record }) => ({
   seq,
   updatedAt,
   record,
+});
+
+/** For the owner, who may have to hand a deletion back, and say what it took. */
+export const asOwnChange = (row) => ({
+  ...asChange(row),
+  ...(!row.record && row.erasedEdits && { erasedEdits: row.erasedEdits }),
 });
 
 /** Rows whose columns equal those in `match`, deleted ones included. */

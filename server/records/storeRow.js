@@ -3,14 +3,12 @@ import { withoutWaiting } from '../db/pipeline.js';
 import { prepared } from '../db/prepared.js';
 
 const upsertRow = prepared((db, row) => {
-  const { seq, mark, updatedAt, content, fieldTimes, everShownTo } = row;
+  const { type, id, ownerId, visitId, authorId, ...changing } = row;
   return db
     .insertInto('records')
     .values(row)
     .onConflict((conflict) =>
-      conflict
-        .columns(['type', 'id', 'ownerId'])
-        .doUpdateSet({ seq, mark, updatedAt, content, fieldTimes, everShownTo })
+      conflict.columns(['type', 'id', 'ownerId']).doUpdateSet(changing)
     );
 });
 
@@ -44,6 +42,7 @@ export function storeRow(db, row, seq) {
       content: record && JSON.stringify(record),
       fieldTimes: row.fieldTimes ?? null,
       everShownTo: row.everShownTo,
+      erasedEdits: row.erasedEdits ? JSON.stringify(row.erasedEdits) : null,
     })
   );
 }

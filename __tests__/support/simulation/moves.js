@@ -43,6 +43,8 @@ export const newLedger = () => ({
   secrets: new Set(),
   leaks: [],
   wasRolledBack: false,
+  // The words and ids that the rollback took, and that no student's phone had stored.
+  unpulled: new Set(),
 });
 
 function noteValue({ ledger, phone }, key, value) {

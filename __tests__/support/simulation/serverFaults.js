@@ -9,6 +9,9 @@ const OWNED_BY = {
   usage: 'userId',
 };
 
+const tracesIn = (value) =>
+  JSON.stringify(value).match(/#\d+|\w{8}(-\w{4}){3}-\w{12}/g) ?? [];
+
 export function createServerFaults({ app: { db, media } }, student, phones) {
   const inFlight = new Set();
   let downtime = null;
@@ -17,8 +20,9 @@ export function createServerFaults({ app: { db, media } }, student, phones) {
   /** Runs `work` while none of these phones' requests is being served. */
   async function whileDown(work) {
     downtime = Promise.allSettled(inFlight).then(work);
-    await downtime;
+    const result = await downtime;
     downtime = null;
+    return result;
   }
 
   async function takeCopy() {
@@ -39,7 +43,24 @@ export function createServerFaults({ app: { db, media } }, student, phones) {
     }
   }
 
+  /** The words and entry ids that only the server holds, and only since the copy. */
+  async function readOnlyOnServer() {
+    const rows = await db
+      .selectFrom('records')
+      .select('content')
+      .where('ownerId', '=', student.id)
+      .execute();
+    const elsewhere = new Set([
+      ...tracesIn(copy.rows.records.map(({ content }) => content)),
+      ...phones
+        .filter(({ user }) => user.role === 'student')
+        .flatMap((phone) => tracesIn(phone.rows.records ?? {})),
+    ]);
+    return new Set(tracesIn(rows).filter((trace) => !elsewhere.has(trace)));
+  }
+
   async function rollBack() {
+    const lost = await readOnlyOnServer();
     await db
       .updateTable('users')
       .set(copy.user)
@@ -51,10 +72,12 @@ export function createServerFaults({ app: { db, media } }, student, phones) {
       if (rows.length > 0) await db.insertInto(table).values(rows).execute();
     }
     for (const [name, bytes] of copy.files) await media.put(name, bytes);
+    return lost;
   }
 
   return {
     takeCopy: () => whileDown(takeCopy),
+    /** Resolves to the words and ids that no student's phone had stored. */
     rollBack: () => whileDown(rollBack),
 
     /** A phone's `network`, which waits while the server is down. */

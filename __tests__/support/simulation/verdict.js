@@ -42,9 +42,9 @@ function checkFailures(stored, phones, ledger) {
   }
 }
 
-/** A parent's phone keeps nothing, so it cannot give back what a rollback took. */
-const isBeyondRecovery = (ledger, phone) =>
-  ledger.wasRolledBack && phone.user.role === 'parent';
+/** A parent's phone keeps nothing, so only a student's can give back what a rollback took. */
+const isBeyondRecovery = (ledger, phone, wordOrId) =>
+  phone.user.role === 'parent' && ledger.unpulled.has(wordOrId);
 
 /** Every word typed, and not knowingly replaced or deleted, can still be read. */
 function checkWords(stored, phones, ledger) {
@@ -54,14 +54,8 @@ function checkWords(stored, phones, ledger) {
     ...wordsIn(failed.map(({ text }) => text)),
   ]);
   for (const [word, { place, phone }] of ledger.words) {
-    // Handing records back, phones cannot tell what a deletion had seen.
-    const lostToDeletion =
-      ledger.wasRolledBack &&
-      [place.id, place.visitId].some((id) => ledger.deleted.has(id));
     const mayBeGone =
-      ledger.dropped.has(word) ||
-      lostToDeletion ||
-      isBeyondRecovery(ledger, phone);
+      ledger.dropped.has(word) || isBeyondRecovery(ledger, phone, word);
     assert.ok(
       mayBeGone || readable.has(word),
       `${word} in ${place.id} is lost`
@@ -110,9 +104,10 @@ function checkNothingLost(stored, phones, ledger) {
     } else {
       assert.ok(
         stored.entry[id] ||
-          hasFailedOn(phone, id) ||
-          isBeyondRecovery(ledger, phone),
-        'an entry is stored, or visibly failed'
+          // A parent's photo that the student's phone had not yet downloaded fails there.
+          isRefused(id) ||
+          isBeyondRecovery(ledger, phone, id),
+        `${id} is stored, or visibly failed`
       );
     }
   }

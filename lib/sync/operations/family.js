@@ -75,7 +75,7 @@ export function answerRecommendation({ id, state }, { at, records }) {
     request: {
       method: 'PATCH',
       path: `/recommendations/${id}`,
-      body: { state, updatedAt: at },
+      body: { state, collegeId, updatedAt: at },
     },
     changes,
   };
