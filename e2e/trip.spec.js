@@ -33,9 +33,16 @@ const CHICAGO = { id: 'sample-35', name: 'Lakelight Community College' };
 // The server runs in this process, and each device sets its clock by the server's.
 const trueNow = Date.now;
 test.afterEach(() => (Date.now = trueNow));
-function travelTo(instant) {
-  const ahead = Date.parse(instant) - trueNow();
-  Date.now = () => trueNow() + ahead;
+async function travelTo(instant, ...pages) {
+  const [before, jump] = [Date.now, Date.parse(instant) - Date.now()];
+  for (const page of pages) {
+    await page.goto('about:blank');
+    await page.addInitScript((ms) => {
+      const { now } = Date;
+      Date.now = () => now() + ms;
+    }, jump);
+  }
+  Date.now = () => before() + jump;
 }
 
 const plans = (page) => page.getByTestId('plan').filter({ visible: true });
@@ -69,10 +76,10 @@ test('a four-day trip across two time zones, with a parent following and the sig
   openDevice,
 }) => {
   test.slow();
-  travelTo('2026-04-13T08:00-04:00');
+  await travelTo('2026-04-13T08:00-04:00');
   const { student, parent } = await startFamily(server, NAMES);
   const notes = 'Lot C. Map: example.edu/parking';
-  await addPlan(student, GRANVILLE, '2026-04-13', '11:30');
+  const postponed = await addPlan(student, GRANVILLE, '2026-04-13', '11:30');
   const monday = await addPlan(student, COLUMBUS, '2026-04-13', '09:30', notes);
   const tuesday = await addPlan(
     student,
@@ -86,7 +93,7 @@ test('a four-day trip across two time zones, with a parent following and the sig
     [student, parent].map((account) => openDevice(account, AT_HOME))
   );
   const read = ({ id }) => succeeded(student.get(`/visits/${id}`));
-  const openPlanned = () => page.goto(`${server.url}/app/visits/planned`);
+  const openPlanned = () => page.goto(`${server.url}/app/visits`);
 
   await test.step('the family plans it', async () => {
     await tab(parents, 'Dashboard').click();
@@ -168,17 +175,19 @@ test('a four-day trip across two time zones, with a parent following and the sig
     await button(page, 'Reschedule').click();
     await field(page, 'Date').fill('10/12/26');
     await button(page, 'Save plan').click();
-    await expect(shown(page, /^In 182 days · .* · 11:30 AM$/)).toBeVisible();
+    await expect(shown(page, /^In 182 days · .*\s11:30 AM$/)).toBeVisible();
 
     await button(page, 'Start Live Visit').click();
     await expectSynced(page);
+    await openVisit(parents, server, postponed);
     await button(page, 'Started by mistake? Undo').click();
-    await expect(shown(page, /^In 182 days · .* · 11:30 AM$/)).toBeVisible();
+    await expect(shown(parents, /^In 182 days/)).toBeVisible();
+    await expect(shown(page, /^In 182 days · .*\s11:30 AM$/)).toBeVisible();
     await expectSynced(page);
   });
 
   await test.step('Wednesday: Tuesday’s visit is logged from its photos', async () => {
-    travelTo('2026-04-15T08:00-05:00');
+    await travelTo('2026-04-15T08:00-05:00', page, parents);
     await page.goto(`${server.url}/app/visits/past`);
     await button(page, 'Log a past visit').click();
     await pickCollege(page, BEREA.name);
@@ -202,11 +211,16 @@ test('a four-day trip across two time zones, with a parent following and the sig
   });
 
   await test.step('Thursday: a late evening in Chicago is still Thursday at home', async () => {
-    travelTo('2026-04-16T23:10-05:00');
+    await travelTo('2026-04-16T23:10-05:00', page, parents);
     await openPlanned();
     await button(planFor(page, CHICAGO), 'Start Live Visit').click();
     await expect(page.getByRole('timer')).toBeVisible();
     const visit = { id: page.url().split('/').at(-1) };
+    await expectSynced(page);
+    const again = await addPlan(student, CHICAGO, '2026-11-02');
+    await page.goto(`${server.url}/app/visit/${again.id}`);
+    await button(page, 'Start Live Visit').click();
+    await expect(page).toHaveURL(new RegExp(visit.id));
     await page.context().setOffline(true);
     await writeNote(page, 'Quiet dorms', 'Pro');
     await button(page, 'End visit').click();

@@ -125,6 +125,30 @@ test('an export names what its ids stand for, and holds About me', async () => {
   assert.equal(parents.records.aboutMe[0].summary, 'Texas');
 });
 
+test('an export gives a visit’s times on the campus’s clock too', async () => {
+  const student = await server.signUp();
+  const [startedAt, endedAt] = ['2026-10-06T04:10:00Z', '2026-10-06T05:00:00Z'];
+  const visit = await addVisit(student, {
+    collegeId: 'sample-13',
+    state: 'completed',
+    startedAt,
+    endedAt,
+  });
+  await addNote(student, visit, { createdAt: startedAt });
+  const { records } = await exportOf(student);
+  const monday = 'Mon, Oct 5, 2026, 9:10 PM';
+  const timeZone = 'America/Los_Angeles';
+  assert.deepEqual(records.visit[0].campusTime, {
+    startedAt: monday,
+    endedAt: 'Mon, Oct 5, 2026, 10:00 PM',
+    timeZone,
+  });
+  assert.deepEqual(records.entry[0].campusTime, {
+    createdAt: monday,
+    timeZone,
+  });
+});
+
 test('a parent exports only what they wrote, and only while linked', async () => {
   const { student, parent, link, keys } = await busyFamily();
   const { photos, records } = await exportOf(parent);

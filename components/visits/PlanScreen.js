@@ -13,7 +13,12 @@ import ButtonRow from '@/components/ui/layout/ButtonRow';
 import Page from '@/components/ui/layout/Page';
 import { isOpenProposal } from '@/core/family';
 import { isAdopted, isPlanned } from '@/core/visits/states';
-import { dayOf, MINUTE_MS, planDayText } from '@/core/visits/times';
+import {
+  dayOf,
+  MINUTE_MS,
+  planDayText,
+  planTimeText,
+} from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useNow } from '@/hooks/screen/useNow';
@@ -39,6 +44,12 @@ export default function PlanScreen({ visit }) {
   const isOpenToChange = canEdit && isPlanned(visit);
   const canReschedule =
     canEdit && visit.state === 'cancelled' && isAdopted(visit);
+  const when = [
+    planDayText({ ...visit, plannedTime: null }, now, zone),
+    planTimeText(visit, zone),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
@@ -59,7 +70,7 @@ export default function PlanScreen({ visit }) {
   return (
     <Screen title={titleOf(visit)} actions={edit}>
       <Page>
-        <VisitHeading visit={visit} when={planDayText(visit, now, zone)} />
+        <VisitHeading visit={visit} when={when} />
         {canEdit && isOpenProposal(visit) && (
           <ButtonRow>
             <ProposalAnswers visit={visit} />
