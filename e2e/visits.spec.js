@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { photoBytes } from '../__tests__/support/server.js';
 import { addNote, addVisit, minutesAgo } from '../__tests__/support/visits.js';
+import { dayOf, dayText, HOUR_MS } from '../core/visits/times.js';
 import {
   button,
   expectAccessible,
@@ -108,10 +109,11 @@ test('a planned visit is captured, and reread on a second device', async ({
   await field(page, 'Notes').fill('Park in lot B');
   await button(page, 'Save plan').click();
   await expect(shown(page, 'Choose a date.')).toBeVisible();
-  await field(page, 'Date').fill('2099-03-14');
+  const tomorrow = dayOf(Date.now() + 24 * HOUR_MS, 'America/New_York');
+  await field(page, 'Date').fill(tomorrow);
   await expectAccessible(page);
   await button(page, 'Save plan').click();
-  await expect(shown(page, /Sat, Mar 14, 2099/)).toBeVisible();
+  await expect(shown(page, dayText(tomorrow))).toBeVisible();
 
   await button(page, 'Start a visit').click();
   await pickCollege(page, FIRST);
@@ -306,7 +308,7 @@ test('a forgotten visit is ended, an old one logged and a plan called off', asyn
 
   await button(page, 'Back').click();
   await tab(page, 'Planned').click();
-  await page.getByRole('button', { name: /Mar 14, 2099/ }).click();
+  await page.getByTestId('plan').getByRole('button').click();
   await button(page, 'Edit plan').click();
   await field(page, 'Date').fill('2099-03-15');
   await button(page, 'Save plan').click();
