@@ -31,7 +31,7 @@ export default function SampleNotice({ isBrief, style }) {
         </Text>
         <Text>
           Whoever runs it should connect it to the internet and start it again.
-          It then downloads about 40&nbsp;MB. If that fails, it prints which
+          It then downloads roughly 60&nbsp;MB. If that fails, it prints which
           files to save by hand, and where.
         </Text>
         <Text>
