@@ -20,7 +20,7 @@ import { canBeDealBreaker } from '@/core/visits/dealBreakers';
 import { NOTE_TAGS } from '@/core/visits/entries';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
-import { useCategories } from '@/hooks/records/useCategories';
+import { useCategoryOptions } from '@/hooks/records/useCategories';
 import { deleteEntry, editEntry, setPrivate } from '@/stores/actions/entries';
 
 const TAG_OPTIONS = NOTE_TAGS.map((id) => ({ id, ...ENTRY_LOOKS[id] }));
@@ -58,11 +58,7 @@ export default function EntrySheet({ entry, onClose }) {
   const { kind, tag, category } = entry;
   const place = entry.place ?? null;
   const canHide = useCanEdit();
-  const categories = useCategories();
-  const categoryOptions = [
-    { id: null, label: 'None' },
-    ...categories.all.map(({ id, label }) => ({ id, label })),
-  ];
+  const categoryOptions = useCategoryOptions();
 
   async function save({ place: chosen, ...values }) {
     const isSaved = await editEntry(entry, {

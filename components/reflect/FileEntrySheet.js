@@ -9,7 +9,8 @@ import { useRecord } from '@/hooks/records/useRecordsOf';
 import { editEntry } from '@/stores/actions/entries';
 
 function Choices({ entry }) {
-  const choices = useCategoryOptions(entry.category);
+  const options = useCategoryOptions();
+  const chosen = options.find(({ id }) => id === entry.category);
   return (
     <>
       {entry.text ? <NoteLine entry={entry} /> : null}
@@ -21,7 +22,8 @@ function Choices({ entry }) {
       )}
       <ChipGroup
         label="Category"
-        {...choices}
+        options={options}
+        value={chosen?.id ?? null}
         onChange={(category) => editEntry(entry, { category })}
       />
     </>

@@ -121,7 +121,8 @@ export default function ReflectForm({ visit }) {
         <View style={styles.footRow}>
           <Text variant="bodyMedium" tone="muted" style={styles.half}>
             {progressText(
-              asked.map(({ category }) => ratings.values[category])
+              asked.map(({ category }) => ratings.values[category]),
+              hasLargeText
             )}
           </Text>
           <Button busy={isSaving} onPress={save} style={styles.half}>

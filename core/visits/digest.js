@@ -3,6 +3,7 @@ import { byCreation } from '../order.js';
 import { visitPartId } from '../records.js';
 import { countOf } from '../words.js';
 import { isBarePlace } from './campusPlaces.js';
+import { isDealBreaker } from './dealBreakers.js';
 import { REFLECTION_QUESTIONS } from './questions.js';
 import { arrangeVisits } from './states.js';
 
@@ -48,9 +49,9 @@ export const answersOf = (records, visitId) =>
   ).filter(Boolean);
 
 /**
- * The best pro or the worst con. Notes that say more than a place's name come
- * first, then the student's own words, then the category that they rated highest
- * (or lowest), then the fullest note.
+ * The best pro or the worst con. Deal-breakers come first, then notes that say
+ * more than a place's name, then the student's own words, then the category that
+ * they rated highest (or lowest), then the fullest note.
  */
 export function strongestNote(entries, ratings, tag) {
   const direction = tag === 'pro' ? 1 : -1;
@@ -59,6 +60,7 @@ export function strongestNote(entries, ratings, tag) {
     MIDDLE_STARS;
   const isOwn = (note) => note.authorRole === 'student';
   const outranks = (a, b) =>
+    isDealBreaker(a) - isDealBreaker(b) ||
     isBarePlace(b.text) - isBarePlace(a.text) ||
     isOwn(a) - isOwn(b) ||
     direction * (starsFor(a) - starsFor(b)) ||

@@ -5,14 +5,8 @@ import { useRecords } from '@/stores/records';
 export const useCategories = () =>
   useRecords((state) => categoriesWith(state.records.category));
 
-/** `{options, value}` for a chooser of an entry's category, "None" first. */
-export function useCategoryOptions(chosen) {
-  const { all, byId } = useCategories();
-  return {
-    options: [
-      { id: null, label: 'None' },
-      ...all.map(({ id, label }) => ({ id, label })),
-    ],
-    value: byId[chosen]?.id ?? null,
-  };
-}
+/** What an entry can be filed under, as a chooser's options. */
+export const useCategoryOptions = () => [
+  { id: null, label: 'None' },
+  ...useCategories().all.map(({ id, label }) => ({ id, label })),
+];

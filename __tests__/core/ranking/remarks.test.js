@@ -22,6 +22,7 @@ import { rankingAsCsv, rankingAsText } from '../../../core/ranking/share.js';
 import { tallyColleges } from '../../../core/ranking/tally.js';
 import { spokenFit } from '../../../core/ranking/wording.js';
 import { visitPartId } from '../../../core/records.js';
+import { strongestNote } from '../../../core/visits/digest.js';
 import {
   anyVisits,
   anyWeights,
@@ -96,6 +97,12 @@ test('a deal-breaker is a marked con, and a share counts only those that aren’
   assert.match(spoken, /has 2 deal-breakers$/);
   assert.match(text, /Aspen: 60 \(2 of 7 rated, a deal-breaker\)/);
   assert.match(csv, /,Deal-breakers\r\n.*,1$/);
+});
+
+test('a deal-breaker is its visit’s worst con', () => {
+  const con = { kind: 'note', tag: 'con', text: 'A long walk to every class' };
+  const marked = { ...con, text: 'No clinic', dealBreaker: true };
+  assert.equal(strongestNote([con, marked, con], [], 'con'), marked);
 });
 
 test('what wasn’t seen is not asked for again until the next visit', () => {

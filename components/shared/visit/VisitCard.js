@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Photo from '@/components/ui/content/Photo';
 import Tag from '@/components/ui/content/Tag';
 import Text from '@/components/ui/content/Text';
+import Tappable from '@/components/ui/controls/Tappable';
 import Card from '@/components/ui/layout/Card';
 import { SPACE } from '@/constants/Layout';
 import { contentsText, headlines, isPhoto } from '@/core/visits/digest';
@@ -12,6 +13,7 @@ import {
   useVisitEntries,
   useVisitRatings,
 } from '@/hooks/records/useVisitParts';
+import FinishRating from './FinishRating';
 import NoteLine from './NoteLine';
 import { openVisit } from './openVisit';
 
@@ -36,29 +38,32 @@ export default function VisitCard({ visit, showsCollege = true }) {
   const cover = entries.find(isPhoto);
 
   return (
-    <Card onPress={() => openVisit(visit.id)} style={styles.card}>
-      {cover && (
-        <Photo record={cover} label="Cover photo" style={styles.cover} />
-      )}
-      <View style={styles.body}>
-        <View>
-          <Text variant="titleSmall">{showsCollege ? name : when}</Text>
-          {showsCollege && (
-            <Text variant="bodyMedium" tone="muted">
-              {when}
+    <Card style={styles.card}>
+      <Tappable onPress={() => openVisit(visit.id)}>
+        {cover && (
+          <Photo record={cover} label="Cover photo" style={styles.cover} />
+        )}
+        <View style={styles.body}>
+          <View>
+            <Text variant="titleSmall">{showsCollege ? name : when}</Text>
+            {showsCollege && (
+              <Text variant="bodyMedium" tone="muted">
+                {when}
+              </Text>
+            )}
+          </View>
+          {headlines(entries, ratings).map((note) => (
+            <NoteLine key={note.id} entry={note} numberOfLines={2} />
+          ))}
+          <View style={styles.foot}>
+            <Standing visit={visit} ratings={ratings} />
+            <Text variant="bodySmall" tone="muted" style={styles.contents}>
+              {contentsText(entries)}
             </Text>
-          )}
+          </View>
         </View>
-        {headlines(entries, ratings).map((note) => (
-          <NoteLine key={note.id} entry={note} numberOfLines={2} />
-        ))}
-        <View style={styles.foot}>
-          <Standing visit={visit} ratings={ratings} />
-          <Text variant="bodySmall" tone="muted" style={styles.contents}>
-            {contentsText(entries)}
-          </Text>
-        </View>
-      </View>
+      </Tappable>
+      <FinishRating visit={visit} style={styles.finish} />
     </Card>
   );
 }
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   cover: { width: '100%', aspectRatio: 5 / 2 },
   body: { gap: SPACE.gap, padding: SPACE.gutter },
+  finish: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',

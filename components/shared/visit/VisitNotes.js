@@ -21,7 +21,7 @@ function FileButton({ entry, onFile }) {
     <IconButton
       icon="drive-file-move-outline"
       size={20}
-      label={`${action} ${entry.text ? `“${entry.text.slice(0, 60)}”` : 'this photo'}`}
+      label={`${action} ${entry.text ? `“${[...entry.text].slice(0, 60).join('')}”` : 'this photo'}`}
       onPress={() => onFile(entry.id)}
     />
   );
