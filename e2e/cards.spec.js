@@ -14,6 +14,7 @@ import {
 import { BROWSER } from './support/browser.js';
 import { cardPhoto, photoWithNoText } from './support/cards.js';
 import { test as base, expect } from './support/fixtures.js';
+import { profileAction } from './support/profile.js';
 
 const test = base.extend({
   /** A browser whose camera looks at a counselor's card. */
@@ -70,7 +71,7 @@ test('Acceptance 9: Card scan', async ({ server, openDevice }) => {
   page.context().on('request', (request) => requested.push(request.url()));
   await page.goto(`${server.url}/app/college/${COLLEGE.id}`);
 
-  await button(page, 'Scan Card').click();
+  await profileAction(page, 'Scan Card');
   expect(requested.filter((url) => url.includes('/ocr/'))).toEqual([]);
   await button(page, 'Take picture').click();
   await expectFields(page, ON_THE_CARD);

@@ -10,6 +10,7 @@ import {
   tab,
 } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { profileAction } from './support/profile.js';
 
 const STATE = 'Alderbrook State University';
 const VALE = 'Harriet Vale University';
@@ -40,14 +41,14 @@ test('Acceptance 4: Compare limit', async ({ server, openDevice }) => {
 
   await page.goto(`${server.url}/app/college/sample-02`);
   await keepToastsUp(page);
-  await button(page, 'Add to Compare').click();
+  await profileAction(page, 'Add to Compare');
   await expect(shown(page, 'Remove one first')).toBeVisible();
   await button(page, 'Open').click();
   await button(page, `Remove ${QUILLON}`).click();
 
   await page.goto(`${server.url}/app/college/sample-02`);
-  await button(page, 'Add to Compare').click();
-  await button(page, 'Open Compare').click();
+  await profileAction(page, 'Add to Compare');
+  await profileAction(page, 'Open Compare');
   await button(page, 'Compare').click();
   const prices = cellsOf(table(page, 'Costs'), 'Out-of-state tuition');
   await expect(prices).toHaveText(Array(4).fill(/^\$[\d,]+$/));

@@ -2,6 +2,7 @@ import { startFamily } from '../__tests__/support/family.js';
 import { addVisit } from '../__tests__/support/visits.js';
 import { button, shown, tab } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { profileAction } from './support/profile.js';
 
 const COLLEGE = 'Alderbrook State University';
 
@@ -16,8 +17,8 @@ test('the browser’s Back retraces tabs, sections and links between them', asyn
   const search = page.getByLabel('Search colleges');
   await search.fill('Alderbrook');
   await shown(page, COLLEGE).first().click();
-  await button(page, 'Add to Compare').click();
-  await button(page, 'Open Compare').click();
+  await profileAction(page, 'Add to Compare');
+  await profileAction(page, 'Open Compare');
   await expectAt(page, '/rank/compare');
 
   const trail = ['/explore', '/rank/compare'];

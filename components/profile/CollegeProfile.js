@@ -5,6 +5,7 @@ import Screen from '@/components/frame/Screen';
 import ErrorState from '@/components/ui/feedback/ErrorState';
 import LoadingState from '@/components/ui/feedback/LoadingState';
 import { useCollege, useCollegeDetails } from '@/hooks/colleges/useCollege';
+import MoreActions from './header/MoreActions';
 import ProfileSheets from './ProfileSheets';
 import ProfileTabs from './ProfileTabs';
 
@@ -39,7 +40,11 @@ export default function CollegeProfile({ collegeId }) {
   ) : null;
 
   return (
-    <Screen name={college.name} title={title}>
+    <Screen
+      name={college.name}
+      title={title}
+      actions={<MoreActions college={college} />}
+    >
       <ProfileSheets>
         <ProfileTabs
           college={college}

@@ -8,8 +8,9 @@ import Coverable from '@/components/ui/layout/Coverable';
 import { READABLE_WIDTH, SPACE, TARGET } from '@/constants/Layout';
 import { SECTIONS } from '@/core/profile/sections';
 import { useCatalogue } from '@/stores/catalogue';
-import ProfileHeader from './ProfileHeader';
+import ProfileHeader from './header/ProfileHeader';
 import ProfileSection from './ProfileSection';
+import SectionsMenu from './SectionsMenu';
 
 const NAME_HEIGHT = 36;
 const ROUTES = SECTIONS.map(({ id, label }) => ({ key: id, title: label }));
@@ -35,15 +36,21 @@ function StickyBar({ navigationState, onOpen }) {
   const { style, ...look } = useTopTabLook();
   return (
     <View style={style}>
-      <TabBar
-        {...look}
-        scrollEnabled
-        navigationState={navigationState}
-        position={POSITIONS[navigationState.index]}
-        jumpTo={onOpen}
-        tabStyle={styles.tab}
-        style={[style, styles.bar]}
-      />
+      <View style={styles.row}>
+        <TabBar
+          {...look}
+          scrollEnabled
+          navigationState={navigationState}
+          position={POSITIONS[navigationState.index]}
+          jumpTo={onOpen}
+          tabStyle={styles.tab}
+          style={[style, styles.bar]}
+        />
+        <SectionsMenu
+          openId={ROUTES[navigationState.index].key}
+          onOpen={onOpen}
+        />
+      </View>
     </View>
   );
 }
@@ -133,12 +140,14 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
 
 const styles = StyleSheet.create({
   // A mouse can't scroll sideways, so a laptop shows all of the tabs.
-  bar: {
+  row: {
     width: '100%',
-    maxWidth: 1040,
+    maxWidth: 1084,
     alignSelf: 'center',
-    borderBottomWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
   },
+  bar: { flex: 1, borderBottomWidth: 0 },
   tab: { width: 'auto' },
   page: { ...READABLE_WIDTH, position: 'absolute', padding: SPACE.gutter },
 });

@@ -44,19 +44,13 @@ export const stateOf = ({ state }) => STATE_NAMES[state] ?? 'in-state';
 export const placeOf = ({ city, state }) =>
   [city, STATE_NAMES[state] ?? state].filter(Boolean).join(', ');
 
-/** What the header says of a college. Details add to what its summary gives. */
-export function identityOf(college) {
-  const { campus, academics, type } = college;
-  let kind = ownKindOf(college);
-  if (isPaidByService(college)) kind = 'US service academy';
-  if (campus?.mainCampusId)
-    kind = [TYPES[type], 'branch campus'].filter(Boolean).join(' ');
-  return {
-    place: placeOf(college),
-    kind: capitalize(kind),
-    designations: [
-      ...(campus?.designations ?? []),
-      academics?.onlineOnly && 'Online only',
-    ].filter(Boolean),
-  };
-}
+/** The line under its name. Details add to what its summary gives. */
+export const bylineOf = (college) =>
+  [
+    placeOf(college),
+    college.type === 'private_forprofit' && 'For-profit',
+    ...(college.campus?.designations ?? []),
+    college.academics?.onlineOnly && 'Online only',
+  ]
+    .filter(Boolean)
+    .join(' · ');

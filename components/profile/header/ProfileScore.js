@@ -7,6 +7,7 @@ import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
 import { standingText } from '@/core/ranking/wording';
 import { useFitScore } from '@/hooks/records/useRanking';
+import { useHasOpened } from '@/hooks/screen/useHasOpened';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** The Fit Score with its place in the ranking. It opens the reasons. */
@@ -31,17 +32,19 @@ export default function ProfileScore({ collegeId }) {
           </Text>
         )}
       </Tappable>
-      <ScoreSheet
-        collegeId={collegeId}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
+      {useHasOpened(isOpen) && (
+        <ScoreSheet
+          collegeId={collegeId}
+          visible={isOpen}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  score: { alignItems: 'center', gap: 2 },
+  score: { alignItems: 'center' },
   inLine: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,34 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Icon from '@/components/ui/content/Icon';
-import Tag from '@/components/ui/content/Tag';
 import Text from '@/components/ui/content/Text';
 import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
-import { INTEREST_BY_ID, INTERESTS } from '@/core/interest';
-import { useCanEdit } from '@/hooks/account/useUser';
+import { INTERESTS } from '@/core/interest';
 import { useInterest } from '@/hooks/colleges/useInterest';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 
 /** Love, Like and Not Interested. Pressing the chosen one takes the college off the list. */
 export default function InterestButtons({ collegeId }) {
   const { colors } = useTheme();
   const [status, setStatus] = useInterest(collegeId);
 
-  if (!useCanEdit()) {
-    const interest = INTEREST_BY_ID[status];
-    return interest ? (
-      <Tag
-        icon={interest.icon}
-        tone="primary"
-        label={`Your student’s list: ${interest.label}`}
-      />
-    ) : null;
-  }
-
+  const hasLargeText = useHasLargeText();
   return (
     <View role="group" aria-label="Your interest" style={styles.row}>
       {INTERESTS.map(({ id, label, icon }) => {
         const isChosen = id === status;
+        // Its name would push the row onto a second line, so it shows once chosen.
+        const isNamed = id !== 'not_interested' || isChosen || hasLargeText;
         const tone = isChosen ? 'onPrimaryContainer' : 'onSurface';
         const look = isChosen
           ? {
@@ -50,9 +41,11 @@ export default function InterestButtons({ collegeId }) {
               size={18}
               tone={isChosen ? 'primary' : 'muted'}
             />
-            <Text variant="labelMedium" tone={tone} style={styles.label}>
-              {label}
-            </Text>
+            {isNamed && (
+              <Text variant="labelMedium" tone={tone} style={styles.label}>
+                {label}
+              </Text>
+            )}
           </Tappable>
         );
       })}
@@ -61,7 +54,13 @@ export default function InterestButtons({ collegeId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  row: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+  },
   button: {
     flexGrow: 1,
     maxWidth: '100%',
