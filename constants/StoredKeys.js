@@ -36,6 +36,7 @@ export const KEPT = {
   lateEndPutOff: 'lateEndPutOff',
   ledger: 'ledger',
   listSort: 'list.sort',
+  comparesWithList: 'profile.comparesWithList',
   pricePromptDismissed: 'explore.pricePromptDismissed',
 };
 

@@ -8,3 +8,5 @@ export const INTERESTS = [
 export const INTEREST_BY_ID = Object.fromEntries(
   INTERESTS.map((interest) => [interest.id, interest])
 );
+
+export const isWanted = (status) => status === 'love' || status === 'like';

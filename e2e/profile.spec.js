@@ -11,6 +11,7 @@ import {
   tab,
 } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { profileAction } from './support/profile.js';
 
 const panel = (page) => page.getByRole('tabpanel').filter({ visible: true });
 const figure = (page, name) => panel(page).getByRole('button', { name });
@@ -62,9 +63,11 @@ test('About me picks the family’s prices', async ({ server, openDevice }) => {
   const page = await openDevice(await server.signUp());
   await openProfile(page, server, 'sample-01');
 
-  await figure(page, 'See your own price').click();
+  await figure(page, 'My price').click();
   await page.getByLabel('Home state').fill('ohio ');
   await radio(page, '$48,001–$75,000').click();
+  await button(page, 'Save').click();
+  await figure(page, 'My score').click();
   await page.getByLabel('SAT total').fill('1700');
   await button(page, 'Save').click();
   await expect(
@@ -96,6 +99,70 @@ test('About me picks the family’s prices', async ({ server, openDevice }) => {
   await radio(page, 'With family').click();
   await expect(figure(page, /In-state, living with family/)).toBeVisible();
   await expect(figure(page, 'Room and board')).toHaveCount(0);
+});
+
+test('a profile answers the student’s major, sport and ZIP, and so does Compare', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  for (const id of ['sample-02', 'sample-06'])
+    await student.put(`/list/${id}`, { status: 'like' });
+  const page = await openDevice(student);
+  await openProfile(page, server, 'sample-01');
+  const sheet = page.getByRole('dialog');
+  const tabs = await tab(page, 'Overview').boundingBox();
+  expect(tabs.y / page.viewportSize().height).toBeLessThan(0.29);
+
+  await figure(page, 'My major').click();
+  await page.getByLabel('Find a major').fill('pre-med');
+  await expect(sheet).toContainText('a track, not a major');
+  await page.getByLabel('Find a major').fill('nurs');
+  await button(sheet, 'Close').click();
+  await figure(page, 'My major').click();
+  await expect(page.getByLabel('Find a major')).toHaveValue('nurs');
+  await button(sheet, 'Nursing').click();
+  await button(sheet, 'Save').click();
+  await expect(figure(page, /^Nursing Offered/)).toBeInViewport();
+
+  await figure(page, 'Edit About me').click();
+  await page.getByLabel('Find a sport').fill('soccer');
+  await page.getByLabel('Home ZIP code').fill('44074');
+  await expectAccessible(page);
+  await button(sheet, 'Save').click();
+  await expect(figure(page, /^From home \d+ miles/)).toBeVisible();
+  await expect(figure(page, /^A year for your family.*In-state/)).toBeVisible();
+
+  await figure(page, 'Compare with my list').click();
+  await figure(page, /^Graduation rate.*your list/).click();
+  await expect(sheet).toContainText(/2 other colleges on your list.*in the US/);
+  await button(sheet, 'Close').click();
+
+  await figure(page, /^Soccer Varsity team/).click();
+  await expect(figure(page, /^Soccer: .*Yours/)).toBeVisible();
+  await button(page, 'All sections').click();
+  await button(sheet, 'Academics').click();
+  await expect(figure(page, /^Registered Nursing: .*Yours/)).toBeVisible();
+  await page.getByLabel('Search its majors').fill('CS');
+  await expect(figure(page, /^Registered Nursing/)).toHaveCount(0);
+  await figure(page, /^Median earnings, Computer Science/).click();
+  await expect(sheet).toContainText(/broader field.*had federal aid/);
+  await button(sheet, 'Close').click();
+
+  await profileAction(page, 'Add to Compare');
+  await tab(page, 'Overview').click();
+  await figure(page, /, [A-Z]{2} · \d[\d,]* miles from home/)
+    .first()
+    .click();
+  await expect(page).not.toHaveURL(/sample-01$/);
+  await profileAction(page, 'Add to Compare');
+  await profileAction(page, 'Plan Visit');
+  await expect(sheet).toContainText('Plan a visit');
+  await button(sheet, 'Close').click();
+  await profileAction(page, 'Open Compare');
+  await expect(page.getByRole('table', { name: 'For you' })).toContainText(
+    /Nursing.*Offered.*Soccer.*From home/
+  );
 });
 
 test('a student files a college; a parent sees that and the score, and can’t change them', async ({

@@ -11,6 +11,7 @@ import { familyPrice } from '../../core/profile/familyPrice.js';
 import { FIGURES } from '../../core/profile/figures/index.js';
 import { figuresOf } from '../../core/profile/sections/index.js';
 import { priceFigure, rowFigures } from '../../core/search/rowFigures.js';
+import { ABOUT_ME_RULES } from './aboutMeRules.js';
 import { assertSoundPage, buildProfile } from './profiles.js';
 
 const wordsOf = ({ lead, detail, blocks }) =>
@@ -60,6 +61,7 @@ const YEARS_PRICED = { four_year: 4, two_year: 2 };
 
 const RULES = {
   'every sentence is well formed': assertSoundPage,
+  ...ABOUT_ME_RULES,
 
   'a rate agrees with its counts, from the same year'({ shown }) {
     const [rate, applied, admitted, enrolled] = [
@@ -137,9 +139,9 @@ const RULES = {
       assert.match(lead, /charges nothing/);
   },
 
-  'graduates don’t “borrow” where nobody does'({ sections: { aid } }) {
-    if (/may not offer them/.test(aid.detail))
-      assert.doesNotMatch(aid.lead + aid.detail, /who borrow typically/);
+  'graduates don’t “borrow” where nobody does'({ words }) {
+    if (/may not offer them/.test(words('aid')))
+      assert.doesNotMatch(words('aid'), /who borrow typically/);
   },
 
   'Overview names a tuition rate that Costs has'({ sections, words }) {
@@ -180,7 +182,9 @@ const RULES = {
     assert.equal(atAGlance, listed?.match(/.*\$.*/)?.[0] ?? null);
     if (amount === null) return;
 
-    const costs = compareStatistics([college], { meta, aboutMe })[1];
+    const costs = compareStatistics([college], { meta, aboutMe }).find(
+      ({ id }) => id === 'costs'
+    );
     assert.equal(costs.rows[0].cells[0].text, listed);
     const { lead, detail } = sections.netPrice;
     if (college.netPrice !== null)

@@ -30,9 +30,9 @@ export const shownFigures = ({ blocks }) =>
 const BROKEN = /\b(NaN|undefined|null|false|Infinity)\b|\[object| {2}|\.\./;
 const ABSURD =
   /Not reported|\b0 in \d|\b(\d+) in \1\b|\b1 (\w+ )?(students|applicants|months)\b|\b\d{3,}%|−/;
-const NOT_SHOWN = ['url', 'college'];
+const NOT_SHOWN = ['url', 'college', 'programs'];
 
-function assertSound(value, where) {
+export function assertSound(value, where) {
   if (typeof value === 'string' && BROKEN.test(value))
     assert.fail(`${where}: ${value}`);
   if (typeof value === 'number' && !Number.isFinite(value))
@@ -58,8 +58,24 @@ export const buildProfile = (college, meta, aboutMe) => ({
 
 /** A family from the college's state, one from another, and one that has told nothing. */
 export const familiesAt = ({ state }) => [
-  told({ homeState: state, incomeBracket: '0-30000', sat: 1200, act: 25 }),
-  told({ homeState: state === 'OH' ? 'TX' : 'OH', incomeBracket: '110001+' }),
+  told({
+    homeState: state,
+    incomeBracket: '0-30000',
+    sat: 1200,
+    act: 25,
+    majors: ['nursing', 'computer-science', '12.0401'],
+    sport: 'cross-country',
+    team: 'women',
+    budget: 15000,
+  }),
+  told({
+    homeState: state === 'OH' ? 'TX' : 'OH',
+    incomeBracket: '110001+',
+    zip: state === 'OH' ? '78701' : '43210',
+    maxMiles: 250,
+    majors: ['business'],
+    sport: 'diving',
+  }),
   told(),
 ];
 
@@ -70,7 +86,9 @@ export function assertSoundPage({ college, sections, questions }) {
     assertSound(section, where);
     assertSentence(section.lead, where);
     if (section.detail) assertSentence(section.detail, where);
-    for (const { type, groups, title } of section.blocks) {
+    for (const { type, groups, title, text, caption } of section.blocks) {
+      if (type === 'passage' || type === 'note') assertSentence(text, where);
+      if (caption) assertSentence(caption, where);
       assert.doesNotMatch(title ?? '', /Not reported/, where);
       if (type === 'dots')
         assert.equal(

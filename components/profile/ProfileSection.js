@@ -1,16 +1,25 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CollegeQuestions from '@/components/shared/visit/CollegeQuestions';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import BelowTheFold from '@/components/ui/layout/BelowTheFold';
 import { SPACE } from '@/constants/Layout';
-import { buildSection, digestOf, SECTIONS } from '@/core/profile/sections';
+import {
+  buildSection,
+  digestOf,
+  figuresOf,
+  SECTIONS,
+} from '@/core/profile/sections';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
-import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { useCatalogue } from '@/stores/catalogue';
+import BenchmarkSwitch from './BenchmarkSwitch';
 import Block from './blocks/Block';
+import Opening from './blocks/Opening';
+import MoreLikeThis from './MoreLikeThis';
 import PersonalOverview from './PersonalOverview';
 import SectionDigest from './SectionDigest';
+import { useBenchmark } from './useBenchmark';
 
 const FIRST_BLOCKS = 2;
 
@@ -37,6 +46,7 @@ function OverviewRest({ college, meta, aboutMe, onOpen }) {
     <View style={styles.personal}>
       <PersonalOverview college={college} />
       <CollegeQuestions collegeId={college.id} />
+      <MoreLikeThis college={college} />
       <SectionDigest
         entries={digestOf(college, meta, aboutMe)}
         onOpen={onOpen}
@@ -45,19 +55,36 @@ function OverviewRest({ college, meta, aboutMe, onOpen }) {
   );
 }
 
-const drawBlock = (block, index) => (
-  <Block key={`${block.type} ${block.title ?? index}`} {...block} />
-);
+const hasMedian = (block) => figuresOf(block).some(({ median }) => median);
 
 /** One tab: a sentence, its blocks and their sources. */
-export default function ProfileSection({ sectionId, college, onOpen }) {
-  const leadVariant = useHasLargeText() ? 'titleSmall' : 'titleLarge';
+export default function ProfileSection({
+  sectionId,
+  college,
+  onOpen,
+  onBringUp,
+}) {
   const meta = useCatalogue((state) => state.meta);
   const [aboutMe] = useAboutMe();
-  const section = buildSection(sectionId, college, meta, aboutMe);
+  const benchmark = useBenchmark(college);
+  const section = buildSection(sectionId, college, meta, aboutMe, benchmark);
+  const { blocks } = section;
   const at = SECTIONS.findIndex(({ id }) => id === sectionId);
   const next = SECTIONS[at + 1];
   const isOverview = sectionId === 'overview';
+  const above = blocks[0]?.isAboveLead ? 1 : 0;
+  const firstCompared = blocks.find(hasMedian);
+
+  const draw = (block) => (
+    <Fragment
+      key={
+        block.part ?? `${block.type} ${block.title ?? blocks.indexOf(block)}`
+      }
+    >
+      <Block {...block} onOpen={onOpen} onBringUp={onBringUp} />
+      {block === firstCompared && <BenchmarkSwitch college={college} />}
+    </Fragment>
+  );
 
   return (
     <View
@@ -65,15 +92,15 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
       aria-label={SECTIONS[at].label}
       style={styles.section}
     >
-      <View style={styles.opening}>
-        <Text variant={isOverview ? 'bodyLarge' : leadVariant}>
-          {section.lead}
-        </Text>
-        {section.detail ? <Text tone="muted">{section.detail}</Text> : null}
-      </View>
-      {section.blocks.slice(0, FIRST_BLOCKS).map(drawBlock)}
+      {blocks.slice(0, above).map(draw)}
+      <Opening
+        text={section.lead}
+        caption={section.detail}
+        isQuiet={isOverview}
+      />
+      {blocks.slice(above, FIRST_BLOCKS).map(draw)}
       <BelowTheFold>
-        {section.blocks.slice(FIRST_BLOCKS).map(drawBlock)}
+        {blocks.slice(FIRST_BLOCKS).map(draw)}
         {isOverview && (
           <OverviewRest
             college={college}
@@ -100,7 +127,6 @@ export default function ProfileSection({ sectionId, college, onOpen }) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.wide },
-  opening: { gap: SPACE.tight, paddingBottom: SPACE.tight },
   personal: { gap: SPACE.section, paddingTop: SPACE.wide },
   notes: { gap: SPACE.gap, paddingTop: SPACE.tight },
   next: { alignSelf: 'flex-end', maxWidth: '100%' },

@@ -1,24 +1,36 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
 import FigureSheet from '@/components/shared/college/FigureSheet';
+import { useHasOpened } from '@/hooks/screen/useHasOpened';
 
 const SheetsContext = createContext(null);
 
-/** `explain(figure)` and `askAboutMe()`, for anything inside a profile. */
+/** `explain(figure)` and `askAboutMe(part, onSaved?)`, for anything inside a profile. */
 export const useProfileSheets = () => useContext(SheetsContext);
 
 export default function ProfileSheets({ children }) {
   const [figure, setFigure] = useState(null);
-  const [isAsking, setIsAsking] = useState(false);
+  const [asking, setAsking] = useState(null);
   const sheets = useMemo(
-    () => ({ explain: setFigure, askAboutMe: () => setIsAsking(true) }),
+    () => ({
+      explain: setFigure,
+      askAboutMe: (part, onSaved) =>
+        setAsking({ part, onSaved, visible: true }),
+    }),
     []
   );
   return (
     <SheetsContext value={sheets}>
       {children}
-      <FigureSheet figure={figure} onClose={() => setFigure(null)} />
-      <AboutMeSheet visible={isAsking} onClose={() => setIsAsking(false)} />
+      {useHasOpened(figure !== null) && (
+        <FigureSheet figure={figure} onClose={() => setFigure(null)} />
+      )}
+      {asking && (
+        <AboutMeSheet
+          {...asking}
+          onClose={() => setAsking({ ...asking, visible: false })}
+        />
+      )}
     </SheetsContext>
   );
 }

@@ -84,6 +84,13 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
   }
   const open = (id) => turnTo(ROUTES.findIndex(({ key }) => key === id));
 
+  /** Brings a view up under the tabs, clear of the keyboard. */
+  function bringUp(view) {
+    view.measureLayout(scroller.current.getInnerViewRef(), (_, y) =>
+      scroller.current?.scrollTo({ y: y - TARGET - SPACE.gap })
+    );
+  }
+
   const renderScene = ({ route: { key } }) => (
     <Coverable
       isCovered={key !== openId}
@@ -91,7 +98,12 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
       style={[styles.page, key !== openId && { top: entrance }]}
     >
       {details.college ? (
-        <ProfileSection sectionId={key} college={college} onOpen={open} />
+        <ProfileSection
+          sectionId={key}
+          college={college}
+          onOpen={open}
+          onBringUp={bringUp}
+        />
       ) : (
         <Waiting {...details} />
       )}

@@ -1,4 +1,11 @@
 import { NOT_REPORTED } from '../format.js';
+import { majorsOf } from '../profile/aboutMe.js';
+import {
+  distanceAnswer,
+  majorAnswer,
+  scoreAnswer,
+  teamAnswer,
+} from '../profile/answers.js';
 import { familyPrice, netPriceIsGuide } from '../profile/familyPrice.js';
 import {
   FIGURE_GROUPS,
@@ -104,6 +111,31 @@ function familyPriceRow(colleges, aboutMe) {
   };
 }
 
+/** The student's own questions. The family's price is with the other costs. */
+function forYouGroup(colleges, meta, aboutMe) {
+  const questions = [
+    ...majorsOf(aboutMe, meta).map(
+      (major) => (college) => majorAnswer(college, meta, major)
+    ),
+    (college) => teamAnswer(college, meta, aboutMe),
+    (college) => distanceAnswer(college, aboutMe),
+    (college) => scoreAnswer(college, aboutMe),
+  ];
+  const rows = questions
+    .map((answerFor) => colleges.map(answerFor))
+    .filter(([first]) => first)
+    .map((answers) => ({
+      id: answers[0].id,
+      label: answers[0].label,
+      cells: answers.map(({ text, note, isMissing }) => ({
+        text,
+        note,
+        isMissing,
+      })),
+    }));
+  return rows.length > 0 ? [{ id: 'forYou', label: 'For you', rows }] : [];
+}
+
 /**
  * Whole Colleges side by side, as groups of `{id, label, rows}`. A row is `{id,
  * label, explanation?, cells}`, with a `{text, note, isMissing}` for each college.
@@ -113,11 +145,12 @@ export function compareStatistics(colleges, { meta, aboutMe }) {
     id === FAMILY_PRICE
       ? familyPriceRow(colleges, aboutMe)
       : figureRow(id, colleges, meta);
-  return FIGURE_GROUPS.filter(({ id }) => COMPARED[id]).map(
+  const groups = FIGURE_GROUPS.filter(({ id }) => COMPARED[id]).map(
     ({ id, label }) => ({
       id,
       label,
       rows: COMPARED[id].map(rowOf).filter(Boolean),
     })
   );
+  return [...forYouGroup(colleges, meta, aboutMe), ...groups];
 }

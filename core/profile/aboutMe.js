@@ -106,7 +106,8 @@ export function describeAboutMe(told) {
   const { homeState, zip, incomeBracket, sat, act } = told;
   const { maxMiles, budget, sizes } = told;
   return [
-    [STATE_NAMES[homeState], zip].filter(Boolean).join(' '),
+    STATE_NAMES[homeState],
+    zip && `ZIP ${zip}`,
     incomeLabel(incomeBracket),
     sat && `SAT ${sat}`,
     act && `ACT ${act}`,

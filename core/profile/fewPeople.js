@@ -49,6 +49,11 @@ const FIRST_YEARS = {
   describe: only('first-year'),
 };
 
+const HOMES = {
+  count: ({ demographics }) => demographics.homes?.firstYears,
+  describe: only('first-year'),
+};
+
 const AID_CLASS = {
   count: ({ aidStats }) => aidStats.firstYears,
   describe: only('first-year'),
@@ -91,6 +96,7 @@ const COUNTED = Object.fromEntries([
     'demographics.partTime',
     'demographics.over25'
   ),
+  ...each(HOMES, 'demographics.homes'),
   ...each(AID_CLASS, 'aidStats.ownGrantShare'),
   ...each(GRANT_HOLDERS, 'aidStats.ownGrantAverage'),
   ...each(SPORTS_COUNT, 'athleteShare'),

@@ -1,12 +1,11 @@
 import { METERS_PER_MILE, nearestCampuses } from '../geo.js';
-import { countOf } from '../words.js';
+import { isWanted } from '../interest.js';
+import { milesInWords } from './home.js';
 
 export const TRIP_MILES = 50;
 
-export function distanceInWords(meters) {
-  const miles = meters / METERS_PER_MILE;
-  return miles < 1 ? 'Under a mile' : countOf(Math.round(miles), 'mile');
-}
+export const distanceInWords = (meters) =>
+  milesInWords(Math.round(meters / METERS_PER_MILE));
 
 /**
  * Colleges to see on the same trip, as `{college, meters, status}`: those that
@@ -20,7 +19,7 @@ export function sameTrip(college, colleges, statusOf) {
     .filter((other) => other.college.id !== college.id)
     .map((other) => ({ ...other, status: statusOf(other.college.id) ?? null }));
   return [
-    ...near.filter(({ status }) => status === 'love' || status === 'like'),
+    ...near.filter(({ status }) => isWanted(status)),
     ...near.filter((other) => !other.status && other.college.level === level),
   ];
 }

@@ -1,4 +1,5 @@
 import { isOwnCategory } from '../categories.js';
+import { questionsAboutMe } from './questionsAboutMe.js';
 import { CATEGORY_ORDER, questionsByKind } from './questionsByKind.js';
 import { standouts } from './standouts.js';
 
@@ -31,11 +32,12 @@ function fromWeights(askAbout, weights) {
 
 /**
  * Up to five `{id, text, reason, category}` for a whole College: what its kind
- * calls for, then where its figures stand out, then what the student weights most.
+ * calls for, then the student's major and sport, then where its figures stand out, then what the student weights most.
  */
 export function tourQuestions(college, meta, weights, aboutMe) {
   if (college.closed) return [];
   const { openers, askAbout } = questionsByKind(college);
+  const own = questionsAboutMe(college, meta, aboutMe);
   const striking = standouts(college, meta, aboutMe).filter(({ category }) =>
     askAbout(category)
   );
@@ -44,13 +46,14 @@ export function tourQuestions(college, meta, weights, aboutMe) {
     .slice(MOST_ABOUT_MONEY);
   const fromFigures = striking
     .filter((question) => !surplus.includes(question))
-    .slice(0, MOST_FROM_FIGURES - openers.length);
+    .slice(0, MOST_FROM_FIGURES - openers.length - (own.length > 1 ? 1 : 0));
   // One question about rooms is enough.
   const isNew = ({ category }) =>
     category !== 'housing' ||
     fromFigures.every((question) => question.category !== category);
   return [
     ...openers,
+    ...own,
     ...fromFigures,
     ...fromWeights(askAbout, weights).filter(isNew),
   ].slice(0, MOST_QUESTIONS);

@@ -3,11 +3,9 @@ import {
   INCOME_BRACKETS,
   similarityKey,
 } from '../../core/catalogue/college.js';
+import { medianOf } from '../../core/median.js';
 import { restsOnFew } from '../../core/profile/fewPeople.js';
 import { compact } from './memory.js';
-
-// A median of fewer says nothing about what is usual.
-const FEWEST_REPORTING = 5;
 
 const COMPARED_FIGURES = [
   'size',
@@ -43,23 +41,6 @@ const COMPARED_FIGURES = [
   'academics.studentFacultyRatio',
   'academics.fullTimeFaculty',
 ];
-
-function median(values) {
-  const sorted = values.sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  const value = (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-  return values.every(Number.isInteger) && value > 1
-    ? Math.round(value)
-    : Math.round(value * 1e4) / 1e4;
-}
-
-/** The median of the values that are reported, or null where too few are. */
-export function medianOf(values) {
-  const reported = values.filter((value) => value !== null);
-  return reported.length < FEWEST_REPORTING
-    ? null
-    : { median: median(reported), count: reported.length };
-}
 
 /** What a college brings to medians, in the order of COMPARED_FIGURES. */
 export const comparedFigures = (college) =>

@@ -65,7 +65,7 @@ test('the form gives back what it started from', () => {
     assert.deepEqual(aboutMeForm.parse(aboutMeAsTyped(told)), told);
   assert.match(
     describeAboutMe(EVERYTHING),
-    /^Ohio 43210 .* Nursing .* Women’s cross country · Within 250 miles · Budget \$0 a year · A small or large college$/
+    /^Ohio · ZIP 43210 .* Nursing .* Women’s cross country · Within 250 miles · Budget \$0 a year · A small or large college$/
   );
 });
 

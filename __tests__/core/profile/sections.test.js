@@ -170,7 +170,10 @@ test('the top income bracket is not passed off as every richer family’s price'
 
 test('debt and earnings that campuses share are never one campus’s own', () => {
   const college = changed(STATE, 'campus', { sharesAidRecords: true });
-  assert.match(section('aid', college).lead, /^Across all campuses/);
+  assert.match(
+    section('aid', college).blocks.find(({ type }) => type === 'passage').text,
+    /^Across all campuses/
+  );
   assert.match(
     shownFigures(section('overview', college))['outcomes.earnings10'].qualifier,
     /all campuses/
@@ -179,7 +182,10 @@ test('debt and earnings that campuses share are never one campus’s own', () =>
     shownFigures(section('aid', college)).monthlyPayment.qualifier,
     /all campuses/
   );
-  assert.doesNotMatch(section('aid', STATE).lead, /campuses/);
+  assert.doesNotMatch(
+    section('aid', STATE).blocks.find(({ type }) => type === 'passage').text,
+    /campuses/
+  );
 });
 
 test('a figure that stands for few of the students says so', () => {
@@ -270,10 +276,14 @@ test('a branch points to its main campus, and an academy explains its lack of pr
 test('a median says who it is taken from', () => {
   const { median } = readFigure('gradRate', COMMUNITY, meta);
   assert.deepEqual(median, {
-    value: 0.29,
-    text: '29%',
-    standing: 'near',
-    among: '6 public two-year colleges',
+    value: 0.31,
+    text: '31%',
+    standing: 'below',
+    name: 'similar colleges',
+    key: 'Similar',
+    about: '31% is the median of the 5 similar colleges that report it.',
+    national:
+      '29% is the median of the 6 public two-year colleges in the US that report it.',
   });
 });
 

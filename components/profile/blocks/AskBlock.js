@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
@@ -6,27 +6,31 @@ import Tappable from '@/components/ui/controls/Tappable';
 import { RADIUS, SPACE } from '@/constants/Layout';
 import { useProfileSheets } from '../ProfileSheets';
 
-const TONE = 'onPrimaryContainer';
-
-/** Asks for About me where it would change the figures, or shows what was told. */
-export default function AskBlock({ text, isTold }) {
+/** Asks for a `part` of About me where it would change the figures, or shows what was told. */
+export default function AskBlock({ part, text, isTold }) {
   const { colors } = useTheme();
   const { askAboutMe } = useProfileSheets();
+  const tone = isTold ? 'muted' : 'onPrimaryContainer';
   return (
     <Tappable
-      onPress={askAboutMe}
-      style={[styles.strip, { backgroundColor: colors.primaryContainer }]}
+      onPress={() => askAboutMe(part)}
+      style={[
+        styles.strip,
+        isTold ? styles.told : { backgroundColor: colors.primaryContainer },
+      ]}
     >
-      <Icon name="person-outline" size={24} tone={TONE} />
-      <View style={styles.words}>
-        <Text variant="labelMedium" tone={TONE}>
-          {isTold ? 'About me' : text}
-        </Text>
-        <Text variant="bodySmall" tone={TONE}>
-          {isTold ? text : 'Optional, and private unless you share it'}
-        </Text>
-      </View>
-      <Icon name={isTold ? 'edit' : 'chevron-right'} tone={TONE} />
+      <Icon name="person-outline" tone={tone} />
+      <Text
+        variant={isTold ? 'bodyMedium' : 'labelMedium'}
+        tone={tone}
+        style={styles.words}
+      >
+        {isTold ? `About me: ${text}` : text}
+      </Text>
+      <Icon
+        name={isTold ? 'edit' : 'chevron-right'}
+        tone={isTold ? 'primary' : tone}
+      />
     </Tappable>
   );
 }
@@ -40,5 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.wide,
     borderRadius: RADIUS.card,
   },
+  told: { marginVertical: -SPACE.gap },
   words: { flex: 1 },
 });

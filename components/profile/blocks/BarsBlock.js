@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Bar from '@/components/shared/charts/Bar';
 import { SPACE } from '@/constants/Layout';
+import { capitalize } from '@/core/profile/phrases';
 import { barOf, fullScale } from './barScale';
 import BlockCard from './BlockCard';
 import FigureButton from './FigureButton';
@@ -10,6 +11,7 @@ import MedianKey from './MedianKey';
 export default function BarsBlock({ title, caption, figures }) {
   const scale = fullScale(figures);
   const hasOwn = figures.some(({ isOwn, value }) => isOwn && value !== null);
+  const median = figures.find((figure) => figure.median)?.median;
   return (
     <BlockCard title={title} caption={caption} style={styles.card}>
       {figures.map((figure) => (
@@ -28,9 +30,7 @@ export default function BarsBlock({ title, caption, figures }) {
           )}
         </FigureButton>
       ))}
-      {figures.some(({ median }) => median) && (
-        <MedianKey>Similar colleges</MedianKey>
-      )}
+      {median && <MedianKey>{capitalize(median.name)}</MedianKey>}
     </BlockCard>
   );
 }

@@ -6,7 +6,14 @@ import { SPACE } from '@/constants/Layout';
 import { useProfileSheets } from '../ProfileSheets';
 
 /** The frame of a block. One that draws a single `figure` explains it from a button by its title. */
-export default function BlockCard({ title, caption, figure, style, children }) {
+export default function BlockCard({
+  title,
+  caption,
+  figure,
+  action,
+  style,
+  children,
+}) {
   const { explain } = useProfileSheets();
   return (
     <Card style={[styles.card, style]}>
@@ -22,6 +29,7 @@ export default function BlockCard({ title, caption, figure, style, children }) {
               </Text>
             ) : null}
           </View>
+          {action}
           {figure && (
             <IconButton
               icon="info-outline"

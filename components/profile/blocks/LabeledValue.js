@@ -11,6 +11,7 @@ export default function LabeledValue({
   value,
   text,
   isOwn,
+  isStrong = isOwn,
   variant = 'titleSmall',
 }) {
   const isStacked = useHasLargeText();
@@ -21,7 +22,9 @@ export default function LabeledValue({
         <View style={styles.label}>
           <Text
             variant={
-              variant === 'titleSmall' && !isOwn ? 'bodyMedium' : 'labelMedium'
+              variant === 'titleSmall' && !isStrong
+                ? 'bodyMedium'
+                : 'labelMedium'
             }
             style={styles.shrinks}
           >
@@ -35,13 +38,15 @@ export default function LabeledValue({
           </Text>
         ) : null}
       </View>
-      <Text
-        variant={isMissing ? 'bodyMedium' : variant}
-        tone={isMissing ? 'muted' : 'onSurface'}
-        style={styles.value}
-      >
-        {text}
-      </Text>
+      {text !== undefined && (
+        <Text
+          variant={isMissing ? 'bodyMedium' : variant}
+          tone={isMissing ? 'muted' : 'onSurface'}
+          style={styles.value}
+        >
+          {text}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '@/components/ui/controls/Button';
 import { SPACE } from '@/constants/Layout';
 import { INTEREST_BY_ID } from '@/core/interest';
 import { distanceInWords, sameTrip, TRIP_MILES } from '@/core/profile/nearby';
@@ -8,13 +6,11 @@ import { useCatalogue } from '@/stores/catalogue';
 import { useRecords } from '@/stores/records';
 import BlockCard from './BlockCard';
 import LinkRow from './LinkRow';
-
-const PAGE = 5;
+import Paged from './Paged';
 
 export default function NearbyBlock({ college }) {
   const colleges = useCatalogue((state) => state.colleges);
   const list = useRecords((state) => state.records.listEntry);
-  const [shown, setShown] = useState(PAGE);
   const near = sameTrip(college, colleges, (id) => list[id]?.status);
 
   return (
@@ -28,30 +24,26 @@ export default function NearbyBlock({ college }) {
     >
       {near.length > 0 && (
         <View style={styles.rows}>
-          {near.slice(0, shown).map(({ college: other, meters, status }) => (
-            <LinkRow
-              key={other.id}
-              collegeId={other.id}
-              label={other.name}
-              icon={INTEREST_BY_ID[status]?.icon}
-              detail={[
-                INTEREST_BY_ID[status]?.label,
-                distanceInWords(meters),
-                other.city,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            />
-          ))}
-          {near.length > shown && (
-            <Button
-              mode="text"
-              compact
-              onPress={() => setShown(shown + 2 * PAGE)}
-            >
-              Show more ({near.length} in all)
-            </Button>
-          )}
+          <Paged
+            items={near}
+            first={5}
+            step={10}
+            draw={({ college: other, meters, status }) => (
+              <LinkRow
+                key={other.id}
+                collegeId={other.id}
+                label={other.name}
+                icon={INTEREST_BY_ID[status]?.icon}
+                detail={[
+                  INTEREST_BY_ID[status]?.label,
+                  distanceInWords(meters),
+                  other.city,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              />
+            )}
+          />
         </View>
       )}
     </BlockCard>

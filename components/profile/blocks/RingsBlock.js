@@ -26,7 +26,9 @@ export default function RingsBlock({ title, figures }) {
               {[figure.label, figure.qualifier].filter(Boolean).join(', ')}
             </Text>
             {figure.median && (
-              <MedianKey isArc>Similar: {figure.median.text}</MedianKey>
+              <MedianKey isArc>
+                {figure.median.key}: {figure.median.text}
+              </MedianKey>
             )}
           </FigureButton>
         ))}

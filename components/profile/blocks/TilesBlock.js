@@ -35,7 +35,7 @@ export default function TilesBlock({ figures }) {
           ) : null}
           {figure.median && (
             <Text variant="bodySmall" tone="muted">
-              Similar: {figure.median.text}
+              {figure.median.key}: {figure.median.text}
             </Text>
           )}
         </FigureButton>

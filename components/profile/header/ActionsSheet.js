@@ -5,8 +5,9 @@ import { openScanner } from '@/components/contacts/openScanner';
 import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
 import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
-import { dayText } from '@/core/visits/times';
+import { planDateText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { planVisit } from '@/stores/actions/visits';
 import { requestAllowance } from '@/stores/premium/allowance';
 import { showToast } from '@/stores/ui/messages';
@@ -15,12 +16,13 @@ import LinkRow from '../blocks/LinkRow';
 /** What can be done with a college besides the header's own buttons, the likeliest first. */
 export default function ActionsSheet({ college, visible, onClose }) {
   const canEdit = useCanEdit();
+  const zone = useCampusZone(college.id);
   const compare = useAddToCompare(college.id);
   const [isPlanning, setIsPlanning] = useState(false);
 
   async function plan(values) {
     const visitId = await planVisit(college.id, values);
-    if (visitId) showToast(`Planned for ${dayText(values.plannedDate)}`);
+    if (visitId) showToast(`Planned for ${planDateText(values, zone)}`);
     return visitId;
   }
 

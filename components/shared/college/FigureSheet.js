@@ -9,11 +9,8 @@ function Explanation({ figure }) {
   const parts = [
     ['When it was measured', year && capitalize(year)],
     ['Whom it covers', covers],
-    [
-      'Similar colleges',
-      median &&
-        `${median.text} is the median of the ${median.among} that report it.`,
-    ],
+    [median && capitalize(median.name), median?.about],
+    ['Nationally', median?.national],
     ['How it is worked out', arithmetic],
     ['Source', source],
   ];

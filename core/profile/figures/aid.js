@@ -1,4 +1,5 @@
-import { formatMoney } from '../../format.js';
+import { formatMoney, formatNumber } from '../../format.js';
+import { countOf } from '../../words.js';
 import { INCOMES } from '../aboutMe.js';
 import { netPriceResidency } from '../familyPrice.js';
 import { LOAN_TERMS, LOAN_TERMS_IN_WORDS, monthlyPayment } from '../loan.js';
@@ -53,7 +54,29 @@ const plan = (key, label, meaning) => ({
   source: 'housing',
 });
 
+const OWN_GRANTS =
+  'Grants and scholarships from the college’s own money, which are not paid back. They may be for need, merit or sport.';
+
 export const AID_FIGURES = [
+  {
+    id: 'aidStats.ownGrantShare',
+    label: 'Get the college’s own grant',
+    format: 'percent',
+    meaning: `${OWN_GRANTS} Where nearly everyone gets one, few pay the sticker price.`,
+    covers: 'Full-time first-years.',
+    source: 'grants',
+    arithmetic: ({ aidStats: { ownGrantCount, firstYears } }) =>
+      `${formatNumber(ownGrantCount)} of ${countOf(firstYears, 'full-time first-year')}`,
+  },
+  {
+    id: 'aidStats.ownGrantAverage',
+    label: 'Its average grant',
+    format: 'money',
+    meaning: `${OWN_GRANTS} Federal and state grants come on top. Yours may be far more or less.`,
+    covers: 'Only the full-time first-years who got one.',
+    source: 'grants',
+    qualifier: () => 'a year, for those who got one',
+  },
   {
     id: 'aidStats.pellShare',
     label: 'Get a Pell Grant',

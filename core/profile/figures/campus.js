@@ -15,6 +15,27 @@ const offering = fact('offerings');
 const place = fact('scorecard');
 
 export const ACADEMIC_FIGURES = [
+  fact('majors')(
+    'academics.majors',
+    'Majors',
+    'breakdown',
+    'Every program that an undergraduate finished in one year, by its federal title. A new program may be missing, and a concentration is counted with its major.',
+    'Undergraduate degrees and certificates. A double major counts only for the first.'
+  ),
+  fact('majorEarnings')(
+    'majorEarnings',
+    'Median earnings',
+    'money',
+    'A year’s pay, four years after finishing. It belongs to a major’s broader four-digit field, and sometimes to several campuses.',
+    'Graduates who had federal aid, and who were working and not studying.'
+  ),
+  fact('majorDebt')(
+    'majorDebt',
+    'Median debt',
+    'money',
+    'Federal loans taken at this college. It belongs to a major’s broader four-digit field, and sometimes to several campuses.',
+    'Graduates who took federal loans. Parent and private loans are not counted.'
+  ),
   fact('degrees')(
     'academics.fieldShares',
     'Fields of study',
@@ -75,6 +96,13 @@ export const ACADEMIC_FIGURES = [
 ];
 
 export const CAMPUS_FIGURES = [
+  fact('directory')(
+    'milesFromHome',
+    'From home',
+    'miles',
+    'A straight line from the middle of your ZIP code, as the Census Bureau places it. The drive is longer.',
+    'This campus.'
+  ),
   place(
     'campus.locale',
     'Setting',

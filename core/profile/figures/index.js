@@ -1,8 +1,4 @@
-import {
-  figureAt,
-  similarColleges,
-  sourceOf,
-} from '../../catalogue/college.js';
+import { figureAt, sourceOf } from '../../catalogue/college.js';
 import {
   formatMoney,
   formatNumber,
@@ -10,8 +6,9 @@ import {
   NOT_REPORTED,
 } from '../../format.js';
 import { countOf } from '../../words.js';
+import { usualBenchmark } from '../benchmarks.js';
 import { fewInWords } from '../fewPeople.js';
-import { kindOf } from '../identity.js';
+import { milesInWords } from '../home.js';
 import { commaList, sentences } from '../phrases.js';
 import { ADMISSIONS_FIGURES } from './admissions.js';
 import { AID_FIGURES, NET_PRICE_FIGURES } from './aid.js';
@@ -45,6 +42,8 @@ const FORMATS = {
   percent: formatPercent,
   number: formatNumber,
   text: String,
+  graduates: (count) => countOf(count, 'graduate'),
+  miles: milesInWords,
   months: (months) => countOf(months, 'month'),
   ratio: (students) => `${formatNumber(students)} to 1`,
   range: ({ low, high }) => `${low}–${high}`,
@@ -74,14 +73,22 @@ function standingOf(value, median, format) {
   return value > median ? 'above' : 'below';
 }
 
-function medianOf({ id, format }, value, college, meta) {
-  const found = similarColleges(meta, college)?.figures[id];
-  if (!found || value === null) return null;
+function medianBeside({ id, format }, value, benchmark) {
+  const found = value !== null && benchmark.find(id);
+  if (!found) return null;
+  const { name, key, about, wider } = benchmark;
+  const national = wider?.find(id);
+  const text = FORMATS[format](found.median);
   return {
     value: found.median,
-    text: FORMATS[format](found.median),
+    text,
     standing: standingOf(value, found.median, format),
-    among: countOf(found.count, kindOf(college)),
+    name,
+    key,
+    about: about(text, found.count),
+    national: national
+      ? wider.about(FORMATS[format](national.median), national.count)
+      : null,
   };
 }
 
@@ -91,9 +98,15 @@ const FEW_PEOPLE =
 /**
  * A figure of a whole College, ready to show: `{id, label, format, value, text,
  * qualifier, isFew, median, meaning, covers, arithmetic, source, year}`. `median`
- * is null or `{value, text, standing: above | near | below, among}`.
+ * is null or the `benchmark`'s: `{value, text, standing: above | near | below, name,
+ * key, about, national}`.
  */
-export function readFigure(id, college, meta) {
+export function readFigure(
+  id,
+  college,
+  meta,
+  benchmark = usualBenchmark(college, meta)
+) {
   const figure = FIGURES[id];
   const { label, format, meaning, covers } = figure;
   const value = valueOf(figure, college);
@@ -113,7 +126,7 @@ export function readFigure(id, college, meta) {
         : FORMATS[format](value),
     qualifier: commaList(ifReported(figure.qualifier), few),
     isFew: Boolean(few),
-    median: few ? null : medianOf(figure, value, college, meta),
+    median: few ? null : medianBeside(figure, value, benchmark),
     meaning: sentences(meaning, ifReported(figure.caveat), few && FEW_PEOPLE),
     covers,
     arithmetic: ifReported(figure.arithmetic),
@@ -140,12 +153,5 @@ const STANDINGS = {
 };
 
 /** Says which way a figure lies from its median, and leaves good or bad to the reader. */
-export const standingInWords = ({ standing, text }) =>
-  `${STANDINGS[standing]} similar colleges (${text})`;
-
-/** Who a college's medians are taken from, or null if there are none. */
-export function describeSimilar(college, meta) {
-  const similar = similarColleges(meta, college);
-  if (!similar || Object.keys(similar.figures).length === 0) return null;
-  return `“Similar colleges” is the median of the ${countOf(similar.count, kindOf(college))} in the US.`;
-}
+export const standingInWords = ({ standing, name, text }) =>
+  `${STANDINGS[standing]} ${name} (${text})`;

@@ -31,6 +31,16 @@ export const STUDENT_FIGURES = [
     'How many study for a master’s, doctoral or professional degree.',
     { format: 'number', covers: 'Graduate students enrolled in the fall.' }
   ),
+  share(
+    'homes',
+    'Where first-years come from',
+    'By where they lived when they applied. Colleges often quote an out-of-state share that leaves out students from abroad.',
+    {
+      format: 'breakdown',
+      covers: 'First-time students, full-time or part-time.',
+      source: 'homes',
+    }
+  ),
   share('women', 'Women', TWO_SEXES),
   share('men', 'Men', TWO_SEXES),
   share(
@@ -110,6 +120,13 @@ export const ATHLETICS_FIGURES = [
     'breakdown',
     'The league for each of the four sports that are surveyed. Colleges change conferences, so this may be out of date.',
     { source: 'offerings' }
+  ),
+  varsity(
+    'athletics.teams',
+    'Teams',
+    'breakdown',
+    'Rosters on the day of the first contest. An athlete may be on several teams, and a women’s roster may count men who practice with it.',
+    { source: 'teams' }
   ),
   varsity('athletes', 'Varsity athletes', 'number', COUNTED_ONCE, {
     value: athleteCount,

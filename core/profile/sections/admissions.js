@@ -13,6 +13,7 @@ import {
   meters,
   ranges,
   tiles,
+  told,
   webLink,
 } from './blocks.js';
 
@@ -78,8 +79,7 @@ function selection(context) {
   const { college, read, aboutMe } = context;
   const policy = read('testPolicy');
   const scores = college.testPolicy === 'blind' ? null : scoreRanges(context);
-  const wantsScores =
-    scores?.type === 'ranges' && aboutMe.sat === null && aboutMe.act === null;
+  const { sat, act } = aboutMe;
   return [
     meters(null, [read('acceptanceRate')]),
     bars(
@@ -89,7 +89,9 @@ function selection(context) {
       )
     ),
     scores,
-    wantsScores && ask('Add your SAT or ACT to see it on these ranges'),
+    scores?.type === 'ranges' &&
+      (told('scores', { sat, act }) ??
+        ask('scores', 'Add your SAT or ACT to see it on these ranges')),
     facts(
       null,
       [

@@ -1,4 +1,5 @@
 import { formatMoney, formatPercent } from '../../format.js';
+import { countOf } from '../../words.js';
 import { acrossCampuses, studentNoun } from '../identity.js';
 import { sentences, shareInWords } from '../phrases.js';
 import {
@@ -6,6 +7,9 @@ import {
   checks,
   isReported,
   links,
+  meters,
+  missingFile,
+  passage,
   rings,
   tiles,
   webLink,
@@ -64,7 +68,34 @@ function loansInWords(college) {
   };
 }
 
-export function aid({ college, read }) {
+// From here up, a grant is less an award than the usual discount.
+const NEARLY_EVERYONE = 0.9;
+
+function grantsInWords(college, share) {
+  const { ownGrantCount, ownGrantAverage, firstYears } = college.aidStats;
+  if (!isReported(share)) return null;
+  // From the counts, since the file rounds 1,078 of 1,080 to 100%.
+  const who = share.isFew
+    ? `Of its ${countOf(firstYears, 'full-time first-year')}, ${ownGrantCount || 'none'} got`
+    : shareInWords(ownGrantCount / firstYears, 'full-time first-years', [
+        'got',
+      ]);
+  const amount = ownGrantCount === 1 ? 'of' : 'averaging';
+  return {
+    lead: `${who} a grant from the college itself${ownGrantAverage ? `, ${amount} ${formatMoney(ownGrantAverage)}` : ''}.`,
+    detail:
+      ownGrantCount === 0
+        ? 'Federal and state grants are counted apart.'
+        : sentences(
+            'These may be for need, merit or sport, and are not paid back.',
+            !share.isFew &&
+              share.value >= NEARLY_EVERYONE &&
+              'Here a grant is the usual discount, so compare net prices.'
+          ),
+  };
+}
+
+export function aid({ college, meta, read }) {
   const { medianDebt, loanShare, pellShare, url } = college.aidStats;
   const terms = academyTerms(college);
   if (
@@ -73,10 +104,18 @@ export function aid({ college, read }) {
   )
     return { blocks: [], ...terms };
 
+  const share = read('aidStats.ownGrantShare');
+  const grants = grantsInWords(college, share);
+  const loans = loansInWords(college);
+  const lacks = !grants && missingFile(meta, 'grants', 'colleges’ own grants');
   return {
-    ...loansInWords(college),
+    ...(grants ?? loans),
     nothing: 'aid or loan figures',
     blocks: [
+      college.aidStats.ownGrantCount !== 0 &&
+        !lacks &&
+        meters(null, [share, read('aidStats.ownGrantAverage')]),
+      grants && passage(loans),
       tiles(null, [
         read('aidStats.medianDebt'),
         medianDebt !== null && read('monthlyPayment'),
@@ -92,6 +131,7 @@ export function aid({ college, read }) {
           read(`aidStats.${key}`)
         )
       ),
+      lacks,
       links(webLink('Financial aid office', url)),
     ],
   };

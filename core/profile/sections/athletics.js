@@ -1,7 +1,14 @@
+import { TEAM_NAMES, teamsFor } from '../../sports.js';
 import { listInWords } from '../../words.js';
-import { sentences, shareInWords } from '../phrases.js';
+import { inYearOf, playersInWords, teamAnswer } from '../answers.js';
+import { partOf } from '../figures/index.js';
+import { commaList, sentences, shareInWords } from '../phrases.js';
 import {
+  answers,
+  ask,
   breakdown,
+  gap,
+  missingFile,
   facts,
   hundred,
   isReported,
@@ -41,15 +48,57 @@ function byConference(conferences) {
   };
 }
 
-export function athletics({ college, read }) {
+const rosterNote = ({ sport, isCoed }) =>
+  commaList(
+    isCoed && 'coed',
+    sport === TEAM_NAMES.allTrack && 'counted again each season'
+  );
+
+function everyTeam({ college, meta, aboutMe, read }) {
+  const whole = read('athletics.teams');
+  if (!isReported(whole))
+    return missingFile(meta, 'teams', 'the list of teams') || gap(whole.label);
+  const own = teamsFor(college, aboutMe);
+  const others = whole.value.filter((row) => !own.includes(row));
+  return {
+    type: 'teams',
+    title: 'Varsity teams',
+    caption: `Roster sizes${inYearOf(college, meta, 'teams')}.`,
+    figure: whole,
+    figures: [...own, ...others].map((row) => ({
+      ...partOf(whole, {
+        key: row.sport,
+        label: row.sport,
+        format: 'number',
+        value: row.women + row.men,
+        qualifier: rosterNote(row),
+        meaning: `How many took part in ${row.sport.toLowerCase()}. ${whole.meaning}`,
+      }),
+      text: listInWords(
+        ['women', 'men']
+          .filter((side) => row[side])
+          .map((side) => playersInWords(row, side))
+      ),
+      women: row.women,
+      men: row.men,
+      isOwn: own.includes(row),
+    })),
+  };
+}
+
+export function athletics(context) {
+  const { college, meta, aboutMe, read } = context;
+  const own = teamAnswer(college, meta, aboutMe);
+  const ownTeam = own && answers('Your sport', 'sport', [own]);
+  const hasTeams = college.athletics.teams.length > 0;
   const [athletes, share, conferences] = [
     'athletes',
     'athleteShare',
     'athletics.conferences',
   ].map(read);
   const level = levelInWords(college.athletics);
-  if (!level && !isReported(athletes))
-    return { nothing: 'varsity sports', blocks: [] };
+  if (!level && !isReported(athletes) && !hasTeams)
+    return { nothing: 'varsity sports', blocks: [ownTeam] };
 
   const playing =
     share.value > 0 &&
@@ -59,6 +108,9 @@ export function athletics({ college, read }) {
     lead: level ?? (playing || 'It has varsity teams.'),
     detail: sentences(level && playing),
     blocks: [
+      ownTeam ||
+        (hasTeams && ask('sport', 'Add your sport to see its team first')),
+      everyTeam(context),
       share.value >= 0.01 &&
         !share.isFew &&
         hundred('Of 100 full-time undergrads', [

@@ -3,7 +3,9 @@
  * components/profile/blocks. A block with nothing to show becomes a gap, and a
  * section's gaps are named together in one line.
  */
+import { lacksFile } from '../../catalogue/college.js';
 import { NOT_REPORTED, wholePercent } from '../../format.js';
+import { describeAboutMe } from '../aboutMe.js';
 import { partOf } from '../figures/index.js';
 
 export const isReported = (figure) => figure.value !== null;
@@ -101,8 +103,31 @@ export function hundred(title, groups) {
 
 export const note = (text) => ({ type: 'note', text });
 
-/** An invitation to fill in About me. */
-export const ask = (text) => ({ type: 'ask', text });
+/** A second opening sentence, for the rest of a tab. */
+export const passage = ({ lead, detail }) =>
+  lead ? { type: 'passage', text: lead, caption: detail } : null;
+
+/** Says so where the catalogue was imported without a `kind` of file. */
+export const missingFile = (meta, kind, what) =>
+  lacksFile(meta, kind) &&
+  note(`This catalog was loaded without ${what}, for any college.`);
+
+/** An invitation to fill in one `part` of About me. */
+export const ask = (part, text) => ({ type: 'ask', part, text });
+
+/** What was told in those `fields`, to be changed from where it is used. */
+export function told(part, fields) {
+  const text = describeAboutMe(fields);
+  return text ? { ...ask(part, text), isTold: true } : null;
+}
+
+/** Answers to one `part` of About me, on their own tab. */
+export const answers = (title, part, given) => ({
+  type: 'answers',
+  title,
+  part,
+  answers: given,
+});
 
 /** Each is `{label, icon, url}` or `{label, icon, collegeId}`. Those that lead nowhere are dropped. */
 export function links(...all) {

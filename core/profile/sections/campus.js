@@ -1,6 +1,17 @@
+import { hasCoordinates } from '../../geo.js';
+import { milesFromHome } from '../home.js';
 import { placeOf } from '../identity.js';
 import { sentences } from '../phrases.js';
-import { breakdown, facts, isReported, links, webLink } from './blocks.js';
+import {
+  ask,
+  breakdown,
+  facts,
+  isReported,
+  links,
+  tiles,
+  told,
+  webLink,
+} from './blocks.js';
 
 function settingInWords(college) {
   const { locale } = college.campus;
@@ -50,7 +61,23 @@ export function arrivalLinks(college) {
   ].filter((link) => link.url);
 }
 
-export function campus({ college, read }) {
+function fromHome({ college, aboutMe, readFrom }) {
+  if (college.academics.onlineOnly || !hasCoordinates(college)) return null;
+  const miles = milesFromHome(college, aboutMe);
+  if (miles === null)
+    return ask('home', 'Add your ZIP code to see how far it is');
+  const figure = readFrom(
+    { ...college, milesFromHome: miles },
+    'milesFromHome'
+  );
+  return [
+    tiles(null, [{ ...figure, qualifier: 'in a straight line' }]),
+    told('home', { zip: aboutMe.zip }),
+  ];
+}
+
+export function campus(context) {
+  const { college, read } = context;
   const religion = read('campus.religion');
   return {
     lead: settingInWords(college),
@@ -64,6 +91,7 @@ export function campus({ college, read }) {
         phoneLink(college),
         webLink('Website', college.website)
       ),
+      fromHome(context),
       facts(null, [
         read('campus.locale'),
         (isReported(religion) || college.type === 'private_nonprofit') &&

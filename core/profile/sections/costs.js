@@ -5,7 +5,15 @@ import { partOf } from '../figures/index.js';
 import { isPaidByService, stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
 import { residenciesAt } from '../sticker.js';
-import { ask, breakdown, facts, gap, isReported, meters } from './blocks.js';
+import {
+  ask,
+  told,
+  breakdown,
+  facts,
+  gap,
+  isReported,
+  meters,
+} from './blocks.js';
 import { stickerBlock } from './stickerBlock.js';
 
 /** What an academy asks in place of tuition. Null at other colleges. */
@@ -152,8 +160,8 @@ export function costs(context) {
     blocks: [
       stickerBlock(context, residency, single),
       dependsOnState &&
-        !residency &&
-        ask('Add your home state to see which tuition is yours'),
+        (told('price', { homeState: aboutMe.homeState }) ??
+          ask('price', 'Add your home state to see which tuition is yours')),
       meters(single ? null : 'Tuition and fees', tuitions, {
         sharesScale: true,
       }),

@@ -1,8 +1,5 @@
-import {
-  describeSimilar,
-  FIGURE_GROUPS,
-  readFigure,
-} from '../figures/index.js';
+import { usualBenchmark } from '../benchmarks.js';
+import { FIGURE_GROUPS, readFigure } from '../figures/index.js';
 import { academics } from './academics.js';
 import { admissions } from './admissions.js';
 import { aid } from './aid.js';
@@ -16,26 +13,28 @@ import { outcomes } from './outcomes.js';
 import { overview } from './overview.js';
 import { students } from './students.js';
 
+// Wrapped, so that a tab's code is first run when that tab is.
 const BUILDERS = {
-  overview,
-  admissions,
-  costs,
-  housing,
-  netPrice,
-  aid,
-  outcomes,
-  students,
-  athletics,
-  academics,
-  campus,
+  overview: (context) => overview(context),
+  admissions: (context) => admissions(context),
+  costs: (context) => costs(context),
+  housing: (context) => housing(context),
+  netPrice: (context) => netPrice(context),
+  aid: (context) => aid(context),
+  outcomes: (context) => outcomes(context),
+  students: (context) => students(context),
+  athletics: (context) => athletics(context),
+  academics: (context) => academics(context),
+  campus: (context) => campus(context),
 };
 
-const draft = (id, college, meta, aboutMe) =>
+const draft = (id, college, meta, aboutMe, benchmark) =>
   BUILDERS[id]({
     college,
+    meta,
     aboutMe,
-    read: (figureId) => readFigure(figureId, college, meta),
-    readFrom: (other, figureId) => readFigure(figureId, other, meta),
+    read: (figureId) => readFigure(figureId, college, meta, benchmark),
+    readFrom: (other, figureId) => readFigure(figureId, other, meta, benchmark),
   });
 
 export const SECTIONS = [
@@ -95,18 +94,25 @@ function nothingInWords({ level, campus }, id, what) {
  * One tab of a whole College: `{lead, detail, blocks, unreported, similar,
  * sources}`. `lead` is its opening sentence, and blocks.js describes the blocks.
  */
-export function buildSection(id, college, meta, aboutMe) {
-  const built = draft(id, college, meta, aboutMe);
-  const all = built.blocks.flat().filter(Boolean);
+export function buildSection(
+  id,
+  college,
+  meta,
+  aboutMe,
+  benchmark = usualBenchmark(college, meta)
+) {
+  const built = draft(id, college, meta, aboutMe, benchmark);
+  const all = built.blocks.flat(2).filter(Boolean);
   const blocks = all.filter(({ type }) => type !== 'gap');
   const figures = blocks.flatMap(figuresOf);
+  const credited = blocks.flatMap(({ credits = [] }) => credits);
 
   const isBare = figures.length === 0 && id !== 'campus';
   const pointsOnward =
     !built.lead || isBare || id === 'overview' || id === 'campus';
   const onward = links(
     pointsOnward ? mainCampusLink(college) : {},
-    isBare && blocks.length === 0
+    isBare && blocks.every(({ type }) => type === 'answers' || type === 'note')
       ? webLink('The college’s website', college.website)
       : {}
   );
@@ -118,10 +124,8 @@ export function buildSection(id, college, meta, aboutMe) {
     // A section with nothing has said so already.
     unreported:
       isBare && !built.lead ? [] : all.flatMap(({ labels = [] }) => labels),
-    similar: figures.some(({ median }) => median)
-      ? describeSimilar(college, meta)
-      : null,
-    sources: sourcesOf(figures),
+    similar: figures.some(({ median }) => median) ? benchmark.note : null,
+    sources: sourcesOf([...figures, ...credited]),
   };
 }
 

@@ -9,7 +9,16 @@ import {
 } from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
-import { ask, bars, isReported, links, meters, note, tiles } from './blocks.js';
+import {
+  ask,
+  bars,
+  isReported,
+  links,
+  meters,
+  note,
+  tiles,
+  told,
+} from './blocks.js';
 import { academyTerms, serviceInWords, singleTuition } from './costs.js';
 
 const DEGREE_YEARS = {
@@ -185,9 +194,10 @@ export function netPrice(context) {
   }
 
   const price = familyPriceFigure(context);
+  const { homeState, incomeBracket } = aboutMe;
   const wanted = [
-    !aboutMe.incomeBracket && 'family income',
-    netPriceResidency(college) && !aboutMe.homeState && 'home state',
+    !incomeBracket && 'family income',
+    netPriceResidency(college) && !homeState && 'home state',
   ].filter(Boolean);
   return {
     ...priceInWords(college, aboutMe),
@@ -201,9 +211,9 @@ export function netPrice(context) {
         note(
           'A price below zero means that grants were more than the full cost, leaving money for other expenses.'
         ),
-      applies &&
-        wanted.length > 0 &&
-        ask(`Add your ${wanted.join(' and ')} to see your own price`),
+      applies && wanted.length > 0
+        ? ask('price', `Add your ${wanted.join(' and ')} to see your own price`)
+        : told('price', { homeState, incomeBracket }),
       stickerAgainstNet(context, price),
       isAfterGrants(price) && wholeDegree(context, price),
       price.id !== average.id && meters(null, [average]),

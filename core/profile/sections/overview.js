@@ -1,11 +1,10 @@
 import { countOf } from '../../words.js';
-import { describeAboutMe } from '../aboutMe.js';
-import { netPriceResidency } from '../familyPrice.js';
 import { timeAllowed } from '../figures/outcomes.js';
 import { isPaidByService, ownKindOf, studentNoun } from '../identity.js';
 import { commaList, sentences } from '../phrases.js';
-import { ask, isReported, meters } from './blocks.js';
+import { isReported, meters } from './blocks.js';
 import { serviceInWords } from './costs.js';
+import { forYou } from './forYou.js';
 import { familyPriceFigure } from './netPrice.js';
 
 const SETTINGS = {
@@ -62,23 +61,9 @@ function priceAtAGlance(context) {
   return qualified(price, `${period} with living costs`, aid);
 }
 
-const dependsOnFamily = (college) =>
-  college.netPrice !== null || college.tuitionIn !== college.tuitionOut;
-
-function invitation(college, told) {
-  const wanted = [
-    (netPriceResidency(college) || college.netPrice === null) && 'home state',
-    college.netPrice !== null && 'family income',
-  ].filter(Boolean);
-  return {
-    ...ask(told || `See your own price: add your ${wanted.join(' and ')}`),
-    isTold: Boolean(told),
-  };
-}
-
 export function overview(context) {
-  const { college, read, aboutMe } = context;
-  const { homeState, incomeBracket } = aboutMe;
+  const { college, read } = context;
+  const own = forYou(context);
   const earnings = [read('outcomes.earnings10'), read('outcomes.earnings6')];
   const admission = read('acceptanceRate');
   const price = priceAtAGlance(context);
@@ -93,6 +78,7 @@ export function overview(context) {
         'Most of its figures are reported together with its main campus.'
     ),
     blocks: [
+      own?.isAboveLead && own,
       meters(null, [
         price,
         qualified(read('gradRate'), timeAllowed(college)),
@@ -102,8 +88,7 @@ export function overview(context) {
         ),
         (isReported(admission) || college.openAdmission) && admission,
       ]),
-      dependsOnFamily(college) &&
-        invitation(college, describeAboutMe({ homeState, incomeBracket })),
+      !own?.isAboveLead && own,
     ],
   };
 }

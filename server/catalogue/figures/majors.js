@@ -1,8 +1,8 @@
 // Graduates come by six-digit program, and earnings and debt by four-digit field.
 import { cipTitle, fieldOf } from '../../../core/majors/majors.js';
 import { fieldKey } from '../../../core/majors/offered.js';
+import { medianOf } from '../../../core/median.js';
 import { ascending } from '../../../core/order.js';
-import { medianOf } from '../medians.js';
 import {
   AWARDS,
   CREDENTIALS,
