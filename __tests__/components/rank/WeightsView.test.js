@@ -50,7 +50,9 @@ afterEach(() => act(() => closeRecords({ erase: true })));
 test('the phone’s slider re-scores under the finger, and saves once when it lifts', async () => {
   await slide('slidingStart', 5);
   for (const weight of [6, 8, 10]) await slide('valueChange', weight);
-  expect(screen.getByLabelText(/^1st, .*Fit Score 53$/)).toBeTruthy();
+  expect(
+    screen.getByLabelText(/^1st, .*Fit Score 53, 2 of 7 rated$/)
+  ).toBeTruthy();
   expect(sentWeights()).toEqual([]);
 
   await slide('slidingComplete', 10);
