@@ -51,6 +51,7 @@ export const DRAFTS = {
   photos: (batchId) => `photos:${batchId}`,
   plan: (planOrCollegeId) => `plan:${planOrCollegeId}`,
   question: (questionId) => `question:${questionId}`,
+  price: (collegeId) => `price:${collegeId}`,
   reflection: (visitId) => `reflection:${visitId}`,
   suggestion: (kind, studentId, collegeId) =>
     `${kind}:${studentId}:${collegeId}`,

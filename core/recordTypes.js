@@ -33,6 +33,7 @@ import {
   uuid,
   wholeNumber,
 } from './schemas/fields.js';
+import { priceFields } from './schemas/prices.js';
 import {
   category,
   categoryLabel,
@@ -204,5 +205,23 @@ export const TYPES = {
     blank: { ...NOTHING_ABOUT_ME, isShared: false },
     audience: everyParent,
     whileShared: true,
+  },
+  price: {
+    fields: () => ({ collegeId, ...priceFields() }),
+    key: ['collegeId'],
+    audience: everyParent,
+    whileShared: true,
+  },
+  parentWeight: {
+    fields: () => ({
+      ...TYPES.weight.fields(),
+      linkId: uuid,
+      studentId: uuid,
+      parentId: uuid,
+      parentName: displayName,
+    }),
+    key: ['linkId', 'category'],
+    author: 'parentId',
+    audience: ({ parentId }) => parentId,
   },
 };

@@ -51,7 +51,9 @@ test('Acceptance 4: Compare limit', async ({ server, openDevice }) => {
   await profileAction(page, 'Open Compare');
   await button(page, 'Compare').click();
   const prices = cellsOf(table(page, 'Costs'), 'Out-of-state tuition');
-  await expect(prices).toHaveText(Array(4).fill(/^\$[\d,]+$/));
+  await expect(prices).toHaveText(
+    Array(4).fill(/^\$[\d,]+(\D?(High|Low)est)?$/u)
+  );
   await prices.last().scrollIntoViewIfNeeded();
   await expect(prices.last()).toBeInViewport({ ratio: 0.99 });
 });

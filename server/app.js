@@ -10,6 +10,7 @@ import catalogueRoutes from './catalogue/routes.js';
 import categoryRoutes from './categories/routes.js';
 import contactRoutes from './contacts/routes.js';
 import linkRoutes from './family/linkRoutes.js';
+import parentWeightRoutes from './family/parentWeightRoutes.js';
 import recommendationRoutes from './family/recommendationRoutes.js';
 import studentRoutes from './family/studentRoutes.js';
 import { configureHttp } from './http.js';
@@ -19,6 +20,7 @@ import liveRoutes from './live/routes.js';
 import { acceptSockets } from './live/sockets.js';
 import mediaRoutes from './media/routes.js';
 import { describeApi } from './openapi.js';
+import priceRoutes from './prices/routes.js';
 import questionRoutes from './questions/routes.js';
 import rankingRoutes from './ranking/routes.js';
 import { limitRates } from './rateLimits.js';
@@ -46,6 +48,8 @@ const FEATURES = [
   mediaRoutes,
   noteSettingsRoutes,
   questionRoutes,
+  parentWeightRoutes,
+  priceRoutes,
   rankingRoutes,
   oauthRoutes,
   recommendationRoutes,

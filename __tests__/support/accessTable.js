@@ -33,6 +33,8 @@ const request = (body) => (actor, scene, route) => {
     'colleges/:id': COLLEGE_ID,
     'details/:id': COLLEGE_ID,
     'list/:collegeId': COLLEGE_ID,
+    'prices/:collegeId': COLLEGE_ID,
+    'links/:id': scene.links.linked.id,
     'students/:id': scene.student.id,
     'visits/:id': scene.visit.id,
     'entries/:entryId': scene.note.id,
@@ -79,6 +81,12 @@ export const ACCESS_TABLE = [
 
   ['PUT /list/:collegeId', STUDENTS, request({ status: 'love' })],
   ['DELETE /list/:collegeId', STUDENTS],
+  [
+    'PUT /prices/:collegeId',
+    STUDENTS,
+    request({ source: 'offer', cost: 9, grants: 2, loans: 1 }),
+  ],
+  ['DELETE /prices/:collegeId', STUDENTS],
   ['PUT /weights', STUDENTS, request({ weights: [] })],
   [
     'POST /visits',
@@ -145,6 +153,12 @@ export const ACCESS_TABLE = [
     ['linked'],
     (actor, { student }) => recommend(actor, student, { note: randomUUID() }),
   ],
+  [
+    'PUT /links/:id/weights',
+    ['linked'],
+    request({ weights: [{ category: 'value', weight: 9 }] }),
+  ],
+  ['DELETE /links/:id/weights', ['linked']],
   [
     'POST /links',
     PARENTS,

@@ -9,6 +9,7 @@ import {
   setNoteSettings,
 } from '../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../lib/sync/operations/list.js';
+import { setPrice } from '../../lib/sync/operations/prices.js';
 import {
   answerQuestions,
   deleteCategory,
@@ -25,6 +26,8 @@ import {
   writeQuestion,
   writeVisit,
 } from './writes.js';
+
+const OFFER = { source: 'offer', cost: 58000, grants: 31000, loans: 5500 };
 
 /** Fills the server and the phone alike. Resolves to the id of a running visit. */
 export async function fillAccount({ phone, student, parent }) {
@@ -72,6 +75,7 @@ export async function fillAccount({ phone, student, parent }) {
     ],
   });
   await phone.write(fileCollege, { collegeId: COLLEGE_ID, status: 'love' });
+  await phone.write(setPrice, { collegeId: COLLEGE_ID, price: OFFER });
   await phone.write(addContact, {
     id: randomUUID(),
     collegeId: COLLEGE_ID,
@@ -85,6 +89,9 @@ export async function fillAccount({ phone, student, parent }) {
   await succeeded(student.patch('/about-me', { homeState: 'OH', sat: 1370 }));
   await succeeded(propose(parent, student, { notes: 'In March?' }));
   await succeeded(recommend(parent, student, { note: 'Have a look' }));
+  const [link] = (await succeeded(parent.get('/links'))).items;
+  const weights = [{ category: 'value', enabled: true, weight: 10 }];
+  await succeeded(parent.put(`/links/${link.id}/weights`, { weights }));
   await addNote(parent, { id: liveVisitId }, { text: 'From a parent' });
   await phone.settle();
   return liveVisitId;
@@ -109,7 +116,13 @@ export async function queueOffline(phone, visitId) {
     visitId,
     ratings: { [surfing]: 3, dining: null },
   });
+  await phone.write(setPrice, { collegeId: 'sample-02', price: OFFER });
   await phone.app.database.commit([
+    {
+      collection: IN_ACCOUNT.kept,
+      key: DRAFTS.price('sample-03'),
+      value: { cost: '32.5k', startedFrom: { cost: '' }, setAside: [] },
+    },
     {
       collection: IN_ACCOUNT.kept,
       key: DRAFTS.composer(visitId),

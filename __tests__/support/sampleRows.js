@@ -89,5 +89,25 @@ export function sampleRows({ student, parent, visit: { id: visitId } }) {
       ['first'],
     ],
     ['aboutMe', { sat: 1370 }, '"sat":1370', BOTH],
+    [
+      'price',
+      { collegeId, source: 'offer', cost: 61234, grants: 0, loans: 0 },
+      '"cost":61234',
+      BOTH,
+    ],
+    [
+      'parentWeight',
+      {
+        linkId: randomUUID(),
+        studentId,
+        parentId: parent.id,
+        parentName: 'who weighs',
+        category: 'value',
+        enabled: true,
+        weight: 8,
+      },
+      'who weighs',
+      ['first'],
+    ],
   ].map(([type, record, tell, readers]) => ({ type, record, tell, readers }));
 }

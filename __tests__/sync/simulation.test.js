@@ -102,7 +102,7 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
   const shiftClock = hasWrongClock && faults.takeClock(context);
   for (let number = 0; number < TURNS; number += 1) {
     const phone = luck.pick(phones);
-    const turn = { ...luck, phone, ledger, reopen: () => reopen(phone) };
+    const turn = { ...luck, phone, ledger, link, reopen: () => reopen(phone) };
     if (number === revokeAt) await setLink(student, link, 'revoked');
     if (number === copyAt) await faults.takeCopy();
     if (number === rollBackAt) {

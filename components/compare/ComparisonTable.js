@@ -48,8 +48,8 @@ function Head({ columns }) {
 }
 
 /**
- * `rows` as `compareStatistics` makes them. A row may have an `icon`, and a cell
- * a `view` with its `spoken` words. Where columns won't fit, each row lists the colleges.
+ * `rows` as `compareStatistics` makes them. A row may have an `icon` or a `caveat`, and a cell
+ * a `view` with its `spoken` words, and a `value` for `extremesOf`. Where columns won't fit, each row lists the colleges.
  */
 export default function ComparisonTable({ label, columns, rows, onExplain }) {
   const isStacked = useIsStacked(columns);

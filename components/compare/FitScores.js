@@ -10,6 +10,8 @@ export default function FitScores({ columns, whose }) {
     const row = rowByCollege.get(id);
     return {
       view: <ScorePill row={row} counted={counted} />,
+      text: String(row?.score),
+      value: row?.score,
       spoken: spokenFit(row, counted),
     };
   });

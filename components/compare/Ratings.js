@@ -11,6 +11,7 @@ import RadarChart from './RadarChart';
 const cellOf = (stars) => ({
   view: <StarFigure stars={stars} />,
   spoken: spokenStars(stars),
+  value: stars,
 });
 
 function whyNoChart({ weights }, rated) {

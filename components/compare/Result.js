@@ -41,15 +41,17 @@ export default function Result({ colleges }) {
       ) : (
         <Notice>{absence}</Notice>
       )}
-      <Statistics colleges={colleges} columns={columns} />
-      {whose && (
-        <BelowTheFold>
-          <Ratings columns={columns} whose={whose} />
-          <ProsAndCons columns={columns} />
-          <Answers columns={columns} />
-          <PlacePhotos columns={columns} />
-        </BelowTheFold>
-      )}
+      {whose && <ProsAndCons columns={columns} />}
+      <BelowTheFold>
+        {whose && (
+          <>
+            <Ratings columns={columns} whose={whose} />
+            <Answers columns={columns} />
+            <PlacePhotos columns={columns} />
+          </>
+        )}
+        <Statistics colleges={colleges} columns={columns} />
+      </BelowTheFold>
     </>
   );
 }

@@ -4,7 +4,8 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Tappable from '@/components/ui/controls/Tappable';
 import { SPACE } from '@/constants/Layout';
-import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import { extremesOf } from '@/core/compare/extremes';
+import { useHasLargeText, useTextScale } from '@/hooks/screen/useTextScale';
 import CollegeLabel from './CollegeLabel';
 
 function Label({ row, onExplain }) {
@@ -26,7 +27,21 @@ function Label({ row, onExplain }) {
   );
 }
 
-function Cell({ cell, column, label, isStacked }) {
+const ARROWS = { highest: 'arrow-upward', lowest: 'arrow-downward' };
+
+/** Says which end of its row a figure is at, and leaves good or bad to the reader. */
+function Extreme({ end, word }) {
+  return (
+    <View style={styles.extreme}>
+      <Icon name={ARROWS[end]} size={12 * useTextScale()} tone="primary" />
+      <Text variant="labelSmall" tone="primary">
+        {word}
+      </Text>
+    </View>
+  );
+}
+
+function Cell({ cell, extreme, column, label, isStacked }) {
   const { text, note, isMissing, view, spoken = text } = cell;
   const hasLargeText = useHasLargeText();
   const layout =
@@ -34,7 +49,9 @@ function Cell({ cell, column, label, isStacked }) {
   // A phone's screen reader knows nothing of tables, so each cell says what it is.
   const reading = Platform.OS !== 'web' && {
     accessible: true,
-    'aria-label': [column.name, label, spoken, note].filter(Boolean).join(', '),
+    'aria-label': [column.name, label, spoken, extreme?.word, note]
+      .filter(Boolean)
+      .join(', '),
   };
 
   return (
@@ -54,6 +71,7 @@ function Cell({ cell, column, label, isStacked }) {
             {text}
           </Text>
         )}
+        {extreme && <Extreme {...extreme} />}
         {note ? (
           <Text variant="bodySmall" tone="muted" style={layout.text}>
             {note}
@@ -67,6 +85,7 @@ function Cell({ cell, column, label, isStacked }) {
 /** A row's label is above its cells, which leaves them the whole width. */
 export default function TableRow({ row, columns, isStacked, onExplain }) {
   const { colors } = useTheme();
+  const extremes = extremesOf(row.cells);
   return (
     <View
       role="row"
@@ -78,12 +97,20 @@ export default function TableRow({ row, columns, isStacked, onExplain }) {
           <Cell
             key={column.id}
             cell={row.cells[at]}
+            extreme={extremes[at]}
             column={column}
             label={row.label}
             isStacked={isStacked}
           />
         ))}
       </View>
+      {row.caveat ? (
+        <View role="cell" style={styles.caveat}>
+          <Text variant="bodySmall" tone="muted">
+            {row.caveat}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -96,6 +123,8 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: SPACE.gap,
   },
+  extreme: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  caveat: { paddingTop: SPACE.gap },
   shrinking: { flexShrink: 1 },
   cells: { flexDirection: 'row' },
   stack: { gap: SPACE.gap },

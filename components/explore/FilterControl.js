@@ -10,12 +10,14 @@ import RangeFilter from './RangeFilter';
 
 const inYear = (year) => (year ? ` in ${year}` : '');
 
-function explainPrice({ incomeBracket, homeState }) {
+function explainPrice({ incomeBracket, homeState, prices }) {
   const whose = incomeBracket ? 'at your family’s income' : 'on average';
   const publics = homeState
     ? 'Public colleges in other states count at their out-of-state price before aid.'
     : 'At public colleges this is for in-state or in-district students.';
-  return `A year’s cost with housing, after grants, ${whose}. ${publics}`;
+  const typed =
+    Object.keys(prices).length > 0 ? ' A price typed in counts instead.' : '';
+  return `A year’s cost with housing, after grants, ${whose}. ${publics}${typed}`;
 }
 
 function explain(filterId, sources, aboutMe) {

@@ -12,7 +12,7 @@ export default function WhatParentsSee() {
       <Row
         icon="lock"
         title="Only you see"
-        detail="Notes and photos marked “Only me”, your own questions, your reflection answers, your contacts, and About me unless you share it."
+        detail="Notes and photos marked “Only me”, your own questions, your reflection answers, your contacts, and About me and your prices unless you share them."
       />
       <Row
         icon="verified-user"

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import OwnPrice from '@/components/shared/price/OwnPrice';
 import CollegeQuestions from '@/components/shared/visit/CollegeQuestions';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -98,6 +99,7 @@ export default function ProfileSection({
         caption={section.detail}
         isQuiet={isOverview}
       />
+      {sectionId === 'netPrice' && <OwnPrice collegeId={college.id} />}
       {blocks.slice(above, FIRST_BLOCKS).map(draw)}
       <BelowTheFold>
         {blocks.slice(FIRST_BLOCKS).map(draw)}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openProfile } from '@/components/shared/college/openProfile';
+import MixedPrices from '@/components/shared/price/MixedPrices';
 import Button from '@/components/ui/controls/Button';
 import GroupHeading from '@/components/ui/layout/GroupHeading';
 import LongList from '@/components/ui/layout/LongList';
 import Page from '@/components/ui/layout/Page';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
+import { PRICE } from '@/core/ranking/order';
 import { isScored } from '@/core/ranking/rank';
 import { unplacedText } from '@/core/ranking/wording';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
@@ -119,6 +121,7 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
       {rows.length > 0 && (
         <RankingTools view={view} onHeadToHead={openHeadToHead} />
       )}
+      {order === PRICE && <MixedPrices collegeIds={rows.map(keyOf)} />}
       {!hasLargeText && firstPlace}
     </View>
   );

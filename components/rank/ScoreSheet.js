@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import OwnPrice from '@/components/shared/price/OwnPrice';
 import DealBreakers from '@/components/shared/score/DealBreakers';
 import ScorePill from '@/components/shared/score/ScorePill';
 import Text from '@/components/ui/content/Text';
@@ -46,6 +47,7 @@ function ScoreDetails({ collegeId, onClose }) {
       <>
         <DealBreakers collegeId={collegeId} />
         <CollegeNeeds collegeId={collegeId} />
+        <OwnPrice collegeId={collegeId} />
         <NoScoreYet collegeId={collegeId} fit={fit} onLeave={leaveFor} />
       </>
     );
@@ -67,6 +69,7 @@ function ScoreDetails({ collegeId, onClose }) {
       <HeartAgainstScore row={row} />
       <PointsTable row={row} counted={counted} onLeave={leaveFor} />
       <MissingRatings row={row} counted={counted} />
+      <OwnPrice collegeId={collegeId} />
       <CollegeNeeds collegeId={collegeId} />
       <Text variant="bodySmall" tone="muted">
         A category’s weight sets the most points it can give, and each star

@@ -1,4 +1,3 @@
-import { NOT_REPORTED } from '../format.js';
 import { majorsOf } from '../profile/aboutMe.js';
 import {
   distanceAnswer,
@@ -6,16 +5,14 @@ import {
   scoreAnswer,
   teamAnswer,
 } from '../profile/answers.js';
-import { familyPrice, netPriceIsGuide } from '../profile/familyPrice.js';
 import {
   FIGURE_GROUPS,
   FIGURES,
   readFigure,
 } from '../profile/figures/index.js';
 import { timeAllowed } from '../profile/figures/outcomes.js';
-import { isPaidByService } from '../profile/identity.js';
 import { commaList } from '../profile/phrases.js';
-import { priceFigure } from '../search/rowFigures.js';
+import { familyPriceRows } from './familyPrices.js';
 
 const FAMILY_PRICE = 'familyPrice';
 const DISTRICT_TUITION = 'costs.tuitionInDistrict';
@@ -79,8 +76,10 @@ function figureRow(id, colleges, meta) {
       source: distinct(reported.map(({ source }) => source)).join('; '),
       year: years.join(' and '),
     },
-    cells: figures.map(({ value, text, qualifier, year }, at) => ({
+    cells: figures.map(({ value, text, qualifier, year, isFew }, at) => ({
       text,
+      value: mixesTimes ? null : value,
+      isUnsure: isFew,
       isMissing: value === null,
       note: commaList(
         value !== null && mixesTimes && timeAllowed(colleges[at]),
@@ -88,25 +87,6 @@ function figureRow(id, colleges, meta) {
         value < 0 && NEGATIVE_PRICE,
         value !== null && years.length > 1 && year
       ),
-    })),
-  };
-}
-
-/** Left out where it would only repeat the average net price. */
-function familyPriceRow(colleges, aboutMe) {
-  const prices = colleges.map((college) => priceFigure(college, { aboutMe }));
-  const isAverage = (college) =>
-    familyPrice(college, aboutMe).kind === 'average' &&
-    !netPriceIsGuide(college, aboutMe) &&
-    !isPaidByService(college);
-  if (colleges.every(isAverage)) return null;
-  return {
-    id: FAMILY_PRICE,
-    label: 'A year for your family',
-    cells: prices.map(({ text, label }) => ({
-      text: text ?? NOT_REPORTED,
-      isMissing: text === null,
-      note: text && label,
     })),
   };
 }
@@ -138,18 +118,19 @@ function forYouGroup(colleges, meta, aboutMe) {
 
 /**
  * Whole Colleges side by side, as groups of `{id, label, rows}`. A row is `{id,
- * label, explanation?, cells}`, with a `{text, note, isMissing}` for each college.
+ * label, explanation?, cells}`, with a `{text, note, isMissing}` for each college,
+ * which has a `value` where the row can be ordered.
  */
 export function compareStatistics(colleges, { meta, aboutMe }) {
   const rowOf = (id) =>
     id === FAMILY_PRICE
-      ? familyPriceRow(colleges, aboutMe)
+      ? familyPriceRows(colleges, aboutMe)
       : figureRow(id, colleges, meta);
   const groups = FIGURE_GROUPS.filter(({ id }) => COMPARED[id]).map(
     ({ id, label }) => ({
       id,
       label,
-      rows: COMPARED[id].map(rowOf).filter(Boolean),
+      rows: COMPARED[id].flatMap(rowOf).filter(Boolean),
     })
   );
   return [...forYouGroup(colleges, meta, aboutMe), ...groups];

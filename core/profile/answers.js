@@ -14,7 +14,7 @@ import { priceFigure } from '../search/rowFigures.js';
 import { hasTeam, sportById, TEAM_NAMES, teamsFor } from '../sports.js';
 import { countOf, listInWords } from '../words.js';
 import { teamInWords } from './aboutMe.js';
-import { wholeYearPrice } from './familyPrice.js';
+import { typedPriceAt, wholeYearPrice } from './familyPrice.js';
 import { fewInWords } from './fewPeople.js';
 import { milesFromHome, milesInWords } from './home.js';
 import { capitalize, commaList } from './phrases.js';
@@ -178,7 +178,8 @@ function budgetInWords(amount, budget) {
 
 export function priceAnswer(college, aboutMe) {
   const { homeState, incomeBracket, budget } = aboutMe;
-  if (!homeState && !incomeBracket && budget === null) return null;
+  const typed = typedPriceAt(college, aboutMe);
+  if (!typed && !homeState && !incomeBracket && budget === null) return null;
   const { text, label, isYearly } = priceFigure(college, { aboutMe });
   const note = commaList(
     label,
@@ -189,7 +190,7 @@ export function priceAnswer(college, aboutMe) {
     isYearly && !college.programPrice
       ? 'A year for your family'
       : 'Your family’s price',
-    college.netPrice === null ? 'costs' : 'netPrice',
+    college.netPrice === null && !typed ? 'costs' : 'netPrice',
     text === null ? unknown(null) : { text, note }
   );
 }

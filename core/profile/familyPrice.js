@@ -1,3 +1,4 @@
+import { afterOwnGrants, whosePrice } from '../prices/typedPrice.js';
 import { capitalize, commaList } from './phrases.js';
 
 /** 'inState' or 'outOfState', or null until the family says where it lives. */
@@ -100,19 +101,36 @@ function beforeGrants(college, aboutMe) {
   ];
 }
 
-/**
- * The nearest thing that a college reports to a year's cost for this family:
- * `{kind, figureId, amount, label, caption}`. Every screen shows this one, and a
- * summary is enough. Each `kind` but 'tuition' includes living costs. `amount` may
- * be null, zero or negative. Never show it without `label`, or `caption` after it.
- */
-export function familyPrice(college, aboutMe) {
+/** The nearest thing that a college reports to a year's cost for this family. */
+export function estimatedPrice(college, aboutMe) {
   const net = netPriceApplies(college, aboutMe)
     ? afterGrants(college, aboutMe)
     : null;
   if (net && net.amount !== null) return net;
   const published = beforeGrants(college, aboutMe);
   return published.find(({ amount }) => amount !== null) ?? net ?? published[0];
+}
+
+/** The `price` record that the student typed for a college, if any. */
+export const typedPriceAt = ({ id }, { prices }) => prices?.[id];
+
+/**
+ * A year's cost for this family, as typed or else estimated: `{kind, amount, label,
+ * caption}`, with the `typed` record or the estimate's `figureId`. Every screen shows
+ * this one, and a summary is enough. Each `kind` but 'tuition' includes living costs.
+ * `amount` may be null, zero or negative. Never show it without `label`, or `caption` after it.
+ */
+export function familyPrice(college, aboutMe) {
+  const typed = typedPriceAt(college, aboutMe);
+  if (!typed) return estimatedPrice(college, aboutMe);
+  const caption = whosePrice(typed);
+  return {
+    kind: 'typed',
+    typed,
+    amount: afterOwnGrants(typed),
+    label: commaList(capitalize(caption), 'after grants'),
+    caption,
+  };
 }
 
 /** The family's price for sorts and filters. Tuition alone would pass for a bargain. */

@@ -2,7 +2,13 @@
 // 1 is just enough to be worth asking, or nothing if its figures are missing.
 import { isFourYear } from '../catalogue/college.js';
 import { formatMoney, formatNumber, formatPercent } from '../format.js';
-import { netPriceApplies, rateName, residencyAt } from './familyPrice.js';
+import { whosePrice } from '../prices/typedPrice.js';
+import {
+  netPriceApplies,
+  rateName,
+  residencyAt,
+  typedPriceAt,
+} from './familyPrice.js';
 import { readFigure } from './figures/index.js';
 import { acrossCampuses } from './identity.js';
 import { capitalize, commaList, shareInWords } from './phrases.js';
@@ -35,6 +41,24 @@ function tuitionRise({ value: trend }, college, aboutMe) {
     since: trend[0].year,
     from,
     to,
+  };
+}
+
+const goesByAverage = (college, aboutMe) =>
+  netPriceApplies(college, aboutMe) && !typedPriceAt(college, aboutMe);
+
+/** A typed price raises a question of its own, in place of the average's. */
+function aboutTypedPrice(college, aboutMe) {
+  const typed = typedPriceAt(college, aboutMe);
+  if (!typed) return [];
+  return {
+    id: 'typedPrice',
+    category: 'value',
+    text:
+      typed.grants > 0
+        ? `Would my ${formatMoney(typed.grants)} in grants stay the same every year? What could end them?`
+        : `Which scholarships could lower my ${formatMoney(typed.cost)} a year?`,
+    reason: `From ${whosePrice(typed)}`,
   };
 }
 
@@ -98,7 +122,7 @@ const RULES = [
     figure: netPriceId,
     category: 'value',
     strength: (figure, college, aboutMe) =>
-      netPriceApplies(college, aboutMe) &&
+      goesByAverage(college, aboutMe) &&
       above(figure, figure.median?.value * 0.3),
     text: (figure) =>
       `The average ${whose(figure)}price after grants${atOurIncome(figure)} is ${figure.text}. Which scholarships could lower it?`,
@@ -110,7 +134,7 @@ const RULES = [
     category: 'value',
     strength: ({ value }, college, aboutMe) =>
       isFourYear(college) &&
-      netPriceApplies(college, aboutMe) &&
+      goesByAverage(college, aboutMe) &&
       college.costs.attendance - value >= 15000 &&
       (1 - value / college.costs.attendance) / 0.5,
     text: (figure) =>
@@ -228,7 +252,7 @@ const RULES = [
 
 /** The questions worth asking, the most striking first. */
 export function standouts(college, meta, aboutMe) {
-  return RULES.flatMap((rule) => {
+  const fromFigures = RULES.flatMap((rule) => {
     const id =
       typeof rule.figure === 'string'
         ? rule.figure
@@ -247,4 +271,5 @@ export function standouts(college, meta, aboutMe) {
       text: rule.text(figure, college, aboutMe),
       reason: rule.reason(figure, college, aboutMe),
     }));
+  return [aboutTypedPrice(college, aboutMe), fromFigures].flat();
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { formatMoney } from '../format.js';
 import { INTEREST_BY_ID } from '../interest.js';
+import { mixedPricesText } from '../prices/mixedPrices.js';
 import { dealBreakersText } from '../visits/dealBreakers.js';
 import { isPartlyRated, scoreRange } from './fitScore.js';
 import { categoryOf, PRICE } from './order.js';
@@ -33,7 +34,7 @@ function titleOf(order, weights) {
 
 /**
  * The `listed` rows as a message, in their `order`. `priceOf(collegeId)` gives
- * `{amount, label}`, or nothing where prices are to be left out.
+ * a `familyPrice`, or nothing where prices are to be left out.
  */
 export function rankingAsText({ listed, counted, weights, order }, priceOf) {
   const category = categoryOf(order);
@@ -56,6 +57,9 @@ export function rankingAsText({ listed, counted, weights, order }, priceOf) {
 
   return [
     [titleOf(order, weights), ...placed.map(lineOf)].join('\n'),
+    mixedPricesText(
+      placed.flatMap(({ college }) => priceOf(college.collegeId) ?? [])
+    ),
     rest.length > 0 && `${unplacedText(order, weights)}: ${rest.join('; ')}`,
     `Weights: ${weightsText(counted) || 'none set'}`,
   ]

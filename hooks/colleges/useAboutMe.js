@@ -12,18 +12,21 @@ import { useRecords } from '@/stores/records';
 // One object for every row and screen, so that what is worked out from it is reused.
 let last = NOTHING_ABOUT_ME;
 function selectAboutMe(state, parents) {
-  const told = firstTold([
-    selectStudentsAboutMe(state),
-    parents,
-    selectDeviceAboutMe(state),
-  ]);
+  const told = {
+    ...firstTold([
+      selectStudentsAboutMe(state),
+      parents,
+      selectDeviceAboutMe(state),
+    ]),
+    prices: state.records.price,
+  };
   if (!shallow(told, last)) last = told;
   return last;
 }
 
 /**
- * `[aboutMe, save]`: what prices are worked out from, each field null until told.
- * A parent gets what their student shares, and their own for the rest.
+ * `[aboutMe, save]`: what prices are worked out from, each field null until told,
+ * and the typed `prices` by college. A parent gets what their student shares, and their own for the rest.
  */
 export function useAboutMe() {
   const parents = useAccount(selectParentsAboutMe);

@@ -2,6 +2,7 @@ import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 import { categoriesWith } from '../../core/categories.js';
+import { describePrice } from '../../core/prices/typedPrice.js';
 import { describeAboutMe } from '../../core/profile/aboutMe.js';
 import { indexRecords, photoKeyOf, RECORD_TYPES } from '../../core/records.js';
 import { clockText } from '../../core/timeZones.js';
@@ -45,6 +46,8 @@ function onCampusClock({ visitId, createdAt, startedAt, endedAt }, college) {
   return { ...Object.fromEntries(shown), timeZone };
 }
 
+const SUMMARIES = { aboutMe: describeAboutMe, price: describePrice };
+
 /** In words, what a record names by id. A field that does not apply is undefined. */
 function inWords({ type, record }, records, colleges) {
   const { collegeId } = records.visit[record.visitId] ?? record;
@@ -57,7 +60,7 @@ function inWords({ type, record }, records, colleges) {
     question: record.questionId
       ? questionText(record.questionId)
       : questionOf(records, record),
-    summary: type === 'aboutMe' ? describeAboutMe(record) : undefined,
+    summary: SUMMARIES[type]?.(record),
     photo: key ? photoPath(key) : undefined,
   };
 }

@@ -4,6 +4,7 @@ import { hasEditsOf, marksOfWords } from '../../core/textVersions.js';
 import { standingOf } from '../categories/references.js';
 import { believed, editTime } from '../clock.js';
 import { forbidden, invalid, notFound } from '../errors.js';
+import { isLinkStanding } from '../family/parentWeights.js';
 import { chargeForContact, chargeForVisit } from '../limits/charges.js';
 import { attachMedia } from '../media/attachments.js';
 import { deleteRecord } from '../records/deleteRecord.js';
@@ -91,6 +92,16 @@ async function inHeldCategory(account, change) {
   return { ...change, record: null };
 }
 
+/** A parent's weight comes back only to a rewound account, and only while its link stands. */
+async function withStandingLink(account, user, change) {
+  const { record } = change;
+  if (!record?.linkId) return change;
+  if (!(await isLinkStanding(account, record)))
+    return { ...change, record: null };
+  if (!wasRewound(user)) throw forbidden();
+  return change;
+}
+
 /** A copy dated by a clock that ran ahead ties with the row, so any later edit beats it. */
 function timeOfCopy({ updatedAt }, row) {
   if (believed(updatedAt)) return editTime(updatedAt);
@@ -99,7 +110,8 @@ function timeOfCopy({ updatedAt }, row) {
 
 /** Merges a record, or a deletion, that a device holds and the server lacks. */
 export async function recoverRecord(account, user, sent) {
-  const change = await inHeldCategory(account, sent);
+  const filed = await inHeldCategory(account, sent);
+  const change = await withStandingLink(account, user, filed);
   const { type, id, record } = change;
   if (record && id !== idOf(type, record)) {
     throw invalid('That id is not this record’s.');

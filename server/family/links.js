@@ -7,6 +7,7 @@ import { notFound, notPossible } from '../errors.js';
 import { noteWithdrawal } from '../records/withdrawals.js';
 import { lockAccount, writeAccount } from '../records/writeAccount.js';
 import { requireUsableInvite, spendInvite } from './invites.js';
+import { eraseParentWeights } from './parentWeights.js';
 
 const selectLinks = (db) =>
   db
@@ -49,7 +50,7 @@ export async function listEveryLink(db, user) {
   return links.map(describeLink);
 }
 
-async function findLink(db, id) {
+export async function findLink(db, id) {
   const link = await selectLinks(db)
     .where('links.id', '=', id)
     .executeTakeFirst();
@@ -57,10 +58,10 @@ async function findLink(db, id) {
   return describeLink(link);
 }
 
-/** Runs `work(db, parent)` under both locks. The student's always goes first. */
+/** Runs `work(account, parent)` under both locks. The student's always goes first. */
 async function writeLink(app, { studentId, parentId }, work) {
-  const link = await writeAccount(app, studentId, async ({ db }) =>
-    work(db, await lockAccount(db, parentId))
+  const link = await writeAccount(app, studentId, async (account) =>
+    work(account, await lockAccount(account.db, parentId))
   );
   app.events.publish(parentId);
   return link;
@@ -88,7 +89,7 @@ export async function requestLink(app, user, code) {
   const { studentId } = await requireUsableInvite(app.db, code);
   const pair = { studentId, parentId: user.id };
 
-  return writeLink(app, pair, async (db, parent) => {
+  return writeLink(app, pair, async ({ db }, parent) => {
     // Again under the lock: another parent may have won the race for it.
     await requireUsableInvite(db, code);
     const links = await listLinks(db, parent);
@@ -111,7 +112,8 @@ export async function moveLink(app, user, id, state) {
   requireLinkMember(user, pair);
   if (state === 'active') requireRole(user, 'student');
 
-  return writeLink(app, pair, async (db, parent) => {
+  return writeLink(app, pair, async (account, parent) => {
+    const { db } = account;
     const link = await findLink(db, id);
     if (link.state === state) return link;
     if (link.state === 'revoked') {
@@ -121,6 +123,7 @@ export async function moveLink(app, user, id, state) {
     if (isActiveLink(link)) {
       await noteWithdrawal(db, link.studentId, 'linkEndedAt');
     }
+    if (state === 'revoked') await eraseParentWeights(account, id);
     await db.updateTable('links').set({ state }).where('id', '=', id).execute();
     return findLink(db, id);
   });

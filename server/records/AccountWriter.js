@@ -110,7 +110,9 @@ export class AccountWriter {
     if (!fields) return this.#store({ ...start, fieldTimes: null }, null);
     const state = { record: { ...blank }, times: {} };
     const { record, times } = merge(type, state, fields, edit);
-    return this.#store({ ...start, fieldTimes: JSON.stringify(times) }, record);
+    const authorId = record[TYPES[type].author];
+    const fieldTimes = JSON.stringify(times);
+    return this.#store({ ...start, authorId, fieldTimes }, record);
   }
 
   /** Stores the tombstone of a record that this server never had. */

@@ -3,7 +3,7 @@ import { withoutWaiting } from '../db/pipeline.js';
 import { prepared } from '../db/prepared.js';
 
 const upsertRow = prepared((db, row) => {
-  const { type, id, ownerId, visitId, authorId, ...changing } = row;
+  const { type, id, ownerId, visitId, ...changing } = row;
   return db
     .insertInto('records')
     .values(row)

@@ -2,6 +2,11 @@
 import { canUndoStart } from '../../../core/visits/moves.js';
 import { deleteEntry } from '../../../lib/sync/operations/entries.js';
 import { fileCollege } from '../../../lib/sync/operations/list.js';
+import {
+  removeParentWeights,
+  setParentWeights,
+} from '../../../lib/sync/operations/parentWeights.js';
+import { setPrice } from '../../../lib/sync/operations/prices.js';
 import { rateVisit, setWeights } from '../../../lib/sync/operations/ranking.js';
 import {
   cancelVisit,
@@ -146,9 +151,24 @@ export const STUDENT_MOVES = [
     await turn.phone.write(fileCollege, { collegeId, status });
     noteValue(turn, `listEntry/${collegeId}/status`, status);
   },
+  async (turn) => {
+    const collegeId = turn.pick(['sample-01', 'sample-02']);
+    const cost = turn.pick([null, 30000, 60000]);
+    const price = cost && { source: 'offer', cost, grants: cost / 2, loans: 0 };
+    await turn.phone.write(setPrice, { collegeId, price });
+    noteValue(turn, `price/${collegeId}/cost`, cost);
+  },
 ];
 
+function weighAsParent({ phone, link, pick }) {
+  const weight = pick([null, 0, 4, 10]);
+  if (weight === null) return phone.write(removeParentWeights, { link });
+  const weights = [{ category: 'value', enabled: true, weight }];
+  return phone.write(setParentWeights, { link, weights });
+}
+
 export const PARENT_MOVES = [
+  weighAsParent,
   addTo(['live'], writeNote),
   addTo(BEGUN, writeNote),
   addTo(['live'], writePhoto),

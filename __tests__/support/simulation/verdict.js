@@ -172,7 +172,7 @@ export async function checkOutcome({
         isParent &&
         (isRevoked ||
           record.private ||
-          ['reflection', 'contact', 'question'].includes(type));
+          ['price', 'reflection', 'contact', 'question'].includes(type));
       assert.deepEqual(
         phone.records()[type],
         Object.fromEntries(

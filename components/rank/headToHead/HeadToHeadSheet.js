@@ -12,6 +12,7 @@ import { isScored } from '@/core/ranking/rank';
 import { unroundedText } from '@/core/ranking/wording';
 import { useRanking } from '@/hooks/records/useRanking';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import PriceGap from '../decide/PriceGap';
 import Contender from './Contender';
 import EdgeBars from './EdgeBars';
 import SwapCard from './SwapCard';
@@ -78,6 +79,7 @@ function Matchup({ contenders, rows, onChange }) {
           {contenders.map(({ college: { collegeId, name } }) => (
             <DealBreakers key={collegeId} collegeId={collegeId} title={name} />
           ))}
+          <PriceGap rows={contenders} />
           {reasons.length > 0 && (
             <Text variant="bodyMedium">
               {left.college.name}: {reasons.join('. ')}.

@@ -54,6 +54,7 @@ function OwnTools({ category, onEdit }) {
   );
 }
 
+/** Without `onRate` and `onEdit`, which are the student's, it only sets the weight. */
 export default function WeightRow({
   category: described,
   enabled,
@@ -112,15 +113,17 @@ export default function WeightRow({
               </Text>
             </View>
           </View>
-          <UnratedOffer
-            colleges={colleges}
-            category={category}
-            label={label}
-            onRate={onRate}
-          />
+          {onRate && (
+            <UnratedOffer
+              colleges={colleges}
+              category={category}
+              label={label}
+              onRate={onRate}
+            />
+          )}
         </>
       )}
-      {isOwn && <OwnTools category={described} onEdit={onEdit} />}
+      {isOwn && onEdit && <OwnTools category={described} onEdit={onEdit} />}
     </View>
   );
 }

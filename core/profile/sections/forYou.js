@@ -6,7 +6,7 @@ import {
   scoreAnswer,
   teamAnswer,
 } from '../answers.js';
-import { netPriceResidency } from '../familyPrice.js';
+import { netPriceResidency, typedPriceAt } from '../familyPrice.js';
 
 // Past this many answers, the student has seen what the card is for.
 const ANSWERS_WHILE_INVITING = 2;
@@ -41,7 +41,11 @@ function invitations(college, aboutMe, answers) {
       isInviting && !sport && college.athletics.teams.length > 0,
     ],
     ['home', 'How far', isInviting && !zip && !college.academics.onlineOnly],
-    ['price', 'My price', wantsPrice(college, aboutMe)],
+    [
+      'price',
+      'My price',
+      wantsPrice(college, aboutMe) && !typedPriceAt(college, aboutMe),
+    ],
     ['scores', 'My score', isInviting && !sat && !act && asksScores],
   ].flatMap(([part, label, isAsked]) => (isAsked ? { part, label } : []));
 }

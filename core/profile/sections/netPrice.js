@@ -1,11 +1,13 @@
 import { formatMoney } from '../../format.js';
+import { usualDegree } from '../../prices/typedPrice.js';
 import { INCOMES } from '../aboutMe.js';
 import {
-  familyPrice,
+  estimatedPrice,
   hasOneTuition,
   netPriceApplies,
   netPriceIsGuide,
   netPriceResidency,
+  typedPriceAt,
 } from '../familyPrice.js';
 import { stateOf } from '../identity.js';
 import { sentences } from '../phrases.js';
@@ -20,24 +22,20 @@ import {
   told,
 } from './blocks.js';
 import { academyTerms, serviceInWords, singleTuition } from './costs.js';
-
-const DEGREE_YEARS = {
-  four_year: [4, 'Four years', 'a bachelor’s'],
-  two_year: [2, 'Two years', 'an associate’s'],
-};
+import { typedPriceInWords } from './ownPrice.js';
 
 const isAfterGrants = ({ kind }) => kind === 'average' || kind === 'bracket';
 
 /** The figure for the family's income where there is one, and else the average. */
 export function netPriceId(college, aboutMe) {
-  const price = familyPrice(college, aboutMe);
+  const price = estimatedPrice(college, aboutMe);
   return isAfterGrants(price) ? price.figureId : 'netPrice';
 }
 
-/** `familyPrice` as a figure that can be explained, with its `kind`. */
-export function familyPriceFigure(context) {
+/** `estimatedPrice` as a figure that can be explained, with its `kind`. */
+export function estimateFigure(context) {
   const { college, read, aboutMe } = context;
-  const { kind, figureId, label } = familyPrice(college, aboutMe);
+  const { kind, figureId, label } = estimatedPrice(college, aboutMe);
   const figure =
     (kind === 'tuition' && singleTuition(context)) || read(figureId);
   return {
@@ -68,7 +66,7 @@ function outOfStateInWords(college, { kind, amount }) {
 }
 
 function priceInWords(college, aboutMe) {
-  const price = familyPrice(college, aboutMe);
+  const price = estimatedPrice(college, aboutMe);
   const { kind, amount } = price;
   if (!netPriceApplies(college, aboutMe))
     return outOfStateInWords(college, price);
@@ -117,8 +115,10 @@ function residentsOnly(college) {
   );
 }
 
-function wholeDegree({ college, read }, price) {
-  const [years, span, degree] = DEGREE_YEARS[college.level] ?? [];
+function wholeDegree({ college, read, aboutMe }, price) {
+  const { years, span, degree } = usualDegree(college) ?? {};
+  // A typed price has a total of its own.
+  if (typedPriceAt(college, aboutMe)) return null;
   if (!years || college.costs.program || !(price.value > 0)) return null;
   const total = price.value * years;
   const arithmetic = `${price.text} × ${years}`;
@@ -169,7 +169,7 @@ function stickerAgainstNet({ college, read }, price) {
   );
 }
 
-export function netPrice(context) {
+function fromAverages(context) {
   const { college, read, aboutMe } = context;
   const applies = netPriceApplies(college, aboutMe);
   const brackets = INCOMES.map(({ id, label }) => ({
@@ -193,7 +193,7 @@ export function netPrice(context) {
     };
   }
 
-  const price = familyPriceFigure(context);
+  const price = estimateFigure(context);
   const { homeState, incomeBracket } = aboutMe;
   const wanted = [
     !incomeBracket && 'family income',
@@ -221,3 +221,8 @@ export function netPrice(context) {
     ],
   };
 }
+
+export const netPrice = (context) => ({
+  ...fromAverages(context),
+  ...typedPriceInWords(context),
+});

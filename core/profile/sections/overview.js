@@ -5,7 +5,8 @@ import { commaList, sentences } from '../phrases.js';
 import { isReported, meters } from './blocks.js';
 import { serviceInWords } from './costs.js';
 import { forYou } from './forYou.js';
-import { familyPriceFigure } from './netPrice.js';
+import { estimateFigure } from './netPrice.js';
+import { typedPriceFigure } from './ownPrice.js';
 
 const SETTINGS = {
   city: 'in a city',
@@ -44,7 +45,7 @@ const qualified = (figure, ...words) =>
 
 function priceAtAGlance(context) {
   const { college, read } = context;
-  const price = familyPriceFigure(context);
+  const price = estimateFigure(context);
   if (!isReported(price) && college.programPrice)
     return qualified(
       read('costs.program.price'),
@@ -66,7 +67,7 @@ export function overview(context) {
   const own = forYou(context);
   const earnings = [read('outcomes.earnings10'), read('outcomes.earnings6')];
   const admission = read('acceptanceRate');
-  const price = priceAtAGlance(context);
+  const price = typedPriceFigure(context) ?? priceAtAGlance(context);
   return {
     lead: collegeInWords(college),
     detail: sentences(
