@@ -27,14 +27,14 @@ export const privacyPolicy = (contact) => `<!doctype html>
 <h2>What is collected, and why</h2>
 <ul>
 <li><strong>Your account:</strong> your name, whether you are a student or a parent, and your email or your Apple or Google account’s id, to sign you in. Your password is kept only as a hash. No email is ever sent.</li>
-<li><strong>What you add:</strong> your list, visits, notes, photos, ratings, answers, contacts and About me, to show them on each of your devices.</li>
+<li><strong>What you add:</strong> your list, visits, notes, photos, ratings, questions, answers, contacts and About me, to show them on each of your devices.</li>
 <li><strong>Your use of the free plan,</strong> such as the profiles that you opened today, to apply its limits.</li>
 </ul>
 <p>Your location stays on your device. Photos lose their location before they are stored.</p>
 
 <h2>Who can read it</h2>
 <ul>
-<li><strong>A parent whom you approve</strong> reads your list, visits, notes, photos, ratings and weights, until either of you ends the link. They never read your reflection answers or contacts, and read About me only if you share it. You see their name and email.</li>
+<li><strong>A parent whom you approve</strong> reads your list, visits, notes, photos, ratings and weights, until either of you ends the link. They never read what you mark “Only me”, your own questions, your reflection answers or your contacts, and read About me only if you share it. You see their name and email.</li>
 <li><strong>Whoever runs this server,</strong> and any hosting company that they use, can read what it stores. It is not end-to-end encrypted.</li>
 <li><strong>Apple or Google</strong> learns that you use this app if you sign in through them, and which area you look at on a phone’s map. Google’s card reader works on your phone and sends no picture or text, but may report its own usage, with your phone’s model and an identifier, to Google.</li>
 </ul>
