@@ -9,8 +9,9 @@ import {
   setNoteSettings,
 } from '../../lib/sync/operations/entries.js';
 import { createPhone } from '../support/device.js';
-import { startFamily } from '../support/family.js';
+import { setLink, startFamily } from '../support/family.js';
 import { startServer } from '../support/server.js';
+import { createServerFaults } from '../support/simulation/serverFaults.js';
 import { succeeded } from '../support/visits.js';
 import {
   writeNote,
@@ -34,7 +35,7 @@ async function begin(t) {
   const looks = [];
   const look = async () => {
     const path = `/students/${student.id}/changes`;
-    looks.push(JSON.stringify(await succeeded(parent.get(path))));
+    looks.push(JSON.stringify((await parent.get(path)).body));
   };
   for (const phone of phones) {
     t.after(phone.kill);
@@ -49,7 +50,7 @@ async function begin(t) {
   await settle();
   const edit = (phone, id, fields) =>
     phone.write(editEntry, { id, visitId, ...fields });
-  return { a, b, visitId, looks, settle, edit };
+  return { student, parent, a, b, visitId, looks, settle, edit };
 }
 
 test('what is hidden before it has gone up is never shown first', async (t) => {
@@ -124,6 +125,31 @@ for (const first of ['typed', 'shared']) {
     assert.match(looks.at(-1), /secret/, 'once seen, it can be shared');
   });
 }
+
+test('what was hidden after a backup is hidden again before a parent is let back in', async (t) => {
+  const { student, parent, a, b, visitId, settle, edit } = await begin(t);
+  const faults = createServerFaults(server, student, [a, b]);
+  const id = await writeNote(a, visitId, 'Shared at first');
+  await settle();
+  await faults.takeCopy();
+  b.isOnline = false;
+  await edit(a, id, { private: true });
+  const later = await writeNote(a, visitId, 'Written later', { private: true });
+  await a.settle();
+  await faults.rollBack();
+  // The phone that still has it as shared goes last.
+  await settle(a, a, b);
+
+  const [link] = (await succeeded(student.get('/links'))).items;
+  assert.equal(link.state, 'pending');
+  await succeeded(setLink(student, link, 'active'));
+  const entriesFor = async (reader) =>
+    (await succeeded(reader.get(`/visits/${visitId}`))).entries.map(
+      (it) => it.id
+    );
+  assert.deepEqual(await entriesFor(student), [id, later]);
+  assert.deepEqual(await entriesFor(parent), []);
+});
 
 test('after a restore, an entry is private if either copy is, whichever is later', () => {
   const [early, late] = ['2027-01-01T00:00:00Z', '2027-01-02T00:00:00Z'];
