@@ -16,6 +16,7 @@ import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCategories } from '@/hooks/records/useCategories';
 import { useIsWaitWorthShowing } from '@/hooks/records/useIsWaitWorthShowing';
 import { useQuestionOf } from '@/hooks/records/useVisitParts';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { deleteEntry, setPrivate } from '@/stores/actions/entries';
 import { useRecords } from '@/stores/records';
 import AuthorBadge from './AuthorBadge';
@@ -65,6 +66,7 @@ export default function EntryCard({
   const hasDraft = useRecords(({ kept }) =>
     Boolean(kept[DRAFTS.entry(entry.id)])
   );
+  const hasLargeText = useHasLargeText();
   const question = useQuestionOf(entry);
   const hasLock =
     useCanEdit() && authorRole === 'student' && (hasReaders || entry.private);
@@ -97,7 +99,7 @@ export default function EntryCard({
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <View style={styles.actions}>
+        <View style={!hasLargeText && styles.actions}>
           {hasLock && (
             <OnlyMeButton
               label={`Only me: this ${kind}`}

@@ -10,7 +10,7 @@ const SPACED = { paddingTop: SPACE.tight };
 export default function WhoWillSee({ isPrivate, isPhoto }) {
   const readers = useReaders();
   if (!isPrivate && !readers) return null;
-  const sees = isPhoto ? 'can see this photo' : 'will see this';
+  const sees = isPhoto ? 'can see this photo' : 'will see what you add';
   const look = isPrivate
     ? { ...ENTRY_LOOKS.private, label: `Only me: no parent ${sees}` }
     : { icon: 'visibility', tone: 'muted', label: `${readers} ${sees}` };

@@ -28,8 +28,11 @@ export default function NoteLine({
         </Text>
         {entry.private && ` · ${ENTRY_LOOKS.private.label}`}
         {' · '}
-        {showsQuestion && question ? `${question} ` : ''}
         {entry.text}
+        {/* After the answer, which a long question would push off a card. */}
+        {showsQuestion && question && (
+          <Text variant="bodyMedium" tone="muted">{` (${question})`}</Text>
+        )}
         {entry.authorRole === 'parent' && (
           <Text variant="bodyMedium" tone={authorTone}>
             {' '}
