@@ -160,6 +160,7 @@ test('a profile answers the student’s major, sport and ZIP, and so does Compar
   await expect(sheet).toContainText('Plan a visit');
   await button(sheet, 'Close').click();
   await profileAction(page, 'Open Compare');
+  await button(page, 'Compare').click();
   await expect(page.getByRole('table', { name: 'For you' })).toContainText(
     /Nursing.*Offered.*Soccer.*From home/
   );
