@@ -56,14 +56,10 @@ test('the phone’s slider re-scores under the finger, and saves once when it li
   expect(sentWeights()).toEqual([]);
 
   await slide('slidingComplete', 10);
-  expect(sentWeights()).toEqual([
-    { category: 'dining', enabled: true, weight: 10 },
-  ]);
+  expect(sentWeights()).toEqual([{ category: 'dining', weight: 10 }]);
 });
 
 test('a screen reader’s change, made with no finger down, is saved', async () => {
   await slide('valueChange', 4);
-  expect(sentWeights()).toEqual([
-    { category: 'dining', enabled: true, weight: 4 },
-  ]);
+  expect(sentWeights()).toEqual([{ category: 'dining', weight: 4 }]);
 });
