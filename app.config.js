@@ -10,7 +10,7 @@ const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 export default {
   name: 'College Visit Tracker',
   slug: 'college-visit-tracker',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'collegevisits',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -12,7 +12,7 @@ export async function describeApi(app) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'College Visit Tracker', version: '0.1.0' },
+      info: { title: 'College Visit Tracker', version: '0.2.0' },
       components: {
         securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
       },
