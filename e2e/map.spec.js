@@ -84,3 +84,25 @@ test('the map works by keyboard, and shows the user only with permission', async
   await expect(preview(page)).toBeHidden();
   await expect(pin).toBeFocused();
 });
+
+test('a map that was dragged stays put when a college is saved', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await server.signUp();
+  await succeeded(student.put('/list/sample-01', { status: 'love' }));
+  const page = await openDevice(student);
+  await tab(page, 'Map').click();
+  const pin = page.getByRole('button', { name: /Tracked, Love/ });
+  const opened = await pin.boundingBox();
+  await page.mouse.move(20, 300);
+  await page.mouse.down();
+  await page.mouse.move(80, 300, { steps: 3 });
+  // Still held, so that it doesn't glide on.
+  await expect.poll(() => pin.boundingBox()).not.toEqual(opened);
+  const dragged = await pin.boundingBox();
+
+  await succeeded(student.put('/list/sample-13', { status: 'like' }));
+  await expect(pins(page)).toHaveCount(2);
+  expect(await pin.boundingBox()).toEqual(dragged);
+});

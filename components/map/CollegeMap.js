@@ -70,6 +70,7 @@ export default function CollegeMap() {
           }}
           user={position}
           onPressMap={() => setSelected(null)}
+          onSteer={steer}
         />
         <View style={styles.buttons}>
           <MapButton

@@ -62,7 +62,7 @@ const markersFor = (spots) => [
  * Apple's or Google's map, which starts on the view `opening`, a `{bounds, isSnug}`.
  * `ref` gets `frame(view)`, `zoomInto(bounds)`, which always comes closer, and
  * `center({lat, lon})`. `scene` is `{pins, ownIds, showsOthers, selectedId,
- * onPressMark}`.
+ * onPressMark}`. `onSteer` is told when the user takes hold of the map.
  */
 export default function MapCanvas({
   ref,
@@ -71,6 +71,7 @@ export default function MapCanvas({
   scene,
   user,
   onPressMap,
+  onSteer,
 }) {
   const { dark } = useTheme();
   // A tab that isn't showing stays mounted, and its map would go on reading the location.
@@ -121,6 +122,8 @@ export default function MapCanvas({
         toolbarEnabled={false}
         rotateEnabled={false}
         pitchEnabled={false}
+        // Only Google's map says whether a move was the user's.
+        onTouchStart={onSteer}
         onPress={({ nativeEvent }) =>
           nativeEvent.action !== 'marker-press' && onPressMap()
         }

@@ -132,6 +132,14 @@ test('the map opens on the student’s colleges, and follows them until it is st
   expect(camera.animateToRegion).toHaveBeenCalledTimes(1);
 });
 
+test('a map that the user has moved stays where it is when a college is saved', async () => {
+  camera.animateToRegion.mockClear();
+  await openMap();
+  fireEvent(screen.getByTestId('map'), 'touchStart');
+  save({ north: { status: 'love' } });
+  expect(camera.animateToRegion).not.toHaveBeenCalled();
+});
+
 test('the legend names every mark', async () => {
   await openMap();
   const names = within(screen.getByLabelText('Legend'))

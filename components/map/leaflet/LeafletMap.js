@@ -59,6 +59,7 @@ export default function LeafletMap({
   scene,
   user,
   onPressMap,
+  onSteer,
 }) {
   const { colors } = useTheme();
   const { isStill } = useMotion();
@@ -98,6 +99,11 @@ export default function LeafletMap({
     center: (place) => map?.panTo(latLngOf(place), motion),
   }));
 
+  function zoomBy(levels) {
+    onSteer();
+    map.setZoom(map.getZoom() + levels, motion);
+  }
+
   const { selectedId, onPressMark } = scene;
 
   return (
@@ -106,6 +112,10 @@ export default function LeafletMap({
         ref={element}
         role="group"
         aria-label="Map of colleges. Arrow keys move it, and plus and minus zoom."
+        // Leaflet stops these from bubbling.
+        onPointerDownCapture={onSteer}
+        onWheelCapture={onSteer}
+        onKeyDownCapture={({ key }) => key !== 'Tab' && onSteer()}
         style={{
           ...CANVAS,
           background: colors.surfaceVariant,
@@ -127,16 +137,8 @@ export default function LeafletMap({
         ))}
       {map && user && <UserDot map={map} position={user} />}
       <View style={styles.zoom}>
-        <MapButton
-          icon="add"
-          label="Zoom in"
-          onPress={() => map.zoomIn(1, motion)}
-        />
-        <MapButton
-          icon="remove"
-          label="Zoom out"
-          onPress={() => map.zoomOut(1, motion)}
-        />
+        <MapButton icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
+        <MapButton icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
       </View>
     </>
   );
