@@ -10,7 +10,14 @@ import { spokenOwn } from './ownColleges.js';
  */
 
 /** For supercluster, on both platforms. Each further zoom level slows the build. */
-export const CLUSTERING = { radius: 50, extent: 512, minZoom: 2, maxZoom: 13 };
+export const CLUSTERING = {
+  radius: 50,
+  extent: 512,
+  minZoom: 2,
+  maxZoom: 13,
+  // Every search scans whole leaves, and the usual 64 suits an engine that compiles.
+  nodeSize: 8,
+};
 
 /** A spot as a point of the cluster index. */
 export const featureOf = (spot) => ({

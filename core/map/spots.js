@@ -2,26 +2,18 @@ import { hasCoordinates } from '../geo.js';
 
 // About 100 meters: closer pins would cover each other at the deepest zoom.
 const SPOT_DEGREES = 0.001;
-const CELLS_PER_ROW = 1e6;
-const NEIGHBORS = [0, -1, 1].flatMap((row) =>
-  [0, -1, 1].map((column) => row * CELLS_PER_ROW + column)
-);
 
-const cellOf = ({ lat, lon }) =>
-  Math.floor(lat / SPOT_DEGREES) * CELLS_PER_ROW +
-  Math.floor(lon / SPOT_DEGREES);
-
-function spotNear(college, spotByCell) {
-  const cell = cellOf(college);
-  for (const step of NEIGHBORS) {
-    const spot = spotByCell.get(cell + step);
-    if (
-      spot &&
-      Math.abs(spot.lat - college.lat) <= SPOT_DEGREES &&
-      Math.abs(spot.lon - college.lon) <= SPOT_DEGREES
-    ) {
-      return spot;
-    }
+/** `rows` holds the spots by their band of latitude, which is one spot high. */
+function spotNear({ lat, lon }, row, rows) {
+  for (let near = row - 1; near <= row + 1; near += 1) {
+    const found = rows
+      .get(near)
+      ?.find(
+        (spot) =>
+          Math.abs(spot.lon - lon) <= SPOT_DEGREES &&
+          Math.abs(spot.lat - lat) <= SPOT_DEGREES
+      );
+    if (found) return found;
   }
   return null;
 }
@@ -32,17 +24,21 @@ function spotNear(college, spotByCell) {
  */
 export function groupIntoSpots(colleges) {
   const spots = [];
-  const spotByCell = new Map();
+  const rows = new Map();
   for (const college of colleges) {
-    if (college.closed || !hasCoordinates(college)) continue;
-    let spot = spotNear(college, spotByCell);
-    if (!spot) {
-      const { id, lat, lon } = college;
-      spot = { id, lat, lon, colleges: [] };
-      spots.push(spot);
-      spotByCell.set(cellOf(spot), spot);
+    // A summary's fields are getters, so each is read once.
+    const { id, lat, lon } = college;
+    const spot = { id, lat, lon, colleges: [college] };
+    if (college.closed || !hasCoordinates(spot)) continue;
+    const row = Math.floor(lat / SPOT_DEGREES);
+    const shared = spotNear(spot, row, rows);
+    if (shared) {
+      shared.colleges.push(college);
+      continue;
     }
-    spot.colleges.push(college);
+    spots.push(spot);
+    if (rows.has(row)) rows.get(row).push(spot);
+    else rows.set(row, [spot]);
   }
   return spots;
 }
