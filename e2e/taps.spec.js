@@ -84,6 +84,26 @@ test('a double tap on Approve lets in one of two who ask', async ({
   expect(items.map(({ state }) => state).sort()).toEqual(['active', 'pending']);
 });
 
+test('a double tap on a switch throws it once', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await server.signUp());
+  await button(page, 'Filters').click();
+  const toggle = page.getByRole('switch', { name: 'Hispanic-serving' });
+  await toggle.click({ trial: true });
+  const spot = await middleOf(toggle);
+
+  await page.clock.install();
+  await inAnInstant(page, async () => {
+    await page.touchscreen.tap(...spot);
+    await expect(toggle).toBeChecked();
+    await page.touchscreen.tap(...spot);
+  });
+  await toggle.click({ trial: true });
+  await expect(toggle).toBeChecked();
+});
+
 test('a form shows its first error, a list clears its toast, and toasts go with the sign-in', async ({
   server,
   openDevice,

@@ -117,7 +117,7 @@ export default function ProfileTabs({ college, details, onNameHidden }) {
       ref={scroller}
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
+      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
         onNameHidden(offset.current > NAME_HEIGHT);

@@ -10,7 +10,7 @@ const isWithin = (spot, x, y) =>
   Math.max(Math.abs(spot.x - x), Math.abs(spot.y - y)) < TARGET / 2;
 
 /** Whether a press may act. It may unless it is the second half of a double tap. */
-function admitPress(event) {
+export function admitPress(event) {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // A keyboard or a screen reader presses at no place.
   if (!x && !y) return true;

@@ -1,8 +1,14 @@
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Switch, useTheme } from 'react-native-paper';
 import { SPACE } from '@/constants/Layout';
-import { oncePerTap } from '@/stores/ui/lastTap';
+import { admitPress, oncePerTap } from '@/stores/ui/lastTap';
 import Row from './Row';
+
+// The switch takes its own taps and doesn't say where they fell, so its holder does.
+const NOTES_TAPS = Platform.select({
+  web: { onClick: admitPress },
+  default: { onTouchEnd: admitPress },
+});
 
 /** Paper's switch, with the words beside it as part of its target. */
 export default function SwitchRow({ value, onChange, disabled, ...row }) {
@@ -20,14 +26,16 @@ export default function SwitchRow({ value, onChange, disabled, ...row }) {
       >
         <Row {...row} />
       </Pressable>
-      <Switch
-        aria-label={[row.title, row.detail].filter(Boolean).join('. ')}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        style={styles.switch}
-        {...(!value && off)}
-      />
+      <View {...NOTES_TAPS}>
+        <Switch
+          aria-label={[row.title, row.detail].filter(Boolean).join('. ')}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          style={styles.switch}
+          {...(!value && off)}
+        />
+      </View>
     </View>
   );
 }

@@ -48,7 +48,8 @@ export default function Scroller({ ref, onScroll, ...props }) {
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
+        // Above 16, Android drops events, the last of a scroll included.
+        scrollEventThrottle={16}
         onScroll={(event) => {
           offset.current = event.nativeEvent.contentOffset.y;
           onScroll?.(event);
