@@ -1,7 +1,7 @@
 import { hasCoordinates, metersBetween, nearestCampuses } from './geo.js';
 import { ascending } from './order.js';
+import { dayOf } from './timeZones.js';
 import { hasBegun, isPlanned } from './visits/states.js';
-import { dayOf } from './visits/times.js';
 
 export const FENCE_RADIUS_METERS = 500;
 /** The most regions that iOS lets one app watch. */

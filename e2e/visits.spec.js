@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { photoBytes } from '../__tests__/support/server.js';
 import { addNote, addVisit, minutesAgo } from '../__tests__/support/visits.js';
-import { dayOf, dayText, HOUR_MS } from '../core/visits/times.js';
+import { dayOf } from '../core/timeZones.js';
+import { dayText, HOUR_MS } from '../core/visits/times.js';
 import {
   button,
   expectAccessible,

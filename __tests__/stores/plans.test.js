@@ -1,6 +1,7 @@
 import { KEPT } from '@/constants/StoredKeys';
 import { followRecords, usesLeft } from '@/core/limits';
-import { dayOf, HOUR_MS } from '@/core/visits/times';
+import { dayOf } from '@/core/timeZones';
+import { HOUR_MS } from '@/core/visits/times';
 import { createVisit } from '@/lib/sync/operations/visits';
 import { useAccount } from '@/stores/account/account';
 import { addEntry } from '@/stores/actions/entries';

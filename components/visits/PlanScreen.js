@@ -12,13 +12,9 @@ import Row from '@/components/ui/controls/Row';
 import ButtonRow from '@/components/ui/layout/ButtonRow';
 import Page from '@/components/ui/layout/Page';
 import { isOpenProposal } from '@/core/family';
+import { dayOf } from '@/core/timeZones';
 import { isAdopted, isPlanned } from '@/core/visits/states';
-import {
-  dayOf,
-  MINUTE_MS,
-  planDayText,
-  planTimeText,
-} from '@/core/visits/times';
+import { MINUTE_MS, planDayText, planTimeText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useNow } from '@/hooks/screen/useNow';

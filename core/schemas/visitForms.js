@@ -1,7 +1,8 @@
 // Days and times are typed on the clock of the campus's `zone`.
 import { z } from 'zod';
+import { dayOf, instantOf, timeOfDay } from '../timeZones.js';
 import { entryTextProblem, MAX_NOTE_LENGTH } from '../visits/entries.js';
-import { dayOf, instantOf, MINUTE_MS, timeOfDay } from '../visits/times.js';
+import { MINUTE_MS } from '../visits/times.js';
 import { text } from './fields.js';
 
 // A year with a digit missing arrives as 0227.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantOf, isAroundVisit } from './times.js';
+import { instantOf } from '../timeZones.js';
+import { isAroundVisit } from './times.js';
 
 const clockReading = z.iso.datetime({ local: true });
 const OFFSET = /^[+-](0\d|1[0-4]):[0-5]\d$/;

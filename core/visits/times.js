@@ -16,8 +16,6 @@ export const USUAL_VISIT_MS = 2 * HOUR_MS;
 // A logged visit's times are rough, and a photo this near them was taken on it.
 const AROUND_VISIT_MS = 12 * HOUR_MS;
 
-export { dayOf, instantOf, timeOfDay } from '../timeZones.js';
-
 /** The zone of a visit's campus, or undefined while it is unknown. */
 export const zoneIn = (collegeById, { collegeId }) =>
   collegeById[collegeId]?.timeZone ?? undefined;

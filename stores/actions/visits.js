@@ -1,5 +1,6 @@
 // Every visit is started, planned, logged and ended here, and nowhere else.
 import { changedFields } from '@/core/records';
+import { dayOf } from '@/core/timeZones';
 import { entriesOf } from '@/core/visits/digest';
 import { isOverlong, unaskedEnd } from '@/core/visits/lateEnd';
 import { canUndoStart } from '@/core/visits/moves';
@@ -9,7 +10,7 @@ import {
   hasBegun,
   isAdopted,
 } from '@/core/visits/states';
-import { dayOf, zoneIn } from '@/core/visits/times';
+import { zoneIn } from '@/core/visits/times';
 import { newId } from '@/lib/device/newId';
 import * as operations from '@/lib/sync/operations/visits';
 import { useAccount } from '@/stores/account/account';

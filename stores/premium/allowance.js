@@ -6,7 +6,7 @@ import {
   LIMITS,
   withUse,
 } from '@/core/limits';
-import { dayOf } from '@/core/visits/times';
+import { dayOf } from '@/core/timeZones';
 import { newId } from '@/lib/device/newId';
 import { reportUse } from '@/lib/sync/operations/allowance';
 import { useAccount } from '@/stores/account/account';

@@ -5,13 +5,9 @@ import Button from '@/components/ui/controls/Button';
 import Tappable from '@/components/ui/controls/Tappable';
 import Card from '@/components/ui/layout/Card';
 import { RADIUS, SPACE } from '@/constants/Layout';
+import { dayOf } from '@/core/timeZones';
 import { isPlanned } from '@/core/visits/states';
-import {
-  dayOf,
-  MINUTE_MS,
-  planDayText,
-  planTimeText,
-} from '@/core/visits/times';
+import { MINUTE_MS, planDayText, planTimeText } from '@/core/visits/times';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
 import { useCollege } from '@/hooks/colleges/useCollege';

@@ -1,5 +1,6 @@
 import Button from '@/components/ui/controls/Button';
-import { dayOf, MINUTE_MS } from '@/core/visits/times';
+import { dayOf } from '@/core/timeZones';
+import { MINUTE_MS } from '@/core/visits/times';
 import { useNow } from '@/hooks/screen/useNow';
 import { addToCalendar } from '@/stores/actions/calendar';
 
