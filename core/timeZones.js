@@ -6,6 +6,9 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 const DAY_MS = 86_400_000;
+// Clocks change only on a quarter hour.
+const QUARTER_HOUR_MS = 900_000;
+const MOST_OFFSETS_KEPT = 1000;
 
 const newClock = (timeZone) =>
   new Intl.DateTimeFormat('en-US', {
@@ -19,26 +22,36 @@ const newClock = (timeZone) =>
     second: 'numeric',
   });
 
-// Each is slow to make.
+// A clock is slow to make and to read, so each is kept with the offsets that it gave.
 const clocks = new Map();
 
 function clockIn(zone) {
   if (!clocks.has(zone)) {
-    clocks.set(zone, newClock(zone));
+    clocks.set(zone, { clock: newClock(zone), offsets: new Map() });
     // The device may move, so its clock serves only the code that is running.
     if (!zone) Promise.resolve().then(() => clocks.delete(zone));
   }
   return clocks.get(zone);
 }
 
-/** How many milliseconds the zone's clock is ahead of UTC at an instant. */
-export function offsetAt(instant, zone) {
-  const time = Math.floor(new Date(instant) / 1000) * 1000;
-  const [month, day, year, hour, minute, second] = clockIn(zone)
+function readOffset(clock, time) {
+  const [month, day, year, hour, minute, second] = clock
     .format(time)
     .match(/\d+/g);
   // Some engines call midnight 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute, second) - time;
+}
+
+/** How many milliseconds the zone's clock is ahead of UTC at an instant. */
+export function offsetAt(instant, zone) {
+  const time =
+    Math.floor(new Date(instant) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const { clock, offsets } = clockIn(zone);
+  if (!offsets.has(time)) {
+    if (offsets.size >= MOST_OFFSETS_KEPT) offsets.clear();
+    offsets.set(time, readOffset(clock, time));
+  }
+  return offsets.get(time);
 }
 
 /** An instant as the zone's clock shows it, in a pattern of date-fns. */
