@@ -30,6 +30,21 @@ test('any password opens the sample student, whose visits are ranked', async () 
   assert.equal(items.filter(({ score }) => score > 0).length, VISITS.length);
 });
 
+test('the sample student has an own category, prices, a deal-breaker and a parent’s weights', async () => {
+  const { user, get } = await signIn(FAMILY.student.email);
+  const { changes } = await succeeded(get(`/students/${user.id}/changes`));
+  const recordsOf = (type) =>
+    changes.filter((it) => it.type === type).map(({ record }) => record);
+  const [own] = recordsOf('category');
+  assert.equal(
+    recordsOf('rating').filter(({ category }) => category === own.id).length,
+    VISITS.length
+  );
+  assert.equal(recordsOf('price').length, 3);
+  assert.equal(recordsOf('entry').filter((it) => it.dealBreaker).length, 1);
+  assert.equal(recordsOf('parentWeight').length, 4);
+});
+
 test('the sample parent follows the student', async () => {
   const parent = await signIn(FAMILY.parent.email);
   const [link] = (await succeeded(parent.get('/links'))).items;
