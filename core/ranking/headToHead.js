@@ -49,12 +49,30 @@ function changesOfSize(weights, size) {
     );
 }
 
+// From one star in everything to five.
+const SCORE_SPAN = 80;
+// Two scores are rounded before a change, and again after it.
+const ROUNDING = 2;
+
+/** The most that moving one weight by `size` can move a row's score. */
+const reachOf = ({ ratedWeight }, size) =>
+  (SCORE_SPAN * size) / Math.max(size, ratedWeight - size);
+
+const withinReach = (leader, rivals, size) =>
+  rivals.filter(
+    (rival) =>
+      leader.score - rival.score <=
+      reachOf(leader, size) + reachOf(rival, size) + ROUNDING
+  );
+
 /**
  * The smallest change to one weight after which one of `rivals` shows a score at
  * least `lead` above `leader`'s, or null. Of changes of one size, the most decisive.
  */
 function smallestChange(lead, leader, rivals, weights, maxSize = MAX_WEIGHT) {
   for (let size = 1; size <= maxSize; size += 1) {
+    const near = withinReach(leader, rivals, size);
+    if (near.length === 0) continue;
     let best = null;
     for (const change of changesOfSize(weights, size)) {
       const counted = countedWeights(
@@ -62,7 +80,7 @@ function smallestChange(lead, leader, rivals, weights, maxSize = MAX_WEIGHT) {
       );
       const overtaken = fitScore(leader.college, counted);
       if (!isScored(overtaken)) continue;
-      for (const { college } of rivals) {
+      for (const { college } of near) {
         const rival = fitScore(college, counted);
         const margin = rival.score - overtaken.score;
         if (isScored(rival) && margin >= lead && !(best?.margin >= margin))

@@ -5,12 +5,14 @@ import {
   firmnessText,
   leadReasons,
 } from '../../../core/ranking/firstPlaceWording.js';
-import { countedWeights } from '../../../core/ranking/fitScore.js';
+import { countedWeights, fitScore } from '../../../core/ranking/fitScore.js';
 import { categoryEdges } from '../../../core/ranking/headToHead.js';
 import {
   findMismatches,
   judgeFirstPlace,
 } from '../../../core/ranking/insights.js';
+import { isScored } from '../../../core/ranking/rank.js';
+import { changeWeight } from '../../../core/ranking/weights.js';
 import { mismatchText, ordinal } from '../../../core/ranking/wording.js';
 import {
   anyVisits,
@@ -141,6 +143,34 @@ test('the verdict on first place names no college but the one whose head to head
       assert.deepEqual(firmnessText(first).match(/Aspen|Birch|Cedar/g), [
         first.rival.college.name,
       ]);
+    }
+  );
+});
+
+test('first place is close whenever a small move of one weight ends the lead, by brute force', () => {
+  const college = anyVisits.map((visits) => ({ visits }));
+  holds(
+    fc.record({ Aspen: college, Birch: college, Cedar: college }),
+    anyWeights,
+    (colleges, weights) => {
+      const { rows } = rankingOf(colleges, weights);
+      const first = judgeFirstPlace(rows, weights);
+      fc.pre(first && first.verdict !== 'tied');
+      const endsLead = (category, weight) => {
+        const counted = countedWeights(
+          changeWeight(weights, category, { weight })
+        );
+        const [leader, ...rivals] = rows
+          .filter(isScored)
+          .map((row) => fitScore(row.college, counted).score);
+        return leader !== null && rivals.some((score) => score >= leader);
+      };
+      const canEnd = weights.some(({ category, weight }) =>
+        [-2, -1, 1, 2]
+          .map((step) => weight + step)
+          .some((to) => to >= 0 && to <= 10 && endsLead(category, to))
+      );
+      assert.equal(Boolean(first.swap), canEnd);
     }
   );
 });
