@@ -72,7 +72,7 @@ test('an own category, a deal-breaker and a rating finished later', async ({
     await expectAccessible(page);
     await button(page, 'Save').click();
     await expect(
-      shown(page, 'Saved. Fit Score 70 · has a deal-breaker')
+      shown(page, 'Saved. Fit Score 70 · 3 of 4 rated · has a deal-breaker')
     ).toBeVisible();
     await page.context().setOffline(false);
     await expectSynced(page);

@@ -27,6 +27,7 @@ import { useRankingView } from './useRankingView';
 const STAY_PUT = { disabled: true };
 
 const keyOf = (item) => item.college?.collegeId ?? item.title;
+const hasPlace = ({ place }) => place !== null;
 const typeOf = (item) => (item.college ? 'row' : item.title);
 
 const group = (title, rows, suggestsVisit) =>
@@ -36,7 +37,7 @@ const group = (title, rows, suggestsVisit) =>
 
 /** The rows with a place, then those without, and Not Interested last. */
 function itemsOf({ listed, ruledOut, order, weights }, showsRuledOut) {
-  const placed = listed.filter(({ place }) => place !== null);
+  const placed = listed.filter(hasPlace);
   return [
     ...placed,
     ...group(unplacedText(order, weights), listed.slice(placed.length), !order),
@@ -121,7 +122,9 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
       {rows.length > 0 && (
         <RankingTools view={view} onHeadToHead={openHeadToHead} />
       )}
-      {order === PRICE && <MixedPrices collegeIds={rows.map(keyOf)} />}
+      {order === PRICE && (
+        <MixedPrices collegeIds={view.listed.filter(hasPlace).map(keyOf)} />
+      )}
       {!hasLargeText && firstPlace}
     </View>
   );

@@ -86,6 +86,7 @@ function ScoreDetails({ collegeId, onClose }) {
  */
 export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
   const college = useCollege(collegeId);
+  const { row } = useFitScore(collegeId);
   const pinsActions = !useHasLargeText();
   const buttons = actions && (
     <View style={styles.actions}>
@@ -106,7 +107,7 @@ export default function ScoreSheet({ collegeId, visible, onClose, actions }) {
   return (
     <Sheet
       visible={visible}
-      title={college?.name ?? 'Fit Score'}
+      title={row?.college.name ?? college?.name ?? 'Fit Score'}
       onClose={onClose}
       footer={pinsActions && buttons}
     >

@@ -18,7 +18,8 @@ export function useRankingView() {
     .filter(({ enabled }) => enabled)
     .map(({ category }) => category);
   const order = [PRICE, ...categories].includes(chosen) ? chosen : null;
-  const priceOf = (id) => (byId[id] ? priceFor(byId[id]) : null);
+  const priceOf = (id) =>
+    byId[id] && !byId[id].closed ? priceFor(byId[id]) : null;
 
   return {
     ...ranking,

@@ -9,7 +9,8 @@ import Dock from '@/components/ui/layout/Dock';
 import Page from '@/components/ui/layout/Page';
 import Section from '@/components/ui/layout/Section';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
-import { standingText } from '@/core/ranking/wording';
+import { isPartlyRated } from '@/core/ranking/fitScore';
+import { coverageText, standingText } from '@/core/ranking/wording';
 import { dealBreakersText } from '@/core/visits/dealBreakers';
 import { dayText } from '@/core/visits/times';
 import { useCampusZone } from '@/hooks/colleges/useCampusZone';
@@ -28,6 +29,7 @@ function savedMessage(fit) {
   const dealBreakers = dealBreakersText(fit.row.college.dealBreakers);
   return [
     `Saved. Fit Score ${fit.score}`,
+    isPartlyRated(fit.row, fit.counted) && coverageText(fit.row, fit.counted),
     standingText(fit),
     dealBreakers && `has ${dealBreakers}`,
   ]

@@ -5,7 +5,8 @@ const isLoved = ({ college }) => college.status === 'love';
 
 /**
  * The rows with the unrated ones, which come last, in order of promise: most needs
- * met, then fewest missed, then Love before Like. `judgedOf` takes a college's id.
+ * met, then fewest missed, then Love before Like, and the closed last.
+ * `judgedOf` takes a college's id.
  */
 export function withUnratedByNeeds(rows, judgedOf) {
   const unrated = rows
@@ -13,6 +14,7 @@ export function withUnratedByNeeds(rows, judgedOf) {
     .map((row) => ({ row, judged: judgedOf(row.college.collegeId) }))
     .sort(
       (a, b) =>
+        a.row.college.isClosed - b.row.college.isClosed ||
         b.judged.met.length - a.judged.met.length ||
         a.judged.missed.length - b.judged.missed.length ||
         isLoved(b.row) - isLoved(a.row)
@@ -32,6 +34,7 @@ export function visitNext(rows, judgedOf, canVisit) {
     ({ score, college }) =>
       score === null &&
       college.completedVisits.length === 0 &&
+      !college.isClosed &&
       canVisit(college.collegeId)
   );
   const judged = first && judgedOf(first.college.collegeId);

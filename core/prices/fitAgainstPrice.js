@@ -1,13 +1,16 @@
 // Fit Scores set against a year's price. It goes by the scores as shown.
 import { formatMoney } from '../format.js';
 import { familyPrice, wholeYearPrice } from '../profile/familyPrice.js';
+import { isPartlyRated } from '../ranking/fitScore.js';
+import { coverageText } from '../ranking/wording.js';
 import { countOf } from '../words.js';
 import { basisOf, mixedPricesText } from './mixedPrices.js';
 import { usualDegree } from './typedPrice.js';
 
-/** A scored row with its `familyPrice`, or null where there is none for a whole year. */
+/** A scored row with its `familyPrice`, or null where there is none to pay for a whole year. */
 export function withPrice(row, summary, aboutMe) {
-  if (!summary || wholeYearPrice(summary, aboutMe) === null) return null;
+  if (!summary || summary.closed) return null;
+  if (wholeYearPrice(summary, aboutMe) === null) return null;
   const price = familyPrice(summary, aboutMe);
   const { score } = row;
   return {
@@ -27,7 +30,7 @@ const beats = (a, b) =>
 
 const hasDealBreaker = ({ row }) => row.college.dealBreakers.length > 0;
 
-/** Of those that beat a college, the most telling: a real option, at a price of the same kind. */
+/** Of those that beat a college, the most telling: a real option, well rated, at a price of the same kind. */
 function bestOver(beaten, choices) {
   const isAlike = ({ price }) => basisOf(price) === basisOf(beaten.price);
   return choices
@@ -35,6 +38,7 @@ function bestOver(beaten, choices) {
     .sort(
       (a, b) =>
         hasDealBreaker(a) - hasDealBreaker(b) ||
+        b.row.ratedWeight - a.row.ratedWeight ||
         isAlike(b) - isAlike(a) ||
         b.score - a.score ||
         a.amount - b.amount
@@ -95,14 +99,23 @@ export function differenceText(choice, cheaper) {
     .join(' ');
 }
 
-/** The sentence for one of `weighPrices`. */
-export function verdictText(choice) {
-  const { against } = choice;
-  if (!against) return 'No college here costs less.';
-  const caution = hasDealBreaker(against)
-    ? ` But ${against.row.college.name} has a deal-breaker.`
+/** Why a college may be less of a bargain than its score makes it. */
+function cautionText(choice, counted) {
+  const { row } = choice;
+  const doubts = [
+    hasDealBreaker(choice) && 'has a deal-breaker',
+    isPartlyRated(row, counted) && `has only ${coverageText(row, counted)}`,
+  ].filter(Boolean);
+  return doubts.length > 0
+    ? ` But ${row.college.name} ${doubts.join(' and ')}.`
     : '';
-  return differenceText(choice, against) + caution;
+}
+
+/** The sentence for one of `weighPrices`, under the `counted` weights. */
+export function verdictText(choice, counted) {
+  const { against } = choice;
+  if (!against) return 'No college on the chart costs less.';
+  return differenceText(choice, against) + cautionText(against, counted);
 }
 
 /** The price with its kind, its loans and its total, and how it stands to the budget. */

@@ -43,6 +43,7 @@ export function rankingAsText({ listed, counted, weights, order }, priceOf) {
     const remarks = [
       category && spokenStars(averageStars(row.college, category)),
       row.tied && 'tied',
+      row.college.isClosed && 'closed',
       isPartlyRated(row, counted) && coverageText(row, counted),
       dealBreakersText(sharedDealBreakers(row)),
       Number.isFinite(price?.amount) &&

@@ -25,7 +25,7 @@ function putOnOneScale(college) {
   college.scale = scale;
 }
 
-function giveNames(colleges, summaryOf) {
+function identify(colleges, summaryOf) {
   const summaries = colleges.map(
     ({ collegeId }) => summaryOf(collegeId) ?? UNKNOWN
   );
@@ -33,6 +33,7 @@ function giveNames(colleges, summaryOf) {
   colleges.forEach((college, at) => {
     college.name = summaries[at].name + townOf(summaries[at]);
     college.sortName = college.name.toLowerCase();
+    college.isClosed = Boolean(summaries[at].closed);
   });
 }
 
@@ -63,6 +64,7 @@ export function tallyColleges(records, summaryOf) {
         collegeId,
         name: '',
         sortName: '',
+        isClosed: false,
         status: listEntry[collegeId]?.status ?? null,
         completedVisits: [],
         stars: {},
@@ -102,7 +104,7 @@ export function tallyColleges(records, summaryOf) {
   addRemarks(colleges, records);
   const tallied = [...colleges.values()];
   tallied.forEach(putOnOneScale);
-  giveNames(tallied, summaryOf);
+  identify(tallied, summaryOf);
   return tallied;
 }
 

@@ -38,7 +38,9 @@ export const orderText = (order, weights) =>
 /** What the colleges that an order can't place have in common. */
 export function unplacedText(order, weights) {
   if (order === PRICE) return 'No price for a whole year';
-  return order ? `No ${labelIn(weights, order)} rating yet` : 'Not rated yet';
+  return order
+    ? `No ${labelIn(weights, order)} rating yet`
+    : 'No Fit Score yet';
 }
 
 export function mismatchText({ kind, row }) {

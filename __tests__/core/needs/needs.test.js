@@ -8,6 +8,8 @@ import {
   visitNext,
   withUnratedByNeeds,
 } from '../../../core/needs/visitNext.js';
+import { rankColleges } from '../../../core/ranking/rank.js';
+import { tallyColleges } from '../../../core/ranking/tally.js';
 import {
   ACADEMY,
   colleges,
@@ -23,7 +25,7 @@ import {
   rankingOf,
   ratedOnce,
 } from '../../support/rankingProperties.js';
-import { weightsOf } from '../../support/rankingRecords.js';
+import { recordsOf, weightsOf } from '../../support/rankingRecords.js';
 
 const ME = told({
   majors: ['nursing'],
@@ -118,6 +120,27 @@ test('the next visit is the unseen college that meets most, and says why', () =>
   assert.match(seen.why, /It misses .*“Nursing”/);
   assert.equal(
     next({ [STATE.id]: {} }, () => false),
+    null
+  );
+});
+
+test('a closed college comes last, and is never suggested', () => {
+  const rows = withUnratedByNeeds(
+    rankColleges(
+      tallyColleges(
+        recordsOf({
+          [STATE.id]: { status: 'love' },
+          [PRIVATE.id]: { status: 'like' },
+        }),
+        (id) => ({ name: id, closed: id === STATE.id })
+      ),
+      weightsOf({ academics: 5 })
+    ).rows,
+    judgeFor(ME)
+  );
+  assert.equal(rows.at(-1).college.collegeId, STATE.id);
+  assert.equal(
+    visitNext(rows.slice(-1), judgeFor(ME), () => true),
     null
   );
 });

@@ -33,6 +33,7 @@ import {
 } from '../../support/profiles.js';
 import { holds } from '../../support/rankingProperties.js';
 
+const COUNTED = [{ category: 'academics' }, { category: 'dining' }];
 const OFFER = { source: 'offer', cost: 58000, grants: 31000, loans: 5500 };
 const summaryOf = (id, netPrice) => ({
   id,
@@ -126,12 +127,15 @@ test('it says what the difference buys, and who beats whom', () => {
     choice('Worse', 79, 30000, 'offer'),
     choice('Guess', 80, 21000),
   ]);
-  assert.deepEqual([...unbeaten, ...beaten].map(verdictText), [
-    'No college here costs less.',
-    '$9,000 a year more than Cheap for 4 points. That is $36,000 over four years.',
-    '$1,000 a year more than Cheap for the same score. That is $4,000 over four years. This sets an offer against an estimate, which may be far from what you’d be offered.',
-    '$1,000 a year more than Dear for 5 fewer points. That is $4,000 over four years.',
-  ]);
+  assert.deepEqual(
+    [...unbeaten, ...beaten].map((it) => verdictText(it, COUNTED)),
+    [
+      'No college on the chart costs less.',
+      '$9,000 a year more than Cheap for 4 points. That is $36,000 over four years.',
+      '$1,000 a year more than Cheap for the same score. That is $4,000 over four years. This sets an offer against an estimate, which may be far from what you’d be offered.',
+      '$1,000 a year more than Dear for 5 fewer points. That is $4,000 over four years.',
+    ]
+  );
   assert.deepEqual(priceFacts(unbeaten[1], 25000), [
     '$29,000/yr your offer',
     '$116,000 over 4 years',
@@ -145,7 +149,37 @@ test('it says what the difference buys, and who beats whom', () => {
     choice('Flawed', 90, 1, null, [{}]),
     choice('Other', 80, 2),
   ]).beaten;
-  assert.match(verdictText(second), /But Flawed has a deal-breaker\.$/);
+  assert.match(
+    verdictText(second, COUNTED),
+    /But Flawed has a deal-breaker\.$/
+  );
+});
+
+test('a partly rated college is the last to be held up, and is named as such', () => {
+  const rated = (ratedCount, it) => ({
+    ...it,
+    row: { ...it.row, ratedCount, ratedWeight: 5 * ratedCount },
+  });
+  const glimpsed = rated(1, choice('Glimpsed', 100, 1));
+  const last = (...others) =>
+    verdictText(
+      weighPrices([
+        glimpsed,
+        ...others,
+        rated(2, choice('Last', 70, 3)),
+      ]).beaten.at(-1),
+      COUNTED
+    );
+  assert.match(last(), /But Glimpsed has only 1 of 2 rated\.$/);
+  assert.match(
+    last(rated(2, choice('Seen', 80, 2))),
+    /^\$1 a year more than Seen/
+  );
+});
+
+test('a closed college is no bargain', () => {
+  const summary = { ...summaryOf('A', 9000), closed: true };
+  assert.equal(withPrice({ score: 90 }, summary, NOTHING_ABOUT_ME), null);
 });
 
 const anyChoices = fc
@@ -184,7 +218,7 @@ test('a college is called beaten exactly when another is as good on both and bet
       ({ against }) => against
     )) {
       const isMixed = it.price.typed?.source !== it.against.price.typed?.source;
-      assert.equal(verdictText(it).includes('This sets'), isMixed);
+      assert.equal(verdictText(it, COUNTED).includes('This sets'), isMixed);
     }
   }));
 

@@ -31,7 +31,7 @@ test('text gives places, coverage and the weights behind them', () => {
       '1. Mayagüez, "West": 67',
       '2. Birch: 60 (1 of 2 rated)',
       '',
-      'Not rated yet: Cedar',
+      'No Fit Score yet: Cedar',
       '',
       'Weights: Academics 10, Dining 5',
     ].join('\n')

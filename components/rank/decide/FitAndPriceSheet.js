@@ -103,7 +103,7 @@ function FitAndPrice() {
       {mixed && <Notice>{mixed}</Notice>}
       <Group
         title="Best for their price"
-        about={`Nothing here scores as well for less.${canEdit ? ' Tap a college to type its real price.' : ''}`}
+        about={`Nothing on the chart scores as well for less.${canEdit ? ' Tap a college to type its real price.' : ''}`}
       >
         {unbeaten.map(describe)}
       </Group>
@@ -115,8 +115,13 @@ function FitAndPrice() {
       </Group>
       <Group title="Not on the chart" about="It takes a score and a price.">
         {[
-          ...unpriced.map((row) => leftOut(row, 'No price for a whole year')),
-          ...unrated.map((row) => leftOut(row, 'Not rated yet')),
+          ...unpriced.map((row) =>
+            leftOut(
+              row,
+              row.college.isClosed ? 'Closed' : 'No price for a whole year'
+            )
+          ),
+          ...unrated.map((row) => leftOut(row, 'No Fit Score yet')),
         ]}
       </Group>
       <AboutMeSheet

@@ -40,7 +40,7 @@ export default function PricedCollege({ choice, counted, budget, onPress }) {
           {facts.join(' · ')}
         </Text>
       )}
-      <Text variant="bodyMedium">{verdictText(choice)}</Text>
+      <Text variant="bodyMedium">{verdictText(choice, counted)}</Text>
     </Container>
   );
 }

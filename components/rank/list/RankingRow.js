@@ -46,7 +46,7 @@ export default function RankingRow({
   const price = usePriceText(college.collegeId);
   const category = useCategories().byId[categoryOf(order)];
   const stars = category && averageStars(college, category.id);
-  const needs = judged.count > 0 && needsText(judged);
+  const needs = judged.count > 0 && !college.isClosed && needsText(judged);
   const spoken = [
     place && placeText(row),
     college.name,

@@ -17,7 +17,9 @@ export default function ShareRankingSheet({ view, visible, onClose }) {
 
   const [hasPrices, setHasPrices] = useState(false);
   const priceOf = (id) =>
-    hasPrices && byId[id] ? familyPrice(byId[id], aboutMe) : null;
+    hasPrices && byId[id] && !byId[id].closed
+      ? familyPrice(byId[id], aboutMe)
+      : null;
 
   function close() {
     setHasPrices(false);

@@ -4,11 +4,13 @@ import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
+import Notice from '@/components/ui/feedback/Notice';
 import Section from '@/components/ui/layout/Section';
 import { SPACE } from '@/constants/Layout';
 import { standingAt } from '@/core/needs/balance';
 import { figureBehind } from '@/core/needs/needFigures';
 import { needsText } from '@/core/needs/needs';
+import { goneLabel } from '@/core/search/rowFigures';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCollegeDetails } from '@/hooks/colleges/useCollege';
@@ -50,6 +52,12 @@ export default function CollegeNeeds({ collegeId }) {
   const [isAsking, setIsAsking] = useState(false);
   const standing =
     college && (aboutMe.sat || aboutMe.act) && standingAt(college, aboutMe);
+  if (college?.closed)
+    return (
+      <Notice>
+        {goneLabel(college, meta)}, so no need is checked against it.
+      </Notice>
+    );
 
   const change = canEdit && (
     <Button

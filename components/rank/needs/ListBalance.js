@@ -16,7 +16,9 @@ function Balance({ rows, aboutMe, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   // Sorted, so that a change of places reads nothing again.
   const ids = rows.map(({ college }) => college.collegeId).sort();
-  const colleges = useDetailsOfColleges(ids).colleges.filter(Boolean);
+  const colleges = useDetailsOfColleges(ids).colleges.filter(
+    (college) => college && !college.closed
+  );
   if (colleges.length === 0) return null;
   const byId = new Map(colleges.map((college) => [college.id, college]));
 

@@ -3,21 +3,15 @@ import AboutMeSheet from '@/components/shared/aboutMe/AboutMeSheet';
 import { visitNext } from '@/core/needs/visitNext';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useLiveVisit } from '@/hooks/records/useLiveVisit';
-import { useCatalogue } from '@/stores/catalogue';
 import Band from '../list/Band';
 
 /** Whom to visit next and why, for a `view` from useRankingView; or the way to say what matters. */
 export default function VisitNext({ view, onExplain }) {
   const { listed, needs, judgedOf } = view;
   const canEdit = useCanEdit();
-  const byId = useCatalogue((state) => state.byId);
   const liveId = useLiveVisit()?.collegeId;
   const [isAsking, setIsAsking] = useState(false);
-  const next = visitNext(
-    listed,
-    judgedOf,
-    (id) => id !== liveId && !byId[id]?.closed
-  );
+  const next = visitNext(listed, judgedOf, (id) => id !== liveId);
 
   return (
     <>

@@ -12,6 +12,7 @@ import { PRICE_SOURCES } from '@/core/prices/typedPrice';
 import { amountsForm, priceAsTyped, priceForm } from '@/core/schemas/prices';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useFitScore } from '@/hooks/records/useRanking';
 import { useRecord } from '@/hooks/records/useRecordsOf';
 import { useHasOpened } from '@/hooks/screen/useHasOpened';
 import { removePrice, savePrice } from '@/stores/actions/prices';
@@ -39,6 +40,7 @@ const AMOUNTS = [
 
 function PriceForm({ collegeId, visible, onClose }) {
   const college = useCollege(collegeId);
+  const name = useFitScore(collegeId).row?.college.name ?? college?.name;
   const saved = useRecord('price', collegeId);
 
   async function save(price) {
@@ -64,7 +66,7 @@ function PriceForm({ collegeId, visible, onClose }) {
   return (
     <Sheet
       visible={visible}
-      title={`Your price at ${college?.name ?? 'this college'}`}
+      title={`Your price at ${name ?? 'this college'}`}
       onClose={onClose}
       footer={<SubmitButton form={form}>Save price</SubmitButton>}
     >
