@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readFigure } from '../../core/profile/figures/index.js';
-import { priceFigure } from '../../core/search/rowFigures.js';
+import { applyFilters } from '../../core/search/filters.js';
+import { priceFigure, rowFigures } from '../../core/search/rowFigures.js';
 import { buildCatalogue } from '../../server/catalogue/build.js';
 import { brokenRules } from '../support/profileRules.js';
 import {
@@ -96,5 +97,58 @@ test('no sort opens with a rate from few people, or with no students', () => {
     )
   );
   assert.ok(first('gradRate').every(({ gradCohort }) => gradCohort >= 30));
+  const byScore = first('sat');
+  assert.ok(byScore.every(({ satSenders }) => (satSenders ?? 30) >= 30));
   assert.ok(first('smallest').every(({ size }) => size > 0));
+});
+
+test('a score that few sent says so in a list, and passes no filter unasked', () => {
+  const webb = byId('197221');
+  assert.deepEqual(rowFigures(webb, { aboutMe: OHIO, figureId: 'sat' })[2], {
+    label: 'median SAT, only 20 sent a score',
+    text: '1490',
+  });
+  const passes = (filters) =>
+    applyFilters({ items: [webb] }, filters, {}).items.length;
+  assert.equal(passes({ satMin: 1400 }), 0);
+  assert.equal(passes({ satMin: 1400, includeUnreported: true }), 1);
+});
+
+test('Charter Oak’s 100% retention is marked as resting on few', () => {
+  const { text, qualifier, median } = readFigure(
+    'outcomes.retention',
+    byId('128780'),
+    meta
+  );
+  assert.deepEqual(
+    [text, qualifier, median],
+    ['100%', 'fewer than 30 students', null]
+  );
+});
+
+test('every open college is on the map, or listed under its main campus', () => {
+  const unmapped = open.filter(({ lat }) => lat === null);
+  assert.ok(unmapped.length > 0);
+  for (const { id, name, campus } of unmapped) {
+    const { blocks } = profile(campus.mainCampusId).sections.campus;
+    const links = blocks.flatMap(({ items }) => items ?? []);
+    assert.ok(
+      links.some(({ collegeId }) => collegeId === id),
+      name
+    );
+  }
+});
+
+test('an online branch is no campus', () => {
+  assert.match(opening('10236808', 'campus'), /^It teaches only online/);
+  assert.doesNotMatch(profile('10236808').sections.overview.lead, /campus/);
+});
+
+test('where more transfer than graduate, the opening says so', () => {
+  const [altoona, universityPark] = ['214689', '214777'];
+  assert.match(
+    opening(altoona, 'outcomes'),
+    /six years\. More than that transfer to another college or campus/
+  );
+  assert.doesNotMatch(opening(universityPark, 'outcomes'), /transfer/);
 });

@@ -15,6 +15,7 @@ const noes = (names) => each(false, names);
 export const BLANK_COLLEGE = {
   ...nulls(`id name city state lat lon size setting type level hbcu hsi womens
     testPolicy acceptanceRate applicants gradCohort openAdmission satMid actMid
+    satSenders actSenders
     tuitionIn tuitionOut stickerOut programPrice gradRate netPrice website
     roomBoard timeZone majorCodes teamCodes division faith religion peerMedians`),
   ...lists('fields aliases conferences peerIds peerLikeness'),
@@ -37,8 +38,11 @@ export const BLANK_COLLEGE = {
   ),
   aidStats: nulls(`pellShare loanShare medianDebt tuitionGuarantee prepaidPlan
     paymentPlan url firstYears ownGrantCount ownGrantShare ownGrantAverage`),
-  outcomes: nulls(`source cohortSize pellCohortSize gradRateSpan gradRateOnTime
-    gradRatePell retention transferRate earnings6 earnings10`),
+  outcomes: {
+    ...nulls(`source cohortSize pellCohortSize gradRateSpan gradRateOnTime
+      gradRatePell retention transferRate earnings6 earnings10`),
+    ...noes('retentionRestsOnFew'),
+  },
   demographics: {
     ...nulls(`graduateStudents men women international partTime over25
       firstGeneration homes`),
@@ -55,7 +59,7 @@ export const BLANK_COLLEGE = {
   },
   campus: {
     ...nulls('locale address zip phone religion mainCampusId'),
-    ...lists('services designations'),
+    ...lists('services designations unmappedBranches'),
     ...noes('serviceAcademy placedByZip sharesAidRecords'),
   },
 };

@@ -31,7 +31,8 @@
  *                and ownGrantShare who had a grant from the college itself, for
  *                need, merit or sport, and ownGrantAverage among them
  * outcomes       cohortSize, gradRateOnTime, gradRatePell, retention,
- *                transferRate, earnings6, earnings10, pellCohortSize, source;
+ *                transferRate, earnings6, earnings10, pellCohortSize, source,
+ *                retentionRestsOnFew (under 30 people, even over several years);
  *                gradRateSpan, the time that gradRate allows: six_years,
  *                three_years, by_degree (six years for a bachelor's, three for an
  *                associate's) or by_program (150% of each program's length)
@@ -55,6 +56,7 @@
  * campus         locale (in words), address, zip, phone (ten digits), religion,
  *                services, designations, serviceAcademy, mainCampusId (of a branch),
  *                placedByZip (lat and lon are the middle of its ZIP code),
+ *                unmappedBranches: [{id, name, city, state}] with no lat or lon,
  *                sharesAidRecords (its debt, earnings and first-generation share
  *                are those of several campuses together)
  * peerIds        the colleges most like it, closest first
@@ -93,6 +95,9 @@ export const SUMMARY_FIELDS = [
   'openAdmission',
   'satMid',
   'actMid',
+  // How many first-years sent each score.
+  'satSenders',
+  'actSenders',
   'tuitionIn',
   'tuitionOut',
   // A year's full out-of-state price: on campus, or off where there are no rooms.

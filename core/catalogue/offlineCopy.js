@@ -13,7 +13,7 @@ import { plainSummary } from './summaries.js';
  * Raise it when a College's fields or the search index change. A copy of another
  * format, on a server or a device, is then packed afresh when it is opened.
  */
-export const COPY_FORMAT = 4;
+export const COPY_FORMAT = 5;
 
 export const SHARD_COUNT = 128;
 

@@ -5,7 +5,7 @@
  */
 import { countOf } from '../words.js';
 
-const FEWEST_PEOPLE = 30;
+export const FEWEST_PEOPLE = 30;
 
 const only = (noun) => (count) => `only ${countOf(count, noun)}`;
 
@@ -26,11 +26,16 @@ const PELL_STARTERS = {
       ? `in a class of only ${count}`
       : only('student')(count),
 };
-// The files give no count for retention, so another year's class stands in.
-const ANOTHER_CLASS = {
-  count: ({ admissions, gradCohort, size }) =>
-    admissions.enrolled ?? gradCohort ?? size,
-  describe: (count) => `a recent first-year class had only ${count}`,
+// Retention has no count. Unless it is known to be few, another year's class stands in.
+const RETURNERS = {
+  count: ({ outcomes, admissions, gradCohort, size }) =>
+    outcomes.retentionRestsOnFew
+      ? FEWEST_PEOPLE - 1
+      : (admissions.enrolled ?? gradCohort ?? size),
+  describe: (count, { outcomes }) =>
+    outcomes.retentionRestsOnFew
+      ? `fewer than ${FEWEST_PEOPLE} students`
+      : `a recent first-year class had only ${count}`,
 };
 
 const SPORTS_COUNT = {
@@ -38,11 +43,9 @@ const SPORTS_COUNT = {
   describe: only('student'),
 };
 
-/** A test's senders, from the class and the share of it that sent a score. */
-const senders = (shareKey) => ({
-  count: ({ admissions }) =>
-    Math.round(admissions?.enrolled * admissions?.[shareKey]),
-  describe: (count) => `only about ${count} sent a score`,
+const senders = (field) => ({
+  count: (college) => college[field],
+  describe: (count) => `only ${count} sent a score`,
 });
 const FIRST_YEARS = {
   count: ({ admissions }) => admissions.enrolled,
@@ -69,13 +72,13 @@ const each = (counted, ...paths) => paths.map((path) => [path, counted]);
 const COUNTED = Object.fromEntries([
   ...each(APPLICANTS, 'acceptanceRate'),
   ...each(
-    senders('satShare'),
+    senders('satSenders'),
     'satMid',
     'admissions.satTotal',
     'admissions.satReading',
     'admissions.satMath'
   ),
-  ...each(senders('actShare'), 'actMid', 'admissions.act'),
+  ...each(senders('actSenders'), 'actMid', 'admissions.act'),
   ...each(FIRST_YEARS, 'admissions.satShare', 'admissions.actShare'),
   ...each(
     STARTERS,
@@ -84,7 +87,7 @@ const COUNTED = Object.fromEntries([
     'outcomes.transferRate'
   ),
   ...each(PELL_STARTERS, 'outcomes.gradRatePell'),
-  ...each(ANOTHER_CLASS, 'outcomes.retention'),
+  ...each(RETURNERS, 'outcomes.retention'),
   ...each(
     UNDERGRADUATES,
     'aidStats.pellShare',
@@ -107,7 +110,7 @@ function fewCounted(college, id) {
   return count > 0 && count < FEWEST_PEOPLE ? count : null;
 }
 
-/** For the acceptance and graduation rates, a summary is enough. */
+/** For the acceptance and graduation rates and the median scores, a summary is enough. */
 export const restsOnFew = (college, id) => fewCounted(college, id) !== null;
 
 /** Such as "only 4 students", or null where the figure rests on enough. */

@@ -135,13 +135,13 @@ export const FILTERS = [
   range(
     'sat',
     'SAT',
-    { unit: 'score', lowest: 400, highest: 1600 },
+    { unit: 'score', lowest: 400, highest: 1600, figureId: 'satMid' },
     (college) => college.satMid
   ),
   range(
     'act',
     'ACT',
-    { unit: 'score', lowest: 1, highest: 36 },
+    { unit: 'score', lowest: 1, highest: 36, figureId: 'actMid' },
     (college) => college.actMid
   ),
   range('gradRate', 'Graduation rate', RATE, (college) => college.gradRate),
@@ -215,7 +215,7 @@ export function applyFilters({ items: colleges, unsure }, filters, view) {
     items = items.filter((college) => {
       const passes = answer(college);
       if (passes === false) return false;
-      if (passes === null || restsOnFew(college, filter.id))
+      if (passes === null || restsOnFew(college, filter.figureId ?? filter.id))
         silent.add(college);
       return true;
     });

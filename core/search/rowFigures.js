@@ -13,9 +13,9 @@ const figure = (label, value, format) => ({
   text: (value ?? null) === null ? null : format(value),
 });
 
-function rate(id, label, college) {
+function rate(id, label, college, format = formatPercent) {
   const few = college[id] !== null && fewInWords(college, id);
-  return figure(commaList(label, few), college[id], formatPercent);
+  return figure(commaList(label, few), college[id], format);
 }
 
 const acceptance = (college) =>
@@ -52,8 +52,8 @@ const OPTIONAL_FIGURES = {
       tuitionOf(college, view),
       formatMoney
     ),
-  sat: (college) => figure('median SAT', college.satMid, String),
-  act: (college) => figure('median ACT', college.actMid, String),
+  sat: (college) => rate('satMid', 'median SAT', college, String),
+  act: (college) => rate('actMid', 'median ACT', college, String),
   size: (college) => figure('undergrads', college.size, formatNumber),
 };
 

@@ -42,6 +42,7 @@ export const SORTS = [
     id: 'sat',
     label: 'Highest SAT',
     read: (college) => college.satMid,
+    rate: 'satMid',
     descending: true,
   },
   {

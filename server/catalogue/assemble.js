@@ -3,7 +3,7 @@ import { packMajorCodes } from '../../core/majors/offered.js';
 import { packTeamCodes } from '../../core/sports.js';
 import { readCollege } from './figures/college.js';
 import { surveyFields, titlesInUse } from './figures/majors.js';
-import { findSharedAidIds } from './figures/place.js';
+import { findSharedAidIds, listUnmappedBranches } from './figures/place.js';
 import { similarMedians } from './medians.js';
 import { compact } from './memory.js';
 import { addPeers } from './peers/peers.js';
@@ -58,6 +58,7 @@ export function assembleCatalogue(tables) {
   const colleges = joined.map((rows) =>
     withFilterFields(readCollege({ ...rows, ...context }), rows)
   );
+  listUnmappedBranches(colleges);
   return {
     meta: {
       sample: false,

@@ -1,4 +1,4 @@
-// Each parser takes a cell that is not missing, and throws what is wrong with it.
+// Each parser throws what is wrong with a cell. Only one that `readsGaps` gets a missing one.
 
 const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -18,6 +18,14 @@ export function parseRate(cell) {
   if (rate < 0 || rate > 1) throw new Error('is not a fraction from 0 to 1');
   return Math.round(rate * 1e4) / 1e4;
 }
+
+export const SUPPRESSED = ['PS', 'PrivacySuppressed'];
+
+/** Whether Scorecard withheld a figure because too few people are in it. */
+export const parseSuppression = Object.assign(
+  (cell) => SUPPRESSED.includes(cell),
+  { readsGaps: true }
+);
 
 /** Text as written, since two spaces can be a separator. */
 export function parseRawText(cell) {

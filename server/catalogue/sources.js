@@ -1,12 +1,14 @@
 import {
   parseNumber,
   parseRate,
+  parseSuppression,
   parseText,
   parseWholeNumber,
+  SUPPRESSED,
 } from './cells.js';
 import { fallOf, schoolYear } from './years.js';
 
-const SCORECARD_GAPS = ['', 'NA', 'PS', 'NULL', 'PrivacySuppressed'];
+const SCORECARD_GAPS = ['', 'NA', 'NULL', ...SUPPRESSED];
 const IPEDS_GAPS = ['', '.', '-1', '-2', '-3'];
 
 /** Every kind of file. Defining one adds it. */
@@ -52,6 +54,7 @@ export function defineSource({ id, gaps = IPEDS_GAPS, ...traits }) {
     degrees: (name) => column(name, parseNumber),
     rate: (name) => column(name, parseRate),
     text: (name) => column(name, parseText),
+    isSuppressed: (name) => column(name, parseSuppression),
     each: (read) => (rows) => {
       const one = { ...rows };
       return (rows[id] ?? []).map((row) => {
@@ -73,7 +76,13 @@ export const scorecard = defineSource({
   gaps: SCORECARD_GAPS,
   neverMissing: ['INSTNM', 'CITY', 'STABBR'],
   // In the official file, but an extract that leaves them out is still whole.
-  optional: ['C150_L4_PELL', 'D150_4_PELL', 'D150_L4_PELL'],
+  optional: [
+    'C150_L4_PELL',
+    'D150_4_PELL',
+    'D150_L4_PELL',
+    'RET_FT_DEN4_POOLED',
+    'RET_FT_DENL4_POOLED',
+  ],
 });
 
 export const directory = defineSource({

@@ -17,6 +17,7 @@ const PASSING = [
   'costs.roomBoardWithFamily',
   'costs.earlierWithFamily',
   'campus.placedByZip',
+  'campus.unmappedBranches',
 ];
 
 function listed(names) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { similarColleges } from '../../../core/catalogue/college.js';
+import { restsOnFew } from '../../../core/profile/fewPeople.js';
 import { buildCatalogue } from '../../../server/catalogue/build.js';
 import {
   buildSample,
@@ -48,6 +49,18 @@ test('a two-year college’s Pell graduation rate is read where the file has it'
     C150_L4_PELL: 0.31,
   });
   assert.equal(outcomes.gradRatePell, 0.31);
+});
+
+test('retention rests on few where its pooled rate is withheld or has a small count', async (t) => {
+  for (const [cells, isFew] of [
+    [{ RET_FT4_POOLED_SUPP: 'PS' }, true],
+    [{ RET_FT4_POOLED_SUPP: 'NA', RET_FTL4_POOLED_SUPP: 'PS' }, false],
+    [{ RET_FT4_POOLED_SUPP: 0.8, RET_FT_DEN4_POOLED: 29 }, true],
+    [{ RET_FT4_POOLED_SUPP: 0.8, RET_FT_DEN4_POOLED: 30 }, false],
+  ]) {
+    const college = await collegeWith(t, cells);
+    assert.equal(restsOnFew(college, 'outcomes.retention'), isFew);
+  }
 });
 
 test('a net price may be negative or zero', async (t) => {

@@ -49,6 +49,13 @@ const phoneLink = ({ campus: { phone } }) => ({
   url: phone && `tel:+1${phone}`,
 });
 
+const branchLink = (branch) => ({
+  label: branch.name,
+  detail: `A branch in ${placeOf(branch)}, not on the map`,
+  icon: 'account-balance',
+  collegeId: branch.id,
+});
+
 /** What a visitor needs on arriving. The federal files give no admissions office's own number. */
 export function arrivalLinks(college) {
   const { url } = college.admissions;
@@ -83,13 +90,15 @@ export function campus(context) {
     lead: settingInWords(college),
     detail: sentences(
       college.campus.placedByZip &&
+        !college.academics.onlineOnly &&
         'The map and distances use the middle of its ZIP code.'
     ),
     blocks: [
       links(
         addressLink(college),
         phoneLink(college),
-        webLink('Website', college.website)
+        webLink('Website', college.website),
+        ...college.campus.unmappedBranches.map(branchLink)
       ),
       fromHome(context),
       facts(null, [

@@ -18,6 +18,19 @@ function graduationInWords(college) {
   return `${shareInWords(gradRate, 'full-time students', ['graduates', 'graduate'])} ${timeAllowed(college)}.`;
 }
 
+/** A low rate at a feeder campus would otherwise read as students dropping out. */
+function transfersInWords(college) {
+  const { gradRate, outcomes, campus } = college;
+  if (gradRate === null || isFew(college)) return null;
+  const where = campus.sharesAidRecords
+    ? 'another college or campus'
+    : 'another college';
+  return (
+    outcomes.transferRate > gradRate &&
+    `More than that transfer to ${where}, and aren’t counted if they graduate there.`
+  );
+}
+
 function hundredStudents(college, read) {
   const [graduation, transfer] = [
     read('gradRate'),
@@ -83,7 +96,7 @@ export function outcomes({ college, read }) {
   const graduated = graduationInWords(college);
   return {
     lead: graduated || earned,
-    detail: sentences(graduated && earned),
+    detail: sentences(transfersInWords(college), graduated && earned),
     nothing: 'graduation or earnings figures',
     blocks: [
       hundredStudents(college, read),

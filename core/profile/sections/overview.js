@@ -22,7 +22,8 @@ function collegeInWords(college) {
     kind = isPaidByService(college)
       ? 'federal service academy'
       : 'military school';
-  if (campus.mainCampusId) kind = 'branch campus';
+  if (campus.mainCampusId)
+    kind = academics.onlineOnly ? 'branch' : 'branch campus';
   const where = academics.onlineOnly
     ? 'that teaches online'
     : SETTINGS[setting];

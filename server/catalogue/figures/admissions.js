@@ -56,6 +56,8 @@ export const acceptanceRate = either(
 export const openAdmission = (rows) =>
   acceptanceRate(rows) === null && nowAdmitsAll(rows);
 
+export const satSenders = inSurvey('SATNUM');
+export const actSenders = inSurvey('ACTNUM');
 export const testPolicy = coded(inBoth('ADMCON7'), TEST_POLICIES);
 export const actMid = inBoth('ACTCM50');
 export const satMid = derived(

@@ -17,10 +17,12 @@ import {
 import {
   acceptanceRate,
   actMid,
+  actSenders,
   admissions,
   applicants,
   openAdmission,
   satMid,
+  satSenders,
   testPolicy,
 } from './admissions.js';
 import { CONFERENCES, DIVISIONS, TYPES } from './codes.js';
@@ -104,6 +106,8 @@ export const readCollege = group({
   openAdmission,
   satMid,
   actMid,
+  satSenders,
+  actSenders,
   tuitionIn,
   tuitionOut,
   stickerOut,

@@ -1,6 +1,7 @@
+import { FEWEST_PEOPLE } from '../../../core/profile/fewPeople.js';
 import { scorecard } from '../sources.js';
 import { commonestAward, level } from './level.js';
-import { except, firstOf, group } from './readers.js';
+import { either, except, firstOf, group } from './readers.js';
 
 const { number, rate } = scorecard;
 
@@ -9,11 +10,22 @@ const byLength = (read, stem) => firstOf(read(`${stem}4`), read(`${stem}L4`));
 
 // At a mainly two-year college that offers a bachelor's, the four-year columns for
 // on-time graduation and retention count only its handful of bachelor's students.
-const ofMostStudents = (stem) => {
-  const [fourYear, shorter] = [rate(`${stem}4`), rate(`${stem}L4`)];
+function ofMostStudents(stem, read = (length) => rate(`${stem}${length}`)) {
+  const fourYear = rate(`${stem}4`);
+  return either(
+    (rows) => level(rows) === 'four_year' && fourYear(rows) !== null,
+    read('4'),
+    read('L4')
+  );
+}
+
+// Retention has no count of its own, but its average over several years has.
+function isPooledFromFew(length) {
+  const isWithheld = scorecard.isSuppressed(`RET_FT${length}_POOLED_SUPP`);
+  const count = number(`RET_FT_DEN${length}_POOLED`);
   return (rows) =>
-    (level(rows) === 'four_year' ? fourYear(rows) : null) ?? shorter(rows);
-};
+    Boolean(isWithheld(rows)) || (count(rows) ?? Infinity) < FEWEST_PEOPLE;
+}
 
 export const gradRate = byLength(rate, 'C150_');
 export const gradCohort = byLength(number, 'D150_');
@@ -39,6 +51,7 @@ export const outcomes = group({
   gradRateOnTime: ofMostStudents('C100_'),
   gradRatePell: firstOf(rate('C150_4_PELL'), rate('C150_L4_PELL')),
   retention: ofMostStudents('RET_FT'),
+  retentionRestsOnFew: ofMostStudents('RET_FT', isPooledFromFew),
   // Colleges that don't track transfers report 0.
   transferRate: except(byLength(rate, 'TRANS_'), 0),
   earnings6: number('MD_EARN_WNE_P6'),

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { hasCoordinates } from '../../../core/geo.js';
 import { parsePhone, parseZip } from '../cells.js';
 import { branches, directory, offerings, scorecard } from '../sources.js';
 import { LOCALES, RELIGIONS, SETTINGS } from './codes.js';
@@ -23,7 +24,7 @@ const reportedPoint = firstOf(
 );
 const locale = firstOf(scorecard.number('LOCALE'), branches.number('PCLOCALE'));
 const campusCount = scorecard.number('NUMBRANCH');
-const isBranch = ({ id }) => id.length > MAIN_CAMPUS_ID_LENGTH;
+export const isBranch = ({ id }) => id.length > MAIN_CAMPUS_ID_LENGTH;
 const zip = scorecard.column('ZIP', parseZip);
 
 // Scorecard gives a branch no coordinates. The ZIP codes are large, so load on demand.
@@ -46,6 +47,17 @@ export function findSharedAidIds(colleges) {
   for (const id of colleges.map(aidId).filter(Boolean))
     (seen.has(id) ? shared : seen).add(id);
   return shared;
+}
+
+/** A branch that has no place on the map is reached from its main campus. */
+export function listUnmappedBranches(colleges) {
+  const byId = new Map(colleges.map((college) => [college.id, college]));
+  for (const college of colleges) {
+    const { id, name, city, state, closed, campus } = college;
+    if (closed || hasCoordinates(college)) continue;
+    const main = byId.get(campus.mainCampusId);
+    main?.campus.unmappedBranches.push({ id, name, city, state });
+  }
 }
 
 export const lat = derived([coordinates], (degrees) => degrees[0]);
@@ -80,6 +92,8 @@ export const campus = group({
   placedByZip: (rows) => zipPoint(rows) !== null,
   mainCampusId: (rows) =>
     isBranch(rows) ? rows.id.slice(0, MAIN_CAMPUS_ID_LENGTH) : null,
+  // Filled by listUnmappedBranches.
+  unmappedBranches: () => [],
   // NUMBRANCH leaves out an online arm or a seminary that has its own UNITID.
   sharesAidRecords: (rows) =>
     isBranch(rows) ||

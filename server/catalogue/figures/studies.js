@@ -1,10 +1,13 @@
 import { FIELDS_OF_STUDY } from '../../../core/catalogue/fieldsOfStudy.js';
+import { parseName } from '../cells.js';
 import { offerings, scorecard } from '../sources.js';
 import { CALENDARS } from './codes.js';
 import { cipsWithoutGraduates, majorsGiven } from './majors.js';
+import { isBranch } from './place.js';
 import {
   coded,
   except,
+  firstOf,
   group,
   labelsWhere,
   sharesOf,
@@ -26,6 +29,11 @@ export const fields = (rows) =>
     .map(({ id }) => id)
     .sort();
 
+// A branch reports nothing of how it teaches, but its name can.
+const name = scorecard.column('INSTNM', parseName);
+const isOnlineBranch = (rows) =>
+  (isBranch(rows) && /\b(online|virtual)\b/i.test(name(rows))) || null;
+
 export const academics = group({
   fieldShares: sharesOf(
     'id',
@@ -44,7 +52,7 @@ export const academics = group({
   studyAbroad: yesNo(offerings.number('SLO6')),
   rotc: yesNo(offerings.number('SLO5')),
   apCredit: yesNo(offerings.number('CREDITS3')),
-  onlineOnly: yesNo(scorecard.number('DISTANCEONLY')),
+  onlineOnly: firstOf(yesNo(scorecard.number('DISTANCEONLY')), isOnlineBranch),
   accreditor: except(scorecard.text('ACCREDAGENCY'), 'EXEMPT'),
   majors: majorsGiven,
   cipsWithoutGraduates,

@@ -34,7 +34,7 @@ function emptyTable(source, header) {
 function parseRow({ source, columns }, cells) {
   return columns.map(({ name, parse, index }) => {
     const cell = cleanCell(cells[index]);
-    if (source.gaps.has(cell)) {
+    if (source.gaps.has(cell) && !parse.readsGaps) {
       if (source.neverMissing.includes(name))
         throw new Error(`${name} is missing`);
       return null;

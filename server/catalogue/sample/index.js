@@ -146,6 +146,10 @@ export function buildSample() {
       campus: {
         ...college.campus,
         mainCampusId: ids.get(college.campus.mainCampusId) ?? null,
+        unmappedBranches: college.campus.unmappedBranches.map((branch) => ({
+          ...branch,
+          id: ids.get(branch.id),
+        })),
       },
     })),
   };

@@ -85,6 +85,8 @@ export function admissionsRow(college) {
     APPLCN: Math.floor((admitted * 1e3) / Math.round(admits * 1e3)),
     ADMSSN: admitted,
     ENRLT: Math.round(size / 4),
+    SATNUM: sat && Math.round((size / 4) * 0.44),
+    ACTNUM: sat && Math.round((size / 4) * 0.27),
     SATPCT: sat && 44,
     ACTPCT: sat && 27,
     ADMCON1: 1,

@@ -97,6 +97,7 @@ function results({ graduates, strength, size, tuition, ICLEVEL }) {
     [`D150_${length}`]: Math.round(size / 5),
     [`C100_${length}`]: graduates && graduates * 0.78,
     [`RET_FT${length}`]: 0.5 + strength / 2,
+    [`RET_FT${length}_POOLED_SUPP`]: 0.5 + strength / 2,
     [`TRANS_${length}`]: (1 - strength) / 4,
     C150_4_PELL: ICLEVEL === 1 ? graduates && graduates * 0.92 : null,
     MD_EARN_WNE_P6: tens(22000 + strength * 48000),
