@@ -30,7 +30,7 @@ export const shownFigures = ({ blocks }) =>
 const BROKEN = /\b(NaN|undefined|null|false|Infinity)\b|\[object| {2}|\.\./;
 const ABSURD =
   /Not reported|\b0 in \d|\b(\d+) in \1\b|\b1 (\w+ )?(students|applicants|months)\b|\b\d{3,}%|−/;
-const NOT_SHOWN = ['url', 'college', 'programs'];
+const NOT_SHOWN = ['url', 'place', 'college', 'programs'];
 
 export function assertSound(value, where) {
   if (typeof value === 'string' && BROKEN.test(value))

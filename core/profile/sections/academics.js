@@ -112,7 +112,8 @@ export function academics(context) {
     nothing: 'fields of study',
     blocks: [
       ownMajors(context, own),
-      college.level !== 'graduate' && everyMajor(context, own),
+      (college.level !== 'graduate' || college.academics.majors.length > 0) &&
+        everyMajor(context, own),
       fieldShares.length !== 1 &&
         breakdown('shares', of('fieldShares'), (fields) => ({
           caption: 'By share of degrees and certificates awarded.',

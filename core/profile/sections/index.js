@@ -83,9 +83,10 @@ const OF_UNDERGRADUATES = [
   'academics',
 ];
 
-function nothingInWords({ level, campus }, id, what) {
+function nothingInWords({ level, size, campus }, id, what) {
   if (campus.mainCampusId) return `This branch reports no ${what} of its own.`;
-  return level === 'graduate' && OF_UNDERGRADUATES.includes(id)
+  // A few graduate schools enroll some undergraduates too.
+  return level === 'graduate' && !size && OF_UNDERGRADUATES.includes(id)
     ? `This is a graduate school, so it has no undergraduate ${what}.`
     : `This college reports no ${what}.`;
 }
