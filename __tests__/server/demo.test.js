@@ -51,6 +51,29 @@ test('the sample parent follows the student', async () => {
   assert.equal(link.studentName, FAMILY.student.displayName);
 });
 
+test('the sample has answers and dorms to compare, and notes that the parent never gets', async () => {
+  const student = await signIn(FAMILY.student.email);
+  const { changes } = await succeeded(student.get('/sync'));
+  const entries = changes
+    .filter(({ type }) => type === 'entry')
+    .map(({ record }) => record);
+  const visitsWith = (has) =>
+    new Set(entries.filter(has).map(({ visitId }) => visitId)).size;
+  assert.equal(
+    visitsWith(({ answerTo }) => answerTo),
+    2
+  );
+  assert.equal(
+    visitsWith(({ place }) => place === 'Dorm'),
+    3
+  );
+
+  const secret = entries.find((entry) => entry.private && !entry.answerTo);
+  const parent = await signIn(FAMILY.parent.email);
+  const seen = await succeeded(parent.get(`/visits/${secret.visitId}`));
+  assert.ok(seen.entries.every(({ id }) => id !== secret.id));
+});
+
 test('given a real server’s settings, the demo stays on loopback and out of its data', async () => {
   assert.equal(demo.config.HOST, '127.0.0.1');
   assert.deepEqual(await readdir(real.dataDir), files);
