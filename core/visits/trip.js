@@ -26,6 +26,7 @@ export const NEAR_ROUTE_MILES = 25;
 const LONGEST_BREAK_DAYS = 2;
 const AT_A_STOP_MILES = 5;
 const DRIVE_STEP_MS = 5 * MINUTE_MS;
+const DAYS_DRIVE_MS = 10 * HOUR_MS;
 
 const milesBetween = (from, to) => metersBetween(from, to) / METERS_PER_MILE;
 const isPlaced = ({ college }) => Boolean(college) && hasCoordinates(college);
@@ -82,6 +83,10 @@ export const legText = ({ miles, from }) =>
 export function tightText({ gapMs, driveMs }) {
   const gap =
     gapMs > 0 ? `start ${lengthText(gapMs)} apart` : 'start at the same time';
+  // Such a way may cross an ocean, so no time is advised for it.
+  if (driveMs > DAYS_DRIVE_MS) {
+    return `Too far to drive in time: these ${gap}, and that distance takes ${lengthText(driveMs)} at ${ASSUMED_MPH} mph. You may need to fly.`;
+  }
   const stay = countOf(USUAL_VISIT_MS / HOUR_MS, 'hour');
   return `Too close together: these ${gap}. Allow ${lengthText(USUAL_VISIT_MS + driveMs)}, for ${stay} on campus and ${lengthText(driveMs)} of driving at ${ASSUMED_MPH} mph.`;
 }

@@ -21,6 +21,7 @@ const COLLEGES = Object.fromEntries(
     ['Westville', 41.56, -86.9, CENTRAL],
     ['Goshen', 41.56, -85.83, EASTERN],
     ['Madison', 43.08, -89.41, CENTRAL],
+    ['Honolulu', 21.3, -157.82, 'Pacific/Honolulu'],
     ['Nowhere', null, null, null],
   ].map(([name, lat, lon, timeZone]) => [
     name,
@@ -72,6 +73,18 @@ test('the hour gained or lost between zones decides whether two stops are too cl
   assert.equal(
     tightText(east),
     'Too close together: these start 1 hr 30 min apart. Allow 3 hr, for 2 hours on campus and 1 hr of driving at 45 mph.'
+  );
+});
+
+test('nobody is told to allow time for driving to Hawaii', () => {
+  const [, { leg }] = stops(
+    plan('Evanston', 12, '09:00'),
+    plan('Honolulu', 13, '09:00')
+  );
+  assert.match(legText(leg), /^4,2\d\d miles from Evanston/);
+  assert.equal(
+    tightText(leg),
+    'Too far to drive in time: these start 29 hr apart, and that distance takes 4 days at 45 mph. You may need to fly.'
   );
 });
 
