@@ -142,6 +142,7 @@ export const TYPES = {
       id: uuid,
       collegeId: collegeId.nullable(),
       text: words(),
+      origin: words(),
       createdAt: instant,
     }),
     texts: ['text'],

@@ -8,7 +8,11 @@ import {
   saveNote,
   selectDraft,
 } from '@/stores/actions/composer';
-import { addEntry, setStartsPrivate } from '@/stores/actions/entries';
+import {
+  addEntry,
+  setPrivate,
+  setStartsPrivate,
+} from '@/stores/actions/entries';
 import { addPhotos } from '@/stores/actions/photos';
 import { beginAnswer } from '@/stores/actions/questions';
 import { endVisit, startVisit } from '@/stores/actions/visits';
@@ -19,6 +23,7 @@ import {
   useRecords,
   workspace,
 } from '@/stores/records';
+import { useMessages } from '@/stores/ui/messages';
 import { cachePicture } from '../support/native/disk';
 
 const picture = () => cachePicture('ImageManipulator', 'A picture');
@@ -194,10 +199,20 @@ test('an answer starts private wherever a parent cannot read its question', asyn
     ['No', true],
   ]);
   const [question] = stored('question');
-  expect(question).toMatchObject({ text: 'Merit aid', collegeId: 'sample-01' });
+  expect(question).toMatchObject({
+    text: 'Merit aid',
+    origin: 'Merit aid',
+    collegeId: 'sample-01',
+  });
   expect(stored('entry')).toMatchObject([
     { answerTo: question.id },
     { asked: 'Who teaches?' },
     {},
   ]);
+
+  const sharing = setPrivate(stored('entry')[2], false);
+  const { message, answer: reply } = useMessages.getState().question;
+  expect(message).toContain('and its question: “$9?”');
+  reply(false);
+  expect(await sharing).toBe(false);
 });

@@ -1,5 +1,6 @@
 // Whatever a phone has hidden is never sent to a parent, not even for a moment.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { mergeCopy } from '../../core/merge.js';
 import { versionsOf } from '../../core/textVersions.js';
@@ -8,17 +9,13 @@ import {
   editEntry,
   setNoteSettings,
 } from '../../lib/sync/operations/entries.js';
+import { addQuestion } from '../../lib/sync/operations/questions.js';
 import { createPhone } from '../support/device.js';
 import { setLink, startFamily } from '../support/family.js';
 import { startServer } from '../support/server.js';
 import { createServerFaults } from '../support/simulation/serverFaults.js';
 import { succeeded } from '../support/visits.js';
-import {
-  writeNote,
-  writePhoto,
-  writeQuestion,
-  writeVisit,
-} from '../support/writes.js';
+import { writeNote, writePhoto, writeVisit } from '../support/writes.js';
 
 const server = await startServer();
 after(server.stop);
@@ -175,11 +172,17 @@ test('after a restore, an entry is private if either copy is, whichever is later
 test('the default and the questions follow the account, and a shared answer quotes no question', async (t) => {
   const { a, b, visitId, looks, settle } = await begin(t);
   await a.write(setNoteSettings, { startsPrivate: true });
-  const answerTo = await writeQuestion(a, 'A secret question?');
+  const answerTo = randomUUID();
+  await a.write(addQuestion, {
+    id: answerTo,
+    text: 'A secret question?',
+    origin: 'A secret line',
+  });
   await writeNote(a, visitId, 'They said yes', { answerTo });
   await settle();
   assert.equal(b.records().noteSettings.me.startsPrivate, true);
-  assert.equal(b.records().question[answerTo].text, 'A secret question?');
+  const { text, origin } = b.records().question[answerTo];
+  assert.deepEqual([text, origin], ['A secret question?', 'A secret line']);
   assert.match(looks.at(-1), /They said yes/);
   assert.doesNotMatch(looks.join(), /secret|startsPrivate/);
 });

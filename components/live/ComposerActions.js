@@ -25,9 +25,7 @@ function WaysToBegin({ visit, onBegin, onAsk, onPickPhotos }) {
         keepsIcon
         onPress={() => onBegin({ mode: 'impression' })}
       />
-      {visit.state === 'live' && (
-        <QuestionsButton visit={visit} onAsk={onAsk} />
-      )}
+      <QuestionsButton visit={visit} onAsk={onAsk} />
       <DockButton
         icon="photo-library"
         label="Photos"

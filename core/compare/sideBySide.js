@@ -1,7 +1,11 @@
+import { foldText } from '../search/normalize.js';
 import { questionOf } from '../visits/asking.js';
 import { PLACES } from '../visits/campusPlaces.js';
 import { entriesAt } from '../visits/digest.js';
 import { hasBegun } from '../visits/states.js';
+
+/** Case and punctuation make no other topic. */
+const keyOf = (topic) => topic && (foldText(topic) || topic);
 
 /**
  * The entries of the visited ones of `columns`, by the topic that `topicOf` gives:
@@ -16,12 +20,14 @@ function byTopic(columns, records, topicOf) {
   const coverage = (row) =>
     row.columns.filter(({ entries }) => entries.length > 0).length;
 
-  return [...new Set(topics.filter(Boolean))]
-    .map((topic) => ({
+  return [...new Map(topics.filter(Boolean).map((each) => [keyOf(each), each]))]
+    .map(([key, topic]) => ({
       topic,
       columns: visited.map((column) => ({
         ...column,
-        entries: column.entries.filter((entry) => topicOf(entry) === topic),
+        entries: column.entries.filter(
+          (entry) => keyOf(topicOf(entry)) === key
+        ),
       })),
     }))
     .sort((a, b) => coverage(b) - coverage(a));

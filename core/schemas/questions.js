@@ -14,6 +14,7 @@ export const questionCreation = z.object({
   id: uuid,
   collegeId: collegeId.nullish(),
   text: questionWords,
+  origin: questionWords.optional(),
 });
 
 export const questionEdit = textEdit({ text: questionWords }, ['text']);

@@ -10,11 +10,18 @@ import { arrangeVisits } from './states.js';
 
 const NOTHING_LEFT = /^(no|none|nothing( really| much| else)?|n a|idk)?$/;
 
-/** A whole question record. Without a college, it is for every visit. */
-export const newQuestion = ({ id, collegeId = null, text }, { at }) => ({
+/**
+ * A whole question record. Without a college, it is for every visit. One made
+ * from a line of Reflect keeps that as its `origin`, however it is reworded.
+ */
+export const newQuestion = (
+  { id, collegeId = null, text, origin },
+  { at }
+) => ({
   id,
   collegeId,
   text,
+  ...(origin && { origin }),
   createdAt: at,
 });
 
@@ -32,7 +39,11 @@ const splitUp = (answer) =>
 
 /** What Reflect left open at this college, apart from what is a question already. */
 function leftOpen(records, collegeId, questions) {
-  const known = new Set(questions.map(({ text }) => foldText(text)));
+  const known = new Set(
+    questions
+      .flatMap(({ text, origin }) => [text, origin ?? text])
+      .map(foldText)
+  );
   return arrangeVisits(Object.values(records.visit))
     .begun.filter((visit) => visit.collegeId === collegeId)
     .map(({ id }) => records.reflection[visitPartId(id, STILL_TO_LEARN)])

@@ -18,15 +18,22 @@ export async function editEntry(entry, fields) {
   return !changed || write(operations.editEntry, { id, visitId, ...changed });
 }
 
+function whatParentsWillSee({ answerTo, asked }) {
+  if (answerTo)
+    return 'Linked parents will see your answer, but not your question.';
+  // A suggested question can quote About me.
+  return asked
+    ? `Linked parents will see your answer, and its question: “${asked}”`
+    : 'Linked parents will see it right away.';
+}
+
 /** Hiding takes one tap. Showing asks first, since it cannot be taken back once read. */
 export async function setPrivate(entry, isPrivate) {
   const agreed =
     isPrivate ||
     (await askToConfirm({
       title: `Let parents see this ${entry.kind}?`,
-      message: entry.answerTo
-        ? 'Linked parents will see your answer, but not your question.'
-        : 'Linked parents will see it right away.',
+      message: whatParentsWillSee(entry),
       confirmLabel: 'Let them see it',
       cancelLabel: 'Keep it private',
     }));

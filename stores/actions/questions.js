@@ -46,6 +46,8 @@ export async function beginAnswer({ id: visitId, collegeId }, question) {
   if (source === 'suggested') return begin({ asked: text }, isPersonal);
   // What Reflect left open becomes a question, so that the answer can name it.
   const answerTo =
-    source === 'own' ? question.id : await addQuestion({ collegeId, text });
+    source === 'own'
+      ? question.id
+      : await addQuestion({ collegeId, text, origin: text });
   if (answerTo) begin({ answerTo }, true);
 }

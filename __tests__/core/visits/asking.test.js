@@ -82,6 +82,23 @@ test('a revisit brings back what is unanswered or was left open, and not what wa
   assert.deepEqual(askedOn(undefined, 'A'), open);
 });
 
+test('a line of Reflect stays away once its question is reworded', () => {
+  const aid = {
+    id: 'aid',
+    collegeId: 'A',
+    text: 'Any scholarships?',
+    origin: 'Merit aid',
+  };
+  const texts = questionsAt({ ...RECORDS, question: { aid } }, 'A').map(
+    ({ text }) => text
+  );
+  assert.deepEqual(texts, [
+    'Any scholarships?',
+    'when is the POOL open?',
+    'Can I bring a car?',
+  ]);
+});
+
 test('a question for every visit is asked afresh at each college', () => {
   assert.deepEqual(askedOn(undefined, 'B'), [
     'Is there a choir?',
@@ -114,6 +131,24 @@ test('Compare sets answers and places side by side, for the colleges visited', (
   );
   const parents = { ...RECORDS, question: {} };
   assert.equal(compareAnswers(COLUMNS, parents).length, 1);
+});
+
+test('Compare takes a question typed twice as one, whatever its case and punctuation', () => {
+  const { question, entry } = recordsOf({
+    question: [
+      { id: 'a', collegeId: 'A', text: "what's the wifi like" },
+      { id: 'b', collegeId: 'B', text: 'What’s the wifi like?' },
+    ],
+    entry: [
+      { visitId: 'first', text: 'Fast', answerTo: 'a' },
+      { visitId: 'other', text: 'Slow', answerTo: 'b' },
+    ],
+  });
+  const rows = compareAnswers(COLUMNS, { ...RECORDS, question, entry });
+  assert.deepEqual(
+    table(rows, ([{ text }]) => text),
+    [['What’s the wifi like?', 'Fast', 'Slow']]
+  );
 });
 
 test('every reason fills out its note and comes off again, and none replaces typed words', () => {

@@ -1,10 +1,10 @@
 import { newQuestion } from '@/core/visits/asking';
 import { deletion, recordEdit } from './texts';
 
-/** Takes `{id, text, collegeId?}`. */
+/** Takes `{id, text, collegeId?, origin?}`. */
 export function addQuestion(fields, context) {
   const question = newQuestion(fields, context);
-  const { id, collegeId, text } = question;
+  const { id, collegeId, text, origin } = question;
   return {
     subject: id,
     collegeId,
@@ -14,7 +14,7 @@ export function addQuestion(fields, context) {
     request: {
       method: 'POST',
       path: '/questions',
-      body: { id, collegeId, text },
+      body: { id, collegeId, text, origin },
     },
     changes: [{ type: 'question', id, record: question }],
   };
