@@ -84,6 +84,15 @@ function overDegree(extra, { degree }, other) {
     : '';
 }
 
+/** Grants could close the gap where just one of two prices is a sticker price. */
+function beforeAidText(pair) {
+  const stickers = pair.filter(({ price }) => price.kind === 'sticker');
+  return (
+    stickers.length === 1 &&
+    `The price of ${stickers[0].row.college.name} is before any aid.`
+  );
+}
+
 /** What choosing one over a `cheaper` buys, such as "$9,000 a year more than Kenyon for 4 points." */
 export function differenceText(choice, cheaper) {
   const { name } = cheaper.row.college;
@@ -93,6 +102,7 @@ export function differenceText(choice, cheaper) {
     extra === 0
       ? `The same price as ${name} for ${bought}.`
       : `${formatMoney(extra)} a year more than ${name} for ${bought}.${overDegree(extra, choice, cheaper)}`,
+    beforeAidText([choice, cheaper]),
     mixedPricesText([choice.price, cheaper.price]),
   ]
     .filter(Boolean)

@@ -1,6 +1,8 @@
 // Where things go on the chart of Fit Score against price, in a plot's own points.
 
-const PRICE_STEPS = [1, 2, 5, 10, 20, 50, 100, 250, 500].map((k) => k * 1000);
+const PRICE_STEPS = [1, 2, 5, 10, 20, 30, 40, 50, 100, 250, 500].map(
+  (k) => k * 1000
+);
 const SCORE_STEPS = [5, 10, 20, 50, 100];
 const TURNS = 12;
 
@@ -21,9 +23,10 @@ function ticksOver(values, steps, mostSteps) {
 const along = (ticks, from, to) => (value) =>
   from + ((to - from) * (value - ticks[0])) / (ticks.at(-1) - ticks[0]);
 
-/** The nearest spot to a point where its marker covers no other, or else the point itself. */
-function freeSpot(point, taken, { width, height, radius }) {
+/** The nearest spot to a point that `suits`, and where its marker covers no other. */
+function freeSpot(point, taken, { width, height, radius }, suits = () => true) {
   const isFree = ({ x, y }) =>
+    suits(x) &&
     Math.abs(x - width / 2) <= width / 2 - radius &&
     Math.abs(y - height / 2) <= height / 2 - radius &&
     taken.every(
@@ -31,7 +34,7 @@ function freeSpot(point, taken, { width, height, radius }) {
         Math.max(Math.abs(other.x - x), Math.abs(other.y - y)) >= 2 * radius
     );
   if (isFree(point)) return point;
-  for (let reach = 2 * radius; reach < width / 2; reach += radius) {
+  for (let reach = radius / 2; reach < width / 2; reach += radius / 2) {
     for (let turn = 0; turn < TURNS; turn += 1) {
       const angle = (2 * Math.PI * turn) / TURNS;
       const spot = {
@@ -41,7 +44,7 @@ function freeSpot(point, taken, { width, height, radius }) {
       if (isFree(spot)) return spot;
     }
   }
-  return point;
+  return null;
 }
 
 /**
@@ -62,11 +65,19 @@ export function layOutPrices(choices, budget, plot) {
   const xOf = along(prices, margin, width - margin);
   const yOf = along(scores, height - margin, margin);
 
+  const budgetX = budget === null ? null : xOf(budget);
+  const isOverBudget = (x) => budgetX !== null && x > budgetX;
+
   const markers = [];
   for (const choice of choices) {
     const point = { x: xOf(choice.amount), y: yOf(choice.score) };
     const taken = markers.map(({ spot }) => spot);
-    markers.push({ choice, point, spot: freeSpot(point, taken, plot) });
+    const keepsItsSide = (x) => isOverBudget(x) === isOverBudget(point.x);
+    const spot =
+      freeSpot(point, taken, plot, keepsItsSide) ??
+      freeSpot(point, taken, plot) ??
+      point;
+    markers.push({ choice, point, spot });
   }
   return {
     priceTicks: prices.map((value) => ({
@@ -77,7 +88,7 @@ export function layOutPrices(choices, budget, plot) {
       y: yOf(value),
       label: String(value),
     })),
-    budgetX: budget === null ? null : xOf(budget),
+    budgetX,
     markers,
   };
 }

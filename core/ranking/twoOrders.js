@@ -6,6 +6,8 @@ import { weightShares } from './weights.js';
 
 const MOST_DISAGREEMENTS = 3;
 const MOST_REASONS = 3;
+// Every share moves a little when one weight does, which is no reason worth telling.
+const LEAST_TENTHS = 5;
 
 const standing = (row, other) => Math.sign(row.score - other.score);
 
@@ -27,6 +29,7 @@ function reasonsFor(risen, passed, rankings, shares) {
     }))
     .filter(({ tenths }) => tenths > 0)
     .sort((a, b) => b.tenths - a.tenths)
+    .filter(({ tenths }, at) => at === 0 || tenths >= LEAST_TENTHS)
     .slice(0, MOST_REASONS);
 }
 

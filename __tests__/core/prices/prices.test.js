@@ -145,6 +145,12 @@ test('it says what the difference buys, and who beats whom', () => {
     differenceText(choice('A', 79, 5), choice('B', 80, 5)),
     'The same price as B for 1 fewer point.'
   );
+  const sticker = choice('Away', 90, 70000);
+  sticker.price.kind = 'sticker';
+  assert.match(
+    differenceText(sticker, choice('Home', 80, 9000)),
+    /The price of Away is before any aid\.$/
+  );
   const [second] = weighPrices([
     choice('Flawed', 90, 1, null, [{}]),
     choice('Other', 80, 2),

@@ -29,10 +29,12 @@ function Editor({ link, onDone }) {
 
   return (
     <>
-      <LiveRanking
-        colleges={colleges.filter(isInTheRunning)}
-        weights={weights}
-      />
+      <View style={[styles.ranking, { backgroundColor: colors.background }]}>
+        <LiveRanking
+          colleges={colleges.filter(isInTheRunning)}
+          weights={weights}
+        />
+      </View>
       <View style={[styles.panel, rule]}>
         <ScrollView contentContainerStyle={styles.rows}>
           <Text variant="bodySmall" tone="muted">
@@ -83,6 +85,7 @@ export default function ParentWeightsSheet({ link, visible, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  ranking: { flex: 1 },
   panel: { flex: 2, borderTopWidth: 1 },
   rows: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gap },
   foot: {
