@@ -6,6 +6,7 @@ import { cachedFiles } from '../support/native/disk';
 import {
   canSwipePages,
   dragSideways,
+  goesBackFromEdgeOnly,
   swipeToPage,
 } from '../support/native/gestures';
 import {
@@ -115,6 +116,7 @@ export async function rank() {
   await press('Weights');
   await press('Raise Academics');
   await until(() => expect(canSwipePages()).toBe(false));
+  expect(goesBackFromEdgeOnly()).toBe(true);
   await press('Done');
 }
 

@@ -5,6 +5,8 @@ import { routeLayout } from './routeLayout';
 const OPTIONS = {
   // Screen draws the header, since its title comes from what the screen has read.
   headerShown: false,
+  // From iOS 26 a drag anywhere goes back, which would take the one that raises a weight.
+  fullScreenGestureEnabled: false,
   // Otherwise a browser gives a covered screen no size, and its list loses its place.
   presentation: Platform.select({ web: 'transparentModal' }),
 };

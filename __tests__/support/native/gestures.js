@@ -14,6 +14,15 @@ const topPager = () =>
 
 export const canSwipePages = () => topPager().props.scrollEnabled;
 
+/** Whether iOS goes back from the top screen only by a drag from the edge. */
+export function goesBackFromEdgeOnly() {
+  const isInStack = ({ props }) =>
+    props.screenId && 'fullScreenSwipeEnabled' in props;
+  const top = screen.UNSAFE_root.findAll(isInStack).at(-1);
+  // The native view takes it as a word.
+  return top.props.fullScreenSwipeEnabled === 'false';
+}
+
 export const swipeToPage = (position) =>
   act(async () =>
     topPager().props.onPageSelected({ nativeEvent: { position } })
