@@ -2,6 +2,7 @@ import { MaterialTopTabBar, TopTabs } from 'expo-router/js-top-tabs';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import Screen from '@/components/frame/Screen';
 import { usePager, useTopTabLook } from '@/components/ui/controls/topTabs';
+import { READABLE_WIDTH } from '@/constants/Layout';
 import { backBehavior } from '@/constants/Navigation';
 import { routeLayout } from './routeLayout';
 
@@ -16,7 +17,7 @@ export default function SectionNavigator({ title, sections }) {
   const shared = {
     lazy: true,
     animationEnabled,
-    tabBarStyle: style,
+    tabBarStyle: [style, READABLE_WIDTH],
     tabBarIndicatorStyle: indicatorStyle,
   };
 

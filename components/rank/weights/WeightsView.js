@@ -65,11 +65,14 @@ export default function WeightsView({ isPicking, onPickingChange, onDone }) {
               </Text>
             )}
           </View>
-          <IconButton
-            icon="playlist-add"
-            label="Add category"
-            onPress={() => setNaming({})}
-          />
+          {/* Large text needs its room, and the last row does the same. */}
+          {!hasLargeText && (
+            <IconButton
+              icon="playlist-add"
+              label="Add category"
+              onPress={() => setNaming({})}
+            />
+          )}
           <IconButton
             icon="undo"
             repeats
