@@ -195,6 +195,9 @@ test('a four-day trip across two time zones, with a parent following and the sig
     const photos = ['2026:04:14 11:40:00', '2026:04:14 10:15:00'].map(takenAt);
     await pickFromLibrary(page, 'Add photos', await Promise.all(photos));
     await expect(shown(page, '2 photos chosen')).toBeVisible();
+    await page
+      .getByRole('switch', { name: /^Only me.*Pat Guardian will see/ })
+      .click();
     await button(page, 'Save visit').click();
     await expect(feedEntries(page)).toHaveCount(2);
     await expectSynced(page);
@@ -204,6 +207,8 @@ test('a four-day trip across two time zones, with a parent following and the sig
       '2026-04-14T14:15:00.000Z',
       '2026-04-14T15:40:00.000Z',
     ]);
+    const shared = await succeeded(parent.get(`/visits/${tuesday.id}`));
+    expect(shared.entries).toEqual([]);
     const stored = await server.app.media.get(
       `${entries[0].mediaKey}.full.jpg`
     );

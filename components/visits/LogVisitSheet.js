@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useReaders } from '@/components/live/useReaders';
 import UsesLeft from '@/components/shared/premium/UsesLeft';
 import CampusClockNote from '@/components/shared/visit/CampusClockNote';
 import { openVisit } from '@/components/shared/visit/openVisit';
 import Text from '@/components/ui/content/Text';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
+import SwitchRow from '@/components/ui/controls/SwitchRow';
 import DateField from '@/components/ui/forms/DateField';
 import SubmitButton from '@/components/ui/forms/SubmitButton';
 import Sheet from '@/components/ui/overlays/Sheet';
@@ -17,9 +19,10 @@ import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useForm } from '@/hooks/forms/useForm';
 import { useRecordsOf } from '@/hooks/records/useRecordsOf';
 import { useNow } from '@/hooks/screen/useNow';
+import { selectStartsPrivate } from '@/stores/actions/entries';
 import { addPhotos } from '@/stores/actions/photos';
 import { logPastVisit } from '@/stores/actions/visits';
-import { currentTime } from '@/stores/records';
+import { currentTime, useRecords } from '@/stores/records';
 import { askingToDiscard } from '@/stores/ui/messages';
 import ChosenPhotos from './ChosenPhotos';
 
@@ -35,13 +38,16 @@ export default function LogVisitSheet({ collegeId, plan, onClose }) {
   const now = useNow(MINUTE_MS);
   const visits = useRecordsOf('visit');
   const [uris, setUris] = useState([]);
+  const readers = useReaders();
+  const startsPrivate = useRecords(selectStartsPrivate);
+  const [isPrivate, setIsPrivate] = useState(startsPrivate);
 
   async function save(times) {
     const visitId = await logPastVisit(collegeId, times, plan?.id);
     if (!visitId) return;
     onClose();
     openVisit(visitId);
-    await addPhotos(visitId, uris);
+    await addPhotos(visitId, uris, { private: isPrivate });
   }
 
   const form = useForm(
@@ -86,6 +92,14 @@ export default function LogVisitSheet({ collegeId, plan, onClose }) {
         />
       </View>
       <ChosenPhotos uris={uris} setUris={setUris} />
+      {uris.length > 0 && (readers || startsPrivate) && (
+        <SwitchRow
+          title="Only me"
+          detail={`${(!isPrivate && readers) || 'No parent'} will see these photos.`}
+          value={isPrivate}
+          onChange={setIsPrivate}
+        />
+      )}
       <UsesLeft limit="visitLog" />
     </Sheet>
   );

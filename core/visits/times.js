@@ -20,8 +20,13 @@ const AROUND_VISIT_MS = 12 * HOUR_MS;
 export const zoneIn = (collegeById, { collegeId }) =>
   collegeById[collegeId]?.timeZone ?? undefined;
 
-// By hours from UTC in winter. Phones cannot be asked for a zone's name.
+// By hours from UTC in winter. Phones cannot be asked for a zone's name, and its
+// id may name another country with the same clock: Palau's is Asia/Tokyo.
 const US_ZONES = {
+  12: 'Marshall Islands',
+  11: 'Pohnpei',
+  10: 'Guam',
+  9: 'Palau',
   [-4]: 'Atlantic',
   [-5]: 'Eastern',
   [-6]: 'Central',
@@ -29,6 +34,7 @@ const US_ZONES = {
   [-8]: 'Pacific',
   [-9]: 'Alaska',
   [-10]: 'Hawaii',
+  [-11]: 'Samoa',
 };
 const A_WINTER_DAY = '2027-01-15';
 

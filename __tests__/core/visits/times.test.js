@@ -104,6 +104,15 @@ test('a visit reads on its campus’s clock, which is named only from elsewhere'
     ['Central time', 'Arizona time', 'Guam time', null]
   );
   assert.equal(otherZoneText('2027-07-01T12:00Z', 'America/Phoenix'), null);
+  assert.deepEqual(
+    [
+      'Asia/Tokyo',
+      'Pacific/Guadalcanal',
+      'Pacific/Tarawa',
+      'Pacific/Pago_Pago',
+    ].map((zone) => otherZoneText(START, zone)),
+    ['Palau time', 'Pohnpei time', 'Marshall Islands time', 'Samoa time']
+  );
 });
 
 test('an entry shows its time, its weekday on a later day, or that it was added afterwards', () => {
