@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import IconButton from '@/components/ui/controls/IconButton';
+import { dateText } from '@/core/timeZones';
 import { clockFaceText, dayText } from '@/core/visits/times';
 import { readTypedDay, readTypedTime } from '@/core/visits/typedTimes';
+import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { showToast } from '@/stores/ui/messages';
 import TextField from './TextField';
 
@@ -14,7 +16,9 @@ const MODES = {
     placeholder: 'Month/day/year',
     schema: z.iso.date(),
     read: readTypedDay,
-    describe: dayText,
+    // With its weekday, a large date loses its year at the field's edge.
+    describe: (day, isLarge) =>
+      isLarge ? dateText(day, 'MMM d, yyyy') : dayText(day),
   },
   time: {
     picker: 'clock',
@@ -42,6 +46,7 @@ export default function DateField({
   const { picker, icon, placeholder, schema, read, describe } = MODES[mode];
   const [typing, setTyping] = useState(null);
   const [{ Picker }, setOpen] = useState({});
+  const hasLargeText = useHasLargeText();
   const isRead = schema.safeParse(value).success;
 
   function open() {
@@ -68,7 +73,7 @@ export default function DateField({
         {...field}
         placeholder={placeholder}
         autoCorrect={false}
-        value={typing ?? (isRead ? describe(value) : value)}
+        value={typing ?? (isRead ? describe(value, hasLargeText) : value)}
         onChangeText={(typed) => {
           setTyping(typed);
           onChangeText(read(typed));
