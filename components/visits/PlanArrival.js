@@ -3,6 +3,7 @@ import OutsideLink from '@/components/shared/college/OutsideLink';
 import Text from '@/components/ui/content/Text';
 import { arrivalLinks } from '@/core/profile/sections/campus';
 import { useCollegeDetails } from '@/hooks/colleges/useCollege';
+import ClosedNotice from './ClosedNotice';
 
 /** Where the campus is, and how to reach its admissions office. */
 export default function PlanArrival({ collegeId }) {
@@ -17,6 +18,7 @@ export default function PlanArrival({ collegeId }) {
   if (!college) return null;
   return (
     <View>
+      <ClosedNotice college={college} />
       {arrivalLinks(college).map((link) => (
         <OutsideLink key={link.url} {...link} />
       ))}

@@ -4,6 +4,7 @@ import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Notice from '@/components/ui/feedback/Notice';
 import GroupHeading from '@/components/ui/layout/GroupHeading';
+import ClosedNotice from '@/components/visits/ClosedNotice';
 import { SPACE } from '@/constants/Layout';
 import { MINUTE_MS, planDayText } from '@/core/visits/times';
 import { legText, tightText } from '@/core/visits/trip';
@@ -16,7 +17,7 @@ function DayHeading({ plannedDate, zone }) {
 }
 
 /** A plan in the schedule, under its day's heading and the way from the stop before. */
-export default function Stop({ stop: { plan, zone, opensDay, leg } }) {
+export default function Stop({ stop: { plan, college, zone, opensDay, leg } }) {
   return (
     <View style={styles.stop}>
       {opensDay && <DayHeading plannedDate={plan.plannedDate} zone={zone} />}
@@ -29,6 +30,7 @@ export default function Stop({ stop: { plan, zone, opensDay, leg } }) {
         </View>
       )}
       {leg?.isTight && <Notice icon="warning-amber">{tightText(leg)}</Notice>}
+      <ClosedNotice college={college} />
       <PlannedVisitCard visit={plan} isUnderItsDay />
     </View>
   );
