@@ -23,10 +23,8 @@ async function openField(props, shownAs) {
 }
 
 test('a phone’s calendar gives back the day that it shows', async () => {
-  const onChange = await openField(
-    { value: '2027-03-14' },
-    'Sun, Mar 14, 2027'
-  );
+  // React Native's stand-in has text at double size, which drops the weekday.
+  const onChange = await openField({ value: '2027-03-14' }, 'Mar 14, 2027');
   fireEvent.press(screen.getByText('Save'));
   expect(onChange).toHaveBeenCalledWith('2027-03-14');
 });
