@@ -100,7 +100,7 @@ test('a family weighs an offer against the ranking, and a parent’s order again
   await expect(parents.getByRole('list', { name: 'Your order' })).toContainText(
     /1st, up 1.*Alderbrook/
   );
-  await expect(shown(parents, /your offer/)).toHaveCount(0);
+  await expect(shown(parents, /\/yr your .*offer/)).toHaveCount(0);
 
   await decideBy(page, 'You and Dana');
   await expect(page.getByRole('list', { name: 'Your order' })).toContainText(

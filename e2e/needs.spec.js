@@ -37,4 +37,8 @@ test('with 15 saved colleges and no visits, Rank says whom to visit and why', as
   await expect(
     page.getByRole('button', { name: /^Test scores/ })
   ).toContainText(/SAT 1300 is \w+ the middle range at \d+ college/);
+  await button(page, 'SAT, ACT').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /SAT 1300 is \w+ the middle range/
+  );
 });

@@ -153,7 +153,7 @@ export default function RankingList({ header, holdsRows, onSetWeights }) {
   const foot = (
     <View style={[styles.column, styles.foot]}>
       {hasLargeText && firstPlace}
-      {rows.length > 0 && !holdsRows && <ListBalance rows={rows} />}
+      {rows.length > 0 && !holdsRows && <ListBalance rows={view.listed} />}
       {ruledOutToggle}
     </View>
   );

@@ -22,9 +22,10 @@ function whyNoRange({ testPolicy, openAdmission }) {
 
 /** Sentences on where the scores fall at one whole College. */
 export function standingAt(college, aboutMe) {
+  // An SAT range is the sum of its two sections' ranges.
   const places = scoresAgainst(college, aboutMe).map(
     ({ test, score, low, high, place }) =>
-      `${test} ${score} is ${place} its middle range of ${low}–${high}.`
+      `${test} ${score} is ${place} its middle range of ${test === 'SAT' ? 'about ' : ''}${low}–${high}.`
   );
   return [
     ...(places.length > 0 ? places : [whyNoRange(college)]),

@@ -8,6 +8,7 @@ import {
 } from '../majors/offered.js';
 import { familyPrice } from '../profile/familyPrice.js';
 import { milesFromHome, milesInWords } from '../profile/home.js';
+import { isPaidByService } from '../profile/identity.js';
 import { hasTeam, teamsFor } from '../sports.js';
 import { countOf } from '../words.js';
 
@@ -59,7 +60,10 @@ function distanceFigure(need, college, aboutMe) {
 
 function budgetFigure(need, college, aboutMe) {
   const { kind, amount, label } = familyPrice(college, aboutMe);
-  if (amount === null) return 'No price for a year is reported';
+  if (amount === null)
+    return isPaidByService(college)
+      ? 'No tuition, in return for service'
+      : 'No price for a year is reported';
   return `${label}: ${formatMoney(amount)}${kind === 'tuition' ? ', without living costs' : ''}`;
 }
 

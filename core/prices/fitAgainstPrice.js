@@ -4,7 +4,7 @@ import { familyPrice, wholeYearPrice } from '../profile/familyPrice.js';
 import { isPartlyRated } from '../ranking/fitScore.js';
 import { coverageText } from '../ranking/wording.js';
 import { countOf } from '../words.js';
-import { basisOf, mixedPricesText } from './mixedPrices.js';
+import { basisOf, mixOf } from './mixedPrices.js';
 import { usualDegree } from './typedPrice.js';
 
 /** A scored row with its `familyPrice`, or null where there is none to pay for a whole year. */
@@ -97,13 +97,14 @@ function beforeAidText(pair) {
 export function differenceText(choice, cheaper) {
   const { name } = cheaper.row.college;
   const extra = choice.amount - cheaper.amount;
+  const mix = mixOf([choice.price, cheaper.price]);
   const bought = pointsBought(choice.score - cheaper.score);
   return [
     extra === 0
       ? `The same price as ${name} for ${bought}.`
       : `${formatMoney(extra)} a year more than ${name} for ${bought}.${overDegree(extra, choice, cheaper)}`,
     beforeAidText([choice, cheaper]),
-    mixedPricesText([choice.price, cheaper.price]),
+    mix && `${mix}.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -11,8 +11,8 @@ const BASES = [
 /** 'offer', 'calculator' or 'estimate', for a `familyPrice`. */
 export const basisOf = ({ typed }) => typed?.source ?? 'estimate';
 
-/** What to say over these `familyPrice`s, or null if they are all of one basis. */
-export function mixedPricesText(prices) {
+/** Such as "This sets an offer against an estimate", or null where all are of one basis. */
+export function mixOf(prices) {
   const given = prices.filter(({ amount }) => amount !== null).map(basisOf);
   const found = BASES.map((basis) => ({
     ...basis,
@@ -22,5 +22,11 @@ export function mixedPricesText(prices) {
   const [surest, ...rest] = found.map(({ count, one, noun }) =>
     count === 1 ? one : countOf(count, noun)
   );
-  return `This sets ${surest} against ${listInWords(rest)}, which may be far from what you’d be offered.`;
+  return `This sets ${surest} against ${listInWords(rest)}`;
+}
+
+/** What to say once over these `familyPrice`s, or null. */
+export function mixedPricesText(prices) {
+  const mix = mixOf(prices);
+  return mix && `${mix}, which may be far from a real offer.`;
 }

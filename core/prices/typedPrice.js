@@ -2,13 +2,13 @@
 import { formatMoney } from '../format.js';
 
 export const PRICE_SOURCES = [
-  { id: 'offer', label: 'Aid offer', whose: 'your offer' },
-  { id: 'calculator', label: 'Calculator', whose: 'your calculator result' },
+  { id: 'offer', label: 'Aid offer', noun: 'offer' },
+  { id: 'calculator', label: 'Calculator', noun: 'calculator result' },
 ];
 
-/** Such as "your offer". */
-export const whosePrice = ({ source }) =>
-  PRICE_SOURCES.find(({ id }) => id === source).whose;
+/** Such as "your offer", or "your student’s offer" where `aboutMe` is read by a parent. */
+export const whosePrice = ({ source }, aboutMe) =>
+  `${aboutMe?.isForParent ? 'your student’s' : 'your'} ${PRICE_SOURCES.find(({ id }) => id === source).noun}`;
 
 /** A year's price. Loans are paid back, so they take nothing off. */
 export const afterOwnGrants = ({ cost, grants }) => cost - grants;

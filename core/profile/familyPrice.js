@@ -123,7 +123,7 @@ export const typedPriceAt = ({ id }, { prices }) => prices?.[id];
 export function familyPrice(college, aboutMe) {
   const typed = typedPriceAt(college, aboutMe);
   if (!typed) return estimatedPrice(college, aboutMe);
-  const caption = whosePrice(typed);
+  const caption = whosePrice(typed, aboutMe);
   return {
     kind: 'typed',
     typed,

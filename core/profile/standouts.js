@@ -58,7 +58,7 @@ function aboutTypedPrice(college, aboutMe) {
       typed.grants > 0
         ? `Would my ${formatMoney(typed.grants)} in grants stay the same every year? What could end them?`
         : `Which scholarships could lower my ${formatMoney(typed.cost)} a year?`,
-    reason: `From ${whosePrice(typed)}`,
+    reason: `From ${whosePrice(typed, aboutMe)}`,
   };
 }
 

@@ -32,7 +32,7 @@ function noChangeText(leader, rival, weights) {
       : `${leader.college.name} stays ahead`;
   const isOpen =
     scoreRange(rival, counted).high > scoreRange(leader, counted).low;
-  return `${standing} wherever you move any one weight.${isOpen ? ' Rating what’s missing could swap them.' : ''}`;
+  return `${standing} wherever any one weight is moved.${isOpen ? ' Rating what’s missing could swap them.' : ''}`;
 }
 
 /**

@@ -11,7 +11,7 @@ import { useRecords } from '@/stores/records';
 
 // One object for every row and screen, so that what is worked out from it is reused.
 let last = NOTHING_ABOUT_ME;
-function selectAboutMe(state, parents) {
+function selectAboutMe(state, parents, isForParent) {
   const told = {
     ...firstTold([
       selectStudentsAboutMe(state),
@@ -19,6 +19,7 @@ function selectAboutMe(state, parents) {
       selectDeviceAboutMe(state),
     ]),
     prices: state.records.price,
+    isForParent,
   };
   if (!shallow(told, last)) last = told;
   return last;
@@ -30,5 +31,9 @@ function selectAboutMe(state, parents) {
  */
 export function useAboutMe() {
   const parents = useAccount(selectParentsAboutMe);
-  return [useRecords((state) => selectAboutMe(state, parents)), saveAboutMe];
+  const isForParent = useAccount(({ user }) => user?.role === 'parent');
+  return [
+    useRecords((state) => selectAboutMe(state, parents, isForParent)),
+    saveAboutMe,
+  ];
 }

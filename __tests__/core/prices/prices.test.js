@@ -132,7 +132,7 @@ test('it says what the difference buys, and who beats whom', () => {
     [
       'No college on the chart costs less.',
       '$9,000 a year more than Cheap for 4 points. That is $36,000 over four years.',
-      '$1,000 a year more than Cheap for the same score. That is $4,000 over four years. This sets an offer against an estimate, which may be far from what you’d be offered.',
+      '$1,000 a year more than Cheap for the same score. That is $4,000 over four years. This sets an offer against an estimate.',
       '$1,000 a year more than Dear for 5 fewer points. That is $4,000 over four years.',
     ]
   );
@@ -180,6 +180,14 @@ test('a partly rated college is the last to be held up, and is named as such', (
   assert.match(
     last(rated(2, choice('Seen', 80, 2))),
     /^\$1 a year more than Seen/
+  );
+});
+
+test('a parent is told whose offer it is', () => {
+  const aboutMe = { ...withPrices({ A: OFFER }), isForParent: true };
+  assert.equal(
+    familyPrice(summaryOf('A', 9000), aboutMe).label,
+    'Your student’s offer, after grants'
   );
 });
 

@@ -108,11 +108,11 @@ test('with no swap, a tie is not called a lead, and missing ratings are not call
     return detail;
   };
   const fours = { academics: 4, dining: 4 };
-  assert.match(textFor(fours, fours), /^They are tied, .* weight\.$/);
+  assert.match(textFor(fours, fours), /^They are tied, .* is moved\.$/);
   assert.match(textFor({ academics: 5 }, fours), /could swap them\.$/);
   assert.equal(
     textFor({ academics: 5, dining: 5 }, fours),
-    'Aspen stays ahead wherever you move any one weight.'
+    'Aspen stays ahead wherever any one weight is moved.'
   );
 });
 

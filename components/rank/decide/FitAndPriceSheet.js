@@ -14,6 +14,7 @@ import { isScored } from '@/core/ranking/rank';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useRanking } from '@/hooks/records/useRanking';
+import { usePriceText } from '../usePriceText';
 import PriceChart from './PriceChart';
 import PricedCollege from './PricedCollege';
 import { usePricing } from './usePricing';
@@ -32,6 +33,19 @@ function Group({ title, about, children }) {
       </Text>
       {children}
     </View>
+  );
+}
+
+function LeftOut({ row, onPress }) {
+  const price = usePriceText(row.college.collegeId);
+  return (
+    <Row
+      title={row.college.name}
+      detail={[!isScored(row) && 'No Fit Score yet', price]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={onPress}
+    />
   );
 }
 
@@ -69,13 +83,8 @@ function FitAndPrice() {
       onPress={typePriceOf(choice.row)}
     />
   );
-  const leftOut = (row, detail) => (
-    <Row
-      key={row.college.collegeId}
-      title={row.college.name}
-      detail={detail}
-      onPress={typePriceOf(row)}
-    />
+  const leftOut = (row) => (
+    <LeftOut key={row.college.collegeId} row={row} onPress={typePriceOf(row)} />
   );
 
   return (
@@ -113,16 +122,11 @@ function FitAndPrice() {
       >
         {beaten.map(describe)}
       </Group>
-      <Group title="Not on the chart" about="It takes a score and a price.">
-        {[
-          ...unpriced.map((row) =>
-            leftOut(
-              row,
-              row.college.isClosed ? 'Closed' : 'No price for a whole year'
-            )
-          ),
-          ...unrated.map((row) => leftOut(row, 'No Fit Score yet')),
-        ]}
+      <Group
+        title="Not on the chart"
+        about="It takes a score, and a price for a whole year."
+      >
+        {[...unpriced, ...unrated].map(leftOut)}
       </Group>
       <AboutMeSheet
         part="budget"

@@ -6,7 +6,10 @@ const VERDICTS = {
   safe: { icon: 'verified', title: 'First place is safe' },
   close: { icon: 'balance', title: 'First place is close' },
   tied: { icon: 'balance', title: 'First place is tied' },
-  unsettled: { icon: 'hourglass-top', title: 'Too early to call' },
+  unsettled: {
+    icon: 'hourglass-top',
+    title: 'First place is too early to call',
+  },
 };
 
 /** How firmly the first is first. It opens the head to head that it speaks of. */

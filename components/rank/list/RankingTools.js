@@ -10,6 +10,7 @@ import { isScored } from '@/core/ranking/rank';
 import { orderText } from '@/core/ranking/wording';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
+import ListBalance from '../needs/ListBalance';
 import DecideSheet from './DecideSheet';
 import ShareRankingSheet from './ShareRankingSheet';
 
@@ -18,7 +19,7 @@ const OTHER_ORDERS = [
   { id: PRICE, label: 'Price', icon: 'payments' },
 ];
 
-/** Sort, decide and share, for a `view` from useRankingView. */
+/** Sort, decide and share. Until there is a choice to make, test scores take Decide's place. For a `view` from useRankingView. */
 export default function RankingTools({ view, onHeadToHead }) {
   const { order, weights, categories, categoryById, setOrder } = view;
   const canEdit = useCanEdit();
@@ -43,6 +44,9 @@ export default function RankingTools({ view, onHeadToHead }) {
       />
       {scored.length > 1 &&
         (hasLargeText ? <IconButton {...decide} /> : <Chip {...decide} />)}
+      {scored.length <= 1 && !hasLargeText && (
+        <ListBalance rows={view.listed} asChip />
+      )}
       {canEdit && (
         <View style={styles.share}>
           <IconButton

@@ -8,6 +8,7 @@ import { SPACE } from '@/constants/Layout';
 import { whosePrice } from '@/core/prices/typedPrice';
 import { capitalize } from '@/core/profile/phrases';
 import { useCanEdit } from '@/hooks/account/useUser';
+import { useAboutMe } from '@/hooks/colleges/useAboutMe';
 import { useCollege } from '@/hooks/colleges/useCollege';
 import { useRecord } from '@/hooks/records/useRecordsOf';
 import PriceSheet from './PriceSheet';
@@ -16,6 +17,7 @@ import PriceSums from './PriceSums';
 /** The price that the student typed for a college, or the way to type one. A parent only reads it. */
 export default function OwnPrice({ collegeId }) {
   const canEdit = useCanEdit();
+  const [aboutMe] = useAboutMe();
   const college = useCollege(collegeId);
   const price = useRecord('price', collegeId);
   const [isTyping, setIsTyping] = useState(false);
@@ -28,7 +30,7 @@ export default function OwnPrice({ collegeId }) {
         <Card>
           <View style={styles.head}>
             <Text variant="titleSmall" heading={3} style={styles.title}>
-              {capitalize(whosePrice(price))}
+              {capitalize(whosePrice(price, aboutMe))}
             </Text>
             {canEdit && (
               <Button
