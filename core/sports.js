@@ -57,7 +57,11 @@ const index = indexNames(
 export const sportById = (id) =>
   SPORTS.find((sport) => sport.id === id) ?? null;
 export const sportNamed = index.named;
-export const findSports = index.find;
+
+export function findSports(text) {
+  const found = index.find(text);
+  return found.length > 0 ? found : index.near(text);
+}
 
 /** The names of teams that are not simply one sport's. */
 export const TEAM_NAMES = {

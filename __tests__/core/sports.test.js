@@ -51,4 +51,5 @@ test('sports are found as students type them', () => {
     findSports('volley').map(({ id }) => id),
     ['volleyball', 'beach-volleyball']
   );
+  assert.equal(findSports('vollyball')[0].id, 'volleyball');
 });

@@ -45,15 +45,23 @@ test('names that other searches get wrong come first', () => {
     'The Juilliard School': ['juliard'],
     'Tulane University of Louisiana': ['tulain'],
     'Colgate University': ['colgait'],
-    'New York University': ['nyu stern', 'stern school of business', 'nyc'],
+    'New York University': [
+      'nyu stern',
+      'stern school of business',
+      'nyc',
+      'nyu football',
+    ],
     'Lehigh University': ['https://www.lehigh.edu/'],
     'CUNY Hunter College': ['hunter.cuny.edu'],
     'Binghamton University': ['suny'],
     'University of Michigan-Ann Arbor': ['uofm', 'michigan', 'michigan ross'],
+    'University of Kentucky': ['uofk', 'U of K'],
+    'Syracuse University': ['upstate new york'],
+    'University of California-Los Angeles': ['socal', 'west coast'],
     'University of Colorado Boulder': ['colorado'],
     'University of North Dakota': ['und'],
     'Idaho State University': ['Idaho St'],
-    'University of South Florida': ['South Fla'],
+    'University of South Florida': ['South Fla', 'south florida'],
   };
   for (const [name, queries] of Object.entries(FIRST_FOR)) {
     for (const q of queries) assert.equal(search(q)[0], name, q);

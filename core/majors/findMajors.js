@@ -48,7 +48,8 @@ export const trackNamed = (phrase) => tracks.named(withoutFillers(phrase));
 
 /**
  * `{majors, track}` for what is being typed: students' names first, then the federal
- * titles in the catalogue's `meta`. For a track, `majors` are its suggestions.
+ * titles in the catalogue's `meta`, or else the names that it may misspell. For a
+ * track, `majors` are its suggestions.
  */
 export function findMajors(typed, meta, limit = 20) {
   const text = withoutFillers(typed);
@@ -66,5 +67,7 @@ export function findMajors(typed, meta, limit = 20) {
   const byTitle = titled(meta)
     .find(text)
     .filter(({ label }) => !byName.includes(named.named(label)));
-  return { majors: [...byName, ...byTitle].slice(0, limit), track: null };
+  const found = [...byName, ...byTitle];
+  const majors = found.length > 0 ? found : named.near(text);
+  return { majors: majors.slice(0, limit), track: null };
 }

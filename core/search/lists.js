@@ -43,7 +43,9 @@ export function createLists(colleges, names, findPlace) {
     const place = findPlace(typed, {
       mayBeTown: Boolean(first) && phrase(first.college.city ?? '') === typed,
     });
-    if (!place?.isBig || place.isRegion) return null;
+    if (!place?.isBig) return null;
+    // "South Florida" is a university first.
+    if (place.isRegion && !place.states && first?.namedBy) return null;
     const isCode =
       place.states && typed.length <= 4 && typed !== phrase(place.name);
     if (isCode && (first?.begun || first?.namedBy === 'nickname')) return null;
@@ -54,6 +56,7 @@ export function createLists(colleges, names, findPlace) {
     const leading = [
       ...those(matches, ({ namedBy }) => namedBy === 'nickname'),
       !place.isNickname &&
+        !place.isRegion &&
         found.items.find(({ search }) =>
           ownName.test(unpackSearchKey(search).name)
         ),

@@ -93,12 +93,17 @@ export function createMatcher(colleges, wordIndex) {
     if (first?.begun || isConvincing(first))
       return byName(names.corrected(nameWords, matches));
 
-    if (isDescribed && !isWhole) {
-      const { found } = namedAndDescribed(description.rest, description, words);
-      if (found) return found;
-    }
+    const { named, found } =
+      isDescribed && !isWhole
+        ? namedAndDescribed(description.rest, description, words)
+        : {};
+    if (found) return found;
+    // "NYU football" is no slip for "NY football", though NYU has no team.
     const respelled =
-      !first && !isWhole && describedWithTypo(words, description.rest, aboutMe);
+      !first &&
+      !isWhole &&
+      !named &&
+      describedWithTypo(words, description.rest, aboutMe);
     if (respelled) return respelled;
 
     // "Soccer" is in no name, and is no typo.

@@ -1,5 +1,10 @@
 // Short lists of things with several names, such as majors and sports.
+import { distance } from 'fastest-levenshtein';
 import { foldText, foldWords } from './normalize.js';
+
+// Two letters swapped count as two, and would turn a shorter word into another.
+const MOST_LETTERS_OFF = 2;
+const SHORTEST_MISSPELLED = 6;
 
 /** From `[thing, names]` pairs, in the order in which to offer them. */
 export function indexNames(pairs) {
@@ -31,5 +36,19 @@ export function indexNames(pairs) {
     ].map(({ thing }) => thing);
   }
 
-  return { named, find };
+  /** Things whose name the text may misspell, the closest first. */
+  function near(text) {
+    const typed = ` ${foldText(text)}`;
+    if (typed.trim().length < SHORTEST_MISSPELLED) return [];
+    return entries
+      .map(({ thing, names }) => ({
+        thing,
+        off: Math.min(...names.map((name) => distance(typed, name))),
+      }))
+      .filter(({ off }) => off <= MOST_LETTERS_OFF)
+      .sort((a, b) => a.off - b.off)
+      .map(({ thing }) => thing);
+  }
+
+  return { named, find, near };
 }

@@ -111,7 +111,7 @@ export const NICKNAMES = {
   'University of Kansas': 'KU',
   'University of Kentucky': 'UK',
   'University of Louisiana at Lafayette': 'UL Lafayette, ULL',
-  'University of Louisville': 'UofL, U of L',
+  'University of Louisville': 'U of L',
   'University of Maine': 'UMaine',
   'University of Maryland-College Park': 'UMD',
   'University of Massachusetts-Amherst': 'UMass, UMass Amherst',

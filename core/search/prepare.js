@@ -13,12 +13,7 @@ const LONGEST_ALIAS = 6;
 const initials = (words) => words.map((word) => word[0]).join('');
 const withoutMainCampus = (name) => name.replace(/\W+main campus$/i, '');
 // A query's last word is read differently: "Wash U" is not yet "wash university".
-// And "U of M" is typed as one word too.
-const asTyped = (text) => [
-  phrase(text),
-  queryWords(text).join(' '),
-  ...(/^\w of \w$/.test(text) ? [foldText(text).replaceAll(' ', '')] : []),
-];
+const asTyped = (text) => [phrase(text), queryWords(text).join(' ')];
 
 /** "Dixie State University" and "Dixie State". */
 const withShortForm = (text) => [

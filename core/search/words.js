@@ -49,7 +49,10 @@ export const typedWords = (query) =>
 /** As nameWords, but the last word may be unfinished ("Ohio St"). */
 export function queryWords(query) {
   const typed = foldWords(
-    query.slice(0, MAX_QUERY_LENGTH).replace(/\bmain campus\b/gi, ' ')
+    query
+      .slice(0, MAX_QUERY_LENGTH)
+      .replace(/\bmain campus\b/gi, ' ')
+      .replace(/\buof([a-z])\b/gi, 'u of $1')
   );
   const words = typed.filter((word) => !QUERY_FILLERS.has(word));
   if (typed.at(-1) === 'in') words.push('in'); // Indiana, or Institute

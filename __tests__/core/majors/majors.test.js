@@ -57,6 +57,13 @@ test('every name means one major or one track', () => {
     assert.ok(trackNamed(label).majors.every(Boolean), label);
 });
 
+test('a misspelled major is found, and a word like none is not', () => {
+  assert.deepEqual(
+    ['nurisng', 'Phsycology', 'buisness', 'undecided', 'ard'].map(firstFor),
+    ['nursing', 'psychology', 'business', undefined, undefined]
+  );
+});
+
 test('pre-med is a track, with majors to choose from', () => {
   const { track, majors } = findMajors('Pre Med', meta);
   assert.match(track.note, /track, not a major/);

@@ -186,3 +186,9 @@ test('no mix of words lists a college twice, or has a chip that can’t be remov
     { seed: 4, numRuns: 1000 }
   );
 });
+
+test('“jesuit” lists Catholic colleges, and says why', () => {
+  assert.deepEqual(search('jesuit'), ['Lark University']);
+  assert.match(finder.find({ q: 'jesuit' }).notice, /which Catholic/);
+  assert.equal(finder.find({ q: 'catholic' }).notice, null);
+});

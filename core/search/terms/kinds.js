@@ -50,6 +50,11 @@ const ncaa = (number, numeral, word) =>
   );
 
 export const FOUR_YEAR = kind('Four-year', 'four year, 4 year', isFourYear);
+const CATHOLIC = kind(
+  'Catholic',
+  'catholic, roman catholic',
+  church(/Catholic/)
+);
 
 const KINDS = [
   FOUR_YEAR,
@@ -97,8 +102,12 @@ const KINDS = [
   division('naia', 'naia'),
   division('njcaa', 'njcaa'),
 
-  // The files don't name a Catholic college's order.
-  kind('Catholic', 'catholic, roman catholic, jesuit', church(/Catholic/)),
+  CATHOLIC,
+  {
+    ...CATHOLIC,
+    typed: 'jesuit, jesuits',
+    notice: 'The federal data doesn’t say which Catholic colleges are Jesuit.',
+  },
   kind('Christian', 'christian', isChristian),
   kind('Protestant', 'protestant', ({ faith }) => faith === 'protestant'),
   kind('Jewish', 'jewish', church(/Jewish/)),

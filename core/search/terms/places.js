@@ -95,6 +95,7 @@ export function createPlaceFinder(holding) {
         name: named.map(({ name }) => name).join(' or '),
         states: named.flatMap((area) => area.states),
         isBig: true,
+        isRegion: named.some(({ isRegion }) => isRegion),
       }
     );
   }
