@@ -217,4 +217,4 @@ function scoreFound(college, aboutMe) {
 
 export const scoreAnswer = (college, aboutMe) =>
   (aboutMe.sat || aboutMe.act) &&
-  answer('score', 'Your score', 'admissions', scoreFound(college, aboutMe));
+  answer('score', 'Test score', 'admissions', scoreFound(college, aboutMe));

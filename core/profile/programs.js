@@ -22,18 +22,29 @@ const plainTitle = (title) =>
 
 const isOneOf = (majors, { cip }) => majors.some((major) => covers(major, cip));
 
-/** The student's `majors` first, marked `isOwn`. At a four-year college, bachelor's degrees come next. */
+/**
+ * The student's `majors` first, marked `isOwn`: the largest program of each, so that
+ * a broad major hides no other, then the rest. At a four-year college, bachelor's
+ * degrees come before other awards.
+ */
 export function orderPrograms(college, majors) {
-  const rank = ({ isOwn, award }) =>
-    (isOwn ? 0 : 2) + (isFourYear(college) && award !== 'bachelor' ? 1 : 0);
-  const own = majors.flatMap((major) => programsIn(college, major));
-  const programs = college.academics.majors.map((program) => ({
+  const isLesser = ({ award }) => isFourYear(college) && award !== 'bachelor';
+  const byAward = (programs) => [
+    ...programs.filter((program) => !isLesser(program)),
+    ...programs.filter(isLesser),
+  ];
+  const all = byAward(college.academics.majors);
+  const ofEach = majors.map((major) => byAward(programsIn(college, major)));
+  const own = new Set(ofEach.flat());
+  const ordered = new Set([
+    ...ofEach.flatMap((programs) => programs.slice(0, 1)),
+    ...all.filter((program) => own.has(program)),
+    ...all,
+  ]);
+  return [...ordered].map((program) => ({
     ...program,
-    isOwn: own.includes(program),
+    isOwn: own.has(program),
   }));
-  return [0, 1, 2, 3].flatMap((place) =>
-    programs.filter((program) => rank(program) === place)
-  );
 }
 
 const indexes = new WeakMap();

@@ -120,6 +120,17 @@ test('a catalogue without a file says so, and blames no college', () => {
     assert.match(said(answer), /^Unknown: This catalog has no list/);
 });
 
+test('majors without their titles say why', () => {
+  const captionWith = (files) =>
+    buildProfile(
+      STATE,
+      { ...meta, files },
+      told()
+    ).sections.academics.blocks.find(({ type }) => type === 'majors').caption;
+  assert.match(captionWith(['majors', 'majorPay']), /without their titles/);
+  assert.doesNotMatch(captionWith(meta.files), /without/);
+});
+
 test('the list’s median is of the other wanted colleges of that level, at prices that apply', () => {
   const byId = Object.fromEntries(
     colleges.map((college) => [college.id, college])
@@ -164,7 +175,7 @@ test('Compare opens with the student’s own rows, and has none for a stranger',
   );
   assert.deepEqual(
     rows.map(({ label }) => label),
-    ['Nursing', 'From home', 'Your score']
+    ['Nursing', 'From home', 'Test score']
   );
   assert.deepEqual(
     rows[0].cells.map(({ text }) => text),
@@ -200,4 +211,23 @@ test('the header’s photo is the student’s, from the latest visit with one', 
   };
   assert.equal(ownPhotoAt(records, 'c').id, '3');
   assert.equal(ownPhotoAt(records, 'other'), undefined);
+});
+
+test('each of the student’s majors leads the list, however small beside another', () => {
+  const majors = ['52.0801', '52.0301', '42.0101', '51.3801'].map((cip) => ({
+    cip,
+    award: 'bachelor',
+  }));
+  const college = { ...STATE, academics: { ...STATE.academics, majors } };
+  assert.deepEqual(
+    orderPrograms(college, [majorById('business'), NURSING]).map(
+      ({ cip, isOwn }) => [cip, isOwn]
+    ),
+    [
+      ['52.0801', true],
+      ['51.3801', true],
+      ['52.0301', true],
+      ['42.0101', false],
+    ]
+  );
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -12,10 +13,19 @@ import BlockCard from './BlockCard';
 import LabeledValue from './LabeledValue';
 
 function Answer({ label, text, note, isMissing, sectionId, onOpen }) {
+  const { colors } = useTheme();
   const hasRoomForIcon = !useHasLargeText();
+  // Without icons, only a rule shows where one answer ends.
+  const rule = !hasRoomForIcon && [
+    styles.ruled,
+    { borderColor: colors.outlineVariant },
+  ];
   const Container = onOpen ? Tappable : View;
   return (
-    <Container onPress={onOpen && (() => onOpen(sectionId))} style={styles.row}>
+    <Container
+      onPress={onOpen && (() => onOpen(sectionId))}
+      style={[styles.row, rule]}
+    >
       {hasRoomForIcon && (
         <Icon name={SECTION_ICONS[sectionId]} tone="primary" />
       )}
@@ -95,6 +105,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.gap, paddingBottom: SPACE.wide },
   edit: { margin: -SPACE.wide },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.wide },
+  ruled: { borderTopWidth: 1, paddingTop: SPACE.gap },
   words: { flex: 1 },
   chevron: { marginHorizontal: -SPACE.gap },
   asks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.gap },

@@ -65,7 +65,7 @@ function Program({ program, college }) {
       )}
       {program.isShared && (
         <Text variant="bodySmall" tone="muted" style={styles.shared}>
-          Both are for several campuses together
+          Reported for several campuses together
         </Text>
       )}
     </View>

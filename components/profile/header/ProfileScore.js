@@ -22,10 +22,10 @@ export default function ProfileScore({ collegeId }) {
         onPress={() => setIsOpen(true)}
         style={[styles.score, hasLargeText && styles.inLine]}
       >
-        <FitScoreBadge collegeId={collegeId} variant="titleLarge" />
         <Text variant="labelSmall" tone="muted" aria-hidden>
           Fit Score
         </Text>
+        <FitScoreBadge collegeId={collegeId} variant="titleLarge" />
         {standing && (
           <Text variant="labelSmall" tone="primary">
             {standing}

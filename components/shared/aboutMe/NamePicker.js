@@ -11,6 +11,7 @@ const MOST_SUGGESTED = 8;
  * Chooses up to `most` things of `{id, label}` by typing; where `most` is 1, a choice
  * replaces the last. `suggest(text)` gives `{things, note?}`. The typed text is its own
  * unless `search` and `onSearch` are given. `onChange` gets the ids and the text left.
+ * `children` ask about what was chosen, and come right after it.
  */
 export default function NamePicker({
   label,
@@ -22,6 +23,7 @@ export default function NamePicker({
   onChange,
   onSearch,
   suggestsAtOnce = true,
+  children,
   ...field
 }) {
   const [ownSearch, setOwnSearch] = useState('');
@@ -64,6 +66,7 @@ export default function NamePicker({
           ))}
         </View>
       )}
+      {children}
       {isFull && !text ? (
         <Text variant="bodySmall" tone="muted">
           Remove one to choose another.

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import ChipGroup from '@/components/ui/controls/ChipGroup';
 import { TEAM_LABELS } from '@/core/profile/aboutMe';
 import { findSports, sportById } from '@/core/sports';
@@ -29,17 +28,16 @@ export default function SportPicker({
 }) {
   const chosen = sportById(sport);
   return (
-    <View>
-      <NamePicker
-        label="Sport"
-        noun="sport"
-        placeholder="Soccer, track, swimming…"
-        chosen={chosen ? [chosen] : []}
-        most={1}
-        suggest={suggest}
-        onChange={([id = null], search) => onSport(id, search)}
-        {...props}
-      />
+    <NamePicker
+      label="Sport"
+      noun="sport"
+      placeholder={chosen ? 'Change sport' : 'Soccer, track, swimming…'}
+      chosen={chosen ? [chosen] : []}
+      most={1}
+      suggest={suggest}
+      onChange={([id = null], search) => onSport(id, search)}
+      {...props}
+    >
       {chosen && (
         <ChipGroup
           label="Team"
@@ -48,6 +46,6 @@ export default function SportPicker({
           onChange={onTeam}
         />
       )}
-    </View>
+    </NamePicker>
   );
 }

@@ -48,7 +48,9 @@ function majorsCaption({ college, meta }, hasPay) {
     hasPay &&
       'Median earnings (four years on) and debt are for each one’s broader field, and count only those who had federal aid.',
     lacksFile(meta, 'majorPay') &&
-      'This catalog was loaded without earnings and debt by major.'
+      'This catalog was loaded without earnings and debt by major.',
+    lacksFile(meta, 'programTitles') &&
+      'This catalog was loaded without their titles, so each shows its family and federal code.'
   );
 }
 
@@ -95,7 +97,7 @@ function ownMajors({ college, meta }, own) {
     );
   return (
     college.academics.majors.length > 1 &&
-    ask('majors', 'Add your majors to see them first')
+    ask('majors', 'Add majors to see them first')
   );
 }
 

@@ -109,7 +109,7 @@ export function athletics(context) {
     detail: sentences(level && playing),
     blocks: [
       ownTeam ||
-        (hasTeams && ask('sport', 'Add your sport to see its team first')),
+        (hasTeams && ask('sport', 'Add a sport to see its team first')),
       everyTeam(context),
       share.value >= 0.01 &&
         !share.isFew &&
