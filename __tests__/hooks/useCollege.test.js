@@ -23,6 +23,7 @@ const COLLEGE = inCurrentShape({
   outcomes: { retention: 0.9 },
 });
 const { shards, ...summaries } = packCopy([COLLEGE]);
+const SHARDS = [...shards];
 
 // What the server can give just now, by path.
 const mockReplies = {};
@@ -69,7 +70,7 @@ test('from a first start with no signal to profiles that need none', async () =>
   delete mockReplies['/catalogue/details/900001'];
   mockReplies['/catalogue/details'] = {
     version: 'a',
-    shards,
+    shards: SHARDS,
   };
   await act(refreshCatalogue);
   await waitFor(() => expect(waiting.current.college).toEqual(COLLEGE));

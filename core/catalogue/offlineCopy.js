@@ -45,17 +45,18 @@ const inAscii = (json) =>
     (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`
   );
 
-export function packDetails(colleges) {
+/** Gives the shards one at a time, so that a server needn't hold them all. */
+export function* packDetails(colleges) {
   const shards = Array.from({ length: SHARD_COUNT }, () => []);
   for (const college of colleges) shards[shardOf(college.id)].push(college);
-  return shards.map((members) =>
-    inAscii(
+  for (const members of shards) {
+    yield inAscii(
       JSON.stringify({
         ids: members.map(({ id }) => id),
         details: packColumn(members.map(detailsOf)),
       })
-    )
-  );
+    );
+  }
 }
 
 /** The whole College, from its summary, its parsed shard and the catalogue's `meta`. */

@@ -10,7 +10,7 @@ import {
 } from './offlineCopy.js';
 import { openColumns, packColumns, plainSummary } from './summaries.js';
 
-/** `{format, columns, wordIndex, shards}`. */
+/** `{format, columns, wordIndex, shards}`. The shards are packed as they are read, once. */
 export function packCopy(colleges) {
   const ordered = prepareSearch(colleges);
   return {

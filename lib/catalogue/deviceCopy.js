@@ -25,7 +25,7 @@ function readable(summaries, shards) {
   ]);
   return {
     summaries: { ...summaries, ...summarized, isRepacked: true },
-    shards: shards && repacked,
+    shards: shards && [...repacked],
   };
 }
 

@@ -39,7 +39,10 @@ function withFilterFields(college, rows) {
   });
 }
 
-/** `{meta, colleges, release}` from `{[source id]: {name, year, rows}}`. */
+/**
+ * `{meta, colleges, release}` from `{[source id]: {name, year, rows}}`. It empties
+ * the tables as it goes: they and the colleges are too large to hold side by side.
+ */
 export function assembleCatalogue(tables) {
   const joined = joinTables(tables);
   const cipTitles = titlesInUse(tables.programTitles, joined);
@@ -55,10 +58,14 @@ export function assembleCatalogue(tables) {
     sharedFields,
     cipTitles,
   };
-  const colleges = joined.map((rows) =>
-    withFilterFields(readCollege({ ...rows, ...context }), rows)
-  );
+  for (const { rows } of Object.values(tables)) rows.clear();
+  const colleges = [];
+  while (joined.length > 0) {
+    const rows = joined.shift();
+    colleges.push(withFilterFields(readCollege({ ...rows, ...context }), rows));
+  }
   listUnmappedBranches(colleges);
+  addPeers(withTimeZones(colleges));
   return {
     meta: {
       sample: false,
@@ -71,10 +78,4 @@ export function assembleCatalogue(tables) {
     colleges,
     release: context.release,
   };
-}
-
-/** Adds what needs no table, so that the tables' memory can be free by then. */
-export function finishCatalogue(catalogue) {
-  addPeers(withTimeZones(catalogue.colleges));
-  return catalogue;
 }

@@ -1,5 +1,5 @@
 import { isFourYear } from '../../core/catalogue/college.js';
-import { assembleCatalogue, finishCatalogue } from './assemble.js';
+import { assembleCatalogue } from './assemble.js';
 import { checkCompleteness } from './completeness.js';
 import { isListedAsActive } from './figures/college.js';
 import { readTables } from './files/read.js';
@@ -53,35 +53,36 @@ function describeRelease({ isKnown, label }, file) {
       ];
 }
 
-async function readCatalogue(location) {
-  const { tables, notes } = await readTables(location);
-  checkCompleteness(tables);
-  const { meta, colleges, release } = assembleCatalogue(tables);
-  const scorecardFile = tables.scorecard.name;
-  const inDirectory = [...(tables.directory?.rows ?? [])];
-  return {
-    meta,
-    colleges,
-    notes: [
-      ...notes,
-      ...describeGaps(tables),
-      ...describeEmptyFilters(colleges),
-      ...describeRelease(release, scorecardFile),
-    ],
-    scorecardFile,
-    missing: SOURCES.map(({ id }) => id).filter((id) => !tables[id]),
-    listedAsActive: new Set(
-      inDirectory
-        .filter(([, directory]) => isListedAsActive({ directory }))
-        .map(([id]) => id)
-    ),
-  };
-}
+const listedAsActiveIn = ({ directory: table }) =>
+  new Set(
+    [...(table?.rows ?? [])]
+      .filter(([, directory]) => isListedAsActive({ directory }))
+      .map(([id]) => id)
+  );
 
 /**
  * Reads the federal files in a folder, or the one file named, into `{meta, colleges,
  * notes, scorecardFile, missing, listedAsActive}`. `missing` is the kinds of file
  * that weren't there. Throws a CatalogueError for a bad file.
  */
-export const buildCatalogue = (location) =>
-  readCatalogue(location).then(finishCatalogue);
+export async function buildCatalogue(location) {
+  const { tables, notes } = await readTables(location);
+  checkCompleteness(tables);
+  const gaps = describeGaps(tables);
+  const listedAsActive = listedAsActiveIn(tables);
+  const { meta, colleges, release } = assembleCatalogue(tables);
+  const scorecardFile = tables.scorecard.name;
+  return {
+    meta,
+    colleges,
+    notes: [
+      ...notes,
+      ...gaps,
+      ...describeEmptyFilters(colleges),
+      ...describeRelease(release, scorecardFile),
+    ],
+    scorecardFile,
+    missing: SOURCES.map(({ id }) => id).filter((id) => !tables[id]),
+    listedAsActive,
+  };
+}

@@ -16,15 +16,6 @@ import { withTimeZones } from './timeZones.js';
 
 export const decompress = promisify(gunzip);
 
-/** `{version, shards}` as JSON, a shard at a time to spare memory. */
-function* detailPieces(version, shards) {
-  yield `{"version":"${version}","shards":[`;
-  for (const [index, shard] of shards.entries()) {
-    yield (index > 0 ? ',' : '') + JSON.stringify(shard);
-  }
-  yield ']}';
-}
-
 const compress = (pieces) => pipeline(pieces, createGzip(), buffer);
 
 export async function packEdition({ meta, colleges }) {
@@ -33,12 +24,23 @@ export async function packEdition({ meta, colleges }) {
   const hash = createHash('sha256');
   for (const part of [meta, ...Object.values(summarized)])
     hash.update(JSON.stringify(part));
-  for (const shard of shards) hash.update(shard);
-  const version = hash.digest('hex').slice(0, 20);
+  let version;
 
-  const [summaries, details] = await Promise.all([
-    compress([JSON.stringify({ version, meta, ...summarized })]),
-    compress(detailPieces(version, shards)),
+  // `{shards, version}` as JSON, a shard at a time to spare memory.
+  function* detailPieces() {
+    let before = '{"shards":[';
+    for (const shard of shards) {
+      hash.update(shard);
+      yield before + JSON.stringify(shard);
+      before = ',';
+    }
+    version = hash.digest('hex').slice(0, 20);
+    yield `],"version":"${version}"}`;
+  }
+
+  const details = await compress(detailPieces());
+  const summaries = await compress([
+    JSON.stringify({ version, meta, ...summarized }),
   ]);
   return { version, summaries, details };
 }

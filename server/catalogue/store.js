@@ -24,17 +24,25 @@ async function sampleInUse(db) {
   return user ? sampleEdition() : null;
 }
 
-/**
- * Replaces the stored catalogue in one statement, and resolves to `{meta, notes}`.
- * With `allowLoss`, it does so even if files that the last import had are missing.
- */
-export async function storeCatalogue(db, catalogue, origin, { allowLoss }) {
+/** What to store next. The previous edition's memory is free again once this returns. */
+async function succession(db, catalogue, { allowLoss }) {
   const previous = await storedEdition(db);
   const served = previous ?? (await sampleInUse(db));
   const missingBefore = (await readOrigin(db))?.missing ?? [];
   const { meta, colleges, notes } = served
     ? updated(served, catalogue, { missingBefore, allowLoss })
     : { ...catalogue, notes: [] };
+  return { meta, colleges, notes, replaces: previous?.storedVersion };
+}
+
+/**
+ * Replaces the stored catalogue in one statement, and resolves to `{meta, notes}`.
+ * With `allowLoss`, it does so even if files that the last import had are missing.
+ */
+export async function storeCatalogue(db, catalogue, origin, { allowLoss }) {
+  const { meta, colleges, notes, replaces } = await succession(db, catalogue, {
+    allowLoss,
+  });
   const row = {
     ...(await packEdition({ meta, colleges })),
     origin: JSON.stringify({ ...origin, missing: catalogue.missing }),
@@ -49,13 +57,13 @@ export async function storeCatalogue(db, catalogue, origin, { allowLoss }) {
       conflict
         .column('id')
         .doUpdateSet(row)
-        .where('catalogue.version', '=', previous?.storedVersion ?? '')
+        .where('catalogue.version', '=', replaces ?? '')
     )
     .returning('id')
     .executeTakeFirst();
   if (!written) return storeCatalogue(db, catalogue, origin, { allowLoss });
 
   if (colleges.some(isInvented))
-    await refundInventedVisits(db, { wereAllInvented: !previous });
+    await refundInventedVisits(db, { wereAllInvented: !replaces });
   return { meta, notes };
 }

@@ -21,7 +21,7 @@ import { buildSample } from '../../../server/catalogue/sample/index.js';
 const { colleges, meta } = buildSample();
 
 test('a summary and its shard give back the whole college', () => {
-  const shards = packDetails(colleges);
+  const shards = [...packDetails(colleges)];
   const whole = openColumns(packColumns(colleges)).map((summary) =>
     withDetails(summary, JSON.parse(shards[shardOf(summary.id)]), meta)
   );

@@ -6,7 +6,7 @@ import {
   INVENTED_ID_PREFIX,
   INVENTED_SOURCE,
 } from '../../../core/catalogue/college.js';
-import { assembleCatalogue, finishCatalogue } from '../assemble.js';
+import { assembleCatalogue } from '../assemble.js';
 import { yearInName } from '../files/names.js';
 import { TableReader } from '../files/table.js';
 import { KINDS } from './kinds.js';
@@ -124,9 +124,7 @@ function readSampleTables(colleges) {
 /** `{meta, colleges}`. The ids, sample-01 and on, follow colleges.csv. */
 export function buildSample() {
   const outlines = readOutlines();
-  const { meta, colleges } = finishCatalogue(
-    assembleCatalogue(readSampleTables(outlines))
-  );
+  const { meta, colleges } = assembleCatalogue(readSampleTables(outlines));
   const ids = new Map(
     outlines.map(({ id, number }) => [
       id,
