@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 
-const FOLDER = process.env.CATALOGUE_DIR ?? '../shared/catalogue';
+export const REAL_FOLDER = process.env.CATALOGUE_DIR ?? '../shared/catalogue';
 
 export function realText(name) {
-  const bytes = readFileSync(join(FOLDER, name));
+  const bytes = readFileSync(join(REAL_FOLDER, name));
   return String(name.endsWith('.gz') ? gunzipSync(bytes) : bytes);
 }
 

@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sourceOf } from '../../core/catalogue/college.js';
-import { buildCatalogue } from '../../server/catalogue/build.js';
 import { openEdition, packEdition } from '../../server/catalogue/edition.js';
 import { testAgainstFiles } from './againstFiles.js';
+import { catalogue, colleges, meta } from './imported.js';
 import { testPeers } from './peers.js';
-
-const catalogue = await buildCatalogue(
-  process.env.CATALOGUE_DIR ?? '../shared/catalogue'
-);
-const { meta, colleges } = catalogue;
 
 const named = (name) => colleges.find((college) => college.name === name);
 const count = (holds) => colleges.filter(holds).length;

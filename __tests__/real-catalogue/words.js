@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { readFigure } from '../../core/profile/figures/index.js';
 import { applyFilters } from '../../core/search/filters.js';
 import { priceFigure, rowFigures } from '../../core/search/rowFigures.js';
-import { buildCatalogue } from '../../server/catalogue/build.js';
 import { brokenRules } from '../support/profileRules.js';
 import {
   buildProfile,
@@ -12,10 +11,8 @@ import {
   told,
 } from '../support/profiles.js';
 import { storedFinder } from '../support/searchColleges.js';
+import { colleges, meta } from './imported.js';
 
-const { meta, colleges } = await buildCatalogue(
-  process.env.CATALOGUE_DIR ?? '../shared/catalogue'
-);
 const open = colleges.filter(({ closed }) => !closed);
 
 const OHIO = told({ homeState: 'OH' });

@@ -6,11 +6,10 @@ import { gunzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { readFigure } from '../../core/profile/figures/index.js';
 import { buildSection, SECTIONS } from '../../core/profile/sections/index.js';
-import { buildCatalogue } from '../../server/catalogue/build.js';
 import { shownFigures, told } from '../support/profiles.js';
+import { REAL_FOLDER } from '../support/realFiles.js';
+import { colleges, meta } from './imported.js';
 
-const folder = process.env.CATALOGUE_DIR ?? '../shared/catalogue';
-const { meta, colleges } = await buildCatalogue(folder);
 const named = (name) => colleges.find((college) => college.name === name);
 
 test('lists and the profile give the same out-of-state sticker price', () => {
@@ -81,7 +80,7 @@ async function sourceRows() {
     'EADA_2024-2025/instLevel.csv',
   ];
   for (const file of files) {
-    const bytes = await readFile(join(folder, file));
+    const bytes = await readFile(join(REAL_FOLDER, file));
     const [header, ...records] = parse(
       file.endsWith('.gz') ? gunzipSync(bytes) : bytes,
       { bom: true }

@@ -3,12 +3,9 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { NICKNAMES } from '../../core/search/nicknames.js';
 import { FORMER_NAMES, SCHOOLS_WITHIN } from '../../core/search/otherNames.js';
-import { buildCatalogue } from '../../server/catalogue/build.js';
 import { namesFound, storedFinder } from '../support/searchColleges.js';
+import { colleges } from './imported.js';
 
-const { colleges } = await buildCatalogue(
-  process.env.CATALOGUE_DIR ?? '../shared/catalogue'
-);
 const finder = storedFinder(colleges);
 const search = (q) => namesFound(finder, { q });
 
