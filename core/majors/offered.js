@@ -69,6 +69,17 @@ export const programsIn = (college, major) =>
       (major.isAnyAward || countsAsMajor(college, row))
   );
 
+// Some colleges give one degree for a whole family, with specialties as tracks in it.
+const GENERAL_MAJORS = {
+  14: { label: 'general engineering', cips: ['14.01'] },
+  26: { label: 'general biology', cips: ['26.01'] },
+  52: { label: 'general business', cips: ['52.01', '52.0201'] },
+};
+
+/** The general Major of the family that a major is first filed under, or null. */
+export const generalMajorOf = ({ cips }) =>
+  GENERAL_MAJORS[cips[0].slice(0, 2)] ?? null;
+
 /** The college lists it, but nobody finished it: it may be new, or closing. */
 export const listsWithoutGraduates = (college, major) =>
   !givesMajor(college, major) &&

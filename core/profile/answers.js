@@ -6,6 +6,7 @@ import { lacksFile, sourceOf } from '../catalogue/college.js';
 import { formatMoney, formatNumber, NOT_REPORTED } from '../format.js';
 import { covers } from '../majors/majors.js';
 import {
+  generalMajorOf,
   givesMajor,
   listsWithoutGraduates,
   programsIn,
@@ -85,9 +86,20 @@ function majorInWords(college, meta, major) {
   );
   if (lesser.length > 0)
     return { text: 'No degrees', note: `only ${awardsInWords(lesser)}${when}` };
-  return listsWithoutGraduates(college, major)
-    ? { text: 'No graduates', note: `listed, but nobody finished it${when}` }
-    : { text: 'Not listed', note: `no undergraduates finished it${when}` };
+  if (listsWithoutGraduates(college, major))
+    return {
+      text: 'No graduates',
+      note: `listed, but nobody finished it${when}`,
+    };
+  const general = generalMajorOf(major);
+  const instead = general ? graduatesOf(programsIn(college, general)) : 0;
+  return {
+    text: 'Not listed',
+    note:
+      instead > 0
+        ? `but ${formatNumber(instead)} finished ${general.label}${when}, so ask about a track`
+        : `no undergraduates finished it${when}`,
+  };
 }
 
 export const majorAnswer = (college, meta, major) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { compareStatistics } from '../../../core/compare/statistics.js';
 import { majorById } from '../../../core/majors/majors.js';
+import { packMajorCodes } from '../../../core/majors/offered.js';
 import {
   majorAnswer,
   priceAnswer,
@@ -48,6 +49,25 @@ test('a major with no recent graduates is not called offered, and raises a quest
     told({ majors: ['nursing'] })
   );
   assert.match(questions[0].text, /new, or closing/);
+});
+
+test('a specialty that is not listed points to the general degree', () => {
+  const answerWith = (cip) => {
+    const majors = [{ cip, award: 'bachelor', graduates: 70 }];
+    const college = {
+      ...STATE,
+      majorCodes: packMajorCodes(STATE, majors),
+      academics: { majors, cipsWithoutGraduates: [] },
+    };
+    return said(
+      majorAnswer(college, meta, majorById('mechanical-engineering'))
+    );
+  };
+  assert.match(
+    answerWith('14.0101'),
+    /^Not listed: But 70 finished general engineering/
+  );
+  assert.match(answerWith('14.0801'), /^Not listed: No undergraduates/);
 });
 
 test('a team is the one that the student would join', () => {
