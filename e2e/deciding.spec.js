@@ -110,6 +110,8 @@ test('a family weighs an offer against the ranking, and a parent’s order again
     /80 to 90 for you, but 87 to 67 for Dana\.Value moves/
   );
   await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Decide')).toBeFocused();
 
   await page.goto(`${server.url}/app/college/sample-08`);
   await tab(page, 'Net Price').click();

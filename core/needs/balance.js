@@ -25,7 +25,7 @@ export function standingAt(college, aboutMe) {
   // An SAT range is the sum of its two sections' ranges.
   const places = scoresAgainst(college, aboutMe).map(
     ({ test, score, low, high, place }) =>
-      `${test} ${score} is ${place} its middle range of ${test === 'SAT' ? 'about ' : ''}${low}–${high}.`
+      `${test} ${score} is ${place} its middle range of ${test === 'SAT' ? 'about ' : ''}${low} to ${high}.`
   );
   return [
     ...(places.length > 0 ? places : [whyNoRange(college)]),

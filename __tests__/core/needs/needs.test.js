@@ -194,6 +194,6 @@ test('the balance counts each college once, and notes those that refuse most', (
   );
   assert.equal(
     standingAt(selective, told({ act: 28 })),
-    'ACT 28 is above its middle range of 20–26. It admits 8%, and turns away most applicants whatever their scores.'
+    'ACT 28 is above its middle range of 20 to 26. It admits 8%, and turns away most applicants whatever their scores.'
   );
 });

@@ -47,7 +47,7 @@ export default function OwnPrice({ collegeId }) {
           <PriceSums price={price} college={college} />
         </Card>
       )}
-      {!price && canEdit && (
+      {!price && canEdit && !college.closed && (
         <Row
           icon="request-quote"
           title="Add your real price"
