@@ -59,11 +59,23 @@ export function* packDetails(colleges) {
   }
 }
 
+function whole(summary, details, meta) {
+  for (const major of details.academics.majors ?? [])
+    major.title = cipTitle(major.cip, meta);
+  return { ...plainSummary(summary), ...details };
+}
+
 /** The whole College, from its summary, its parsed shard and the catalogue's `meta`. */
 export function withDetails(summary, shard, meta) {
   const place = shard.ids.indexOf(summary.id);
   const [details] = readColumn(shard.details, place, place + 1);
-  for (const major of details.academics.majors ?? [])
-    major.title = cipTitle(major.cip, meta);
-  return { ...plainSummary(summary), ...details };
+  return whole(summary, details, meta);
+}
+
+/** The same for many of one shard, which is quicker to read in one go. */
+export function allWithDetails(summaries, { ids, details }, meta) {
+  const all = readColumn(details, 0, ids.length);
+  return summaries.map((summary) =>
+    whole(summary, all[ids.indexOf(summary.id)], meta)
+  );
 }

@@ -3,10 +3,10 @@ import { indexWords } from '../search/finder.js';
 import { prepareSearch } from '../search/prepare.js';
 import { inCurrentShape } from './blank.js';
 import {
+  allWithDetails,
   COPY_FORMAT,
   packDetails,
   shardOf,
-  withDetails,
 } from './offlineCopy.js';
 import { openColumns, packColumns, plainSummary } from './summaries.js';
 
@@ -47,8 +47,9 @@ export function* unpackCopy({ columns, meta }, shards) {
   for (const summary of summaries) members[shardOf(summary.id)].push(summary);
   for (const [index, text] of shards.entries()) {
     const shard = JSON.parse(text);
-    const whole = shard.paths ? withRow : withDetails;
-    for (const summary of members[index])
-      yield inCurrentShape(whole(summary, shard, meta));
+    const colleges = shard.paths
+      ? members[index].map((summary) => withRow(summary, shard))
+      : allWithDetails(members[index], shard, meta);
+    yield* colleges.map(inCurrentShape);
   }
 }
