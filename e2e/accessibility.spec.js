@@ -66,6 +66,8 @@ test('a group of tabs or choices is one stop for Tab, and arrows move in it', as
 
   await button(page, 'Sort by: Best match').press('Enter');
   await radio('Best match').press('ArrowDown');
+  await expect(radio('Nearest')).toBeFocused();
+  await press('ArrowDown');
   await expect(radio('Name')).toBeFocused();
   await expect(radio('Best match')).toBeChecked();
   await press('Space');
@@ -77,7 +79,7 @@ test('a group of tabs or choices is one stop for Tab, and arrows move in it', as
   await radio('Automatic').press('ArrowRight');
   await expect(radio('Light')).toBeChecked();
   await press('Tab');
-  await expect(page.getByRole('button', { name: /^Sync/ })).toBeFocused();
+  await expect(button(page, 'Change password')).toBeFocused();
   await press('Shift+Tab');
   await expect(radio('Light')).toBeFocused();
 

@@ -52,8 +52,8 @@ test('a student sorts, swipes, undoes and starts a visit from List', async ({
 
   await expectLines(page, [
     'Love',
-    'Thornbury.*100$',
-    'Quillon.*60$',
+    'Thornbury.*100 ?1 of 7$',
+    'Quillon.*60 ?1 of 7$',
     'Ashgrove.*—$',
     'Not Interested',
     'Fernhill',

@@ -20,24 +20,34 @@ test('a double tap presses nothing on the profile it opened, and a quick tap els
 }) => {
   const page = await openDevice(await server.signUp());
   const interest = (name) => page.getByRole('checkbox', { name });
-  const rows = page.getByRole('main').getByRole('link');
-  await rows.first().click();
-  // On Explore this is a college's row, and on its profile a tab.
-  const spot = await middleOf(tab(page, 'Costs'));
+  const row = page.getByRole('main').getByRole('link').nth(2);
+  await row.click();
+  const figures = page
+    .getByRole('tabpanel')
+    .getByRole('button', { name: /\d/ });
+  await expect(figures.nth(2)).toBeVisible();
+  const places = await Promise.all((await figures.all()).map(middleOf));
   await button(page, 'Back').click();
-  await rows.first().click({ trial: true });
+  await row.click({ trial: true });
+  // On Explore this is the college's row, and on its profile a figure.
+  const { y, height } = await row.boundingBox();
+  const spot = places.find(([, down]) => down > y && down < y + height);
 
   await page.clock.install();
   await inAnInstant(page, async () => {
     await page.mouse.click(...spot);
     await page.clock.runFor(150);
     await expect(interest('Love')).toBeVisible();
-    expect(await middleOf(tab(page, 'Costs'))).toEqual(spot);
     await page.mouse.click(...spot);
     await page.mouse.click(...(await middleOf(interest('Like'))));
   });
   await expect(interest('Like')).toBeChecked();
-  await expect(tab(page, 'Overview')).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  // A later tap shows that there was something to press.
+  await interest('Like').click({ trial: true });
+  await page.mouse.click(...spot);
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test('a double tap that closes a sheet does not reach the screen beneath', async ({
@@ -141,6 +151,8 @@ test('a form shows its first error, a list clears its toast, and toasts go with 
 
   await button(page, 'Settings').click();
   await page.getByRole('button', { name: /^Sign out$/ }).press('Enter');
+  // The score that was refused is still a draft.
+  await button(page, 'Erase for good and sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(button(page, 'Undo')).toBeHidden();
 });
