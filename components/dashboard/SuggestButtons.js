@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import CollegePicker from '@/components/shared/college/CollegePicker';
-import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import PlanVisitSheet from '@/components/shared/visit/plans/PlanVisitSheet';
 import Button from '@/components/ui/controls/Button';
 import { DRAFTS } from '@/constants/StoredKeys';
 import { awaitsAnswer } from '@/core/suggestions';

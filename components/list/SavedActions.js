@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import FilingSheet from '@/components/shared/college/FilingSheet';
 import { openLiveVisit } from '@/components/shared/visit/openVisit';
-import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import PlanVisitSheet from '@/components/shared/visit/plans/PlanVisitSheet';
 import Row from '@/components/ui/controls/Row';
 import { useLiveVisit } from '@/hooks/records/useLiveVisit';
 import { requestAllowance } from '@/stores/premium/allowance';

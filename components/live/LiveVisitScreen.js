@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Screen from '@/components/frame/Screen';
-import PlanNotes from '@/components/shared/visit/PlanNotes';
-import UndoStart from '@/components/shared/visit/UndoStart';
+import PlanNotes from '@/components/shared/visit/plans/PlanNotes';
+import UndoStart from '@/components/shared/visit/plans/UndoStart';
 import EmptyState from '@/components/ui/feedback/EmptyState';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { useCanEdit } from '@/hooks/account/useUser';
@@ -10,14 +10,14 @@ import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useVisitEntries } from '@/hooks/records/useVisitParts';
 import { useIsKeyboardOpen } from '@/hooks/screen/useIsKeyboardOpen';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
-import Composer from './Composer';
-import EntryFeed from './EntryFeed';
+import Composer from './composer/Composer';
+import EntryFeed from './feed/EntryFeed';
+import FoundMark from './feed/FoundMark';
+import NewEntriesButton from './feed/NewEntriesButton';
+import { useHeldEntries } from './feed/useHeldEntries';
 import { finishVisit } from './finishVisit';
-import FoundMark from './FoundMark';
-import NewEntriesButton from './NewEntriesButton';
 import PlanNotesButton from './PlanNotesButton';
 import TimerRow from './TimerRow';
-import { useHeldEntries } from './useHeldEntries';
 
 /** A running visit: the timer above, the newest entry first, and the composer under the thumb. */
 export default function LiveVisitScreen({ visit }) {

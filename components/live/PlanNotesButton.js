@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import PlanNotes from '@/components/shared/visit/PlanNotes';
+import PlanNotes from '@/components/shared/visit/plans/PlanNotes';
 import IconButton from '@/components/ui/controls/IconButton';
 import Sheet from '@/components/ui/overlays/Sheet';
 

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OwnPrice from '@/components/shared/price/OwnPrice';
-import CollegeQuestions from '@/components/shared/visit/CollegeQuestions';
+import CollegeQuestions from '@/components/shared/visit/questions/CollegeQuestions';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import BelowTheFold from '@/components/ui/layout/BelowTheFold';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { choosePhotos } from '@/components/live/usePhotoCapture';
+import { choosePhotos } from '@/components/live/composer/usePhotoCapture';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';

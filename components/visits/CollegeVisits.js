@@ -1,4 +1,4 @@
-import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
+import PlannedVisitCard from '@/components/shared/visit/plans/PlannedVisitCard';
 import VisitCard from '@/components/shared/visit/VisitCard';
 import Section from '@/components/ui/layout/Section';
 import { arrangeVisits } from '@/core/visits/states';

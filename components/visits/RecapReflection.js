@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import FoundMark from '@/components/live/FoundMark';
+import FoundMark from '@/components/live/feed/FoundMark';
 import OtherVersions from '@/components/shared/drafts/OtherVersions';
 import FinishRating from '@/components/shared/visit/FinishRating';
 import Icon from '@/components/ui/content/Icon';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { goBack } from '@/components/frame/goBack';
 import { openProfile } from '@/components/shared/college/openProfile';
-import UndoStart from '@/components/shared/visit/UndoStart';
+import UndoStart from '@/components/shared/visit/plans/UndoStart';
 import Row from '@/components/ui/controls/Row';
 import { useCanEdit } from '@/hooks/account/useUser';
 import { deleteVisit } from '@/stores/actions/visits';

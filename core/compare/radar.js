@@ -4,7 +4,7 @@ import { MAX_STARS } from '../categories.js';
 export const FEWEST_AXES = 3;
 
 /** A point on an axis, from the center. Axes run clockwise from the top. */
-export function pointOnAxis(axis, axisCount, distance) {
+function pointOnAxis(axis, axisCount, distance) {
   const angle = (2 * Math.PI * axis) / axisCount;
   return { x: distance * Math.sin(angle), y: -distance * Math.cos(angle) };
 }

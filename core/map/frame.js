@@ -1,4 +1,4 @@
-export const LOWER_48 = { south: 24.5, north: 49.4, west: -124.8, east: -66.9 };
+const LOWER_48 = { south: 24.5, north: 49.4, west: -124.8, east: -66.9 };
 
 /** Guam and its neighbors lie west of Hawaii, not across the world from it. */
 export const westward = (lon) => (lon > 0 ? lon - 360 : lon);

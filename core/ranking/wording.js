@@ -55,7 +55,7 @@ export const standingText = ({ place, tied, scoredCount }) =>
     ? `${placeText({ place, tied })} of ${scoredCount}`
     : null;
 
-export function spokenScore({ needsWeights, score }) {
+function spokenScore({ needsWeights, score }) {
   if (needsWeights) return 'Fit Score: set weights';
   return score === null ? 'No Fit Score yet' : `Fit Score ${score}`;
 }

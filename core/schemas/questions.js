@@ -3,7 +3,7 @@ import { MAX_NOTE_LENGTH } from '../visits/entries.js';
 import { collegeId, text, textEdit, uuid } from './fields.js';
 
 // As long as a Reflect answer, any line of which can become a question.
-export const questionWords = text('A question', {
+const questionWords = text('A question', {
   min: 1,
   max: MAX_NOTE_LENGTH,
 });

@@ -64,7 +64,7 @@ export const dayText = (iso, zone) =>
 /** A time like 14:30 as a clock shows it: 2:30 PM. */
 export const clockFaceText = (time) => dateText(`2000-01-01T${time}Z`, 'p');
 
-export function daysAwayText(day, nowMs, zone) {
+function daysAwayText(day, nowMs, zone) {
   const days = daysBetween(dayOf(nowMs, zone), day);
   if (Math.abs(days) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][days + 1];
   return days > 0 ? `In ${days} days` : `${-days} days ago`;

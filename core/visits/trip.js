@@ -19,7 +19,7 @@ import {
 } from './times.js';
 
 /** Slower than a highway, since roads are longer than straight lines. */
-export const ASSUMED_MPH = 45;
+const ASSUMED_MPH = 45;
 export const NEAR_ROUTE_MILES = 25;
 
 // Plans further apart than this are on different trips.

@@ -33,7 +33,7 @@ export const asOwnChange = (row) => ({
 });
 
 /** Rows whose columns equal those in `match`, deleted ones included. */
-export const selectRows = (db, match) =>
+const selectRows = (db, match) =>
   db
     .selectFrom('records')
     .selectAll()

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAddToCompare } from '@/components/compare/useAddToCompare';
 import { openScanner } from '@/components/contacts/openScanner';
-import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import PlanVisitSheet from '@/components/shared/visit/plans/PlanVisitSheet';
 import Row from '@/components/ui/controls/Row';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { planDateText } from '@/core/visits/times';

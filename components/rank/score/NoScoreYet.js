@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { openTab } from '@/components/frame/openTab';
-import PlanVisitSheet from '@/components/shared/visit/PlanVisitSheet';
+import PlanVisitSheet from '@/components/shared/visit/plans/PlanVisitSheet';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import { latestVisit } from '@/core/ranking/tally';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import PlannedVisitCard from '@/components/shared/visit/PlannedVisitCard';
+import PlannedVisitCard from '@/components/shared/visit/plans/PlannedVisitCard';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Notice from '@/components/ui/feedback/Notice';

@@ -42,7 +42,7 @@ export const coded = (read, labels) => derived([read], (code) => labels[code]);
 /** 1 is yes; Scorecard writes no as 0, and IPEDS as 0 or 2. */
 export const yesNo = (read) => derived([read], (code) => code === 1);
 
-export const isYes = (read) => (rows) => read(rows) === 1;
+const isYes = (read) => (rows) => read(rows) === 1;
 
 /** `read`, but null where it gives `value`. */
 export const except = (read, value) =>

@@ -19,10 +19,10 @@ import { useQuestionOf } from '@/hooks/records/useVisitParts';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
 import { deleteEntry, setPrivate } from '@/stores/actions/entries';
 import { useRecords } from '@/stores/records';
+import OnlyMeButton from '../OnlyMeButton';
 import AuthorBadge from './AuthorBadge';
+import EntryLabel from './EntryLabel';
 import FoundMark from './FoundMark';
-import Mark from './Mark';
-import OnlyMeButton from './OnlyMeButton';
 
 const SYNC_LOOKS = {
   pending: { icon: 'cloud-upload', label: 'Waiting to sync', tone: 'muted' },
@@ -32,7 +32,7 @@ const SYNC_LOOKS = {
 function SyncMark({ state }) {
   const showsWait = useIsWaitWorthShowing(state === 'pending');
   if (state === 'pending' && !showsWait) return null;
-  return <Mark variant="bodySmall" {...SYNC_LOOKS[state]} />;
+  return <EntryLabel variant="bodySmall" {...SYNC_LOOKS[state]} />;
 }
 
 /** Only its author edits an entry, but the student can delete any in their visit. */
@@ -84,7 +84,7 @@ export default function EntryCard({
       <View style={styles.head}>
         <AuthorBadge entry={entry} tone={tone} />
         <View style={styles.marks}>
-          <Mark variant="labelMedium" {...lookOf(entry)} />
+          <EntryLabel variant="labelMedium" {...lookOf(entry)} />
           {entry.private && (
             <Text variant="labelMedium" tone="primary">
               {ENTRY_LOOKS.private.label}
@@ -132,7 +132,7 @@ export default function EntryCard({
           </Text>
         ) : null}
         {hasDraft && (
-          <Mark
+          <EntryLabel
             variant="bodySmall"
             icon="edit-note"
             tone="muted"

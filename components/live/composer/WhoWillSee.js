@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { ENTRY_LOOKS } from '@/components/shared/visit/entryLooks';
 import { SPACE } from '@/constants/Layout';
-import Mark from './Mark';
-import { useReaders } from './useReaders';
+import EntryLabel from '../feed/EntryLabel';
+import { useReaders } from '../useReaders';
 
 const SPACED = { paddingTop: SPACE.tight };
 
@@ -16,7 +16,7 @@ export default function WhoWillSee({ isPrivate, isPhoto }) {
     : { icon: 'visibility', tone: 'muted', label: `${readers} ${sees}` };
   return (
     <View aria-live="polite" testID="who-will-see" style={SPACED}>
-      <Mark variant="bodySmall" {...look} />
+      <EntryLabel variant="bodySmall" {...look} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import Text from '@/components/ui/content/Text';
 import { SPACE } from '@/constants/Layout';
 
 /** A few words after a small icon. */
-export default function Mark({ icon, tone, label, variant }) {
+export default function EntryLabel({ icon, tone, label, variant }) {
   return (
     <View style={styles.mark}>
       <Icon name={icon} size={16} tone={tone} />

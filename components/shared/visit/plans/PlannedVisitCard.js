@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { openLiveVisit, openVisit } from '@/components/shared/visit/openVisit';
 import Icon from '@/components/ui/content/Icon';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
@@ -14,7 +15,6 @@ import { useCollege } from '@/hooks/colleges/useCollege';
 import { useCollegeName } from '@/hooks/colleges/useCollegeName';
 import { useNow } from '@/hooks/screen/useNow';
 import { useHasLargeText } from '@/hooks/screen/useTextScale';
-import { openLiveVisit, openVisit } from './openVisit';
 
 function Fact({ icon, tone, children }) {
   return (

@@ -17,10 +17,10 @@ import {
 } from '@/stores/actions/composer';
 import { beginAnswer } from '@/stores/actions/questions';
 import { useRecords } from '@/stores/records';
+import OnlyMeButton from '../OnlyMeButton';
 import ComposerActions from './ComposerActions';
 import ComposerField from './ComposerField';
 import ComposerPrompt from './ComposerPrompt';
-import OnlyMeButton from './OnlyMeButton';
 import ReasonChips from './ReasonChips';
 import { usePhotoCapture } from './usePhotoCapture';
 import WhoWillSee from './WhoWillSee';

@@ -4,11 +4,11 @@ import PhotoViewer from '@/components/shared/visit/PhotoViewer';
 import LongList from '@/components/ui/layout/LongList';
 import { READABLE_WIDTH, SPACE } from '@/constants/Layout';
 import { isPhoto } from '@/core/visits/digest';
+import { useReaders } from '../useReaders';
 import EntryCard from './EntryCard';
 import EntrySheet from './EntrySheet';
 import { Found } from './FoundMark';
 import { useFoundWriting } from './useFoundWriting';
-import { useReaders } from './useReaders';
 
 const keyOf = ({ id }) => id;
 const kindOf = ({ kind }) => kind;

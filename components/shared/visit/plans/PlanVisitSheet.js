@@ -1,6 +1,7 @@
 import DraftField from '@/components/shared/drafts/DraftField';
 import SetAside from '@/components/shared/drafts/SetAside';
 import UsesLeft from '@/components/shared/premium/UsesLeft';
+import CampusClockNote from '@/components/shared/visit/CampusClockNote';
 import Text from '@/components/ui/content/Text';
 import Button from '@/components/ui/controls/Button';
 import DateField from '@/components/ui/forms/DateField';
@@ -18,7 +19,6 @@ import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useHasOpened } from '@/hooks/screen/useHasOpened';
 import { useNow } from '@/hooks/screen/useNow';
 import { planVisit } from '@/stores/actions/visits';
-import CampusClockNote from './CampusClockNote';
 
 /** A draft can hold text that was never read as a day or a time. */
 const unlessUnread = (schema, describe) => (value) =>

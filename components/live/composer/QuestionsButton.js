@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import QuestionList from '@/components/shared/visit/QuestionList';
+import QuestionList from '@/components/shared/visit/questions/QuestionList';
 import Text from '@/components/ui/content/Text';
 import Sheet from '@/components/ui/overlays/Sheet';
 import { useCollegeDetails } from '@/hooks/colleges/useCollege';
