@@ -79,13 +79,18 @@ for (const release of await readdir(RELEASES)) {
     await loadPhone(phone, join(settings.DATA_DIR, 'phone'));
     await phone.settle();
     assert.deepEqual(phone.app.replica.items(), []);
-    const parent = await signIn(contents.parent);
-    const { entries } = await succeeded(
-      parent.get(`/visits/${contents.liveVisitId}`)
-    );
+    async function feedOf(reader) {
+      const { entries } = await succeeded(
+        reader.get(`/visits/${contents.liveVisitId}`)
+      );
+      return entries.map(({ text, kind }) => text ?? kind);
+    }
+    const feed = ['From a parent', 'Written offline', 'photo'];
+    assert.deepEqual(await feedOf(student), feed);
+    // From 0.2.0 on, the outbox also marks that note Only me.
     assert.deepEqual(
-      entries.map(({ text, kind }) => text ?? kind),
-      ['From a parent', 'Written offline', 'photo']
+      await feedOf(await signIn(contents.parent)),
+      release === '0.1.0' ? feed : ['From a parent', 'photo']
     );
   });
 
