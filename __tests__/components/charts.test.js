@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Circle, Path, Rect } from 'react-native-svg';
 import Bar from '@/components/shared/charts/Bar';
@@ -21,12 +22,13 @@ function drawn(chart, Shape, prop) {
 }
 
 test('a bar at or below zero draws only its track, and none overruns it', () => {
-  expect(drawn(<Bar share={-0.2} />, Rect, 'width')).toEqual(['100%']);
-  expect(drawn(<Bar share={0} />, Rect, 'width')).toEqual(['100%']);
-  expect(drawn(<Bar share={1.4} tick={0.5} />, Rect, 'width')).toEqual([
-    '100%',
-    '100.00%',
-  ]);
+  const fills = (bar) =>
+    drawn(bar, View, 'style')
+      .map((style) => StyleSheet.flatten(style)?.width)
+      .filter((width) => typeof width === 'string');
+  expect(fills(<Bar share={-0.2} />)).toEqual([]);
+  expect(fills(<Bar share={0} />)).toEqual([]);
+  expect(fills(<Bar share={1.4} tick={0.5} />)).toEqual(['100.00%']);
 });
 
 test('a stacked bar skips an empty part', () => {
