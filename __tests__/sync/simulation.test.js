@@ -1,6 +1,7 @@
 // A student on two phones and a parent make random edits through a bad network,
 // against a server that may be rolled back or have the wrong time.
 // More seeds: SIMULATION_SEEDS=2000 npm run test:node -- __tests__/sync/simulation.test.js
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
@@ -63,6 +64,8 @@ const badNetwork =
     return reply;
   };
 
+const MOST_ROUNDS = 12;
+
 const goodNetwork = (request, send) => send();
 
 const MISHAPS = [
@@ -121,8 +124,7 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     await pause(luck.pick([0, 1, 3]));
   }
 
-  // Three times round: to notice a rollback, to send, and to see what the others sent.
-  for (const phone of [...phones, ...phones, ...phones]) {
+  async function settle(phone) {
     if (phone.owner === parent && ledger.wasRolledBack && revokeAt === null) {
       await setLink(student, link, 'active');
       phone.app.following.follow(student.id);
@@ -135,6 +137,14 @@ async function simulate(seed, context, { hasWrongClock } = {}) {
     await phone.settle();
     if (phone.isSignedOut) await reopen(phone);
     await phone.settle();
+  }
+
+  // One phone's resending can call for another's, so go round until a round changes nothing.
+  const cursors = () => phones.map(({ app }) => app.replica.cursor()).join();
+  for (let round = 0, before; round < 3 || cursors() !== before; round += 1) {
+    assert.ok(round < MOST_ROUNDS, 'the phones come to rest');
+    before = cursors();
+    for (const phone of phones) await settle(phone);
   }
   await checkOutcome({
     server,

@@ -55,8 +55,13 @@ export const wasRewound = (user) =>
   Boolean(user.restoredAt ?? user.rolledBackAt);
 
 /** For a cursor of another epoch: whether links were put on hold after all that it knows of. */
-export const wasDealtWith = ({ restoredAt, rolledBackAt }, { linkEndedAt }) =>
-  [restoredAt, rolledBackAt].some((at) => at && at > (linkEndedAt ?? ''));
+export function wasDealtWith(owner, { linkEndedAt }) {
+  // Needing no order, this also holds for an ending dated by a clock that ran ahead.
+  if (linkEndedAt === owner.linkEndedAt) return wasRewound(owner);
+  return [owner.restoredAt, owner.rolledBackAt].some(
+    (at) => at && at > (linkEndedAt ?? '')
+  );
+}
 
 /**
  * Does for one account what a restore does: every device compares its records,
