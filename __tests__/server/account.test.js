@@ -113,7 +113,7 @@ test('an export names what its ids stand for, and holds About me', async () => {
   await parent.patch('/about-me', { homeState: 'TX' });
 
   const { account, records } = await exportOf(student);
-  const [{ collegeName }] = records.visit;
+  const { collegeName } = records.visit.find(({ id }) => id === visit.id);
   assert.equal(account.links[0].parentName, parentName);
   assert.equal(records.aboutMe[0].summary, 'Ohio · SAT 1310');
   assert.match(records.reflection[0].question, /What worried you/);
