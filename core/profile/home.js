@@ -1,4 +1,4 @@
-import { hasCoordinates, METERS_PER_MILE, metersBetween } from '../geo.js';
+import { milesFrom } from '../search/distance.js';
 import { countOf } from '../words.js';
 import { readZip } from '../zips/zips.js';
 
@@ -17,9 +17,8 @@ export function homeOf({ zip }) {
 
 /** Whole miles in a straight line, as they are shown, or null where either end is unknown. */
 export function milesFromHome(college, aboutMe) {
-  const home = homeOf(aboutMe);
-  if (!home || !hasCoordinates(college)) return null;
-  return Math.round(metersBetween(home, college) / METERS_PER_MILE);
+  const miles = milesFrom(homeOf(aboutMe), college);
+  return miles === null ? null : Math.round(miles);
 }
 
 export const milesInWords = (miles) =>
