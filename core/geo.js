@@ -53,3 +53,9 @@ export function nearestOnLine(place, from, to) {
     lon: from.lon + share * (to.lon - from.lon),
   };
 }
+
+/** In a straight line, or null where either place is unknown. */
+export const milesFrom = (point, college) =>
+  point && hasCoordinates(college)
+    ? metersBetween(point, college) / METERS_PER_MILE
+    : null;

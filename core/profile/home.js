@@ -1,4 +1,4 @@
-import { milesFrom } from '../search/distance.js';
+import { milesFrom } from '../geo.js';
 import { countOf } from '../words.js';
 import { readZip } from '../zips/zips.js';
 

@@ -1,4 +1,4 @@
-import { hasCoordinates, METERS_PER_MILE, metersBetween } from '../geo.js';
+import { milesFrom } from '../geo.js';
 import { homeOf } from '../profile/home.js';
 
 /** A day trip, or a weekend's. */
@@ -7,12 +7,6 @@ const REACH_MILES = 250;
 const WELL_KNOWN = 512;
 // A degree of latitude is never shorter.
 const MILES_PER_DEGREE = 68;
-
-/** In a straight line, or null where either place is unknown. */
-export const milesFrom = (point, college) =>
-  point && hasCoordinates(college)
-    ? metersBetween(point, college) / METERS_PER_MILE
-    : null;
 
 /** Null where the college has no place on the map. */
 export function isWithin(miles, point, college) {

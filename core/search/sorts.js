@@ -1,7 +1,7 @@
+import { milesFrom } from '../geo.js';
 import { ascending } from '../order.js';
 import { restsOnFew } from '../profile/fewPeople.js';
 import { homeOf } from '../profile/home.js';
-import { milesFrom } from './distance.js';
 import { acceptanceOf, priceOf, sizeOf, tuitionOf } from './filters.js';
 
 /**

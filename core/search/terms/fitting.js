@@ -1,5 +1,6 @@
 import { isFourYear } from '../../catalogue/college.js';
-import { isWithin, milesFrom } from '../distance.js';
+import { milesFrom } from '../../geo.js';
+import { isWithin } from '../distance.js';
 import { fameIn } from '../searchKey.js';
 
 const AROUND_A_CITY_MILES = 40;
